@@ -1,0 +1,57 @@
+const { readdirSync } = require('node:fs');
+const { parse } = require('node:path');
+
+// A file in test/fakes stands in for the package of its name; "__" is the slash of a longer name.
+const fakes = Object.fromEntries(
+  readdirSync(`${__dirname}/test/fakes`).map((file) => [
+    `^${parse(file).name.replaceAll('__', '/')}$`,
+    `<rootDir>/test/fakes/${file}`,
+  ]),
+);
+
+const ES_MODULE_PACKAGES =
+  '(@?react-native|@?expo|standard-navigation|supercluster|kdbush|cheap-ruler|fast-png|iobuffer|@litertjs)';
+
+const shared = {
+  roots: ['src', 'scripts', 'test'].map((folder) => `<rootDir>/${folder}`),
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGES})`,
+    '/@react-native/babel-preset/',
+  ],
+};
+
+const paths = {
+  '^@/assets/(.*)$': '<rootDir>/assets/$1',
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^#test/(.*)$': '<rootDir>/test/$1',
+};
+
+const phone = (platform, testMatch) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/phone-setup.ts'],
+  transform: { '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  moduleNameMapper: {
+    ...fakes,
+    ...paths,
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'rules',
+      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+      moduleNameMapper: paths,
+    },
+    phone('ios', ['**/*.test.tsx', '**/*.phone.test.ts']),
+    phone('android', ['**/*.phone.test.ts?(x)']),
+  ],
+};
