@@ -1,0 +1,197 @@
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { RESOLUTIONS } from '../constants/video';
+import type { LatLon } from '../utils/geo';
+
+const flag = () => integer({ mode: 'boolean' }).notNull().default(false);
+
+const clipId = () =>
+  text()
+    .notNull()
+    .references(() => clips.id, { onDelete: 'cascade' });
+
+export const clips = sqliteTable(
+  'clips',
+  {
+    id: text().primaryKey(),
+    /** ISO 8601 in UTC, so that text order is time order. */
+    startedAt: text().notNull(),
+    endedAt: text(),
+    durationSec: real().notNull().default(0),
+    /** Relative to the media folder, as every stored path is. */
+    filePath: text().notNull(),
+    /** Empty while there is no thumbnail. */
+    thumbPath: text().notNull().default(''),
+    resolution: text({ enum: RESOLUTIONS }).notNull(),
+    hasAudio: flag(),
+    stabilized: flag(),
+    sizeBytes: integer().notNull().default(0),
+    distanceM: real().notNull().default(0),
+    maxSpeedMps: real().notNull().default(0),
+    startLat: real(),
+    startLon: real(),
+    protected: flag(),
+    speedingCount: integer().notNull().default(0),
+    state: text({ enum: ['recording', 'finalizing', 'saved', 'corrupt'] }).notNull(),
+    /** The default is what stays true if the app is killed. */
+    endReason: text({ enum: ['length', 'stop', 'interruption', 'storage'] })
+      .notNull()
+      .default('interruption'),
+    /** What the interruption was, where it is known. */
+    interruptedBy: text({ enum: ['call', 'background', 'camera', 'stall', 'heat', 'shutdown'] }),
+    utcOffsetMin: integer().notNull(),
+    /** One press of Record, resumes included. */
+    tripId: text().notNull(),
+    /** Measured from the end of the trip's clip before; null for its first. */
+    gapSec: real(),
+    /** This clip holds footage rescued from a corrupt one. */
+    recovered: flag(),
+    /** On a corrupt clip: the clip that its footage moved to. */
+    recoveredAs: text(),
+    /** The row is ready, but the camera has not confirmed a start. Hidden from the driver. */
+    pending: flag(),
+    /** Its deletion has begun. Hidden from the driver. */
+    deleting: flag(),
+  },
+  (table) => [
+    index('clips_by_start').on(table.startedAt, table.id),
+    index('clips_by_trip').on(table.tripId, table.startedAt),
+    index('clips_by_state').on(table.state),
+  ],
+);
+
+export const trackPoints = sqliteTable(
+  'track_points',
+  {
+    clipId: clipId(),
+    tSec: real().notNull(),
+    lat: real().notNull(),
+    lon: real().notNull(),
+    speedMps: real(),
+    headingDeg: real(),
+    accuracyM: real(),
+  },
+  (table) => [primaryKey({ columns: [table.clipId, table.tSec] })],
+);
+
+export const gSamples = sqliteTable(
+  'g_samples',
+  {
+    clipId: clipId(),
+    tSec: real().notNull(),
+    longG: real().notNull(),
+    latG: real().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.clipId, table.tSec] })],
+);
+
+export const gEvents = sqliteTable(
+  'g_events',
+  {
+    id: text().primaryKey(),
+    clipId: clipId(),
+    tSec: real().notNull(),
+    kind: text({ enum: ['hardBrake', 'hardAccel', 'impact'] }).notNull(),
+    /** A size: never negative. */
+    peakG: real().notNull(),
+  },
+  (table) => [index('g_events_by_clip').on(table.clipId)],
+);
+
+export const speedLimitEvents = sqliteTable(
+  'speed_limit_events',
+  {
+    id: text().primaryKey(),
+    clipId: clipId(),
+    tSec: real().notNull(),
+    limitKmh: real().notNull(),
+    confidence: real().notNull(),
+    exceeded: flag(),
+  },
+  (table) => [index('speed_limit_events_by_clip').on(table.clipId)],
+);
+
+export const snapshots = sqliteTable(
+  'snapshots',
+  {
+    id: text().primaryKey(),
+    clipId: clipId(),
+    tSec: real().notNull(),
+    filePath: text().notNull(),
+    lat: real(),
+    lon: real(),
+  },
+  (table) => [index('snapshots_by_clip').on(table.clipId)],
+);
+
+export const exportJobs = sqliteTable(
+  'export_jobs',
+  {
+    /** Rises with each job, so it is also the order of the queue. */
+    id: integer().primaryKey({ autoIncrement: true }),
+    clipId: clipId(),
+    mode: text({ enum: ['plain', 'overlay'] }).notNull(),
+    progress: real().notNull().default(0),
+    state: text({ enum: ['queued', 'running', 'done', 'failed'] }).notNull(),
+    error: text(),
+  },
+  (table) => [index('export_jobs_by_clip').on(table.clipId)],
+);
+
+/** Clips that start before `untilMs` (epoch) are born protected, also after a relaunch. */
+export const protectionWindows = sqliteTable('protection_windows', {
+  fromMs: integer().notNull(),
+  untilMs: integer().notNull(),
+});
+
+export type Instruction = {
+  offsetM: number;
+  text: string;
+  maneuver: string;
+  /** Of the stretch that follows the maneuver. */
+  durationSec?: number;
+  exit?: number;
+};
+
+/** The route being followed: at most one row. */
+export const routes = sqliteTable('routes', {
+  id: text().primaryKey(),
+  destName: text().notNull(),
+  points: text({ mode: 'json' }).$type<LatLon[]>().notNull(),
+  instructions: text({ mode: 'json' }).$type<Instruction[]>().notNull(),
+  totalM: real().notNull(),
+  etaSec: real().notNull(),
+  destLat: real().notNull(),
+  destLon: real().notNull(),
+});
+
+/** Apart from its route, so that saving progress does not write the line again. */
+export const routeProgress = sqliteTable('route_progress', {
+  routeId: text()
+    .primaryKey()
+    .references(() => routes.id, { onDelete: 'cascade' }),
+  progressM: real().notNull(),
+  /** Epoch time of the last progress. */
+  movedAtMs: integer().notNull(),
+});
+
+export const recentDestinations = sqliteTable(
+  'recent_destinations',
+  {
+    name: text().notNull(),
+    address: text().notNull(),
+    lat: real().notNull(),
+    lon: real().notNull(),
+    chosenAtMs: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.lat, table.lon] })],
+);
+
+export type Clip = typeof clips.$inferSelect;
+export type NewClip = typeof clips.$inferInsert;
+export type TrackPoint = typeof trackPoints.$inferSelect;
+export type GSample = typeof gSamples.$inferSelect;
+export type GEvent = typeof gEvents.$inferSelect;
+export type SpeedLimitEvent = typeof speedLimitEvents.$inferSelect;
+export type Snapshot = typeof snapshots.$inferSelect;
+export type ExportJob = typeof exportJobs.$inferSelect;

@@ -1,0 +1,31 @@
+import Sqlite from 'better-sqlite3';
+import { readdirSync, readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { type Database, openDatabase, type SqlDriver, type SqlValue } from '@/db/database';
+
+// npm runs every command and test in the project's root.
+const MIGRATIONS_FOLDER = resolve('drizzle');
+
+export const nodeMigrations = readdirSync(MIGRATIONS_FOLDER)
+  .filter((name) => name.endsWith('.sql'))
+  .sort()
+  .map((name) => readFileSync(resolve(MIGRATIONS_FOLDER, name), 'utf8'));
+
+export function nodeSqlDriver(connection: Sqlite.Database = new Sqlite(':memory:')): SqlDriver {
+  return {
+    async query(sql, params) {
+      const statement = connection.prepare<SqlValue[], SqlValue[]>(sql);
+      if (statement.reader) return statement.raw().all(...params);
+      statement.run(...params);
+      return [];
+    },
+    async exec(sql) {
+      connection.exec(sql);
+    },
+  };
+}
+
+export function openNodeDatabase(driver: SqlDriver = nodeSqlDriver()): Promise<Database> {
+  return openDatabase(driver, nodeMigrations);
+}
