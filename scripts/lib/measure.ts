@@ -1,0 +1,20 @@
+export type Measurement = {
+  name: string;
+  value: number;
+  target: number;
+  met: boolean;
+  detail?: string;
+};
+
+export function atMost(name: string, value: number, target: number, detail?: string): Measurement {
+  return { name, value, target, met: value <= target, detail };
+}
+
+export function atLeast(name: string, value: number, target: number, detail?: string): Measurement {
+  return { name, value, target, met: value >= target, detail };
+}
+
+export function median(values: number[]): number {
+  const sorted = [...values].sort((a, b) => a - b);
+  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+}

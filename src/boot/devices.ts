@@ -1,0 +1,24 @@
+import type { SqlDriver } from '@/db/database';
+import type { Display } from '@/device/display.types';
+import type { FootageReader } from '@/device/footage.types';
+import type { LocationSource } from '@/device/location.types';
+import type { MotionSource } from '@/device/motion.types';
+import type { Core } from '@/features/core';
+import type { KeyValueStorage } from '@/features/settings/settings';
+import type { Units } from '@/utils/units';
+
+/** The outside world, as the rules see it. */
+export type Devices = Pick<
+  Core,
+  'clock' | 'newId' | 'files' | 'camera' | 'system' | 'permissions' | 'sound' | 'region'
+> & {
+  sql: SqlDriver;
+  migrations: string[];
+  storage: KeyValueStorage;
+  footage: FootageReader;
+  location: LocationSource;
+  motion: MotionSource;
+  display: Display;
+  /** The region's own, for the default. */
+  units: Units;
+};

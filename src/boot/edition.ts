@@ -1,0 +1,3 @@
+import type { Edition } from './edition.types';
+
+export const edition: Edition = {};

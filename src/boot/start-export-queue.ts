@@ -1,0 +1,6 @@
+import type { Core } from '@/features/core';
+import type { Recording } from '@/features/recording/recording.types';
+
+export async function startExportQueue(_core: Core, _recording: Recording): Promise<object> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Core } from '@/features/core';
+
+export async function startGuidance(_core: Core): Promise<object> {
+  return {};
+}

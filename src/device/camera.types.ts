@@ -1,0 +1,58 @@
+import type { CameraOutput, CameraPreviewOutput } from 'react-native-vision-camera';
+
+import type { Resolution } from '@/constants/video';
+import type { Listenable, Observable, Writable } from '@/utils/observable';
+
+export type CameraConfig = {
+  resolution: Resolution;
+  audio: boolean;
+  stabilization: boolean;
+  /** Keep the rotation that the phone has when the lock begins. */
+  rotationLock: boolean;
+};
+
+/** What the camera really runs with. Video always wins over the other outputs. */
+export type CameraSetup = {
+  hasAudio: boolean;
+  stabilized: boolean;
+  photos: boolean;
+  /** False when a frame output was asked for and refused. */
+  frames: boolean;
+};
+
+/** How a take ended. `stopped` also comes unasked, when the camera is taken away. */
+export type TakeEnd = { kind: 'length' } | { kind: 'stopped' } | { kind: 'failed'; error: unknown };
+
+/** One file's recorder, good for one start. */
+export type Take = {
+  /** Resolves when capture has begun. `onEnd` then follows when the file is closed. */
+  start(onEnd: (end: TakeEnd) => void): Promise<void>;
+  /** Asks for the end. Only for the take that is running: on iOS any take stops the current one. */
+  stop(): Promise<void>;
+};
+
+/** The live picture, for the preview and for reading signs. */
+export type CameraFeed =
+  | {
+      kind: 'native';
+      preview: CameraPreviewOutput;
+      /** An output set here joins the session at its next `open`. */
+      frameOutput: Writable<CameraOutput | null>;
+    }
+  | { kind: 'stream'; stream: Observable<MediaStream | null> }
+  | { kind: 'none' };
+
+export type Camera = {
+  feed: CameraFeed;
+  /** The container that takes are written in, without the dot. */
+  extension: string;
+  /** Starts or reconfigures the camera. Never during a take; earlier takes become unusable. */
+  open(config: CameraConfig): Promise<CameraSetup>;
+  close(): Promise<void>;
+  /** May be called while another take runs. It creates no file yet. */
+  prepare(path: string, maxSec: number): Promise<Take>;
+  /** The largest still on offer, as a JPEG, without disturbing the video. */
+  takePhoto(path: string): Promise<void>;
+  /** The camera failed or was taken away. It must be closed and opened again. */
+  lost: Listenable<unknown>;
+};

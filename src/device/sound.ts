@@ -1,0 +1,5 @@
+import type { Sound } from './sound.types';
+
+export function createSound(): Sound {
+  return { async prepare() {}, async play() {} };
+}

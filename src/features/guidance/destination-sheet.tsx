@@ -1,0 +1,3 @@
+export function DestinationSheet(_props: { onClose(): void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GuidanceBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextTurn(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoutingSettings(): null {
+  return null;
+}

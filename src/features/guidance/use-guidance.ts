@@ -1,0 +1,3 @@
+import { serviceContext } from '@/hooks/service-context';
+
+export const [GuidanceContext, useGuidance] = serviceContext<object>('Guidance');

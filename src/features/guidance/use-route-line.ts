@@ -1,0 +1,5 @@
+import type { LatLon } from '@/utils/geo';
+
+export function useRouteLine(): LatLon[] | null {
+  return null;
+}

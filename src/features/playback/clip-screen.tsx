@@ -1,0 +1,3 @@
+export function ClipScreen(): null {
+  return null;
+}

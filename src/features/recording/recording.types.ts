@@ -1,0 +1,36 @@
+import type { Clip, SpeedLimitEvent } from '@/db/schema';
+import type { CameraSetup } from '@/device/camera.types';
+import type { Cancel, Observable } from '@/utils/observable';
+
+export type Interruption = NonNullable<Clip['interruptedBy']>;
+
+/** Follows the camera, not the button: `recording` only after a confirmed start. */
+export type RecordingStatus =
+  | { kind: 'idle' }
+  | { kind: 'starting' }
+  | { kind: 'recording'; tripStartSec: number; clipId: string; clipEndSec: number }
+  | { kind: 'stopping' }
+  /** The trip waits. With `resuming` it goes on by itself; otherwise the driver must resume it. */
+  | { kind: 'interrupted'; by: Interruption; resuming: boolean };
+
+/** Commands never reject: a failure becomes a status and a notice. */
+export type Recording = {
+  status: Observable<RecordingStatus>;
+  /** True while a clip is being written or one may begin by itself. */
+  busy: Observable<boolean>;
+  /** Null while the camera is closed. */
+  cameraSetup: Observable<CameraSetup | null>;
+  /** Keeps the camera open for the preview while nothing is recorded. */
+  holdPreview(): Cancel;
+  /** Begins a trip, or resumes an interrupted one. */
+  start(): Promise<void>;
+  /** Resolves once the last clip is saved. */
+  stop(): Promise<void>;
+  /** Protects every clip within 60 s of now. */
+  protect(): Promise<void>;
+  snapshot(): Promise<void>;
+  /** Stored in the clip that holds `atSec`. Each with `exceeded` adds one to its `speedingCount`. */
+  noteSpeedLimit(
+    event: Pick<SpeedLimitEvent, 'limitKmh' | 'confidence' | 'exceeded'> & { atSec: number },
+  ): void;
+};

@@ -1,0 +1,3 @@
+export function LimitBadge(): null {
+  return null;
+}

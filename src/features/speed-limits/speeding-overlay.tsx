@@ -1,0 +1,3 @@
+export function SpeedingOverlay(): null {
+  return null;
+}

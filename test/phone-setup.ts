@@ -1,0 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { resetFakes } from './reset';
+
+beforeEach(resetFakes);
