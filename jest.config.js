@@ -13,7 +13,7 @@ const ES_MODULE_PACKAGES =
   '(@?react-native|@?expo|standard-navigation|supercluster|kdbush|cheap-ruler|fast-png|iobuffer|@litertjs)';
 
 const shared = {
-  roots: ['src', 'scripts', 'test'].map((folder) => `<rootDir>/${folder}`),
+  modulePathIgnorePatterns: ['<rootDir>/(\\.cache|dist|ios|android|e2e)/'],
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES})`,
     '/@react-native/babel-preset/',
