@@ -1,0 +1,38 @@
+import { decode } from 'jpeg-js';
+import { readFileSync } from 'node:fs';
+
+import { placeInFrame } from '@/features/speed-limits/sign-frame';
+import { resample, type RgbImage } from '@/features/speed-limits/sign-resample';
+import { CHANNELS, FRAME_HEIGHT_PX, FRAME_WIDTH_PX } from '@/features/speed-limits/sign-tensors';
+import { messageOf } from '@/utils/errors';
+
+/** Does in Node what the resizer does on the phone's GPU: bilinear, centred between black bars. */
+export function toFrame(image: RgbImage): ArrayBuffer {
+  const { left, top, width, height } = placeInFrame(image.width, image.height);
+  const whole = {
+    x: image.width / 2,
+    y: image.height / 2,
+    width: image.width,
+    height: image.height,
+  };
+  const scaled = resample(image, whole, width, height);
+  const frame = new Uint8Array(FRAME_WIDTH_PX * FRAME_HEIGHT_PX * CHANNELS);
+  const rowBytes = width * CHANNELS;
+  for (let row = 0; row < height; row++) {
+    const line = scaled.subarray(row * rowBytes, (row + 1) * rowBytes);
+    frame.set(line, ((top + row) * FRAME_WIDTH_PX + left) * CHANNELS);
+  }
+  return frame.buffer;
+}
+
+export function readJpeg(path: string): RgbImage {
+  try {
+    const { data, width, height } = decode(readFileSync(path), {
+      useTArray: true,
+      formatAsRGBA: false,
+    });
+    return { pixels: data, width, height };
+  } catch (cause) {
+    throw new Error(`cannot read ${path} as a JPEG: ${messageOf(cause)}`, { cause });
+  }
+}

@@ -1,0 +1,45 @@
+import { CELL_COLUMNS, CELL_PX, CELL_VALUES } from './sign-tensors';
+
+/** A centre and a size in frame pixels, with the finder's logit. */
+export type SignBox = { x: number; y: number; width: number; height: number; logit: number };
+
+/** Low, as the reader has the last word: about 0.18 as a probability. */
+const MIN_LOGIT = -1.5;
+
+/** Bounds a frame's work: each box costs a crop in JavaScript and a run of the reader. */
+export const MAX_SIGNS = 6;
+
+function isSameSign(one: SignBox, other: SignBox): boolean {
+  'worklet';
+  return (
+    Math.abs(one.x - other.x) * 2 < Math.max(one.width, other.width) &&
+    Math.abs(one.y - other.y) * 2 < Math.max(one.height, other.height)
+  );
+}
+
+/** The finder's likeliest boxes, best first and one for each sign. */
+export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
+  'worklet';
+  const cells = new Float32Array(finderOutput);
+  const proposed: SignBox[] = [];
+  for (let at = 0; at < cells.length; at += CELL_VALUES) {
+    if (cells[at] > MIN_LOGIT) {
+      const cell = at / CELL_VALUES;
+      proposed.push({
+        x: ((cell % CELL_COLUMNS) + 0.5 + cells[at + 1]) * CELL_PX,
+        y: (Math.floor(cell / CELL_COLUMNS) + 0.5 + cells[at + 2]) * CELL_PX,
+        width: Math.exp(cells[at + 3]) * CELL_PX,
+        height: Math.exp(cells[at + 4]) * CELL_PX,
+        logit: cells[at],
+      });
+    }
+  }
+  proposed.sort((one, other) => other.logit - one.logit);
+
+  const kept: SignBox[] = [];
+  for (const box of proposed) {
+    if (kept.length === MAX_SIGNS) break;
+    if (!kept.some((better) => isSameSign(better, box))) kept.push(box);
+  }
+  return kept;
+}

@@ -1,0 +1,43 @@
+// What the two models take and give. sign-model/contract.py states the same for training.
+
+/** One upright RGB frame, interleaved, a byte a channel. */
+export const FRAME_WIDTH_PX = 1280;
+export const FRAME_HEIGHT_PX = 960;
+export const CHANNELS = 3;
+
+/** Black bars keep the roadside of a landscape mount, and high signs of a portrait one, in view. */
+export const FRAME_SCALE_MODE = 'contain';
+
+/** The finder gives each cell a logit, its sign's offset in x and y, and its log width and height. */
+export const CELL_PX = 16;
+export const CELL_VALUES = 5;
+export const CELL_COLUMNS = FRAME_WIDTH_PX / CELL_PX;
+export const CELL_ROWS = FRAME_HEIGHT_PX / CELL_PX;
+
+/** The reader sees a sign's box, widened by the margin and stretched to a square. */
+export const CROP_PX = 48;
+export const CROP_MARGIN = 1.2;
+
+export type SignShape = 'round' | 'rectangular';
+export type SignClass = { value: number; shape: SignShape };
+
+const inStepsOfFive = (shape: SignShape, first: number, last: number): SignClass[] =>
+  Array.from({ length: (last - first) / 5 + 1 }, (_, step) => ({ value: first + 5 * step, shape }));
+
+/** The reader gives a probability for each of these. The first stands for anything but a limit. */
+export const SIGN_CLASSES: (SignClass | null)[] = [
+  null,
+  ...inStepsOfFive('round', 5, 130),
+  ...inStepsOfFive('rectangular', 10, 85),
+];
+
+/** Each model has one uint8 input and one float32 output, of these shapes. */
+export const SIGN_TENSORS = {
+  finder: {
+    input: [1, FRAME_HEIGHT_PX, FRAME_WIDTH_PX, CHANNELS],
+    output: [1, CELL_ROWS, CELL_COLUMNS, CELL_VALUES],
+  },
+  reader: { input: [1, CROP_PX, CROP_PX, CHANNELS], output: [1, SIGN_CLASSES.length] },
+};
+
+export type SignModelName = keyof typeof SIGN_TENSORS;
