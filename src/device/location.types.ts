@@ -5,13 +5,18 @@ import type { Cancel } from '@/utils/observable';
 export type RawFix = LatLon & {
   /** When the fix was made, not when it arrived. */
   atSec: number;
+  /** Android cannot tell unknown from standing, and gives 0 for both. */
   speedMps: number | null;
   headingDeg: number | null;
   accuracyM: number | null;
 };
 
 export type LocationSource = {
-  /** With `background`, fixes go on while the app is out of sight. Never asks for permission. */
+  /**
+   * A plain watch serves the foreground. A `background` watch runs beside it, must be started in
+   * the foreground, and may repeat its fixes. After an error a watch may be dead. Never asks for
+   * permission.
+   */
   watch(
     options: { background: boolean },
     onFix: (fix: RawFix) => void,

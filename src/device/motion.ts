@@ -1,7 +1,29 @@
+import { Accelerometer } from 'expo-sensors';
+import { Platform } from 'react-native';
+
 import type { Clock } from '@/utils/clock';
 
 import type { MotionSource } from './motion.types';
+import { createSensorTime } from './sensor-time';
 
-export function createMotionSource(_clock: Clock): MotionSource {
-  return { watch: () => () => {} };
+/** Android drops every sample within the interval, so asking for 20 ms gives less than 50 Hz. */
+const INTERVAL_MS = 10;
+const STANDARD_GRAVITY_MPS2 = 9.80665;
+
+export function createMotionSource(clock: Clock): MotionSource {
+  // Both platforms report in g, with opposite signs.
+  const scale = Platform.OS === 'ios' ? -STANDARD_GRAVITY_MPS2 : STANDARD_GRAVITY_MPS2;
+  return {
+    watch(onSample, onError) {
+      const timeOf = createSensorTime(clock);
+      Accelerometer.setUpdateInterval(INTERVAL_MS);
+      const subscription = Accelerometer.addListener(({ x, y, z, timestamp }) =>
+        onSample({ atSec: timeOf(timestamp), x: x * scale, y: y * scale, z: z * scale }),
+      );
+      Accelerometer.isAvailableAsync().then((available) => {
+        if (!available) onError(new Error('This phone has no accelerometer'));
+      }, onError);
+      return () => subscription.remove();
+    },
+  };
 }
