@@ -1,0 +1,104 @@
+import { EARTH_RADIUS_M, type LatLon, RAD_PER_DEG, turnDeg } from '@/utils/geo';
+
+export type Size = { width: number; height: number };
+export type Pixel = { x: number; y: number };
+
+/** A north-up Web Mercator view, as the phones' own maps are. */
+export type Viewport = Size & {
+  center: LatLon;
+  /** Pixels to a degree of longitude. */
+  scale: number;
+};
+
+const MAX_LAT_DEG = 85;
+const M_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
+/** A fitted view spans at least this, so that a standing car's drift does not fill it. */
+const MIN_FIT_M = 200;
+const MIN_M_PER_PX = 0.15;
+
+/** Mercator's northing, in the same degrees as longitude. */
+function northing(lat: number): number {
+  const bounded = Math.max(-MAX_LAT_DEG, Math.min(MAX_LAT_DEG, lat));
+  return Math.asinh(Math.tan(bounded * RAD_PER_DEG)) / RAD_PER_DEG;
+}
+
+function latOf(north: number): number {
+  return Math.atan(Math.sinh(north * RAD_PER_DEG)) / RAD_PER_DEG;
+}
+
+function metresPerDeg(lat: number): number {
+  return M_PER_DEG * Math.cos(Math.min(MAX_LAT_DEG, Math.abs(lat)) * RAD_PER_DEG);
+}
+
+export function metresPerPx({ center, scale }: Viewport): number {
+  return metresPerDeg(center.lat) / scale;
+}
+
+export function toPixel({ center, scale, width, height }: Viewport, place: LatLon): Pixel {
+  return {
+    x: width / 2 + turnDeg(center.lon, place.lon) * scale,
+    y: height / 2 - (northing(place.lat) - northing(center.lat)) * scale,
+  };
+}
+
+export function toPlace({ center, scale, width, height }: Viewport, { x, y }: Pixel): LatLon {
+  return {
+    lat: latOf(northing(center.lat) - (y - height / 2) / scale),
+    lon: turnDeg(0, center.lon + (x - width / 2) / scale),
+  };
+}
+
+export function isInView(viewport: Viewport, place: LatLon, insetPx = 0): boolean {
+  const { x, y } = toPixel(viewport, place);
+  return Math.min(x, y, viewport.width - x, viewport.height - y) >= insetPx;
+}
+
+/** `spanM` across its shorter side. */
+export function viewAround(center: LatLon, size: Size, spanM: number): Viewport {
+  const scale = (Math.min(size.width, size.height) * metresPerDeg(center.lat)) / spanM;
+  return { width: size.width, height: size.height, center, scale };
+}
+
+/** Shows all of `places`, of which there is at least one, `paddingPx` clear of the edges. */
+export function fitView(places: LatLon[], size: Size, paddingPx: number): Viewport {
+  const firstLon = places[0].lon;
+  let [west, east, south, north] = [0, 0, Infinity, -Infinity];
+  for (const { lat, lon } of places) {
+    const eastward = turnDeg(firstLon, lon);
+    west = Math.min(west, eastward);
+    east = Math.max(east, eastward);
+    south = Math.min(south, lat);
+    north = Math.max(north, lat);
+  }
+  const [bottom, top] = [northing(south), northing(north)];
+  const center = { lat: latOf((bottom + top) / 2), lon: turnDeg(0, firstLon + (west + east) / 2) };
+  const room = (sidePx: number): number => Math.max(sidePx - 2 * paddingPx, sidePx / 3);
+  const closest = viewAround(center, size, MIN_FIT_M);
+  return {
+    ...closest,
+    scale: Math.min(
+      closest.scale,
+      room(size.width) / (east - west),
+      room(size.height) / (top - bottom),
+    ),
+  };
+}
+
+export function panned(viewport: Viewport, dx: number, dy: number): Viewport {
+  const middle = { x: viewport.width / 2 - dx, y: viewport.height / 2 - dy };
+  return { ...viewport, center: toPlace(viewport, middle) };
+}
+
+/** What lies under `focus` stays there. Stops at the whole world and at street level. */
+export function zoomed(viewport: Viewport, factor: number, focus?: Pixel): Viewport {
+  const { width, height, center } = viewport;
+  const closest = metresPerDeg(center.lat) / MIN_M_PER_PX;
+  const scale = Math.max(width / 360, Math.min(closest, viewport.scale * factor));
+  if (!focus) return { ...viewport, scale };
+  const shift = 1 - scale / viewport.scale;
+  return panned(
+    { ...viewport, scale },
+    (focus.x - width / 2) * shift,
+    (focus.y - height / 2) * shift,
+  );
+}
