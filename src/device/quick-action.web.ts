@@ -1,0 +1,2 @@
+/** A page has no icon on the home screen. */
+export function offerQuickAction(): void {}

@@ -1,0 +1,107 @@
+import { AppState, Linking, Platform } from 'react-native';
+
+import { createEmitter } from '@/utils/observable';
+
+import { beforeEachTest } from './reset';
+
+/**
+ * The operating system around the app. This file stands in for AppState and the local PhoneState
+ * module, and holds what the fakes of the small Expo libraries read and write.
+ */
+export const fakePhone = {
+  /** Home or the lock button. iOS passes through `inactive`. */
+  leave() {
+    fakePhone.cover();
+    setAppState('background');
+  },
+  /** Control Centre on iOS, a permission dialog on Android. */
+  cover: () => setAppState(Platform.OS === 'ios' ? 'inactive' : 'background'),
+  comeBack: () => setAppState('active'),
+  setCall: (inCall) => setConditions({ inCall }),
+  /** 'nominal', 'fair', 'serious' or 'critical'. */
+  setHeat: (heat) => setConditions({ heat }),
+  /** 'UNKNOWN', 'UNPLUGGED', 'CHARGING', 'FULL' or 'NOT_CHARGING'. */
+  setBattery(battery) {
+    fakePhone.battery = battery;
+    if (!isSuspended()) fakePhone.events.battery.emit(battery);
+  },
+  /** iOS takes the background time back. */
+  expireBackgroundTime() {
+    fakePhone.hasBackgroundTime = false;
+  },
+  /** What the driver sees: Android's window override, or else the system's level. */
+  get brightness() {
+    return fakePhone.windowBrightness ?? fakePhone.systemBrightness;
+  },
+  get awake() {
+    return fakePhone.awakeTags.size > 0;
+  },
+};
+
+beforeEachTest(() => {
+  AppState.currentState = 'active';
+  Object.assign(fakePhone, {
+    events: {
+      appState: createEmitter(),
+      conditions: createEmitter(),
+      battery: createEmitter(),
+      quickAction: createEmitter(),
+    },
+    conditions: { inCall: false, heat: 'nominal' },
+    battery: 'CHARGING',
+    region: 'DE',
+    systemBrightness: 0.7,
+    windowBrightness: null,
+    awakeTags: new Set(),
+    /** The alarms that were heard, by name. */
+    sounds: [],
+    haptics: [],
+    /** Every mode that was set, in order. */
+    audioModes: [],
+    hasBackgroundTime: false,
+    excludedFromBackup: [],
+    settingsOpened: 0,
+    quickActions: [],
+    /** The id of the quick action that opens the app; set it before the app starts. */
+    launchShortcut: null,
+  });
+});
+
+/** An Expo or React Native subscription to one of `fakePhone.events`. */
+export const listenTo = (event, listener) => ({
+  remove: fakePhone.events[event].subscribe(listener),
+});
+
+const isSuspended = () =>
+  Platform.OS === 'ios' && AppState.currentState === 'background' && !fakePhone.hasBackgroundTime;
+
+function setAppState(state) {
+  if (state === AppState.currentState) return;
+  AppState.currentState = state;
+  fakePhone.events.appState.emit(state);
+}
+
+function setConditions(change) {
+  fakePhone.conditions = { ...fakePhone.conditions, ...change };
+  if (!isSuspended()) fakePhone.events.conditions.emit(fakePhone.conditions);
+}
+
+AppState.addEventListener = (type, listener) =>
+  type === 'change' ? listenTo('appState', listener) : { remove() {} };
+
+Linking.openSettings = async () => void fakePhone.settingsOpened++;
+
+globalThis.expo.modules.PhoneState = {
+  addListener: listenTo,
+  readConditions: async () => fakePhone.conditions,
+  async takeShortcut() {
+    const id = fakePhone.launchShortcut;
+    fakePhone.launchShortcut = null;
+    return id;
+  },
+  ...(Platform.OS === 'ios' && {
+    beginBackgroundTime: () => void (fakePhone.hasBackgroundTime = true),
+    endBackgroundTime: () => void (fakePhone.hasBackgroundTime = false),
+    excludeFromBackup: async (uri) => void fakePhone.excludedFromBackup.push(uri),
+  }),
+};

@@ -1,0 +1,14 @@
+import { Platform } from 'react-native';
+
+import { fakePhone } from '#test/fake-phone';
+
+export const getBrightnessAsync = async () => fakePhone.brightness;
+
+export async function setBrightnessAsync(level) {
+  fakePhone[Platform.OS === 'ios' ? 'systemBrightness' : 'windowBrightness'] = level;
+}
+
+/** Does nothing on iOS, which has no override to lift. */
+export async function restoreSystemBrightnessAsync() {
+  fakePhone.windowBrightness = null;
+}
