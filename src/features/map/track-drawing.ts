@@ -15,6 +15,10 @@ export type MapLine = { color: ThemeColor; points: LatLon[] };
 /** SVG path data, to be stroked with round caps and joins. */
 export type Stroke = { color: ThemeColor; d: string };
 
+export const LINE_PX = 4;
+/** The outline under a line is this much wider. */
+export const CASING_SHARE = 1.6;
+
 const TOLERANCE_PX = 0.4;
 /** Wider than any stroke, so that no line is seen to end at the edge of the view. */
 const OVERDRAW_PX = 32;

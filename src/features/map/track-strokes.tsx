@@ -3,9 +3,7 @@ import { G, Path } from 'react-native-svg';
 
 import type { Theme } from '@/constants/theme';
 
-import type { Stroke } from './track-drawing';
-
-const CASING_SHARE = 1.6;
+import { CASING_SHARE, type Stroke } from './track-drawing';
 
 type Props = {
   strokes: Stroke[];

@@ -4,15 +4,15 @@ import { type PackedG, readTrack } from '@/db/timeline';
 import { bearingDeg, haversineM, isTrusted, type LatLon, turnDeg } from '@/utils/geo';
 
 /** Fixes further apart than this have a hole between them, and nothing is made up inside it. */
-const MAX_BRIDGE_SEC = 3;
+export const MAX_BRIDGE_SEC = 3;
 /** A fix beside a hole stands for its own second. */
 const HOLE_EDGE_SEC = 0.5;
 /** The first and last fix reach further, as a clip begins and ends between two fixes. */
 const TRACK_EDGE_SEC = 1.5;
 const G_REACH_SEC = 0.5;
 /** Below these, a receiver's heading and the direction between two fixes are noise. */
-const MOVING_MPS = 0.5;
-const MOVED_M = 3;
+export const MOVING_MPS = 0.5;
+export const MOVED_M = 3;
 
 export const NO_GPS = 'No GPS';
 

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { Radius, Spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { MapSurface } from './map-surface';
+import type { SurfaceProps } from './map-surface.types';
+import type { MapCamera } from './use-map-camera';
+import { zoomed } from './viewport';
+
+const ZOOM_STEP = 2;
+
+type Props = Omit<SurfaceProps, 'viewport' | 'onMove'> & {
+  label: string;
+  camera: MapCamera;
+  style: StyleProp<ViewStyle>;
+};
+
+/** A map card that pans and zooms, by gesture or by button. */
+export function MovableMap({ label, camera, style, ...surface }: Props): ReactElement {
+  const theme = useTheme();
+  const { viewport, onLayout, move, refit } = camera;
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      onLayout={onLayout}
+      style={[styles.card, { backgroundColor: theme.backgroundElement }, style]}>
+      {viewport && <MapSurface {...surface} viewport={viewport} onMove={move} />}
+      <View
+        style={[styles.buttons, { backgroundColor: theme.background, borderColor: theme.border }]}>
+        <IconButton
+          icon="plus"
+          label="Zoom in on the map"
+          size={18}
+          onPress={() => move((view) => zoomed(view, ZOOM_STEP))}
+        />
+        <IconButton
+          icon="minus"
+          label="Zoom out of the map"
+          size={18}
+          onPress={() => move((view) => zoomed(view, 1 / ZOOM_STEP))}
+        />
+        <IconButton icon="map" label="Fit the map" size={18} onPress={refit} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: Radius.card, overflow: 'hidden' },
+  buttons: {
+    position: 'absolute',
+    top: Spacing.two,
+    right: Spacing.two,
+    borderRadius: Radius.control,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+});

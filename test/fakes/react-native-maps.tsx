@@ -1,0 +1,102 @@
+import Constants from 'expo-constants';
+import { Component } from 'react';
+import { Platform, View } from 'react-native';
+
+import { beforeEachTest } from '#test/reset';
+
+export const fakeMaps = {
+  /** The mounted maps and markers, each with what the native view would show. */
+  maps: [],
+  markers: [],
+  get car() {
+    return this.markers.find((marker) => marker.props.testID === 'car-marker');
+  },
+};
+
+beforeEachTest(() => Object.assign(fakeMaps, { maps: [], markers: [] }));
+
+const without = (list, item) => list.filter((other) => other !== item);
+
+export default class MapView extends Component {
+  state = { ready: false };
+  region = this.props.initialRegion;
+  renders = 0;
+  animations = 0;
+
+  componentDidMount() {
+    if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapsKey) {
+      throw new Error('API key not found.');
+    }
+    fakeMaps.maps.push(this);
+    this.setState({ ready: true }, this.props.onMapReady);
+  }
+
+  componentWillUnmount() {
+    fakeMaps.maps = without(fakeMaps.maps, this);
+  }
+
+  /** Apple's map reports no change that the app itself animated. */
+  animateToRegion(region) {
+    this.animations++;
+    if (Platform.OS === 'ios') this.region = region;
+    else this.dragTo(region);
+  }
+
+  dragTo(region) {
+    this.region = region;
+    const overMeridian = Math.abs(region.longitude) + region.longitudeDelta / 2 > 180;
+    const wrapDeg = Platform.OS === 'android' && overMeridian ? 360 : 0;
+    this.props.onRegionChangeComplete?.(
+      { ...region, longitudeDelta: region.longitudeDelta - wrapDeg },
+      {},
+    );
+  }
+
+  tap({ lat, lon }) {
+    this.props.onPress?.({ nativeEvent: { coordinate: { latitude: lat, longitude: lon } } });
+  }
+
+  render() {
+    this.renders++;
+    return <View testID="tile-map">{this.state.ready && this.props.children}</View>;
+  }
+}
+
+export class Marker extends Component {
+  coordinate = this.props.coordinate;
+
+  componentDidMount() {
+    fakeMaps.markers.push(this);
+  }
+
+  componentDidUpdate({ coordinate: before }) {
+    const now = this.props.coordinate;
+    if (now.latitude !== before.latitude || now.longitude !== before.longitude) {
+      this.coordinate = now;
+    }
+  }
+
+  componentWillUnmount() {
+    fakeMaps.markers = without(fakeMaps.markers, this);
+  }
+
+  /** Apple's map ignores `rotation`. */
+  get rotationDeg() {
+    return Platform.OS === 'ios' ? 0 : (this.props.rotation ?? 0);
+  }
+
+  setCoordinates(coordinate) {
+    this.coordinate = coordinate;
+  }
+
+  redraw() {}
+
+  render() {
+    const { testID, accessibilityLabel, onPress, children } = this.props;
+    return <View {...{ testID, accessibilityLabel, onPress }}>{children}</View>;
+  }
+}
+
+export function Polyline(props) {
+  return <View testID="polyline" {...props} />;
+}
