@@ -1,0 +1,107 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import {
+  borderMap,
+  countriesAround,
+  type Country,
+  setDrivingSide,
+  type Territory,
+  territoryOf,
+} from './country';
+import { indexPlaces } from './index-places';
+import { checkMapFile, readMap } from './read-map';
+import { configFor, type EngineConfig, type Valhalla } from './valhalla';
+import { encodeMap } from './write-map';
+
+/** Raise it when a build's files change their meaning. */
+const BUILD_FORMAT = 1;
+const PLACES_FILE = 'places.sqlite';
+const MANIFEST_FILE = 'region.json';
+
+type Manifest = { countries: Territory[]; places: number; defaults: EngineConfig };
+
+export type Region = Manifest & { folder: string; placesFile: string; reused: boolean };
+
+export type BuildOptions = {
+  map: string;
+  /** Holds every build, a folder each. */
+  cache: string;
+  /** Overrules the map's borders. */
+  country?: Country;
+  /** Called when the map's borders do not say where its roads are. */
+  askCountry(): Promise<Country>;
+  progress(step: string, detail?: string): void;
+};
+
+/** Builds the road graph and the search index for a map, or finds them already built. */
+export async function buildRegion(valhalla: Valhalla, options: BuildOptions): Promise<Region> {
+  const { map, cache, country } = options;
+  await checkMapFile(map);
+  const hash = createHash('sha256').update(`${BUILD_FORMAT} ${valhalla.version}`);
+  await pipeline(createReadStream(map), hash);
+
+  await mkdir(cache, { recursive: true });
+  const folder = join(cache, `${hash.digest('hex').slice(0, 16)}-${country?.code ?? 'map'}`);
+  if (existsSync(folder)) return readRegion(folder, true);
+
+  // A build gets its name only when it is whole, so an interrupted one is never reused.
+  const work = await mkdtemp(join(cache, 'unfinished-'));
+  try {
+    const manifest = await build(valhalla, work, options);
+    await writeFile(join(work, MANIFEST_FILE), JSON.stringify(manifest));
+    await rename(work, folder).catch((error) => {
+      // Another run has finished the same build first.
+      if (!existsSync(folder)) throw error;
+    });
+    return await readRegion(folder, false);
+  } finally {
+    await rm(work, { recursive: true, force: true });
+  }
+}
+
+async function readRegion(folder: string, reused: boolean): Promise<Region> {
+  const manifest: Manifest = JSON.parse(await readFile(join(folder, MANIFEST_FILE), 'utf8'));
+  return { ...manifest, folder, placesFile: join(folder, PLACES_FILE), reused };
+}
+
+async function build(
+  valhalla: Valhalla,
+  folder: string,
+  { map, country, askCountry, progress }: BuildOptions,
+): Promise<Manifest> {
+  const defaults = await valhalla.defaultConfig();
+  const configFile = join(folder, 'build-config.json');
+  await writeFile(configFile, JSON.stringify(configFor(defaults, folder, true)));
+  const run = (step: string, tool: string, input: string): Promise<void> => {
+    progress(step);
+    return valhalla.runTool(tool, ['-c', configFile, input], (line) => {
+      const stage = /\[INFO\] (.*)/.exec(line);
+      if (stage) progress(step, stage[1]);
+    });
+  };
+
+  const { places, roads, box } = await indexPlaces(
+    readMap(map, (share) => progress('Indexing places', `${Math.floor(share * 100)}%`)),
+    join(folder, PLACES_FILE),
+  );
+  if (roads.length === 0) throw new Error(`${map} has no roads for cars.`);
+
+  const bordersFile = join(folder, 'borders.sqlite');
+  if (!country) await run('Reading borders', 'build_admins', map);
+  let countries = country ? [] : countriesAround(roads, bordersFile);
+  if (countries.length === 0) countries = [territoryOf(country ?? (await askCountry()), box)];
+  if (countries.length === 1) {
+    const borderFile = join(folder, 'border.osm.pbf');
+    await writeFile(borderFile, encodeMap(borderMap(countries[0])));
+    await rm(bordersFile, { force: true });
+    await run('Setting the driving side', 'build_admins', borderFile);
+    setDrivingSide(bordersFile, countries[0]);
+  }
+
+  await run('Building the road graph', 'build_tiles', map);
+  return { countries, places, defaults };
+}

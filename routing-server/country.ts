@@ -1,0 +1,108 @@
+import Database from 'better-sqlite3';
+
+import type { LatLon } from '@/utils/geo';
+
+import type { Box, OsmObject } from './osm.types';
+import { wordsOf } from './words';
+
+export type Country = { code: string; name: string; drivesOnRight: boolean };
+
+/** A country, and the part of the map where its driving side holds. */
+export type Territory = Country & { box: Box };
+
+const DRIVES_ON_LEFT = new Set(
+  `AG AI AU BB BD BM BN BS BT BW CC CK CX CY DM FJ FK GB GD GG GS GY HK ID IE IM IN JE JM JP KE KI KN
+   KY LC LK LS MO MS MT MU MV MW MY MZ NA NF NP NR NU NZ PG PK PN SB SC SG SH SR SZ TC TH TK TL TO TT
+   TV TZ UG VC VG VI WS ZA ZM ZW`.split(/\s+/),
+);
+const NOT_COUNTRIES = new Set(['EU', 'EZ', 'QO', 'UN', 'XA', 'XB', 'ZZ']);
+const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+
+/** A region may hold a whole enclave's border, as Lazio does the Vatican's, and none of its own. */
+const MIN_SHARE_OF_ROADS_INSIDE = 1 / 3;
+/** An extract's roads overhang its borders. */
+const BORDER_MARGIN_DEG = 0.5;
+
+/** Takes a two-letter code or an English name. */
+export function parseCountry(text: string): Country {
+  const names = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
+  const key = (name: string): string => wordsOf(name.replace('&', 'and')).join('');
+  for (const typed of LETTERS.flatMap((first) => LETTERS.map((second) => first + second))) {
+    // Turns a former or informal code, such as UK, into today's.
+    const code = new Intl.Locale(`und-${typed}`).region ?? typed;
+    const name = NOT_COUNTRIES.has(code) ? undefined : names.of(code);
+    if (name && [key(typed), key(name)].includes(key(text))) {
+      return { code, name, drivesOnRight: !DRIVES_ON_LEFT.has(code) };
+    }
+  }
+  throw new Error(`"${text}" is not a country. Give its two-letter code, such as DE, GB or US.`);
+}
+
+export function territoryOf(country: Country, { west, south, east, north }: Box): Territory {
+  const box = {
+    west: Math.max(-180, west - BORDER_MARGIN_DEG),
+    south: Math.max(-90, south - BORDER_MARGIN_DEG),
+    east: Math.min(180, east + BORDER_MARGIN_DEG),
+    north: Math.min(90, north + BORDER_MARGIN_DEG),
+  };
+  return { ...country, box };
+}
+
+export function holds(box: Box, { lat, lon }: LatLon): boolean {
+  return lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
+}
+
+/** The countries in Valhalla's border database, or none if they leave out most of the roads. */
+export function countriesAround(roads: LatLon[], bordersFile: string): Territory[] {
+  const borders = new Database(bordersFile, { readonly: true });
+  const rows = borders
+    .prepare<[], Box & { code: string; name: string; onRight: number }>(
+      `SELECT iso_code AS code, coalesce(name_en, name) AS name, drive_on_right AS onRight,
+              xmin AS west, ymin AS south, xmax AS east, ymax AS north
+       FROM admins JOIN idx_admins_geom ON pkid = admins.rowid
+       WHERE admin_level = 2 AND iso_code IS NOT NULL`,
+    )
+    .all();
+  borders.close();
+  const inside = roads.filter((road) => rows.some((row) => holds(row, road)));
+  if (inside.length < roads.length * MIN_SHARE_OF_ROADS_INSIDE) return [];
+  return rows.map(({ code, name, onRight, ...box }) =>
+    territoryOf({ code, name, drivesOnRight: onRight === 1 }, box),
+  );
+}
+
+/** A map of one border round the whole territory. Outside any border, Valhalla drives on the left. */
+export function borderMap({ box, ...country }: Territory): OsmObject[] {
+  const { west, south, east, north } = box;
+  return [
+    { type: 'node', id: 1, lat: south, lon: west },
+    { type: 'node', id: 2, lat: south, lon: east },
+    { type: 'node', id: 3, lat: north, lon: east },
+    { type: 'node', id: 4, lat: north, lon: west },
+    { type: 'way', id: 1, refs: [1, 2, 3, 4, 1] },
+    {
+      type: 'relation',
+      id: 1,
+      members: [{ type: 'way', ref: 1, role: 'outer' }],
+      tags: {
+        type: 'boundary',
+        boundary: 'administrative',
+        admin_level: '2',
+        name: country.name,
+        'name:en': country.name,
+        'ISO3166-1': country.code,
+        'ISO3166-1:alpha2': country.code,
+      },
+    },
+  ];
+}
+
+/** Valhalla picks the side by a country's exact name, and ours may be spelt otherwise. */
+export function setDrivingSide(bordersFile: string, country: Country): void {
+  const borders = new Database(bordersFile);
+  const { changes } = borders
+    .prepare('UPDATE admins SET drive_on_right = ?')
+    .run(Number(country.drivesOnRight));
+  borders.close();
+  if (changes === 0) throw new Error(`Valhalla made no border for ${country.name}.`);
+}

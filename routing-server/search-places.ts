@@ -1,0 +1,102 @@
+import Database from 'better-sqlite3';
+
+import { haversineM, type LatLon, RAD_PER_DEG } from '@/utils/geo';
+
+import type { Place } from './place-kinds';
+import { spellingsOf, wordsOf } from './words';
+
+export type PlaceFeature = {
+  type: 'Feature';
+  geometry: { type: 'Point'; coordinates: [lon: number, lat: number] };
+  properties: Place;
+};
+
+export type PlaceSearch = {
+  find(text: string, limit: number, near?: LatLon): PlaceFeature[];
+  close(): void;
+};
+
+type Row = LatLon & { names: string; properties: string };
+type Candidate = LatLon & { names: string[]; place: Place };
+
+const CANDIDATES = 300;
+const SAME_PLACE_M = 300;
+const TYPE_BONUS: Record<Place['type'], number> = { city: 1, street: 0.4, locality: 0.2, house: 0 };
+const SAME_START_BONUS = 0.5;
+/** Each tenfold distance costs this much of a score in which a full match of the name is 4. */
+const DISTANCE_COST = 0.8;
+
+const isNumber = (word: string): boolean => /^\p{N}/u.test(word);
+const fits = (typed: string, word: string): boolean =>
+  isNumber(typed) ? word === typed : word.startsWith(typed);
+
+function score(typed: string[], { names, place, ...at }: Candidate, near?: LatLon): number {
+  const title = place.name ?? `${place.street} ${place.housenumber}`;
+  const spellings = place.name ? names : spellingsOf(title);
+  const inTitle = typed.filter((word) => spellings.some((other) => fits(word, other)));
+  const typedShare = inTitle.length / typed.length;
+  const titleShare = Math.min(1, inTitle.join('').length / (wordsOf(title).join('').length || 1));
+  const tenfolds = near ? Math.log10(1 + haversineM(near, at) / 1000) : 0;
+  const sameStart = fits(typed[0], spellings[0] ?? '') ? SAME_START_BONUS : 0;
+  return (
+    2 * typedShare + 2 * titleShare + sameStart + TYPE_BONUS[place.type] - DISTANCE_COST * tenfolds
+  );
+}
+
+/** A street is many ways, and a shop is often both a point and a building. */
+function isSame(a: Candidate, b: Candidate): boolean {
+  const [one, other] = [a.place, b.place];
+  if (one.type !== other.type || one.name !== other.name) return false;
+  if (one.type === 'street') return one.city === other.city;
+  const sameAddress = one.street === other.street && one.housenumber === other.housenumber;
+  return (one.name !== undefined || sameAddress) && haversineM(a, b) < SAME_PLACE_M;
+}
+
+export function openPlaceSearch(file: string): PlaceSearch {
+  const db = new Database(file, { readonly: true });
+  const matches = `SELECT lat, lon, places.names, properties
+    FROM words JOIN places ON places.id = words.rowid WHERE words MATCH @match`;
+  const best = db.prepare<object, Row>(`${matches} ORDER BY bm25(words, 5, 1) LIMIT ${CANDIDATES}`);
+  const nearest = db.prepare<object, Row>(
+    `${matches} ORDER BY abs(lat - @lat) + abs(lon - @lon) * @lonScale LIMIT ${CANDIDATES}`,
+  );
+
+  function ranked(typed: string[], near?: LatLon): Candidate[] {
+    if (typed.length === 0) return [];
+    // Words hold only letters and digits, so no typed text is ever read as an operator.
+    const match = typed.map((word) => `"${word}"${isNumber(word) ? '' : '*'}`).join(' ');
+    const rows = [
+      ...best.all({ match }),
+      ...(near ? nearest.all({ match, ...near, lonScale: Math.cos(near.lat * RAD_PER_DEG) }) : []),
+    ];
+    return rows
+      .map(({ lat, lon, names, properties }) => {
+        const candidate = { lat, lon, names: names.split(' '), place: JSON.parse(properties) };
+        return { ...candidate, score: score(typed, candidate, near) };
+      })
+      .sort((a, b) => b.score - a.score);
+  }
+
+  return {
+    find(text, limit, near) {
+      const typed = [...new Set(wordsOf(text))];
+      let candidates = ranked(typed, near);
+      if (candidates.length === 0 && typed.some(isNumber)) {
+        // A house number or postcode that the map lacks still leads to its street.
+        const words = typed.filter((word) => !isNumber(word) && word.length > 1);
+        candidates = ranked(words, near).filter(({ place }) => place.name);
+      }
+      const distinct: Candidate[] = [];
+      for (const candidate of candidates) {
+        if (distinct.length === limit) break;
+        if (!distinct.some((kept) => isSame(kept, candidate))) distinct.push(candidate);
+      }
+      return distinct.map(({ lat, lon, place }) => ({
+        type: 'Feature',
+        geometry: { type: 'Point', coordinates: [lon, lat] },
+        properties: place,
+      }));
+    },
+    close: () => db.close(),
+  };
+}

@@ -1,0 +1,46 @@
+import type { AddressInfo } from 'node:net';
+
+import type { LatLon } from '@/utils/geo';
+
+import { type BuildOptions, buildRegion, type Region } from './build-region';
+import { holds } from './country';
+import { createHttpApi } from './http-api';
+import { openPlaceSearch } from './search-places';
+import { configFor, type Engine, loadValhalla, NO_ROAD_THERE } from './valhalla';
+
+export type ServerOptions = BuildOptions & {
+  host: string;
+  /** 0 takes any free port. */
+  port: number;
+  allowedNames: string[];
+};
+
+export type RoutingServer = { region: Region; port: number; close(): Promise<void> };
+
+export async function startRoutingServer(options: ServerOptions): Promise<RoutingServer> {
+  const { host, port, allowedNames } = options;
+  const valhalla = loadValhalla();
+  const region = await buildRegion(valhalla, options);
+  const engine = valhalla.open(configFor(region.defaults, region.folder, false));
+  const engineWithinBorders: Engine = {
+    async route(request) {
+      const answer = await engine.route(request);
+      const [start] = (request as { locations: LatLon[] }).locations;
+      if (region.countries.some(({ box }) => holds(box, start))) return answer;
+      const message = "The driving side is unknown outside the map's borders. Use --country.";
+      throw Object.assign(new Error(message), { code: NO_ROAD_THERE });
+    },
+  };
+  const search = openPlaceSearch(region.placesFile);
+  const app = createHttpApi(engineWithinBorders, search, allowedNames);
+  app.addHook('onClose', async () => search.close());
+
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is taken. Stop what is using it, or choose another with --port.`
+        : `Cannot listen on ${host}, port ${port}: ${error.message}`,
+    );
+  });
+  return { region, port: (app.server.address() as AddressInfo).port, close: () => app.close() };
+}
