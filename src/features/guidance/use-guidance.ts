@@ -1,3 +1,5 @@
 import { serviceContext } from '@/hooks/service-context';
 
-export const [GuidanceContext, useGuidance] = serviceContext<object>('Guidance');
+import type { Guidance } from './guidance';
+
+export const [GuidanceContext, useGuidance] = serviceContext<Guidance>('Guidance');

@@ -1,0 +1,34 @@
+import { speak, stop } from 'expo-speech';
+import { Platform } from 'react-native';
+
+import type { Speech } from './speech.types';
+
+// On Android the library takes the whole tag for a language, and falls back to the phone's own.
+const LANGUAGE = Platform.OS === 'android' ? 'en' : 'en-US';
+
+export function createSpeech(): Speech {
+  let latest = 0;
+  return {
+    async say(text) {
+      const mine = ++latest;
+      // The library queues, and a queued prompt would come late.
+      await stop();
+      if (mine !== latest) return;
+      return new Promise((resolve, reject) => {
+        speak(text, {
+          language: LANGUAGE,
+          // The app's session mixes with music and is the camera's own, so iOS interrupts neither.
+          useApplicationAudioSession: true,
+          onDone: resolve,
+          onStopped: resolve,
+          // A browser reports being cut off as an error, and no platform gives a reason.
+          onError: () => (mine === latest ? reject(new Error('no voice is working')) : resolve()),
+        });
+      });
+    },
+    stop() {
+      latest++;
+      return stop();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { RawFix } from '@/device/location.types';
+import type { Units } from '@/utils/units';
+
+import type { Course } from './course';
+import { advance, estimate, type Progress, startProgress } from './progress';
+import { prompt, SILENT_VOICE, type Voice } from './prompts';
+
+/** All that guidance knows about a drive, and what it has just said. */
+export type Following = { progress: Progress; voice: Voice; spoken: string | null };
+
+export function startFollowing(...start: Parameters<typeof startProgress>): Following {
+  return { progress: startProgress(...start), voice: SILENT_VOICE, spoken: null };
+}
+
+/** Guidance: a pure function of the route, its last state and a fix. A poor fix prompts nothing. */
+export function follow(course: Course, state: Following, fix: RawFix, units: Units): Following {
+  const progress = advance(course, state.progress, fix);
+  if (progress.basis === 'estimate') return { progress, voice: state.voice, spoken: null };
+  const { voice, spoken } = prompt(course, progress, state.voice, units, fix.atSec);
+  return { progress, voice, spoken };
+}
+
+/** The same for a moment without a fix, as in a tunnel. */
+export function followBlind(
+  course: Course,
+  state: Following,
+  atSec: number,
+  units: Units,
+): Following {
+  const progress = estimate(course, state.progress, atSec);
+  return { progress, ...prompt(course, progress, state.voice, units, atSec) };
+}

@@ -1,0 +1,101 @@
+import axios, { type AxiosRequestConfig } from 'axios';
+
+import type { Core } from '@/features/core';
+import { messageOf } from '@/utils/errors';
+import { BYTES_PER_MB } from '@/utils/units';
+
+import { readPlaceAnswer } from './place-answer';
+import { MAX_ANSWER_MB, readRouteAnswer, routeRefusal } from './route-answer';
+import { OFFLINE_MESSAGE, RoutingError } from './routing-error';
+import type { RoutingService } from './routing.types';
+import { readServerAddress } from './server-address';
+import type { Servers } from './servers';
+
+const TIMEOUT_SEC = 8;
+const MAX_RESULTS = 12;
+/** Search only ranks by nearness, so it is told the position to about a kilometre. */
+const NEAR_DIGITS = 2;
+
+const unreachable = (detail: string): RoutingError =>
+  new RoutingError('unreachable', OFFLINE_MESSAGE, detail);
+
+function baseUrl(typed: string): string {
+  const { url, problem } = readServerAddress(typed);
+  if (url) return url;
+  throw new RoutingError('noServer', OFFLINE_MESSAGE, problem ?? 'No routing server is set.');
+}
+
+/** Valhalla's `POST /route` and Photon's `GET /api`, on the servers that `servers` names. */
+export function createHttpRouting(
+  { clock, newId }: Pick<Core, 'clock' | 'newId'>,
+  servers: () => Servers,
+): RoutingService {
+  async function ask(request: AxiosRequestConfig, signal?: AbortSignal): Promise<unknown> {
+    const controller = new AbortController();
+    let reason: RoutingError | undefined;
+    const giveUp = (error: RoutingError): void => {
+      reason = error;
+      controller.abort();
+    };
+    signal?.addEventListener('abort', () => controller.abort());
+    // axios's own timeout and size limit differ between its adapters; these hold on all of them.
+    const cancelTimer = clock.after(TIMEOUT_SEC, () =>
+      giveUp(unreachable(`The server did not answer within ${TIMEOUT_SEC} s.`)),
+    );
+    const { status, data } = await axios
+      .request({
+        ...request,
+        signal: controller.signal,
+        maxRedirects: 0,
+        proxy: false,
+        validateStatus: null,
+        onDownloadProgress({ loaded, total = 0 }) {
+          if (Math.max(loaded, total) <= MAX_ANSWER_MB * BYTES_PER_MB) return;
+          giveUp(new RoutingError('tooLarge', `The server’s answer is over ${MAX_ANSWER_MB} MB.`));
+        },
+      })
+      .catch((error) => {
+        throw reason ?? unreachable(`The server could not be reached (${messageOf(error)}).`);
+      })
+      .finally(cancelTimer);
+    if (reason) throw reason;
+    if (status === 200) return data;
+    throw routeRefusal(data) ?? unreachable(`The server refused with HTTP ${status}.`);
+  }
+
+  return {
+    async search(text, { near, signal } = {}) {
+      const { routingUrl, searchUrl } = servers();
+      const params = {
+        q: text,
+        limit: MAX_RESULTS,
+        lat: near?.lat.toFixed(NEAR_DIGITS),
+        lon: near?.lon.toFixed(NEAR_DIGITS),
+      };
+      const url = `${baseUrl(searchUrl || routingUrl)}/api`;
+      return readPlaceAnswer(await ask({ url, params }, signal));
+    },
+
+    async route(from, to) {
+      const heading = from.headingDeg === undefined ? undefined : Math.round(from.headingDeg) % 360;
+      const answer = await ask({
+        method: 'POST',
+        url: `${baseUrl(servers().routingUrl)}/route`,
+        // Valhalla reads any body as JSON, and a browser sends plain text without a preflight.
+        headers: { 'Content-Type': 'text/plain' },
+        data: JSON.stringify({
+          locations: [
+            { lat: from.lat, lon: from.lon, heading },
+            { lat: to.lat, lon: to.lon },
+          ],
+          costing: 'auto',
+          format: 'osrm',
+          shape_format: 'polyline6',
+          language: 'en-US',
+        }),
+      });
+      const plan = readRouteAnswer(answer);
+      return { ...plan, id: newId(), destName: to.name, destLat: to.lat, destLon: to.lon };
+    },
+  };
+}

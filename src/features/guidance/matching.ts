@@ -1,0 +1,218 @@
+import type { RawFix } from '@/device/location.types';
+import { RAD_PER_DEG } from '@/utils/geo';
+
+import { clamp, type Edge, edgesNear, type RouteLine } from './route-line';
+
+/** A fix further than this from the line is not on it. */
+export const CORRIDOR_M = 50;
+/** Below this a receiver's heading is noise. */
+export const MOVING_MPS = 2;
+
+const FIX_SIGMA_M = 6;
+const SPEED_SIGMA_MPS = 1;
+const UNKNOWN_SPEED_MPS = 8;
+const TOP_SPEED_MPS = 70;
+/** How fast speed and position become uncertain, as variance a second. */
+const SPEED_WANDER = 1.5;
+const OFFSET_WANDER = 3;
+/** The share of a fix's sideways error that is taken for drift, and how long drift lasts. */
+const DRIFT_GAIN = 0.3;
+const DRIFT_SEC = 20;
+const DRIFT_SIGMA_M = 25;
+/** Over a hole in the fixes, speed returns to its recent mean in about this time. */
+const CRUISE_SEC = 30;
+
+// Costs are negative log likelihoods.
+const MISS_COST = 8;
+const OPPOSITE_HEADING_COST = 6;
+const TURN_ROUND_COST = 9;
+const BACKWARDS_COST = 0.4;
+/** More than two misses, so a place elsewhere on the route needs several fixes to win. */
+const JUMP_COST = 20;
+const DROP_COST = 28;
+
+const MAX_GUESSES = 8;
+const SAME_GUESS_M = 15;
+
+/** One account of where on the line the car is: a Kalman filter over offset and speed. */
+export type Guess = {
+  offsetM: number;
+  speedMps: number;
+  cruiseMps: number;
+  /** -1 while driving the line backwards. */
+  sense: 1 | -1;
+  offsetVariance: number;
+  covariance: number;
+  speedVariance: number;
+  /** The receiver's slowly changing error. */
+  driftEastM: number;
+  driftNorthM: number;
+  /** From the latest fix to the line here, or null when this guess takes that fix for a stray. */
+  gapM: number | null;
+  /** Over that of the best guess. */
+  cost: number;
+};
+
+export function guessAt(offsetM: number, sigmaM: number, cost = 0): Guess {
+  return {
+    offsetM,
+    speedMps: UNKNOWN_SPEED_MPS,
+    cruiseMps: 0,
+    sense: 1,
+    offsetVariance: sigmaM ** 2,
+    covariance: 0,
+    speedVariance: UNKNOWN_SPEED_MPS ** 2,
+    driftEastM: 0,
+    driftNorthM: 0,
+    gapM: null,
+    cost,
+  };
+}
+
+/** Where the guess expects the car after `sec`, given the speed that the fix reports. */
+function predict(guess: Guess, sec: number, fix: RawFix): Guess {
+  const kept = Math.exp(-sec / CRUISE_SEC);
+  const cruiseMps = guess.cruiseMps || guess.speedMps;
+  const excessMps = guess.speedMps - cruiseMps;
+  let travelM = cruiseMps * sec + excessMps * CRUISE_SEC * (1 - kept);
+  let speedMps = cruiseMps + excessMps * kept;
+  let offsetVariance =
+    guess.offsetVariance +
+    sec * (2 * guess.covariance + sec * guess.speedVariance + OFFSET_WANDER) +
+    (SPEED_WANDER * sec ** 3) / 3;
+  let covariance = guess.covariance + sec * guess.speedVariance + (SPEED_WANDER * sec ** 2) / 2;
+  let speedVariance = guess.speedVariance + SPEED_WANDER * sec;
+  // Android reports an unknown speed as 0, so only the positions can show that the car stands.
+  if (fix.speedMps) {
+    const spread = speedVariance + SPEED_SIGMA_MPS ** 2;
+    const surprise = (fix.speedMps - speedMps) / spread;
+    travelM += covariance * surprise;
+    speedMps += speedVariance * surprise;
+    offsetVariance -= covariance ** 2 / spread;
+    covariance *= 1 - speedVariance / spread;
+    speedVariance *= 1 - speedVariance / spread;
+  }
+  const fade = Math.exp(-sec / DRIFT_SEC);
+  return {
+    offsetM: guess.offsetM + guess.sense * Math.max(0, travelM),
+    speedMps,
+    cruiseMps: guess.cruiseMps,
+    sense: guess.sense,
+    offsetVariance,
+    covariance,
+    speedVariance,
+    driftEastM: guess.driftEastM * fade,
+    driftNorthM: guess.driftNorthM * fade,
+    gapM: null,
+    cost: guess.cost + (guess.sense < 0 ? BACKWARDS_COST : 0),
+  };
+}
+
+/** The guess, corrected on the assumption that the fix was made on this edge. */
+function correct(guess: Guess, edge: Edge, fix: RawFix): Guess {
+  const fixVariance = Math.max(FIX_SIGMA_M, (fix.accuracyM ?? 0) / 2) ** 2;
+  const gain = guess.offsetVariance / (guess.offsetVariance + fixVariance);
+  const eastM = -guess.driftEastM - edge.eastM;
+  const northM = -guess.driftNorthM - edge.northM;
+  const seenM = eastM * edge.east + northM * edge.north;
+  const sideM = eastM * edge.north - northM * edge.east;
+  const expectedM = guess.offsetM - edge.offsetM;
+  const alongM = clamp(expectedM + gain * (seenM - expectedM), 0, edge.lengthM);
+  const shiftM = alongM - expectedM;
+
+  // Heavy tails: a receiver's large errors are far more common than a bell curve allows.
+  const misfit =
+    shiftM ** 2 / guess.offsetVariance + ((seenM - alongM) ** 2 + sideM ** 2) / fixVariance;
+  let cost = 4 * Math.log1p(misfit / 8) - Math.log(1 - gain) / 2;
+  cost += (guess.driftEastM ** 2 + guess.driftNorthM ** 2) / (2 * DRIFT_SIGMA_M ** 2);
+  if (fix.headingDeg !== null && (fix.speedMps ?? guess.speedMps) >= MOVING_MPS) {
+    const heading = fix.headingDeg * RAD_PER_DEG;
+    const agreement =
+      guess.sense * (Math.sin(heading) * edge.east + Math.cos(heading) * edge.north);
+    cost += (OPPOSITE_HEADING_COST * (1 - agreement)) / 2;
+  }
+
+  const speedPerM = guess.covariance / guess.offsetVariance;
+  const speedMps = clamp(guess.speedMps + speedPerM * guess.sense * shiftM, 0, TOP_SPEED_MPS);
+  const cruiseMps = guess.cruiseMps || speedMps;
+  return {
+    offsetM: edge.offsetM + alongM,
+    speedMps,
+    cruiseMps: cruiseMps + (speedMps - cruiseMps) / CRUISE_SEC,
+    sense: guess.sense,
+    offsetVariance: guess.offsetVariance * (1 - gain),
+    covariance: guess.covariance * (1 - gain),
+    speedVariance: guess.speedVariance - speedPerM * guess.covariance * gain,
+    driftEastM: guess.driftEastM + DRIFT_GAIN * sideM * edge.north,
+    driftNorthM: guess.driftNorthM - DRIFT_GAIN * sideM * edge.east,
+    gapM: edge.gapM,
+    cost: guess.cost + cost,
+  };
+}
+
+/** Every way in which a guess can explain the fix, a stray included. */
+function branch(line: RouteLine, guess: Guess, sec: number, fix: RawFix, into: Guess[]): void {
+  const expected = predict(guess, sec, fix);
+  const reachM = 4 * Math.sqrt(expected.offsetVariance) + SAME_GUESS_M;
+  // However long the hole, the car has not gone back over it.
+  const backM = Math.min(reachM, Math.abs(expected.offsetM - guess.offsetM) + CORRIDOR_M);
+  const fromM = expected.offsetM - (guess.sense > 0 ? backM : reachM);
+  const toM = expected.offsetM + (guess.sense > 0 ? reachM : backM);
+  for (const edge of edgesNear(line, fix, CORRIDOR_M, fromM, toM)) {
+    into.push(correct(expected, edge, fix));
+  }
+  expected.cost += MISS_COST;
+  into.push(expected);
+}
+
+/** Wherever else the line passes the fix. Of equal places, the next one ahead is the likeliest. */
+function elsewhere(line: RouteLine, fix: RawFix, progressM: number, cost: number): Guess[] {
+  return edgesNear(line, fix, CORRIDOR_M).flatMap((edge) => {
+    const jumpM = edge.nearestM - progressM;
+    const jumpCost = JUMP_COST + Math.log1p(Math.abs(jumpM) / 1000) / 2 + (jumpM < 0 ? 2 : 0);
+    const guess = predict(guessAt(edge.nearestM, FIX_SIGMA_M, cost + jumpCost), 0, fix);
+    return [correct(guess, edge, fix), correct({ ...guess, sense: -1 }, edge, fix)];
+  });
+}
+
+/** The likeliest distinct guesses, best first. */
+function prune(guesses: Guess[]): Guess[] {
+  guesses.sort((a, b) => a.cost - b.cost);
+  const kept: Guess[] = [];
+  for (const guess of guesses) {
+    if (kept.length === MAX_GUESSES || guess.cost > guesses[0].cost + DROP_COST) break;
+    const repeats = kept.some(
+      (other) =>
+        other.sense === guess.sense && Math.abs(other.offsetM - guess.offsetM) < SAME_GUESS_M,
+    );
+    if (!repeats) kept.push(guess);
+  }
+  return kept;
+}
+
+/**
+ * Takes in a fix made `sec` after the last. Each guess looks only at the stretch that the car can
+ * have reached, so the work does not grow with the route. The whole line is searched only while
+ * the best guess fails to explain the fixes.
+ */
+export function match(
+  line: RouteLine,
+  guesses: Guess[],
+  sec: number,
+  fix: RawFix,
+  progressM: number,
+): Guess[] {
+  const branches: Guess[] = [];
+  for (const guess of guesses) branch(line, guess, sec, fix, branches);
+  const [leader] = guesses;
+  const sense = leader.sense > 0 ? -1 : 1;
+  branch(line, { ...leader, sense, cost: TURN_ROUND_COST }, sec, fix, branches);
+
+  let kept = prune(branches);
+  if (kept[0].gapM === null || kept[0].sense < 0) {
+    kept = prune([...kept, ...elsewhere(line, fix, progressM, kept[0].cost)]);
+  }
+  const bestCost = kept[0].cost;
+  for (const guess of kept) guess.cost -= bestCost;
+  return kept;
+}

@@ -1,0 +1,87 @@
+import { EARTH_RADIUS_M, haversineM, type LatLon, RAD_PER_DEG, turnDeg } from '@/utils/geo';
+
+const M_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
+
+/** A route's points with the distance along it to each. */
+export type RouteLine = { points: LatLon[]; offsetsM: number[]; totalM: number };
+
+/** One straight piece of the line, in metres east and north of a position. */
+export type Edge = {
+  offsetM: number;
+  lengthM: number;
+  /** Where it starts. */
+  eastM: number;
+  northM: number;
+  /** Its direction, as a unit vector. */
+  east: number;
+  north: number;
+  /** From the position to the nearest point on it, and that point's offset. */
+  gapM: number;
+  nearestM: number;
+};
+
+export function measureLine(points: LatLon[]): RouteLine {
+  let totalM = 0;
+  const offsetsM = points.map((point, i) => (totalM += i && haversineM(points[i - 1], point)));
+  return { points, offsetsM, totalM };
+}
+
+export function clamp(value: number, low: number, high: number): number {
+  return Math.max(low, Math.min(high, value));
+}
+
+/** The last index whose offset is at most `offsetM`, or 0. */
+export function indexAt(offsetsM: number[], offsetM: number): number {
+  let low = 0;
+  let high = offsetsM.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (offsetsM[middle] <= offsetM) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** The edges between two offsets that pass within `radiusM` of a position, in order. */
+export function edgesNear(
+  { points, offsetsM }: RouteLine,
+  at: LatLon,
+  radiusM: number,
+  fromM = 0,
+  toM = Infinity,
+): Edge[] {
+  const mPerLon = M_PER_DEG * Math.cos(at.lat * RAD_PER_DEG);
+  const edges: Edge[] = [];
+  const last = points.length - 1;
+  for (let i = Math.min(indexAt(offsetsM, fromM), last - 1); i >= 0 && i < last; i++) {
+    const offsetM = offsetsM[i];
+    if (offsetM > toM) break;
+    const lengthM = offsetsM[i + 1] - offsetM;
+    if (lengthM === 0) continue;
+    const start = points[i];
+    const end = points[i + 1];
+    const eastM = turnDeg(at.lon, start.lon) * mPerLon;
+    const northM = (start.lat - at.lat) * M_PER_DEG;
+    const east = (turnDeg(start.lon, end.lon) * mPerLon) / lengthM;
+    const north = ((end.lat - start.lat) * M_PER_DEG) / lengthM;
+    const alongM = clamp(-(eastM * east + northM * north), 0, lengthM);
+    const gapM = Math.sqrt((eastM + east * alongM) ** 2 + (northM + north * alongM) ** 2);
+    if (gapM <= radiusM) {
+      edges.push({
+        offsetM,
+        lengthM,
+        eastM,
+        northM,
+        east,
+        north,
+        gapM,
+        nearestM: offsetM + alongM,
+      });
+    } else if (gapM > 3 * radiusM) {
+      // The line cannot come nearer faster than it runs, so a far stretch is skipped unseen. Half
+      // the bound allows for the flat projection's error a long way off.
+      i = Math.max(i, indexAt(offsetsM, offsetM + (gapM - radiusM) / 2) - 1);
+    }
+  }
+  return edges;
+}

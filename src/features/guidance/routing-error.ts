@@ -1,0 +1,19 @@
+export const OFFLINE_MESSAGE = 'Navigation needs a connection; recording continues.';
+
+export type RoutingFault =
+  'noServer' | 'unreachable' | 'badAnswer' | 'tooLarge' | 'noRoad' | 'endsShort';
+
+/** The message is for the driver. `detail` names the cause behind a general message. */
+export class RoutingError extends Error {
+  constructor(
+    readonly fault: RoutingFault,
+    message: string,
+    readonly detail?: string,
+  ) {
+    super(message);
+  }
+}
+
+export function hasFault(error: unknown, ...faults: RoutingFault[]): error is RoutingError {
+  return error instanceof RoutingError && faults.includes(error.fault);
+}

@@ -1,0 +1,23 @@
+import type { Instruction, recentDestinations, routes } from '@/db/schema';
+import type { LatLon } from '@/utils/geo';
+
+export type Place = Omit<typeof recentDestinations.$inferSelect, 'chosenAtMs'>;
+
+export type RouteInstruction = Instruction & {
+  /** How far the arrow bends, clockwise. On a roundabout: from the way in to the way out. */
+  bendDeg?: number;
+  leftHandTraffic?: boolean;
+};
+
+/** `destLat` and `destLon` are the place asked for, which may lie beyond the line's end. */
+export type Route = Omit<typeof routes.$inferSelect, 'instructions'> & {
+  instructions: RouteInstruction[];
+};
+
+export type Origin = LatLon & { headingDeg?: number };
+
+/** Both calls reject with a `RoutingError`. */
+export type RoutingService = {
+  search(text: string, options?: { near?: LatLon; signal?: AbortSignal }): Promise<Place[]>;
+  route(from: Origin, to: Place): Promise<Route>;
+};
