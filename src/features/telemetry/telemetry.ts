@@ -1,23 +1,142 @@
-import type { LocationSource } from '@/device/location.types';
-import type { MotionSource } from '@/device/motion.types';
+import type { LocationSource, RawFix } from '@/device/location.types';
+import type { Acceleration, MotionSource } from '@/device/motion.types';
 import type { Core } from '@/features/core';
-import { createEmitter, createObservable } from '@/utils/observable';
+import { createHolds, createToggle } from '@/utils/holds';
+import { type Cancel, createEmitter, createObservable } from '@/utils/observable';
 
-import type { Fix, GReading, Telemetry } from './telemetry.types';
+import { createFixCleaner, STALE_SEC } from './fix-cleaner';
+import { createGMeter } from './g-meter';
+import { keepWatching } from './sensor-watch';
+import type { Fix, GExcursion, GReading, Telemetry } from './telemetry.types';
+
+/** An accelerometer that sends nothing between two checks is silent. */
+const SILENCE_CHECK_SEC = 1.5;
 
 type Needs = Pick<Core, 'clock' | 'newId' | 'notices' | 'permissions' | 'system'> & {
   location: LocationSource;
   motion: MotionSource;
 };
 
-export function createTelemetry(_needs: Needs): Telemetry {
+export function createTelemetry(needs: Needs): Telemetry {
+  const { clock, newId, permissions, system, location, motion } = needs;
+  const holds = { display: createHolds(), drive: createHolds() };
+  const fixes = createEmitter<Fix>();
+  const gReadings = createEmitter<GReading>();
+  const gEvents = createEmitter<GExcursion>();
+  const position = createObservable<Fix | null>(null);
+  const gForce = createObservable<GReading | null>(null);
+
+  const clean = createFixCleaner();
+  const meter = createGMeter({
+    newId,
+    onExcursion: gEvents.emit,
+    onReading(reading) {
+      gReadings.emit(reading);
+      gForce.set(reading);
+    },
+  });
+  let cancelExpiry: Cancel | undefined;
+
+  function onFix(raw: RawFix) {
+    const nowSec = clock.nowSec();
+    const fix = clean(raw, nowSec);
+    if (!fix) return;
+    if (fix.trusted) {
+      meter.addFix(fix);
+      cancelExpiry?.();
+      cancelExpiry = clock.after(STALE_SEC, forgetPosition);
+      position.set(fix);
+    }
+    fixes.emit(fix);
+  }
+
+  function forgetPosition() {
+    cancelExpiry?.();
+    position.set(null);
+  }
+
+  function watchFixes(background: boolean, noticeId: string, failureText: string): Cancel {
+    return keepWatching<RawFix>(
+      needs,
+      {
+        noticeId,
+        failureText,
+        watch: (...callbacks) => location.watch({ background }, ...callbacks),
+      },
+      onFix,
+    );
+  }
+
+  function endReadings() {
+    meter.flush();
+    gForce.set(null);
+  }
+
+  const runMotion = createToggle(() => {
+    let heard = false;
+    const cancelWatch = keepWatching<Acceleration>(
+      needs,
+      {
+        noticeId: 'motion-failed',
+        failureText: 'G-force and impact detection are off',
+        watch: (...callbacks) => motion.watch(...callbacks),
+      },
+      (sample) => {
+        heard = true;
+        meter.addSample(sample);
+      },
+    );
+    const cancelCheck = clock.every(SILENCE_CHECK_SEC, () => {
+      if (!heard) endReadings();
+      heard = false;
+    });
+    return () => {
+      cancelWatch();
+      cancelCheck();
+      endReadings();
+    };
+  });
+
+  const runLocation = createToggle(() => {
+    const cancel = watchFixes(false, 'location-failed', 'GPS stopped');
+    return () => {
+      cancel();
+      forgetPosition();
+    };
+  });
+
+  const runBackground = createToggle(() =>
+    watchFixes(true, 'background-location-failed', 'GPS may stop when you leave the app'),
+  );
+
+  function align() {
+    const driving = holds.drive.held.get();
+    const wanted = driving || holds.display.held.get();
+    const permission = permissions.status.get().location;
+    const allowed = permission === 'granted' || permission === 'approximate';
+    runMotion(wanted);
+    runLocation(wanted && allowed);
+    // Android lets background location begin only in the foreground.
+    if (!driving || !allowed) runBackground(false);
+    else if (system.foreground.get()) runBackground(true);
+  }
+
+  for (const source of [
+    holds.display.held,
+    holds.drive.held,
+    permissions.status,
+    system.foreground,
+  ]) {
+    source.subscribe(align);
+  }
+
   return {
-    hold: () => () => {},
-    fixes: createEmitter(),
-    gReadings: createEmitter(),
-    gEvents: createEmitter(),
-    position: createObservable<Fix | null>(null),
-    gForce: createObservable<GReading | null>(null),
-    flush() {},
+    hold: (purpose) => holds[purpose].take(),
+    fixes,
+    gReadings,
+    gEvents,
+    position,
+    gForce,
+    flush: meter.flush,
   };
 }
