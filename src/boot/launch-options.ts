@@ -1,4 +1,32 @@
+import { router } from 'expo-router';
+
+import { offerQuickAction } from '@/device/quick-action';
 import type { Core } from '@/features/core';
 import type { Recording } from '@/features/recording/recording.types';
 
-export function applyLaunchOptions(_core: Core, _recording: Recording): void {}
+type Needs = Pick<Core, 'settings' | 'permissions' | 'system' | 'notices'>;
+
+/** Auto-start and the quick action. Each waits until the camera may be used, and then acts once. */
+export function applyLaunchOptions(core: Needs, recording: Pick<Recording, 'start'>): void {
+  const { settings, permissions, system, notices } = core;
+  let waiting = false;
+
+  function startIfAllowed(): void {
+    if (!waiting || !system.foreground.get() || permissions.status.get().camera !== 'granted')
+      return;
+    waiting = false;
+    void recording.start();
+  }
+
+  function ask(): void {
+    waiting = true;
+    // Record is also where a missing permission is asked for.
+    router.dismissTo('/');
+    startIfAllowed();
+  }
+
+  permissions.status.subscribe(startIfAllowed);
+  system.foreground.subscribe(startIfAllowed);
+  offerQuickAction(system.foreground, ask, notices.failure('The quick action is unavailable'));
+  if (settings.get().autoStartOnLaunch) ask();
+}

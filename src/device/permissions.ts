@@ -31,7 +31,7 @@ function captureSource(
       return refused ? 'denied' : status;
     },
     async ask() {
-      if (current() === 'not-determined') refused = !(await ask());
+      if (!refused && current() === 'not-determined') refused = !(await ask());
     },
   };
 }
