@@ -1,3 +1,74 @@
-export function SettingsScreen(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { MessageCard } from '@/components/message-card';
+import { Page } from '@/components/page';
+import { Spacing } from '@/constants/theme';
+import { RoutingSettings } from '@/features/guidance/routing-settings';
+import { useRecording } from '@/features/recording/use-recording';
+import { useObservable } from '@/hooks/use-observable';
+
+import { DrivingSettings } from './driving-settings';
+import { SettingsGroup } from './settings-group';
+import { NoteRow, PressableRow } from './settings-row';
+import { StorageSettings } from './storage-settings';
+import { VideoSettings } from './video-settings';
+
+const BATTERY_ADVICE =
+  'Video and background GPS drain the battery heavily, so keep the phone on external power. Dim the screen and keep the phone out of the sun to hold down heat.';
+
+export function SettingsScreen(): ReactElement {
+  const recording = useObservable(useRecording().busy);
+  return (
+    // iOS moves a field clear of the keyboard by its insets; an edge-to-edge Android window needs this.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.fill}>
+      <Page title="Settings">
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {recording && (
+            <MessageCard
+              tone="info"
+              text="Recording goes on. Video changes apply from the next clip."
+            />
+          )}
+          <VideoSettings />
+          <DrivingSettings />
+          <StorageSettings />
+          <SettingsGroup title="Battery">
+            <NoteRow icon="battery" text={BATTERY_ADVICE} />
+          </SettingsGroup>
+          <SettingsGroup title="Navigation">
+            <View style={styles.routing}>
+              <RoutingSettings />
+            </View>
+          </SettingsGroup>
+          <SettingsGroup
+            title="About"
+            footer="Clips, tracks and settings stay on this phone, and out of cloud backups.">
+            <PressableRow label="Third-party notices" onPress={() => router.push('/notices')}>
+              <Icon name="forward" size={18} themeColor="textSecondary" />
+            </PressableRow>
+          </SettingsGroup>
+        </ScrollView>
+      </Page>
+    </KeyboardAvoidingView>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    gap: Spacing.four,
+    padding: Spacing.three,
+    paddingTop: Spacing.two,
+    paddingBottom: Spacing.five,
+  },
+  routing: { padding: Spacing.three },
+});
