@@ -4,6 +4,8 @@ import { createEmitter } from '@/utils/observable';
 
 import { beforeEachTest } from './reset';
 
+const failures = new Map();
+
 /**
  * The operating system around the app. This file stands in for AppState and the local PhoneState
  * module, and holds what the fakes of the small Expo libraries read and write.
@@ -29,6 +31,8 @@ export const fakePhone = {
   expireBackgroundTime() {
     fakePhone.hasBackgroundTime = false;
   },
+  /** The next call of the library function of that name throws. */
+  failNext: (call, error) => void failures.set(call, error),
   /** What the driver sees: Android's window override, or else the system's level. */
   get brightness() {
     return fakePhone.windowBrightness ?? fakePhone.systemBrightness;
@@ -39,6 +43,7 @@ export const fakePhone = {
 };
 
 beforeEachTest(() => {
+  failures.clear();
   AppState.currentState = 'active';
   Object.assign(fakePhone, {
     events: {
@@ -71,6 +76,11 @@ beforeEachTest(() => {
 export const listenTo = (event, listener) => ({
   remove: fakePhone.events[event].subscribe(listener),
 });
+
+export function failIfTold(call) {
+  const error = failures.get(call);
+  if (failures.delete(call)) throw error;
+}
 
 const isSuspended = () =>
   Platform.OS === 'ios' && AppState.currentState === 'background' && !fakePhone.hasBackgroundTime;

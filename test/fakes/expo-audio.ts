@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { fakePhone } from '#test/fake-phone';
+import { failIfTold, fakePhone } from '#test/fake-phone';
 
 // Jest turns every asset into the number 1, which would not tell the tones apart.
 jest.mock('@/assets/sounds/stopped.wav', () => 'stopped');
@@ -19,6 +19,7 @@ export function createAudioPlayer(source, { keepAudioSessionActive = false } = {
   let atEnd = false;
   return {
     async seekTo(sec) {
+      failIfTold('seekTo');
       atEnd = sec > 0;
     },
     play() {

@@ -1,5 +1,8 @@
-import { fakePhone } from '#test/fake-phone';
+import { failIfTold, fakePhone } from '#test/fake-phone';
 
 export const NotificationFeedbackType = { Success: 'success', Warning: 'warning', Error: 'error' };
 
-export const notificationAsync = async (type) => void fakePhone.haptics.push(type);
+export async function notificationAsync(type) {
+  failIfTold('notificationAsync');
+  fakePhone.haptics.push(type);
+}
