@@ -8,6 +8,7 @@ const LEAP_FACTOR = 1.5;
 const LEAP_MARGIN_M = 30;
 /** Between two fixes the car may have sped up and slowed down again at this rate. */
 const UNSEEN_MPS2 = 4;
+const HARDEST_BRAKE_MPS2 = 10;
 const TOP_SPEED_MPS = 90;
 /** Without a speed, a car is moving once it has come this far in this time, in several steps. */
 const DEPARTURE_M = 12;
@@ -47,7 +48,7 @@ export function createOdometer(): (fix: RawFix) => Step {
     const speedMps = Math.max(from.speedMps ?? 0, to.speedMps ?? 0);
 
     if (speedMps >= STANDING_MPS) {
-      moving = (to.speedMps ?? speedMps) >= STANDING_MPS || speedMps > UNSEEN_MPS2 * spanSec;
+      moving = (to.speedMps ?? speedMps) >= STANDING_MPS || speedMps > HARDEST_BRAKE_MPS2 * spanSec;
       pending = [];
       if (lineM <= longestStepM(speedMps, spanSec)) return lineM;
       return (((from.speedMps ?? speedMps) + (to.speedMps ?? speedMps)) / 2) * spanSec;
