@@ -1,0 +1,63 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { ThemedText } from '@/components/themed-text';
+import { Spacing } from '@/constants/theme';
+import { PAGE_CLIPS, type PageCursor, readClipPage } from '@/db/history';
+import { useClipActions } from '@/features/playback/use-clip-actions';
+import { useCore } from '@/features/use-core';
+import { STORED_QUERY } from '@/features/use-stored';
+
+import { ClipRow } from './clip-row';
+import { daySections } from './day-sections';
+import { NotLoaded } from './history-states';
+
+type Props = {
+  /** Only these clips. */
+  among?: string[];
+  empty: ReactElement;
+  onOpen(clipId: string): void;
+};
+
+export function ClipList({ among, empty, onOpen }: Props): ReactElement {
+  const { database } = useCore();
+  const [actions, question] = useClipActions();
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...STORED_QUERY,
+    queryKey: ['clips', 'pages', among],
+    queryFn: ({ pageParam }) => readClipPage(database, pageParam, among),
+    initialPageParam: null as PageCursor | null,
+    getNextPageParam: (page): PageCursor | undefined => page[PAGE_CLIPS - 1],
+  });
+  if (!data || error) return <NotLoaded error={error} onRetry={() => void refetch()} />;
+  if (!data.pages[0].length) return empty;
+
+  return (
+    <>
+      <SectionList
+        testID="clip-list"
+        sections={daySections(data.pages.flat())}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ClipRow clip={item} actions={actions} onOpen={onOpen} />}
+        renderSectionHeader={({ section }) => (
+          <ThemedText type="headline" role="heading" style={styles.day}>
+            {section.title}
+          </ThemedText>
+        )}
+        stickySectionHeadersEnabled={false}
+        windowSize={7}
+        onEndReached={() => {
+          if (hasNextPage) void fetchNextPage();
+        }}
+        contentContainerStyle={styles.content}
+      />
+      {question}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: Spacing.three, paddingBottom: Spacing.three },
+  day: { paddingVertical: Spacing.two },
+});

@@ -1,0 +1,108 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Dialog } from '@/components/dialog';
+import { Icon } from '@/components/icon';
+import { ThemedText } from '@/components/themed-text';
+import { Opacity, Radius, Spacing, Target } from '@/constants/theme';
+import type { Clip, Snapshot } from '@/db/schema';
+import { SaveSnapshotButton } from '@/features/export/save-snapshot-button';
+import { useTheme } from '@/hooks/use-theme';
+import { timerText } from '@/utils/format';
+
+import { clockAt } from './clip-time';
+import type { Moment } from './moments';
+import { StoredPicture } from './stored-picture';
+
+type Props = { clip: Clip; moments: Moment[]; onSeek(tSec: number): void };
+
+export function MomentList({ clip, moments, onSeek }: Props): ReactElement {
+  const { backgroundElement } = useTheme();
+  const { height } = useWindowDimensions();
+  const [shown, setShown] = useState<Snapshot | null>(null);
+  return (
+    <View style={styles.list}>
+      <ThemedText type="title3" role="heading">
+        Events and snapshots
+      </ThemedText>
+      {!moments.length && (
+        <ThemedText type="subheadline" themeColor="textSecondary">
+          None in this clip.
+        </ThemedText>
+      )}
+      {moments.map(({ id, tSec, title, detail, icon, color, snapshot }) => {
+        const facts = [timerText(tSec), detail].filter(Boolean);
+        return (
+          <View key={id} style={[styles.card, { backgroundColor: backgroundElement }]}>
+            <Pressable
+              role="button"
+              aria-label={`${title} at ${facts.join(', ')}`}
+              accessibilityHint="Goes to that moment"
+              onPress={() => onSeek(tSec)}
+              style={({ pressed }) => [styles.seek, pressed && styles.pressed]}>
+              <Icon name={icon} themeColor={color} />
+              <View style={styles.words}>
+                <ThemedText type="headline">{title}</ThemedText>
+                <ThemedText type="subheadline" themeColor="textSecondary" tabular>
+                  {facts.join(' · ')}
+                </ThemedText>
+              </View>
+            </Pressable>
+            {snapshot && (
+              <>
+                <Pressable
+                  role="button"
+                  aria-label={`Show the snapshot at ${timerText(tSec)}`}
+                  onPress={() => {
+                    onSeek(tSec);
+                    setShown(snapshot);
+                  }}
+                  style={({ pressed }) => pressed && styles.pressed}>
+                  <StoredPicture path={snapshot.filePath} icon="snapshot" style={styles.small} />
+                </Pressable>
+                <SaveSnapshotButton snapshot={snapshot} />
+              </>
+            )}
+          </View>
+        );
+      })}
+      {shown && (
+        <Dialog
+          title={`Snapshot at ${clockAt(clip, shown.tSec).format('HH:mm:ss')}`}
+          onClose={() => setShown(null)}>
+          <StoredPicture
+            path={shown.filePath}
+            icon="snapshot"
+            contentFit="contain"
+            style={[styles.large, { height: height * 0.45 }]}
+          />
+          <Button compact look="secondary" label="Close" onPress={() => setShown(null)} />
+        </Dialog>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: Spacing.two },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.one,
+    paddingRight: Spacing.two,
+    borderRadius: Radius.card,
+  },
+  seek: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.three,
+    paddingVertical: Spacing.two,
+    paddingLeft: Spacing.three,
+  },
+  pressed: { opacity: Opacity.pressedCard },
+  words: { flex: 1 },
+  small: { width: 72, height: Target.min, borderRadius: Spacing.two },
+  large: { marginHorizontal: -Spacing.four },
+});

@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import type { IconName } from '@/components/icon-set';
+import { useTheme } from '@/hooks/use-theme';
+
+import { useFileUri } from './use-file-uri';
+
+type Props = {
+  path: string;
+  /** Stands in when there is no such file. */
+  icon: IconName;
+  contentFit?: 'cover' | 'contain';
+  style: StyleProp<ViewStyle>;
+};
+
+/** A thumbnail or a snapshot. The control around it carries the label. */
+export function StoredPicture({ path, icon, contentFit = 'cover', style }: Props): ReactElement {
+  const { backgroundSelected } = useTheme();
+  const { data: uri, isError } = useFileUri(path);
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: backgroundSelected }, style]}>
+      {(isError || !path) && <Icon name={icon} themeColor="textSecondary" />}
+      {uri && (
+        <Image
+          testID={`picture ${path}`}
+          source={{ uri }}
+          alt=""
+          contentFit={contentFit}
+          // A copy in the image cache would outlive the clip's deletion.
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,145 @@
+import { Platform, View } from 'react-native';
+
+import { beforeEachTest } from '#test/reset';
+
+const LOAD_MS = 20;
+const SEEK_MS = 30;
+
+export const fakeVideo = {
+  /** Every player made so far, released ones too. */
+  players: [],
+  /** How long the file at an address plays; null when it does not. */
+  durationSec: (_uri) => 60,
+  /** iOS: how often a player switched the audio session to playback only. */
+  sessionGrabs: 0,
+  get open() {
+    return this.players.filter((player) => !player.released);
+  },
+};
+
+beforeEachTest(() =>
+  Object.assign(fakeVideo, { players: [], durationSec: () => 60, sessionGrabs: 0 }),
+);
+
+function grabSession() {
+  if (Platform.OS === 'ios') fakeVideo.sessionGrabs++;
+}
+
+/** Runs on the test's timers. It sends no time updates, as the real one does not by default. */
+class VideoPlayer {
+  released = false;
+  playing = false;
+  status = 'loading';
+  scrubbingModeOptions = {};
+  seeks = 0;
+  listeners = new Set();
+  rate = 1;
+  anchor = { tSec: 0, atMs: 0 };
+
+  constructor({ uri }) {
+    this.uri = uri;
+    this.duration = fakeVideo.durationSec(uri);
+    setTimeout(() => {
+      this.status = this.duration === null ? 'error' : 'readyToPlay';
+      const error = this.duration === null ? { message: 'The format is not supported' } : undefined;
+      this.emit('statusChange', { status: this.status, error });
+    }, LOAD_MS);
+  }
+
+  assertLive() {
+    if (this.released) throw new Error('Cannot use shared object that was already released');
+  }
+
+  addListener(name, call) {
+    const listener = { name, call };
+    this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
+  }
+
+  emit(name, payload) {
+    for (const listener of [...this.listeners]) if (listener.name === name) listener.call(payload);
+  }
+
+  /** The time of the picture; a test may read it after release. */
+  get shownSec() {
+    const playedSec = this.playing ? ((Date.now() - this.anchor.atMs) / 1000) * this.rate : 0;
+    return Math.min(this.duration, this.anchor.tSec + playedSec);
+  }
+
+  restart(tSec, change = {}) {
+    Object.assign(this, change, { anchor: { tSec, atMs: Date.now() } });
+    clearTimeout(this.endTimer);
+    if (!this.playing) return;
+    this.endTimer = setTimeout(
+      () => {
+        this.setPlaying(false);
+        this.emit('playToEnd');
+      },
+      Math.ceil(((this.duration - tSec) / this.rate) * 1000),
+    );
+  }
+
+  /** Also what the system does for a call or unplugged headphones. */
+  setPlaying(playing) {
+    if (playing === this.playing) return;
+    this.restart(this.shownSec, { playing });
+    grabSession();
+    this.emit('playingChange', { isPlaying: playing });
+  }
+
+  get currentTime() {
+    this.assertLive();
+    return this.shownSec;
+  }
+
+  /** Lands later, and only if no other seek follows first. */
+  set currentTime(tSec) {
+    this.assertLive();
+    this.seeks++;
+    clearTimeout(this.seekTimer);
+    this.seekTimer = setTimeout(() => {
+      const landedSec = Platform.OS === 'android' ? Math.floor(tSec * 1000) / 1000 : tSec;
+      this.restart(Math.min(this.duration, landedSec));
+      if (Platform.OS === 'android' && !this.playing && tSec >= this.duration)
+        this.emit('playToEnd');
+    }, SEEK_MS);
+  }
+
+  /** On iOS this is AVPlayer's rate, so setting it starts playing. */
+  set playbackRate(rate) {
+    this.assertLive();
+    this.restart(this.shownSec, { rate });
+    if (Platform.OS === 'ios') this.setPlaying(true);
+  }
+
+  set audioMixingMode(_mode) {
+    grabSession();
+  }
+
+  play() {
+    this.assertLive();
+    const suppressed = Platform.OS === 'android' && this.scrubbingModeOptions.scrubbingModeEnabled;
+    if (!suppressed) this.setPlaying(true);
+  }
+
+  pause() {
+    this.assertLive();
+    this.setPlaying(false);
+  }
+
+  release() {
+    this.restart(this.shownSec, { released: true, playing: false });
+    clearTimeout(this.seekTimer);
+  }
+}
+
+export function createVideoPlayer(source) {
+  const player = new VideoPlayer(source);
+  fakeVideo.players.push(player);
+  return player;
+}
+
+export function VideoView({ player }) {
+  player.assertLive();
+  return <View testID="video" />;
+}
