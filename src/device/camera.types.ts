@@ -7,8 +7,6 @@ export type CameraConfig = {
   resolution: Resolution;
   audio: boolean;
   stabilization: boolean;
-  /** Keep the rotation that the phone has when the lock begins. */
-  rotationLock: boolean;
 };
 
 /** What the camera really runs with. Video always wins over the other outputs. */
@@ -25,7 +23,7 @@ export type TakeEnd = { kind: 'length' } | { kind: 'stopped' } | { kind: 'failed
 
 /** One file's recorder, good for one start. */
 export type Take = {
-  /** Resolves when capture has begun. `onEnd` then follows when the file is closed. */
+  /** Resolves when capture has begun. `onEnd` follows when the next take may start. */
   start(onEnd: (end: TakeEnd) => void): Promise<void>;
   /** Asks for the end. Only for the take that is running: on iOS any take stops the current one. */
   stop(): Promise<void>;
@@ -48,7 +46,10 @@ export type Camera = {
   extension: string;
   /** Starts or reconfigures the camera. Never during a take; earlier takes become unusable. */
   open(config: CameraConfig): Promise<CameraSetup>;
+  /** Also ends a take that is still running. */
   close(): Promise<void>;
+  /** While locked, every take keeps the rotation of the first. */
+  lockRotation(locked: boolean): void;
   /** May be called while another take runs. It creates no file yet. */
   prepare(path: string, maxSec: number): Promise<Take>;
   /** The largest still on offer, as a JPEG, without disturbing the video. */

@@ -28,6 +28,7 @@ export type Core = {
   sound: Sound;
   /** The screen stays awake while any hold is kept. */
   holdAwake(): Cancel;
+  setDimmed(dimmed: boolean): Promise<void>;
   /** The phone's country as ISO 3166-1 alpha-2, where it is known. */
   region: string | null;
 };

@@ -22,7 +22,7 @@ export type Recording = {
   cameraSetup: Observable<CameraSetup | null>;
   /** Keeps the camera open for the preview while nothing is recorded. */
   holdPreview(): Cancel;
-  /** Begins a trip, or resumes an interrupted one. */
+  /** Begins a trip, or resumes an interrupted one. `status` tells when the camera is rolling. */
   start(): Promise<void>;
   /** Resolves once the last clip is saved. */
   stop(): Promise<void>;

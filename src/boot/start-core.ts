@@ -1,0 +1,62 @@
+import { openDatabase } from '@/db/database';
+import { markOpenClipsCorrupt } from '@/db/recovery';
+import type { Core } from '@/features/core';
+import { createRecording } from '@/features/recording/recording';
+import type { Recording } from '@/features/recording/recording.types';
+import { loadSettings } from '@/features/settings/settings';
+import { createLibrary } from '@/features/storage/library';
+import { loadProtection } from '@/features/storage/protection';
+import { recoverFootage } from '@/features/storage/recovery';
+import { createTelemetry } from '@/features/telemetry/telemetry';
+import { messageOf } from '@/utils/errors';
+import { createHolds } from '@/utils/holds';
+import type { Notices } from '@/utils/notices';
+
+import type { Devices } from './devices';
+
+export type StartedCore = {
+  core: Core;
+  recording: Recording;
+  /** Recovery runs on behind the first screen, so that it never delays a recording. */
+  recovered: Promise<void>;
+};
+
+/** Plain TypeScript: the phone, the browser, the commands and the tests all start from here. */
+export async function startCore(devices: Devices, notices: Notices): Promise<StartedCore> {
+  const { camera, clock, display, files, footage, newId, permissions, region, sound, system } = devices;
+  const database = await openDatabase(devices.sql, devices.migrations);
+  // On a full disk this write can fail, and the driver must still reach History to make room.
+  await markOpenClipsCorrupt(database).catch((error) =>
+    notices.post({ id: 'recovery-fault', tone: 'error', text: `Clips that were cut off could not be checked: ${messageOf(error)}.` }),
+  );
+  const protection = await loadProtection({ clock, database, notices });
+  const settings = await loadSettings(devices.storage, devices.units, (error) =>
+    notices.post({ id: 'settings', tone: 'warning', text: `Your settings could not be read, so the defaults apply: ${messageOf(error)}` }),
+  );
+
+  const awake = createHolds();
+  awake.held.subscribe((held) => display.setAwake(held).catch(notices.failure('The screen may not stay awake')));
+
+  const core: Core = {
+    camera,
+    clock,
+    database,
+    files,
+    newId,
+    notices,
+    permissions,
+    region,
+    settings,
+    sound,
+    system,
+    setDimmed: display.setDimmed,
+    holdAwake: awake.take,
+    library: createLibrary({ database, files }),
+    telemetry: createTelemetry({ ...devices, notices }),
+  };
+  return {
+    core,
+    recovered: recoverFootage({ ...core, footage }),
+    recording: createRecording({ ...core, footage, protection }),
+  };
+}

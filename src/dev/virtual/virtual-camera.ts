@@ -1,0 +1,78 @@
+import { VIDEO_FORMATS } from '@/constants/video';
+import type { Camera, CameraConfig, TakeEnd } from '@/device/camera.types';
+import type { Clock } from '@/utils/clock';
+import { createEmitter, type Emitter } from '@/utils/observable';
+
+import type { VirtualDisk } from './virtual-disk';
+
+const PHOTO_BYTES = 2_000_000;
+
+export type VirtualCamera = Camera & {
+  lost: Emitter<unknown>;
+  config: CameraConfig | null;
+  /** From a start call to its confirmation. */
+  startDelaySec: number;
+  /** While true, the running take's file does not grow. */
+  frozen: boolean;
+  /** The take that is running, and a way to end it unasked. */
+  running: { path: string; end(how: TakeEnd): void } | null;
+};
+
+/** Writes a fragment a second to a virtual disk, and refuses to run two takes at once. */
+export function createVirtualCamera(clock: Clock, disk: VirtualDisk): VirtualCamera {
+  function roll(path: string, maxSec: number, bytesPerSec: number, onEnd: (end: TakeEnd) => void): VirtualCamera['running'] {
+    const startSec = clock.nowSec();
+    const file = { size: 0, footageSec: 0 };
+    disk.entries.set(path, file);
+    function grow(): void {
+      if (camera.frozen) return;
+      file.footageSec = Math.round((clock.nowSec() - startSec) * 1e6) / 1e6;
+      file.size = Math.round(file.footageSec * bytesPerSec);
+    }
+    function end(how: TakeEnd): void {
+      grow();
+      for (const cancel of timers) cancel();
+      camera.running = null;
+      onEnd(how);
+    }
+    const timers = [clock.every(1, grow), clock.after(maxSec, () => end({ kind: 'length' }))];
+    return { path, end };
+  }
+
+  const camera: VirtualCamera = {
+    feed: { kind: 'none' },
+    extension: 'mp4',
+    lost: createEmitter(),
+    config: null,
+    startDelaySec: 0,
+    frozen: false,
+    running: null,
+    lockRotation() {},
+    async open(config) {
+      if (camera.running) throw new Error('The camera was reconfigured during a take');
+      camera.config = config;
+      return { hasAudio: config.audio, stabilized: config.stabilization, photos: true, frames: true };
+    },
+    async close() {
+      camera.running?.end({ kind: 'stopped' });
+      camera.config = null;
+    },
+    async prepare(path, maxSec) {
+      const { config } = camera;
+      return {
+        async start(onEnd) {
+          if (camera.startDelaySec) await new Promise<void>((resolve) => clock.after(camera.startDelaySec, resolve));
+          if (!config || camera.config !== config) throw new Error('The camera has closed');
+          if (camera.running) throw new Error('Another take is running');
+          camera.running = roll(path, maxSec, VIDEO_FORMATS[config.resolution].bitsPerSec / 8, onEnd);
+        },
+        async stop() {
+          if (camera.running?.path !== path) throw new Error('Not currently recording');
+          camera.running.end({ kind: 'stopped' });
+        },
+      };
+    },
+    takePhoto: async (path) => void disk.entries.set(path, { size: PHOTO_BYTES }),
+  };
+  return camera;
+}

@@ -1,0 +1,46 @@
+import type { MediaFiles } from '@/device/files.types';
+import type { FootageReader } from '@/device/footage.types';
+import { BYTES_PER_GB } from '@/utils/units';
+
+/** `footageSec` is what of a video plays; a file without it does not. */
+export type VirtualFile = { size: number; footageSec?: number };
+
+export type VirtualDisk = MediaFiles & FootageReader & { entries: Map<string, VirtualFile>; capacityBytes: number };
+
+const THUMBNAIL_BYTES = 20_000;
+
+/** Keeps sizes and lengths, not bytes, so hours of video cost no memory. */
+export function createVirtualDisk(capacityBytes = 256 * BYTES_PER_GB): VirtualDisk {
+  const entries = new Map<string, VirtualFile>();
+  const inside = (folder: string): string[] => [...entries.keys()].filter((path) => path.startsWith(`${folder}/`));
+
+  const disk: VirtualDisk = {
+    entries,
+    capacityBytes,
+    async uri(path) {
+      if (!entries.has(path)) throw new Error(`${path} is missing`);
+      return `virtual:${path}`;
+    },
+    size: async (path) => entries.get(path)?.size ?? null,
+    write: async (path, bytes) => void entries.set(path, { size: bytes.length }),
+    async remove(path) {
+      for (const each of [path, ...inside(path)]) entries.delete(each);
+    },
+    list: async (folder) => [...new Set(inside(folder).map((path) => path.slice(folder.length + 1).split('/')[0]))],
+    async freeBytes() {
+      let free = disk.capacityBytes;
+      for (const file of entries.values()) free -= file.size;
+      return free;
+    },
+    async durationSec(path) {
+      const footageSec = entries.get(path)?.footageSec;
+      if (!footageSec) throw new Error('the file does not play');
+      return footageSec;
+    },
+    async writeThumbnail(path, thumbPath) {
+      await disk.durationSec(path);
+      entries.set(thumbPath, { size: THUMBNAIL_BYTES });
+    },
+  };
+  return disk;
+}

@@ -1,0 +1,53 @@
+import type { CameraConfig, CameraSetup } from '@/device/camera.types';
+import type { Core } from '@/features/core';
+import { within } from '@/utils/clock';
+import { createObservable, type Observable } from '@/utils/observable';
+import { createSerialQueue } from '@/utils/serial-queue';
+
+const OPEN_TIMEOUT_SEC = 15;
+
+export type CameraKeeper = {
+  setup: Observable<CameraSetup | null>;
+  /** Does nothing when the camera already runs with this config. */
+  open(config: CameraConfig): Promise<CameraSetup>;
+  /** Never rejects. */
+  close(): Promise<void>;
+};
+
+export function isSameConfig(one: CameraConfig, other: CameraConfig): boolean {
+  return one.resolution === other.resolution && one.audio === other.audio && one.stabilization === other.stabilization;
+}
+
+/** Opens and closes the camera one step at a time, for the preview and for recording alike. */
+export function createCameraKeeper({ camera, clock, notices, sound, system }: Pick<Core, 'camera' | 'clock' | 'notices' | 'sound' | 'system'>): CameraKeeper {
+  const queue = createSerialQueue();
+  const setup = createObservable<CameraSetup | null>(null);
+  /** Set from the first try to open until the close, as a failed open may leave the camera on. */
+  let asked: CameraConfig | null = null;
+  const inTime = <T>(work: Promise<T>): Promise<T> => within(clock, OPEN_TIMEOUT_SEC, 'the camera does not answer', work);
+
+  return {
+    setup,
+    open: (config) =>
+      queue(async () => {
+        const running = setup.get();
+        if (running && asked && isSameConfig(asked, config)) return running;
+        asked = config;
+        setup.set(null);
+        // On Android, setting the mode would take a call off the speaker.
+        if (!system.inCall.get()) {
+          await sound.prepare({ microphone: config.audio }).catch(notices.failure('Sound could not be set up'));
+        }
+        const opened = await inTime(camera.open(config));
+        setup.set(opened);
+        return opened;
+      }),
+    close: () =>
+      queue(async () => {
+        if (!asked) return;
+        asked = null;
+        setup.set(null);
+        await inTime(camera.close()).catch(notices.failure('The camera did not close'));
+      }),
+  };
+}

@@ -1,0 +1,172 @@
+import type { CameraConfig } from '@/device/camera.types';
+import type { Core } from '@/features/core';
+import { type Cancel, createObservable, type Observable } from '@/utils/observable';
+
+import type { Ending, Trip } from './clip-life';
+import { ClipRun, type RunNeeds } from './clip-run';
+import { watchOverheating } from './heat';
+import { type Pause, pauseAfter, pauseMessage } from './pause';
+import type { RecordingStatus } from './recording.types';
+import type { RoomWatch } from './room-watch';
+
+/** A clip that lasts this long shows that the camera works again. */
+const HEALTHY_SEC = 30;
+/** A busy microphone can fail the whole camera, so after this many faults it is left out. */
+const FAULTS_BEFORE_SILENCE = 2;
+const NOTICE_ID = 'interruption';
+const RESUMED_NOTICE_SEC = 20;
+
+type Needs = Omit<RunNeeds, 'wantedConfig' | 'hasRoom' | 'onChange'> &
+  Pick<Core, 'newId' | 'permissions' | 'sound' | 'system'> & { checkRoom: RoomWatch };
+
+export type TripControl = {
+  status: Observable<RecordingStatus>;
+  wantedConfig(): CameraConfig;
+  /** The run that owns the camera, also while it is ending. */
+  run(): ClipRun | null;
+  start(): void;
+  /** Ends the trip. Resolves when its last clip is saved. */
+  finish(reason: 'stop' | 'storage'): Promise<void>;
+};
+
+/** Decides when a run of clips starts and ends: on commands, interruptions, faults and heat. */
+export function createTripControl(needs: Needs): TripControl {
+  const { camera, checkRoom, clock, keeper, life, newId, notices, permissions, settings, sound, system } = needs;
+  const status = createObservable<RecordingStatus>({ kind: 'idle' });
+  const overheated = watchOverheating(needs);
+
+  let trip: Trip | null = null;
+  let run: ClipRun | null = null;
+  let pause: Pause | null = null;
+  let faults = 0;
+  let cancelTimer: Cancel | undefined;
+
+  function wantedConfig(): CameraConfig {
+    const { resolution, audio, stabilization } = settings.get();
+    const microphoneFree = permissions.status.get().microphone === 'granted' && !system.inCall.get() && faults < FAULTS_BEFORE_SILENCE;
+    return { resolution: overheated.get() ? 'low' : resolution, audio: audio && microphoneFree, stabilization };
+  }
+
+  function currentStatus(): RecordingStatus {
+    if (!trip) return { kind: run ? 'stopping' : 'idle' };
+    if (pause) return { kind: 'interrupted', by: pause.by, resuming: pause.resuming };
+    if (!run?.clip || run.ending) return { kind: 'starting' };
+    const { log, maxSec } = run.clip;
+    return { kind: 'recording', tripStartSec: trip.firstStartSec ?? log.startSec, clipId: log.row.id, clipEndSec: log.startSec + maxSec };
+  }
+
+  function setTimer(sec: number | null, then: () => void): void {
+    cancelTimer?.();
+    cancelTimer = sec === null ? undefined : clock.after(sec, then);
+  }
+
+  /** Starts a run if one is due, and publishes the status. */
+  function advance(): void {
+    if (trip && !pause && !run) {
+      const owner = trip;
+      const hasRoom = (): Promise<boolean> => checkRoom({ recording: owner.lastClip !== undefined, announce: true });
+      run = new ClipRun({ ...needs, wantedConfig, hasRoom, onChange: onRunChange }, owner);
+      void run.done.then(onRunDone);
+    }
+    status.set(currentStatus());
+  }
+
+  /** The trip follows a run's ending at once, without waiting for the camera. */
+  function onRunChange(): void {
+    const ending = run?.ending;
+    if (trip && !pause && ending?.reason === 'interruption') beginPause(ending);
+    if (trip && ending?.reason === 'storage') {
+      endTrip();
+      soundAlarm();
+    }
+    status.set(currentStatus());
+  }
+
+  function onRunDone(ending: Ending): void {
+    if (run?.clip && ending.reason === 'length') faults = 0;
+    // Closing and opening again is what revives a frozen camera.
+    if (ending.reason === 'interruption' && (ending.by === 'camera' || ending.by === 'stall')) void keeper.close();
+    run = null;
+    advance();
+  }
+
+  function soundAlarm(): void {
+    sound.play('stopped').catch(notices.failure('The warning tone failed'));
+  }
+
+  function beginPause({ by, cause }: Extract<Ending, { reason: 'interruption' }>): void {
+    if (run?.clip && clock.nowSec() - run.clip.log.startSec >= HEALTHY_SEC) faults = 0;
+    pause = pauseAfter(by, settings.get().autoResume, faults);
+    if (cause) faults++;
+    // A retry that fails again is no news, unless it was the last.
+    if (run?.clip || faults <= 1 || !pause.resuming) soundAlarm();
+    if (by !== 'heat') notices.post({ id: NOTICE_ID, ...pauseMessage(pause, cause) });
+    setTimer(pause.resuming ? pause.resumeInSec : null, resume);
+  }
+
+  function resume(): void {
+    if (!pause || !system.foreground.get()) return;
+    pause = null;
+    setTimer(RESUMED_NOTICE_SEC, () => notices.withdraw(NOTICE_ID));
+    advance();
+  }
+
+  function endTrip(): void {
+    trip = pause = null;
+    faults = 0;
+    cancelTimer?.();
+    notices.withdraw(NOTICE_ID);
+  }
+
+  function interrupt(ending: Extract<Ending, { reason: 'interruption' }>): void {
+    if (!trip || pause) return;
+    beginPause(ending);
+    run?.end(ending);
+    advance();
+  }
+
+  async function allSaved(): Promise<void> {
+    await run?.done;
+    await life.settled();
+  }
+
+  system.foreground.subscribe((foreground) => {
+    if (!foreground) {
+      interrupt({ reason: 'interruption', by: 'background' });
+      system.withBackgroundTime(allSaved).catch(notices.failure('Saving in the background failed'));
+    } else if (pause?.resuming || (pause && settings.get().autoResume)) {
+      faults = 0;
+      resume();
+    }
+  });
+  system.inCall.subscribe((inCall) => {
+    if (inCall) interrupt({ reason: 'interruption', by: 'call' });
+    else if (pause?.by === 'call' && pause.resuming) resume();
+  });
+  camera.lost.subscribe((cause) => interrupt({ reason: 'interruption', by: 'camera', cause }));
+  overheated.subscribe((hot) => {
+    if (hot && run && run.config.resolution !== 'low') interrupt({ reason: 'interruption', by: 'heat' });
+  });
+
+  return {
+    status,
+    wantedConfig,
+    run: () => run,
+    start() {
+      if (trip && !pause) return;
+      trip ??= { id: newId() };
+      pause = system.foreground.get() ? null : { by: 'background', resuming: true, resumeInSec: null };
+      faults = 0;
+      cancelTimer?.();
+      notices.withdraw(NOTICE_ID);
+      advance();
+    },
+    finish(reason) {
+      if (trip && reason === 'storage') soundAlarm();
+      endTrip();
+      run?.end({ reason });
+      advance();
+      return allSaved();
+    },
+  };
+}

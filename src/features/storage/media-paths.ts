@@ -1,0 +1,23 @@
+export const VIDEO_FOLDER = 'clips';
+
+/** The name carries the expected start, so a file that has lost its row can still be dated. */
+export function videoPath(clipId: string, startMs: number, extension: string): string {
+  return `${VIDEO_FOLDER}/${Math.round(startMs)}_${clipId}.${extension}`;
+}
+
+const stemOf = (path: string): string => path.replace(/^.*\/|\.[^.]*$/g, '');
+
+export function startMsOf(video: string): number | null {
+  const digits = /^(\d{12,14})_/.exec(stemOf(video));
+  return digits ? Number(digits[1]) : null;
+}
+
+// Both follow from the video's name, so deletion finds them even if no row came to name them.
+
+export function thumbnailPath(video: string): string {
+  return `thumbnails/${stemOf(video)}.jpg`;
+}
+
+export function snapshotFolder(video: string): string {
+  return `snapshots/${stemOf(video)}`;
+}
