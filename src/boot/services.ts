@@ -1,14 +1,51 @@
-import type { Core } from '@/features/core';
-import type { Recording } from '@/features/recording/recording.types';
+import { QueryClient } from '@tanstack/react-query';
 
-import type { startExportQueue } from './start-export-queue';
-import type { startGuidance } from './start-guidance';
-import type { startSpeedWatch } from './start-speed-watch';
+// By its alias, which is what Metro swaps for the demo.
+import { edition } from '@/boot/edition';
+import { createNotices } from '@/utils/notices';
 
-export type Services = {
-  core: Core;
-  recording: Recording;
+import { openDevices } from './open-devices';
+import { startCore, type StartedCore } from './start-core';
+import { startExportQueue } from './start-export-queue';
+import { startGuidance } from './start-guidance';
+import { startSpeedWatch } from './start-speed-watch';
+
+export type Services = StartedCore & {
+  queries: QueryClient;
   guidance: Awaited<ReturnType<typeof startGuidance>>;
   exportQueue: Awaited<ReturnType<typeof startExportQueue>>;
   speedWatch: Awaited<ReturnType<typeof startSpeedWatch>>;
 };
+
+async function startServices(): Promise<Services> {
+  const notices = createNotices();
+  const devices = await openDevices(notices);
+  const started = await startCore((await edition.replaceDevices?.(devices)) ?? devices, notices);
+  const { core, recording } = started;
+
+  const queries = new QueryClient();
+  core.database.changes.subscribe((subject) => queries.invalidateQueries({ queryKey: [subject] }));
+
+  const [guidance, exportQueue, speedWatch] = await Promise.all([
+    startGuidance(core),
+    startExportQueue(core, recording),
+    startSpeedWatch(core, recording),
+  ]);
+  const services = { ...started, queries, guidance, exportQueue, speedWatch };
+  await edition.onStarted?.(services);
+  return services;
+}
+
+/**
+ * The services belong to the process, not to a screen: Android can rebuild the whole interface,
+ * and a second start would take the clip being recorded for one that a kill left open.
+ */
+export const running: { services: Promise<Services> | null } = { services: null };
+
+export function getServices(): Promise<Services> {
+  running.services ??= startServices().catch((error) => {
+    running.services = null;
+    throw error;
+  });
+  return running.services;
+}

@@ -14,8 +14,9 @@ export type RunNeeds = Pick<Core, 'camera' | 'clock' | 'files' | 'notices' | 'se
   life: ClipLife;
   wantedConfig(): CameraConfig;
   hasRoom(): Promise<boolean>;
-  /** Called after each change to `clip` or `ending`. */
-  onChange(): void;
+  onClip(): void;
+  /** Called as soon as the end is decided, before the camera has answered. */
+  onEnding(ending: Ending): void;
 };
 
 type Prepared = { log: ClipLog; take: Take; maxSec: number };
@@ -56,7 +57,7 @@ export class ClipRun {
     if (this.ending) return;
     this.ending = ending;
     this.onEndAsked();
-    this.needs.onChange();
+    this.needs.onEnding(ending);
   }
 
   private async run(): Promise<Ending> {
@@ -134,7 +135,7 @@ export class ClipRun {
   }
 
   private async record(rolling: Rolling): Promise<void> {
-    const { clock, keeper, life, onChange, telemetry } = this.needs;
+    const { clock, keeper, life, onClip, telemetry } = this.needs;
     let result: Awaited<Rolling['ended']> | null = null;
     try {
       // A stop must wait for the start, or the camera can hang. Android may end without either.
@@ -142,7 +143,7 @@ export class ClipRun {
       if (began) {
         life.begin(this.trip, rolling.log);
         this.clip = rolling;
-        onChange();
+        onClip();
         this.prepareNext();
       }
       result = await this.untilEnded(rolling);

@@ -16,7 +16,7 @@ const FAULTS_BEFORE_SILENCE = 2;
 const NOTICE_ID = 'interruption';
 const RESUMED_NOTICE_SEC = 20;
 
-type Needs = Omit<RunNeeds, 'wantedConfig' | 'hasRoom' | 'onChange'> &
+type Needs = Omit<RunNeeds, 'wantedConfig' | 'hasRoom' | 'onClip' | 'onEnding'> &
   Pick<Core, 'newId' | 'permissions' | 'sound' | 'system'> & { checkRoom: RoomWatch };
 
 export type TripControl = {
@@ -65,21 +65,19 @@ export function createTripControl(needs: Needs): TripControl {
     if (trip && !pause && !run) {
       const owner = trip;
       const hasRoom = (): Promise<boolean> => checkRoom({ recording: owner.lastClip !== undefined, announce: true });
-      run = new ClipRun({ ...needs, wantedConfig, hasRoom, onChange: onRunChange }, owner);
+      run = new ClipRun({ ...needs, wantedConfig, hasRoom, onClip: advance, onEnding }, owner);
       void run.done.then(onRunDone);
     }
     status.set(currentStatus());
   }
 
-  /** The trip follows a run's ending at once, without waiting for the camera. */
-  function onRunChange(): void {
-    const ending = run?.ending;
-    if (trip && !pause && ending?.reason === 'interruption') beginPause(ending);
-    if (trip && ending?.reason === 'storage') {
+  function onEnding(ending: Ending): void {
+    if (trip && !pause && ending.reason === 'interruption') beginPause(ending);
+    if (trip && ending.reason === 'storage') {
       endTrip();
       soundAlarm();
     }
-    status.set(currentStatus());
+    advance();
   }
 
   function onRunDone(ending: Ending): void {

@@ -1,0 +1,2 @@
+declare const bundle: { migrations: Record<string, string> };
+export default bundle;

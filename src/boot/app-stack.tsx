@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { edition } from '@/boot/edition';
+import { FlashHost } from '@/components/flash-host';
+import { SvgStage } from '@/device/svg-stage';
+import type { Core } from '@/features/core';
+import { useRecording } from '@/features/recording/use-recording';
+import { useCore } from '@/features/use-core';
+import { useScheme } from '@/hooks/use-theme';
+
+import { applyLaunchOptions } from './launch-options';
+
+const launched = new WeakSet<Core>();
+
+export function AppStack(): ReactElement {
+  const core = useCore();
+  const recording = useRecording();
+  const scheme = useScheme();
+
+  // Here, as the launch options navigate; and once, as the interface may be built again.
+  useEffect(() => {
+    if (launched.has(core)) return;
+    launched.add(core);
+    applyLaunchOptions(core, recording);
+  }, [core, recording]);
+
+  return (
+    <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
+      {edition.Banner && <edition.Banner />}
+      <View style={styles.screens}>
+        <Stack screenOptions={{ headerShown: false }} />
+        <FlashHost />
+      </View>
+      <SvgStage />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { bundledMigrations, connect } from '@/db/connection';
+import { createCamera } from '@/device/camera';
+import { createDisplay } from '@/device/display';
+import { openMediaFiles } from '@/device/files';
+import { createFootageReader } from '@/device/footage';
+import { createLocationSource } from '@/device/location';
+import { createMotionSource } from '@/device/motion';
+import { loadPermissions } from '@/device/permissions';
+import { readRegion } from '@/device/region';
+import { createSound } from '@/device/sound';
+import { createSystemState } from '@/device/system';
+import { systemClock } from '@/utils/clock';
+import { messageOf } from '@/utils/errors';
+import type { Notices } from '@/utils/notices';
+
+import type { Devices } from './devices';
+
+export async function openDevices(notices: Notices): Promise<Devices> {
+  // No screen is up yet to show a passing message, so these stand on Record.
+  const warn = (what: string) => (error: unknown) =>
+    notices.post({ id: what, tone: 'warning', text: `${what}: ${messageOf(error)}` });
+  const onBackupError = warn('Your trips may be included in cloud backups');
+
+  const system = createSystemState(warn('Calls, heat or power cannot be followed'));
+  const [sql, files, permissions] = await Promise.all([
+    connect(onBackupError),
+    openMediaFiles(onBackupError),
+    loadPermissions(system.foreground, warn('Permissions could not be read')),
+  ]);
+  return {
+    ...readRegion(),
+    sql,
+    files,
+    system,
+    permissions,
+    clock: systemClock,
+    newId: randomUUID,
+    migrations: bundledMigrations,
+    storage: AsyncStorage,
+    camera: createCamera(files),
+    footage: createFootageReader(files),
+    location: createLocationSource(systemClock),
+    motion: createMotionSource(systemClock),
+    display: createDisplay(),
+    sound: createSound(),
+  };
+}

@@ -1,0 +1,29 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+
+import { ExportQueueContext } from '@/features/export/use-export-queue';
+import { GuidanceContext } from '@/features/guidance/use-guidance';
+import { RecordingContext } from '@/features/recording/use-recording';
+import { SpeedWatchContext } from '@/features/speed-limits/use-speed-watch';
+import { CoreContext } from '@/features/use-core';
+import { NoticesContext } from '@/hooks/use-notices';
+
+import type { Services } from './services';
+
+export function Providers({ services, children }: { services: Services; children: ReactNode }): ReactElement {
+  return (
+    <QueryClientProvider client={services.queries}>
+      <CoreContext value={services.core}>
+        <NoticesContext value={services.core.notices}>
+          <RecordingContext value={services.recording}>
+            <GuidanceContext value={services.guidance}>
+              <ExportQueueContext value={services.exportQueue}>
+                <SpeedWatchContext value={services.speedWatch}>{children}</SpeedWatchContext>
+              </ExportQueueContext>
+            </GuidanceContext>
+          </RecordingContext>
+        </NoticesContext>
+      </CoreContext>
+    </QueryClientProvider>
+  );
+}
