@@ -12,7 +12,8 @@ import { AppStack } from './app-stack';
 import { Providers } from './providers';
 import { getServices, type Services } from './services';
 
-type Launch = { kind: 'waiting' } | { kind: 'ready'; services: Services } | { kind: 'failed'; error: unknown };
+type Launch =
+  { kind: 'waiting' } | { kind: 'ready'; services: Services } | { kind: 'failed'; error: unknown };
 
 export function AppRoot(): ReactElement {
   const { background } = useTheme();

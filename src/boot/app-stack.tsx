@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { edition } from '@/boot/edition';
 import { FlashHost } from '@/components/flash-host';
+import { Overlay } from '@/constants/theme';
+import { CameraPreview } from '@/device/camera-preview';
 import { SvgStage } from '@/device/svg-stage';
 import type { Core } from '@/features/core';
 import { useRecording } from '@/features/recording/use-recording';
@@ -17,7 +19,7 @@ const launched = new WeakSet<Core>();
 export function AppStack(): ReactElement {
   const core = useCore();
   const recording = useRecording();
-  const scheme = useScheme();
+  const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
   // Here, as the launch options navigate; and once, as the interface may be built again.
   useEffect(() => {
@@ -27,9 +29,11 @@ export function AppStack(): ReactElement {
   }, [core, recording]);
 
   return (
-    <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
+    <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: 'transparent' } }}>
       {edition.Banner && <edition.Banner />}
       <View style={styles.screens}>
+        {/* Behind the navigator, which detaches hidden screens: Android's camera restarts when its preview is detached. Record shows it through; every other screen is opaque. */}
+        <CameraPreview feed={core.camera.feed} />
         <Stack screenOptions={{ headerShown: false }} />
         <FlashHost />
       </View>
@@ -39,5 +43,5 @@ export function AppStack(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screens: { flex: 1 },
+  screens: { flex: 1, backgroundColor: Overlay.black },
 });

@@ -10,7 +10,13 @@ import { NoticesContext } from '@/hooks/use-notices';
 
 import type { Services } from './services';
 
-export function Providers({ services, children }: { services: Services; children: ReactNode }): ReactElement {
+export function Providers({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}): ReactElement {
   return (
     <QueryClientProvider client={services.queries}>
       <CoreContext value={services.core}>

@@ -23,19 +23,30 @@ export type StartedCore = {
 
 /** Plain TypeScript: the phone, the browser, the commands and the tests all start from here. */
 export async function startCore(devices: Devices, notices: Notices): Promise<StartedCore> {
-  const { camera, clock, display, files, footage, newId, permissions, region, sound, system } = devices;
+  const { camera, clock, display, files, footage, newId, permissions, region, sound, system } =
+    devices;
   const database = await openDatabase(devices.sql, devices.migrations);
   // On a full disk this write can fail, and the driver must still reach History to make room.
   await markOpenClipsCorrupt(database).catch((error) =>
-    notices.post({ id: 'recovery-fault', tone: 'error', text: `Clips that were cut off could not be checked: ${messageOf(error)}.` }),
+    notices.post({
+      id: 'recovery-fault',
+      tone: 'error',
+      text: `Clips that were cut off could not be checked: ${messageOf(error)}.`,
+    }),
   );
   const protection = await loadProtection({ clock, database, notices });
   const settings = await loadSettings(devices.storage, devices.units, (error) =>
-    notices.post({ id: 'settings', tone: 'warning', text: `Your settings could not be read, so the defaults apply: ${messageOf(error)}` }),
+    notices.post({
+      id: 'settings',
+      tone: 'warning',
+      text: `Your settings could not be read, so the defaults apply: ${messageOf(error)}`,
+    }),
   );
 
   const awake = createHolds();
-  awake.held.subscribe((held) => display.setAwake(held).catch(notices.failure('The screen may not stay awake')));
+  awake.held.subscribe((held) =>
+    display.setAwake(held).catch(notices.failure('The screen may not stay awake')),
+  );
 
   const core: Core = {
     camera,

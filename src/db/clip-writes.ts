@@ -19,7 +19,14 @@ type Known = number | null;
 
 /** A clip's child rows. Samples are arrays in the order of their table's columns after `clipId`. */
 export type ClipRows = {
-  track: [tSec: number, lat: number, lon: number, speedMps: Known, headingDeg: Known, accuracyM: Known][];
+  track: [
+    tSec: number,
+    lat: number,
+    lon: number,
+    speedMps: Known,
+    headingDeg: Known,
+    accuracyM: Known,
+  ][];
   g: [tSec: number, longG: number, latG: number][];
   gEvents: GEvent[];
   speedLimits: SpeedLimitEvent[];
@@ -35,13 +42,26 @@ export async function putClip(tx: Queries, clip: NewClip): Promise<void> {
 }
 
 /** False when the clip has been deleted. */
-export async function changeClip(tx: Queries, id: string, change: Partial<NewClip>): Promise<boolean> {
-  const changed = await tx.update(clips).set(change).where(eq(clips.id, id)).returning({ id: clips.id });
+export async function changeClip(
+  tx: Queries,
+  id: string,
+  change: Partial<NewClip>,
+): Promise<boolean> {
+  const changed = await tx
+    .update(clips)
+    .set(change)
+    .where(eq(clips.id, id))
+    .returning({ id: clips.id });
   return changed.length > 0;
 }
 
 /** One JSON parameter for any number of samples, at a fraction of the query builder's cost. */
-async function addSamples(tx: Queries, table: SQLiteTable, clipId: string, samples: Known[][]): Promise<void> {
+async function addSamples(
+  tx: Queries,
+  table: SQLiteTable,
+  clipId: string,
+  samples: Known[][],
+): Promise<void> {
   if (samples.length === 0) return;
   const columns = sql.raw(samples[0].map((_, index) => `value ->> ${index}`).join(', '));
   await tx.run(
@@ -53,8 +73,13 @@ export async function addClipRows(tx: Queries, clipId: string, rows: ClipRows): 
   await addSamples(tx, trackPoints, clipId, rows.track);
   await addSamples(tx, gSamples, clipId, rows.g);
   for (const event of rows.gEvents) {
-    await tx.insert(gEvents).values(event).onConflictDoUpdate({ target: gEvents.id, set: { peakG: event.peakG } });
+    await tx
+      .insert(gEvents)
+      .values(event)
+      .onConflictDoUpdate({ target: gEvents.id, set: { peakG: event.peakG } });
   }
-  for (const event of rows.speedLimits) await tx.insert(speedLimitEvents).values(event).onConflictDoNothing();
-  for (const snapshot of rows.snapshots) await tx.insert(snapshots).values(snapshot).onConflictDoNothing();
+  for (const event of rows.speedLimits)
+    await tx.insert(speedLimitEvents).values(event).onConflictDoNothing();
+  for (const snapshot of rows.snapshots)
+    await tx.insert(snapshots).values(snapshot).onConflictDoNothing();
 }

@@ -36,7 +36,10 @@ export async function clipsMarkedForDeletion({ db }: Database): Promise<Clip[]> 
 }
 
 export async function snapshotPaths({ db }: Database, clipId: string): Promise<string[]> {
-  const rows = await db.select({ path: snapshots.filePath }).from(snapshots).where(eq(snapshots.clipId, clipId));
+  const rows = await db
+    .select({ path: snapshots.filePath })
+    .from(snapshots)
+    .where(eq(snapshots.clipId, clipId));
   return rows.map((row) => row.path);
 }
 
@@ -70,7 +73,13 @@ export async function clipTotals({ db }: Database): Promise<ClipTotals> {
 const isSaved = and(isVisible, eq(clips.state, 'saved'));
 
 export async function newestSavedClip({ db }: Database): Promise<Clip | undefined> {
-  return db.select().from(clips).where(isSaved).orderBy(desc(clips.startedAt), desc(clips.id)).limit(1).get();
+  return db
+    .select()
+    .from(clips)
+    .where(isSaved)
+    .orderBy(desc(clips.startedAt), desc(clips.id))
+    .limit(1)
+    .get();
 }
 
 export async function oldestUnprotectedClip(

@@ -2,8 +2,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { claimDatabaseHome } from '@/device/sqlite-home';
 
-import bundle from '../../drizzle/migrations';
 import type { SqlDriver, SqlValue } from './database';
+import bundle from '../../drizzle/migrations';
 
 export const bundledMigrations: string[] = Object.values(bundle.migrations);
 

@@ -14,7 +14,13 @@ export async function storeProtection(database: Database, window: ProtectionWind
     await tx
       .update(clips)
       .set({ protected: true })
-      .where(and(isVisible, lte(clips.startedAt, until), or(isNull(clips.endedAt), gte(clips.endedAt, from))));
+      .where(
+        and(
+          isVisible,
+          lte(clips.startedAt, until),
+          or(isNull(clips.endedAt), gte(clips.endedAt, from)),
+        ),
+      );
     await tx.delete(protectionWindows);
     await tx.insert(protectionWindows).values(window);
   });

@@ -1,7 +1,16 @@
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { type Clip, clips, gEvents, gSamples, type NewClip, snapshots, speedLimitEvents, trackPoints } from './schema';
+import {
+  type Clip,
+  clips,
+  gEvents,
+  gSamples,
+  type NewClip,
+  snapshots,
+  speedLimitEvents,
+  trackPoints,
+} from './schema';
 
 /** Whatever is open at launch was cut off. Pending rows stay hidden until their file is found. */
 export async function markOpenClipsCorrupt({ db }: Database): Promise<void> {
@@ -28,11 +37,22 @@ export async function allVideoPaths({ db }: Database): Promise<Set<string>> {
 }
 
 /** Hands a corrupt clip's files and child rows to a new clip. False if it was deleted meanwhile. */
-export async function moveToRecoveredClip(database: Database, corruptId: string, recovered: NewClip): Promise<boolean> {
+export async function moveToRecoveredClip(
+  database: Database,
+  corruptId: string,
+  recovered: NewClip,
+): Promise<boolean> {
   const moved = await database.transaction(async (tx) => {
     const emptied = await tx
       .update(clips)
-      .set({ recoveredAs: recovered.id, filePath: '', thumbPath: '', sizeBytes: 0, speedingCount: 0, pending: false })
+      .set({
+        recoveredAs: recovered.id,
+        filePath: '',
+        thumbPath: '',
+        sizeBytes: 0,
+        speedingCount: 0,
+        pending: false,
+      })
       .where(and(eq(clips.id, corruptId), eq(clips.deleting, false)))
       .returning({ id: clips.id });
     if (emptied.length === 0) return false;

@@ -7,5 +7,11 @@ import type { CameraFeed } from './camera.types';
 /** Only a window on the camera: the session lives on when this view goes. */
 export function CameraPreview({ feed }: { feed: CameraFeed }): ReactElement | null {
   if (feed.kind !== 'native') return null;
-  return <NativePreviewView previewOutput={feed.preview} resizeMode="cover" style={StyleSheet.absoluteFill} />;
+  return (
+    <NativePreviewView
+      previewOutput={feed.preview}
+      resizeMode="cover"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

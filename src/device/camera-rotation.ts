@@ -1,4 +1,8 @@
-import { type CameraOrientation, type CameraOutput, VisionCamera } from 'react-native-vision-camera';
+import {
+  type CameraOrientation,
+  type CameraOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
 
 export type CameraRotation = {
   /** Keeps stills and frames upright from now on. */
@@ -29,7 +33,8 @@ export function createCameraRotation(): CameraRotation {
     turnVideo(video) {
       const orientation = kept ?? manager.currentOrientation;
       if (locked) kept = orientation;
-      if (orientation && orientation !== video.outputOrientation) video.outputOrientation = orientation;
+      if (orientation && orientation !== video.outputOrientation)
+        video.outputOrientation = orientation;
     },
   };
 }

@@ -25,7 +25,8 @@ export function createCamera(_files: MediaFiles): Camera {
   const rotation = createCameraRotation();
   const lost = createEmitter<unknown>();
   let session: CameraSession | null = null;
-  let live: { video: CameraVideoOutput; photo: CameraPhotoOutput | null; extras: number } | null = null;
+  let live: { video: CameraVideoOutput; photo: CameraPhotoOutput | null; extras: number } | null =
+    null;
   /** How many outputs this phone can run beside preview and video. */
   let mostExtras = Infinity;
 
@@ -42,7 +43,12 @@ export function createCamera(_files: MediaFiles): Camera {
     return created;
   }
 
-  async function configure(on: CameraSession, video: CameraVideoOutput, extras: CameraOutput[], stabilization: boolean): Promise<boolean> {
+  async function configure(
+    on: CameraSession,
+    video: CameraVideoOutput,
+    extras: CameraOutput[],
+    stabilization: boolean,
+  ): Promise<boolean> {
     let stabilized = false;
     await on.configure(
       [
@@ -97,10 +103,16 @@ export function createCamera(_files: MediaFiles): Camera {
       }
     }
     // Without this iOS records HEVC, which many insurers' computers cannot play.
-    if (video.getSupportedVideoCodecs().includes('h264')) await video.setOutputSettings({ codec: 'h264' });
+    if (video.getSupportedVideoCodecs().includes('h264'))
+      await video.setOutputSettings({ codec: 'h264' });
     live = { video, photo: extras.includes(photo) ? photo : null, extras: extras.length };
     await session.start();
-    return { hasAudio: audio, stabilized, photos: extras.includes(photo), frames: !frames || extras.includes(frames) };
+    return {
+      hasAudio: audio,
+      stabilized,
+      photos: extras.includes(photo),
+      frames: !frames || extras.includes(frames),
+    };
   }
 
   return {
@@ -120,7 +132,10 @@ export function createCamera(_files: MediaFiles): Camera {
       if (!live) throw new Error('the camera is closed');
       const { video } = live;
       // The take keeps the recorder referenced: CameraX ends one that is garbage collected.
-      const recorder = await video.createRecorder({ filePath: nativePath(path), maxDuration: maxSec });
+      const recorder = await video.createRecorder({
+        filePath: nativePath(path),
+        maxDuration: maxSec,
+      });
       return {
         async start(onEnd) {
           rotation.turnVideo(video);
@@ -135,7 +150,10 @@ export function createCamera(_files: MediaFiles): Camera {
 
     async takePhoto(path) {
       if (!live?.photo) throw new Error('this phone cannot take stills while it records');
-      const { filePath } = await live.photo.capturePhotoToFile({ flashMode: 'off', enableShutterSound: false }, {});
+      const { filePath } = await live.photo.capturePhotoToFile(
+        { flashMode: 'off', enableShutterSound: false },
+        {},
+      );
       await moveIn(`file://${encodeURI(filePath)}`, path);
     },
   };

@@ -9,7 +9,12 @@ export function createCamera(files: MediaFiles): Camera {
     const { longPx, shortPx } = VIDEO_FORMATS[resolution];
     return navigator.mediaDevices.getUserMedia({
       audio,
-      video: { facingMode: 'environment', width: longPx, height: shortPx, frameRate: FRAMES_PER_SEC },
+      video: {
+        facingMode: 'environment',
+        width: longPx,
+        height: shortPx,
+        frameRate: FRAMES_PER_SEC,
+      },
     });
   });
 }

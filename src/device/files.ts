@@ -50,7 +50,9 @@ export async function openMediaFiles(onError: (error: unknown) => void): Promise
     async list(folder) {
       const directory = new Directory(mediaFolder(), folder);
       // `list` builds a native object for each entry, which is slow on 10,000 clips.
-      return (directory.exists && directory.info().files) || [];
+      return directory.exists
+        ? directory.listAsRecords().map(({ uri }) => Paths.basename(uri))
+        : [];
     },
     freeBytes: async () => Paths.availableDiskSpace ?? null,
   };

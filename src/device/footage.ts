@@ -12,7 +12,10 @@ export function createFootageReader(files: MediaFiles): FootageReader {
   return {
     durationSec: async (path) => (await probeVideo(nativePath(path))).durationSec,
     async writeThumbnail(path, thumbPath) {
-      const { uri } = await getThumbnailAsync(await files.uri(path), { time: 0, quality: THUMBNAIL_QUALITY });
+      const { uri } = await getThumbnailAsync(await files.uri(path), {
+        time: 0,
+        quality: THUMBNAIL_QUALITY,
+      });
       await moveIn(uri, thumbPath);
     },
   };

@@ -6,9 +6,12 @@ import { jpegOf, withVideo } from './video-still';
 const THUMBNAIL_WIDTH_PX = 480;
 
 export function createFootageReader(files: MediaFiles): FootageReader {
-  async function read<T>(path: string, use: (video: HTMLVideoElement) => T | Promise<T>): Promise<T> {
+  async function read<T>(
+    path: string,
+    work: (video: HTMLVideoElement) => T | Promise<T>,
+  ): Promise<T> {
     await whenClosed(path);
-    return withVideo(await files.uri(path), use);
+    return withVideo(await files.uri(path), work);
   }
 
   return {

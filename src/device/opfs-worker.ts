@@ -2,7 +2,12 @@ import { messageOf } from '@/utils/errors';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 /** Appends the chunk; without one, closes the file. */
-export type WriteRequest = { id: number; path: string; file: FileSystemFileHandle; chunk: Blob | null };
+export type WriteRequest = {
+  id: number;
+  path: string;
+  file: FileSystemFileHandle;
+  chunk: Blob | null;
+};
 export type WriteResult = { id: number; error?: string };
 
 // TypeScript declares this in its worker library, which cannot be loaded beside the DOM's.

@@ -11,7 +11,11 @@ export function claimDatabaseHome(_onError: (error: unknown) => void): Promise<v
     navigator.locks
       .request('database', { signal: AbortSignal.timeout(WAIT_MS) }, keep)
       .catch((error: Error) =>
-        reject(error.name === 'TimeoutError' ? new Error('It is already open in another tab. Close that tab, then try again.') : error),
+        reject(
+          error.name === 'TimeoutError'
+            ? new Error('It is already open in another tab. Close that tab, then try again.')
+            : error,
+        ),
       );
   });
 }

@@ -15,7 +15,8 @@ const OVERLAP_MS = 300;
 
 function createTake(stream: MediaStream, config: CameraConfig, path: string, maxSec: number): Take {
   const recorder = new MediaRecorder(stream, {
-    mimeType: stream.getAudioTracks().length > 0 ? 'video/mp4;codecs=avc1,opus' : 'video/mp4;codecs=avc1',
+    mimeType:
+      stream.getAudioTracks().length > 0 ? 'video/mp4;codecs=avc1,opus' : 'video/mp4;codecs=avc1',
     videoBitsPerSecond: VIDEO_FORMATS[config.resolution].bitsPerSec,
     videoKeyFrameIntervalDuration: KEY_FRAME_MS,
   } as MediaRecorderOptions);
@@ -47,7 +48,10 @@ function createTake(stream: MediaStream, config: CameraConfig, path: string, max
 }
 
 /** The browser's camera: any MediaStream, through MediaRecorder, into the private file system. */
-export function createStreamCamera(files: MediaFiles, openStream: (config: CameraConfig) => Promise<MediaStream>): Camera {
+export function createStreamCamera(
+  files: MediaFiles,
+  openStream: (config: CameraConfig) => Promise<MediaStream>,
+): Camera {
   const stream = createObservable<MediaStream | null>(null);
   const lost = createEmitter<unknown>();
   let config: CameraConfig | null = null;
@@ -74,10 +78,16 @@ export function createStreamCamera(files: MediaFiles, openStream: (config: Camer
     async open(wanted) {
       await close();
       const opened = await openStream(wanted);
-      for (const track of opened.getTracks()) track.onended = () => lost.emit(new Error('the camera was disconnected'));
+      for (const track of opened.getTracks())
+        track.onended = () => lost.emit(new Error('the camera was disconnected'));
       config = wanted;
       stream.set(opened);
-      return { hasAudio: opened.getAudioTracks().length > 0, stabilized: false, photos: true, frames: true };
+      return {
+        hasAudio: opened.getAudioTracks().length > 0,
+        stabilized: false,
+        photos: true,
+        frames: true,
+      };
     },
     prepare: async (path, maxSec) => createTake(...live(), path, maxSec),
     takePhoto: async (path) => files.write(path, await withVideo(live()[0], jpegOf)),

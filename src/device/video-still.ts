@@ -7,8 +7,11 @@ export async function jpegOf(video: HTMLVideoElement, widthPx = Infinity): Promi
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 
-/** Lends `use` a silent video element that has decoded its first picture. */
-export async function withVideo<T>(source: string | MediaStream, use: (video: HTMLVideoElement) => T | Promise<T>): Promise<T> {
+/** Lends `work` a silent video element that has decoded its first picture. */
+export async function withVideo<T>(
+  source: string | MediaStream,
+  work: (video: HTMLVideoElement) => T | Promise<T>,
+): Promise<T> {
   const video = Object.assign(document.createElement('video'), { muted: true, preload: 'auto' });
   try {
     await new Promise((resolve, reject) => {
@@ -17,7 +20,7 @@ export async function withVideo<T>(source: string | MediaStream, use: (video: HT
       if (typeof source === 'string') video.src = source;
       else Object.assign(video, { srcObject: source, autoplay: true });
     });
-    return await use(video);
+    return await work(video);
   } finally {
     // Frees the decoder now rather than at some later garbage collection.
     video.srcObject = null;

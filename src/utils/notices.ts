@@ -16,6 +16,7 @@ export type Notices = {
   /** Stays on the Record screen until it is withdrawn or the driver closes it. */
   post(notice: Notice): void;
   withdraw(id: string): void;
+  /** Errors first, then the newest. */
   standing: Observable<Notice[]>;
   /** Shown for a moment above any screen. */
   flash(text: string, tone?: Tone): void;
@@ -31,7 +32,7 @@ export function createNotices(): Notices {
   return {
     standing,
     flashes,
-    post: (notice) => standing.set([notice, ...others(notice.id)]),
+    post: (notice) => standing.set([notice, ...others(notice.id)].sort((a, b) => Number(b.tone === 'error') - Number(a.tone === 'error'))),
     withdraw(id) {
       const rest = others(id);
       if (rest.length < standing.get().length) standing.set(rest);

@@ -51,7 +51,11 @@ export async function startRig(options: RigOptions = {}): Promise<Rig> {
     foreground: createObservable(true),
     inCall: createObservable(false),
     heat: createObservable<Heat>('nominal'),
-    permissions: createObservable<Record<PermissionName, PermissionStatus>>({ camera: 'granted', microphone: 'granted', location: 'granted' }),
+    permissions: createObservable<Record<PermissionName, PermissionStatus>>({
+      camera: 'granted',
+      microphone: 'granted',
+      location: 'granted',
+    }),
     alarms: [],
     flashes: [],
   };
@@ -68,7 +72,13 @@ export async function startRig(options: RigOptions = {}): Promise<Rig> {
     storage: { getItem: async () => JSON.stringify(settings), setItem: nothing },
     location: { watch: (_options, onFix) => world.fixes.subscribe(onFix) },
     motion: { watch: (onSample) => world.accelerations.subscribe(onSample) },
-    system: { foreground, inCall, heat, unplugged: createObservable(false), withBackgroundTime: (work) => work() },
+    system: {
+      foreground,
+      inCall,
+      heat,
+      unplugged: createObservable(false),
+      withBackgroundTime: (work) => work(),
+    },
     permissions: { status: world.permissions, request: nothing, openSettings: null },
     sound: { prepare: nothing, play: async (alarm) => void world.alarms.push(alarm) },
     display: { setAwake: nothing, setDimmed: nothing },

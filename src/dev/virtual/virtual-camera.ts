@@ -20,7 +20,12 @@ export type VirtualCamera = Camera & {
 
 /** Writes a fragment a second to a virtual disk, and refuses to run two takes at once. */
 export function createVirtualCamera(clock: Clock, disk: VirtualDisk): VirtualCamera {
-  function roll(path: string, maxSec: number, bytesPerSec: number, onEnd: (end: TakeEnd) => void): VirtualCamera['running'] {
+  function roll(
+    path: string,
+    maxSec: number,
+    bytesPerSec: number,
+    onEnd: (end: TakeEnd) => void,
+  ): VirtualCamera['running'] {
     const startSec = clock.nowSec();
     const file = { size: 0, footageSec: 0 };
     disk.entries.set(path, file);
@@ -51,7 +56,12 @@ export function createVirtualCamera(clock: Clock, disk: VirtualDisk): VirtualCam
     async open(config) {
       if (camera.running) throw new Error('The camera was reconfigured during a take');
       camera.config = config;
-      return { hasAudio: config.audio, stabilized: config.stabilization, photos: true, frames: true };
+      return {
+        hasAudio: config.audio,
+        stabilized: config.stabilization,
+        photos: true,
+        frames: true,
+      };
     },
     async close() {
       camera.running?.end({ kind: 'stopped' });
@@ -61,10 +71,16 @@ export function createVirtualCamera(clock: Clock, disk: VirtualDisk): VirtualCam
       const { config } = camera;
       return {
         async start(onEnd) {
-          if (camera.startDelaySec) await new Promise<void>((resolve) => clock.after(camera.startDelaySec, resolve));
+          if (camera.startDelaySec)
+            await new Promise<void>((resolve) => clock.after(camera.startDelaySec, resolve));
           if (!config || camera.config !== config) throw new Error('The camera has closed');
           if (camera.running) throw new Error('Another take is running');
-          camera.running = roll(path, maxSec, VIDEO_FORMATS[config.resolution].bitsPerSec / 8, onEnd);
+          camera.running = roll(
+            path,
+            maxSec,
+            VIDEO_FORMATS[config.resolution].bitsPerSec / 8,
+            onEnd,
+          );
         },
         async stop() {
           if (camera.running?.path !== path) throw new Error('Not currently recording');

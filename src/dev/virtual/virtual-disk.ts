@@ -5,14 +5,16 @@ import { BYTES_PER_GB } from '@/utils/units';
 /** `footageSec` is what of a video plays; a file without it does not. */
 export type VirtualFile = { size: number; footageSec?: number };
 
-export type VirtualDisk = MediaFiles & FootageReader & { entries: Map<string, VirtualFile>; capacityBytes: number };
+export type VirtualDisk = MediaFiles &
+  FootageReader & { entries: Map<string, VirtualFile>; capacityBytes: number };
 
 const THUMBNAIL_BYTES = 20_000;
 
 /** Keeps sizes and lengths, not bytes, so hours of video cost no memory. */
 export function createVirtualDisk(capacityBytes = 256 * BYTES_PER_GB): VirtualDisk {
   const entries = new Map<string, VirtualFile>();
-  const inside = (folder: string): string[] => [...entries.keys()].filter((path) => path.startsWith(`${folder}/`));
+  const inside = (folder: string): string[] =>
+    [...entries.keys()].filter((path) => path.startsWith(`${folder}/`));
 
   const disk: VirtualDisk = {
     entries,
@@ -26,7 +28,9 @@ export function createVirtualDisk(capacityBytes = 256 * BYTES_PER_GB): VirtualDi
     async remove(path) {
       for (const each of [path, ...inside(path)]) entries.delete(each);
     },
-    list: async (folder) => [...new Set(inside(folder).map((path) => path.slice(folder.length + 1).split('/')[0]))],
+    list: async (folder) => [
+      ...new Set(inside(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),
+    ],
     async freeBytes() {
       let free = disk.capacityBytes;
       for (const file of entries.values()) free -= file.size;

@@ -15,16 +15,27 @@ export type CameraKeeper = {
 };
 
 export function isSameConfig(one: CameraConfig, other: CameraConfig): boolean {
-  return one.resolution === other.resolution && one.audio === other.audio && one.stabilization === other.stabilization;
+  return (
+    one.resolution === other.resolution &&
+    one.audio === other.audio &&
+    one.stabilization === other.stabilization
+  );
 }
 
 /** Opens and closes the camera one step at a time, for the preview and for recording alike. */
-export function createCameraKeeper({ camera, clock, notices, sound, system }: Pick<Core, 'camera' | 'clock' | 'notices' | 'sound' | 'system'>): CameraKeeper {
+export function createCameraKeeper({
+  camera,
+  clock,
+  notices,
+  sound,
+  system,
+}: Pick<Core, 'camera' | 'clock' | 'notices' | 'sound' | 'system'>): CameraKeeper {
   const queue = createSerialQueue();
   const setup = createObservable<CameraSetup | null>(null);
   /** Set from the first try to open until the close, as a failed open may leave the camera on. */
   let asked: CameraConfig | null = null;
-  const inTime = <T>(work: Promise<T>): Promise<T> => within(clock, OPEN_TIMEOUT_SEC, 'the camera does not answer', work);
+  const inTime = <T>(work: Promise<T>): Promise<T> =>
+    within(clock, OPEN_TIMEOUT_SEC, 'the camera does not answer', work);
 
   return {
     setup,
@@ -36,7 +47,9 @@ export function createCameraKeeper({ camera, clock, notices, sound, system }: Pi
         setup.set(null);
         // On Android, setting the mode would take a call off the speaker.
         if (!system.inCall.get()) {
-          await sound.prepare({ microphone: config.audio }).catch(notices.failure('Sound could not be set up'));
+          await sound
+            .prepare({ microphone: config.audio })
+            .catch(notices.failure('Sound could not be set up'));
         }
         const opened = await inTime(camera.open(config));
         setup.set(opened);

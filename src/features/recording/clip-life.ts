@@ -24,7 +24,11 @@ export type Ending =
 /** A clip's way through its states: pending, recording, finalizing, then saved or corrupt. */
 export type ClipLife = {
   /** Resolves once the row is written, so that no file is ever without one. */
-  plan(trip: Trip, format: CameraSetup & { resolution: Resolution }, startsInSec: number): Promise<ClipLog>;
+  plan(
+    trip: Trip,
+    format: CameraSetup & { resolution: Resolution },
+    startsInSec: number,
+  ): Promise<ClipLog>;
   begin(trip: Trip, log: ClipLog): void;
   /** Saving goes on in the background. A clip that never began is kept only if it has footage. */
   end(log: ClipLog, ending: Ending, atSec: number): void;
@@ -32,7 +36,8 @@ export type ClipLife = {
   settled(): Promise<void>;
 };
 
-type Needs = FootageNeeds & Pick<Core, 'camera' | 'newId' | 'notices'> & { journal: Journal; afterSave(): void };
+type Needs = FootageNeeds &
+  Pick<Core, 'camera' | 'newId' | 'notices'> & { journal: Journal; afterSave(): void };
 
 export function createClipLife(needs: Needs): ClipLife {
   const { camera, clock, files, journal, newId, notices, afterSave } = needs;
@@ -45,16 +50,28 @@ export function createClipLife(needs: Needs): ClipLife {
       return journal.discard(log);
     }
     await journal.flush();
-    const { plays, facts, fault } = await inspectFootage(needs, { filePath, startedAt, durationSec });
+    const { plays, facts, fault } = await inspectFootage(needs, {
+      filePath,
+      startedAt,
+      durationSec,
+    });
     log.set({ ...facts, pending: false, state: plays ? 'saved' : 'corrupt' });
     await journal.flush();
     if (!plays) reportCorrupt(fault);
-    else if (fault) notices.flash(`The clip is saved, but not all of it could be read: ${messageOf(fault)}`, 'warning');
+    else if (fault)
+      notices.flash(
+        `The clip is saved, but not all of it could be read: ${messageOf(fault)}`,
+        'warning',
+      );
     afterSave();
   }
 
   function reportCorrupt(cause: unknown): void {
-    notices.post({ id: 'corrupt', tone: 'error', text: `A clip could not be saved: ${messageOf(cause)}. Its file is kept.` });
+    notices.post({
+      id: 'corrupt',
+      tone: 'error',
+      text: `A clip could not be saved: ${messageOf(cause)}. Its file is kept.`,
+    });
   }
 
   return {
@@ -81,7 +98,8 @@ export function createClipLife(needs: Needs): ClipLife {
       const nowSec = clock.nowSec();
       const before = trip.lastClip;
       const gapSec = before ? Math.round((nowSec - before.endSec) * 1000) / 1000 : null;
-      log.unbrokenSinceSec = before && nowSec <= before.acceptsUntilSec ? before.unbrokenSinceSec : nowSec;
+      log.unbrokenSinceSec =
+        before && nowSec <= before.acceptsUntilSec ? before.unbrokenSinceSec : nowSec;
       log.set({ gapSec });
       trip.firstStartSec ??= nowSec;
       trip.lastClip = log;

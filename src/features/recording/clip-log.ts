@@ -28,7 +28,11 @@ export class ClipLog {
   }
 
   get isDirty(): boolean {
-    return !this.stored || Object.keys(this.changed).length > 0 || Object.values(this.unsaved).some((rows) => rows.length > 0);
+    return (
+      !this.stored ||
+      Object.keys(this.changed).length > 0 ||
+      Object.values(this.unsaved).some((rows) => rows.length > 0)
+    );
   }
 
   /** Takes all that is unsaved. Call `settle` once it is known whether the write was committed. */
@@ -38,7 +42,10 @@ export class ClipLog {
     this.changed = {};
     this.unsaved = noRows();
     return {
-      isNews: 'state' in changed || 'protected' in changed || unsaved.gEvents.length + unsaved.snapshots.length + unsaved.speedLimits.length > 0,
+      isNews:
+        'state' in changed ||
+        'protected' in changed ||
+        unsaved.gEvents.length + unsaved.snapshots.length + unsaved.speedLimits.length > 0,
       async write(tx) {
         // The trip never changes; naming it keeps the update from being empty.
         if (!stored) await putClip(tx, row);

@@ -9,7 +9,10 @@ import { watchGrowth } from './watchdog';
 
 const ANSWER_TIMEOUT_SEC = 10;
 
-export type RunNeeds = Pick<Core, 'camera' | 'clock' | 'files' | 'notices' | 'settings' | 'telemetry'> & {
+export type RunNeeds = Pick<
+  Core,
+  'camera' | 'clock' | 'files' | 'notices' | 'settings' | 'telemetry'
+> & {
   keeper: CameraKeeper;
   life: ClipLife;
   wantedConfig(): CameraConfig;
@@ -67,7 +70,11 @@ export class ClipRun {
       if (!(await hasRoom())) this.end({ reason: 'storage' });
       if (!this.ending) await keeper.open(this.config);
       if (!this.ending) this.next = await this.prepare(0);
-      for (this.rolling = this.startNext(); this.rolling; this.rolling = this.rolling.successor ?? null) {
+      for (
+        this.rolling = this.startNext();
+        this.rolling;
+        this.rolling = this.rolling.successor ?? null
+      ) {
         await this.record(this.rolling);
       }
     } catch (error) {
@@ -89,7 +96,11 @@ export class ClipRun {
     const setup = keeper.setup.get();
     if (!setup) throw new Error('the camera has closed');
     const maxSec = this.wantedSec();
-    const log = await life.plan(this.trip, { ...setup, resolution: this.config.resolution }, startsInSec);
+    const log = await life.plan(
+      this.trip,
+      { ...setup, resolution: this.config.resolution },
+      startsInSec,
+    );
     try {
       return { log, maxSec, take: await this.inTime(camera.prepare(log.row.filePath, maxSec)) };
     } catch (error) {
@@ -108,7 +119,9 @@ export class ClipRun {
       if (next) life.end(next.log, { reason: 'length' }, clock.nowSec());
       this.next = await this.prepare(clip.log.startSec + clip.maxSec - clock.nowSec());
     };
-    this.preparing = this.preparing.then(refresh).catch(notices.failure('The next clip could not be prepared'));
+    this.preparing = this.preparing
+      .then(refresh)
+      .catch(notices.failure('The next clip could not be prepared'));
   }
 
   /** Runs inside the camera's finish callback, where every millisecond widens the gap. */
@@ -127,7 +140,8 @@ export class ClipRun {
         if (heard) return;
         heard = true;
         const atSec = needs.clock.nowSec();
-        if (end.kind === 'length' && this.rolling === rolling) rolling.successor = this.startNext() ?? undefined;
+        if (end.kind === 'length' && this.rolling === rolling)
+          rolling.successor = this.startNext() ?? undefined;
         resolve({ end, atSec });
       }),
     };
@@ -139,7 +153,9 @@ export class ClipRun {
     let result: Awaited<Rolling['ended']> | null = null;
     try {
       // A stop must wait for the start, or the camera can hang. Android may end without either.
-      const began = await this.inTime(Promise.race([rolling.started.then(() => true), rolling.ended.then(() => false)]));
+      const began = await this.inTime(
+        Promise.race([rolling.started.then(() => true), rolling.ended.then(() => false)]),
+      );
       if (began) {
         life.begin(this.trip, rolling.log);
         this.clip = rolling;
@@ -162,7 +178,9 @@ export class ClipRun {
   }
 
   private async untilEnded({ log, take, ended }: Rolling): Rolling['ended'] {
-    const stopWatching = watchGrowth(this.needs, log.row.filePath, (cause) => this.end({ reason: 'interruption', by: 'stall', cause }));
+    const stopWatching = watchGrowth(this.needs, log.row.filePath, (cause) =>
+      this.end({ reason: 'interruption', by: 'stall', cause }),
+    );
     const asked = new Promise<null>((resolve) => {
       this.onEndAsked = () => resolve(null);
       if (this.ending) resolve(null);

@@ -7,13 +7,23 @@ import type { Recording } from './recording.types';
 const inThousandths = (value: number): number => Math.round(value * 1000) / 1000;
 
 /** Files each sample under the clip that its timestamp lies in, whenever it arrives. */
-export function fileSamples({ telemetry, newId }: Pick<Core, 'telemetry' | 'newId'>, journal: Journal): Pick<Recording, 'noteSpeedLimit'> {
+export function fileSamples(
+  { telemetry, newId }: Pick<Core, 'telemetry' | 'newId'>,
+  journal: Journal,
+): Pick<Recording, 'noteSpeedLimit'> {
   /** The clip of the last trusted fix, where the next fix's step begins. */
   let stepFrom: ClipLog | undefined;
 
   telemetry.fixes.subscribe((fix) => {
     const log = journal.logAt(fix.atSec);
-    log?.unsaved.track.push([log.tSec(fix.atSec), fix.lat, fix.lon, fix.speedMps, fix.headingDeg, fix.accuracyM]);
+    log?.unsaved.track.push([
+      log.tSec(fix.atSec),
+      fix.lat,
+      fix.lon,
+      fix.speedMps,
+      fix.headingDeg,
+      fix.accuracyM,
+    ]);
     if (!fix.trusted) return;
     if (log) {
       const { distanceM = 0, maxSpeedMps = 0, startLat } = log.row;
@@ -42,7 +52,12 @@ export function fileSamples({ telemetry, newId }: Pick<Core, 'telemetry' | 'newI
     noteSpeedLimit({ atSec, ...event }) {
       const log = journal.logAt(atSec);
       if (!log) return;
-      log.unsaved.speedLimits.push({ ...event, id: newId(), clipId: log.row.id, tSec: log.tSec(atSec) });
+      log.unsaved.speedLimits.push({
+        ...event,
+        id: newId(),
+        clipId: log.row.id,
+        tSec: log.tSec(atSec),
+      });
       if (event.exceeded) log.set({ speedingCount: (log.row.speedingCount ?? 0) + 1 });
     },
   };

@@ -27,7 +27,12 @@ export type Journal = {
 };
 
 /** Keeps the recent clips' rows and samples flowing into the database, one transaction a second. */
-export function createJournal({ clock, database, notices, protection }: Pick<Core, 'clock' | 'database' | 'notices'> & { protection: Protection }): Journal {
+export function createJournal({
+  clock,
+  database,
+  notices,
+  protection,
+}: Pick<Core, 'clock' | 'database' | 'notices'> & { protection: Protection }): Journal {
   const queue = createSerialQueue();
   let logs: ClipLog[] = [];
   let waiting: Promise<void> | null = null;
@@ -38,11 +43,16 @@ export function createJournal({ clock, database, notices, protection }: Pick<Cor
   function onFailure(error: unknown): void {
     const cause = messageOf(error);
     if (!trouble) {
-      notices.post({ id: NOTICE_ID, tone: 'error', text: `GPS and G-force are not being saved: ${cause}. The video goes on.` });
+      notices.post({
+        id: NOTICE_ID,
+        tone: 'error',
+        text: `GPS and G-force are not being saved: ${cause}. The video goes on.`,
+      });
     }
     trouble ??= { sinceSec: clock.nowSec(), lostUntilSec: null, cause };
     const keptFromSec = clock.nowSec() - UNSAVED_KEPT_SEC;
-    for (const log of logs) if (log.dropSamplesBefore(keptFromSec)) trouble.lostUntilSec = keptFromSec;
+    for (const log of logs)
+      if (log.dropSamplesBefore(keptFromSec)) trouble.lostUntilSec = keptFromSec;
   }
 
   function onSuccess(): void {
@@ -51,13 +61,19 @@ export function createJournal({ clock, database, notices, protection }: Pick<Cor
     trouble = null;
     if (lostUntilSec === null) return notices.withdraw(NOTICE_ID);
     const lost = timerText(lostUntilSec - sinceSec + FLUSH_EVERY_SEC);
-    notices.post({ id: NOTICE_ID, tone: 'warning', text: `${lost} of GPS and G-force was lost (${cause}). The video is whole.` });
+    notices.post({
+      id: NOTICE_ID,
+      tone: 'warning',
+      text: `${lost} of GPS and G-force was lost (${cause}). The video is whole.`,
+    });
   }
 
   async function write(): Promise<void> {
     const nowSec = clock.nowSec();
     // So that a clip cut off by a kill knows how long it ran.
-    for (const log of logs) if (log.startSec <= nowSec && log.endSec === Infinity) log.set({ durationSec: log.tSec(nowSec) });
+    for (const log of logs)
+      if (log.startSec <= nowSec && log.endSec === Infinity)
+        log.set({ durationSec: log.tSec(nowSec) });
 
     const batches = logs.filter((log) => log.isDirty).map((log) => log.take());
     if (batches.length > 0) {
@@ -74,7 +90,10 @@ export function createJournal({ clock, database, notices, protection }: Pick<Cor
       onSuccess();
     }
     // A finished clip stays for as long as an impact could still protect it.
-    logs = logs.filter((log) => log.isDirty || log.row.state === 'finalizing' || log.endSec > nowSec - PROTECTED_SPAN_SEC);
+    logs = logs.filter(
+      (log) =>
+        log.isDirty || log.row.state === 'finalizing' || log.endSec > nowSec - PROTECTED_SPAN_SEC,
+    );
     setTicking(logs.length > 0);
   }
 
@@ -89,7 +108,8 @@ export function createJournal({ clock, database, notices, protection }: Pick<Cor
   // By the monotonic clock, so that these clips are protected even if the wall clock has jumped.
   protection.moments.subscribe((atSec) => {
     for (const log of logs) {
-      if (!log.row.pending && log.endSec >= atSec - PROTECTED_SPAN_SEC) log.set({ protected: true });
+      if (!log.row.pending && log.endSec >= atSec - PROTECTED_SPAN_SEC)
+        log.set({ protected: true });
     }
     void flush();
   });

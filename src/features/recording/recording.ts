@@ -18,7 +18,9 @@ import { createTripControl } from './trip-control';
 const ROOM_CHECK_SEC = 10;
 const PREVIEW_NOTICE_ID = 'preview';
 
-export function createRecording(needs: Core & { footage: FootageReader; protection: Protection }): Recording {
+export function createRecording(
+  needs: Core & { footage: FootageReader; protection: Protection },
+): Recording {
   const { camera, clock, notices, permissions, protection, settings, system, telemetry } = needs;
   const journal = createJournal(needs);
   const keeper = createCameraKeeper(needs);
@@ -31,11 +33,16 @@ export function createRecording(needs: Core & { footage: FootageReader; protecti
   async function guardRoom(): Promise<void> {
     const recording = busy.get();
     const hasRoom = await checkRoom({ recording, announce: recording });
-    if (!hasRoom && recording && control.status.get().kind === 'recording') await control.finish('storage');
+    if (!hasRoom && recording && control.status.get().kind === 'recording')
+      await control.finish('storage');
   }
 
   const setRolling = createToggle(() => {
-    const releases = [needs.holdAwake(), telemetry.hold('drive'), clock.every(ROOM_CHECK_SEC, guardRoom)];
+    const releases = [
+      needs.holdAwake(),
+      telemetry.hold('drive'),
+      clock.every(ROOM_CHECK_SEC, guardRoom),
+    ];
     return () => releases.forEach((release) => release());
   });
   // An impact while the trip waits still protects the clips around it.
@@ -64,11 +71,20 @@ export function createRecording(needs: Core & { footage: FootageReader; protecti
     if (status.kind === 'recording') notices.withdraw(PREVIEW_NOTICE_ID);
     if (control.run() || (busy.get() && foreground)) return;
     if (preview.held.get() && foreground && permissions.status.get().camera === 'granted') {
-      keeper.open(control.wantedConfig()).then(() => notices.withdraw(PREVIEW_NOTICE_ID), reportPreviewFault);
+      keeper
+        .open(control.wantedConfig())
+        .then(() => notices.withdraw(PREVIEW_NOTICE_ID), reportPreviewFault);
     } else void keeper.close();
   }
 
-  for (const source of [control.status, preview.held, settings, permissions.status, system.foreground, system.inCall]) {
+  for (const source of [
+    control.status,
+    preview.held,
+    settings,
+    permissions.status,
+    system.foreground,
+    system.inCall,
+  ]) {
     source.subscribe(follow);
   }
   camera.lost.subscribe((error) => {
@@ -82,7 +98,11 @@ export function createRecording(needs: Core & { footage: FootageReader; protecti
     lastImpactId = id;
     const onTrip = control.status.get().kind !== 'idle';
     if ((await protection.protectAround(atSec)) && onTrip) {
-      notices.post({ id: 'impact', tone: 'success', text: 'Impact detected. The minute before and after it is protected.' });
+      notices.post({
+        id: 'impact',
+        tone: 'success',
+        text: 'Impact detected. The minute before and after it is protected.',
+      });
     }
   });
 
@@ -100,13 +120,17 @@ export function createRecording(needs: Core & { footage: FootageReader; protecti
     },
 
     async protect() {
-      if (await protection.protectAround(clock.nowSec())) notices.flash('Protected: the minute before and after now.', 'success');
+      if (await protection.protectAround(clock.nowSec()))
+        notices.flash('Protected: the minute before and after now.', 'success');
     },
 
     async snapshot() {
       const log = control.status.get().kind === 'recording' && journal.logAt(clock.nowSec());
       if (!log) return notices.flash('Snapshots can be taken only while recording.', 'warning');
-      await takeSnapshot(needs, journal, log).then(() => notices.flash('Snapshot saved', 'success'), notices.failure('The snapshot failed'));
+      await takeSnapshot(needs, journal, log).then(
+        () => notices.flash('Snapshot saved', 'success'),
+        notices.failure('The snapshot failed'),
+      );
     },
   };
 }

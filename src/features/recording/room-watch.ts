@@ -14,12 +14,18 @@ export type RoomWatch = (options: { recording: boolean; announce: boolean }) => 
 export function createRoomWatch({ notices }: Pick<Core, 'notices'>, recycle: Recycler): RoomWatch {
   let told: Room = 'enough';
   return async ({ recording, announce }) => {
-    const room = await recycle({ recording }).catch(notices.failure('Storage could not be checked'));
+    const room = await recycle({ recording }).catch(
+      notices.failure('Storage could not be checked'),
+    );
     // A check that fails must not cost footage; a disk that is really full stops the camera itself.
     if (!room) return true;
     if (room === 'enough') notices.withdraw(NOTICE_ID);
     else if (announce && (room === 'full' || told !== room)) {
-      notices.post({ id: NOTICE_ID, tone: room === 'full' ? 'error' : 'warning', text: TEXTS[room] });
+      notices.post({
+        id: NOTICE_ID,
+        tone: room === 'full' ? 'error' : 'warning',
+        text: TEXTS[room],
+      });
     }
     if (announce || room === 'enough') told = room;
     return room !== 'full';

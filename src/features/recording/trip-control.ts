@@ -31,7 +31,19 @@ export type TripControl = {
 
 /** Decides when a run of clips starts and ends: on commands, interruptions, faults and heat. */
 export function createTripControl(needs: Needs): TripControl {
-  const { camera, checkRoom, clock, keeper, life, newId, notices, permissions, settings, sound, system } = needs;
+  const {
+    camera,
+    checkRoom,
+    clock,
+    keeper,
+    life,
+    newId,
+    notices,
+    permissions,
+    settings,
+    sound,
+    system,
+  } = needs;
   const status = createObservable<RecordingStatus>({ kind: 'idle' });
   const overheated = watchOverheating(needs);
 
@@ -43,8 +55,15 @@ export function createTripControl(needs: Needs): TripControl {
 
   function wantedConfig(): CameraConfig {
     const { resolution, audio, stabilization } = settings.get();
-    const microphoneFree = permissions.status.get().microphone === 'granted' && !system.inCall.get() && faults < FAULTS_BEFORE_SILENCE;
-    return { resolution: overheated.get() ? 'low' : resolution, audio: audio && microphoneFree, stabilization };
+    const microphoneFree =
+      permissions.status.get().microphone === 'granted' &&
+      !system.inCall.get() &&
+      faults < FAULTS_BEFORE_SILENCE;
+    return {
+      resolution: overheated.get() ? 'low' : resolution,
+      audio: audio && microphoneFree,
+      stabilization,
+    };
   }
 
   function currentStatus(): RecordingStatus {
@@ -52,7 +71,12 @@ export function createTripControl(needs: Needs): TripControl {
     if (pause) return { kind: 'interrupted', by: pause.by, resuming: pause.resuming };
     if (!run?.clip || run.ending) return { kind: 'starting' };
     const { log, maxSec } = run.clip;
-    return { kind: 'recording', tripStartSec: trip.firstStartSec ?? log.startSec, clipId: log.row.id, clipEndSec: log.startSec + maxSec };
+    return {
+      kind: 'recording',
+      tripStartSec: trip.firstStartSec ?? log.startSec,
+      clipId: log.row.id,
+      clipEndSec: log.startSec + maxSec,
+    };
   }
 
   function setTimer(sec: number | null, then: () => void): void {
@@ -64,7 +88,8 @@ export function createTripControl(needs: Needs): TripControl {
   function advance(): void {
     if (trip && !pause && !run) {
       const owner = trip;
-      const hasRoom = (): Promise<boolean> => checkRoom({ recording: owner.lastClip !== undefined, announce: true });
+      const hasRoom = (): Promise<boolean> =>
+        checkRoom({ recording: owner.lastClip !== undefined, announce: true });
       run = new ClipRun({ ...needs, wantedConfig, hasRoom, onClip: advance, onEnding }, owner);
       void run.done.then(onRunDone);
     }
@@ -83,7 +108,8 @@ export function createTripControl(needs: Needs): TripControl {
   function onRunDone(ending: Ending): void {
     if (run?.clip && ending.reason === 'length') faults = 0;
     // Closing and opening again is what revives a frozen camera.
-    if (ending.reason === 'interruption' && (ending.by === 'camera' || ending.by === 'stall')) void keeper.close();
+    if (ending.reason === 'interruption' && (ending.by === 'camera' || ending.by === 'stall'))
+      void keeper.close();
     run = null;
     advance();
   }
@@ -143,7 +169,8 @@ export function createTripControl(needs: Needs): TripControl {
   });
   camera.lost.subscribe((cause) => interrupt({ reason: 'interruption', by: 'camera', cause }));
   overheated.subscribe((hot) => {
-    if (hot && run && run.config.resolution !== 'low') interrupt({ reason: 'interruption', by: 'heat' });
+    if (hot && run && run.config.resolution !== 'low')
+      interrupt({ reason: 'interruption', by: 'heat' });
   });
 
   return {
@@ -153,7 +180,9 @@ export function createTripControl(needs: Needs): TripControl {
     start() {
       if (trip && !pause) return;
       trip ??= { id: newId() };
-      pause = system.foreground.get() ? null : { by: 'background', resuming: true, resumeInSec: null };
+      pause = system.foreground.get()
+        ? null
+        : { by: 'background', resuming: true, resumeInSec: null };
       faults = 0;
       cancelTimer?.();
       notices.withdraw(NOTICE_ID);

@@ -4,7 +4,11 @@ import type { Cancel } from '@/utils/observable';
 export const STALL_SEC = 5;
 
 /** Calls `onStall` once the file has not grown in five looks, a second apart. */
-export function watchGrowth({ clock, files }: Pick<Core, 'clock' | 'files'>, path: string, onStall: (cause: unknown) => void): Cancel {
+export function watchGrowth(
+  { clock, files }: Pick<Core, 'clock' | 'files'>,
+  path: string,
+  onStall: (cause: unknown) => void,
+): Cancel {
   let largest = 0;
   let stillLooks = 0;
   let watching = true;

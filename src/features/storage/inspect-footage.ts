@@ -29,7 +29,9 @@ export async function inspectFootage(
   const thumbPath = thumbnailPath(clip.filePath);
   const [length] = await read(footage.durationSec(clip.filePath));
   const [thumbnail] = await read(footage.writeThumbnail(clip.filePath, thumbPath));
-  const faults = [length, thumbnail].flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+  const faults = [length, thumbnail].flatMap((result) =>
+    result.status === 'rejected' ? [result.reason] : [],
+  );
   const durationSec = length.status === 'fulfilled' ? length.value : clip.durationSec;
   return {
     plays: faults.length < 2,

@@ -17,8 +17,15 @@ type Needs = Pick<Core, 'database' | 'files'>;
 
 /** Removes a marked clip's files, then its row. Safe to run again after a kill. */
 export async function finishDeletion({ database, files }: Needs, clip: Clip): Promise<void> {
-  const derived = clip.filePath ? [thumbnailPath(clip.filePath), snapshotFolder(clip.filePath)] : [];
-  const paths = new Set([clip.filePath, clip.thumbPath, ...derived, ...(await snapshotPaths(database, clip.id))]);
+  const derived = clip.filePath
+    ? [thumbnailPath(clip.filePath), snapshotFolder(clip.filePath)]
+    : [];
+  const paths = new Set([
+    clip.filePath,
+    clip.thumbPath,
+    ...derived,
+    ...(await snapshotPaths(database, clip.id)),
+  ]);
   for (const path of paths) if (path) await files.remove(path);
   await deleteClipRow(database, clip.id);
 }
@@ -31,7 +38,8 @@ export function createLibrary(needs: Needs): ClipLibrary {
     setProtected: (clipId, on) => setClipProtected(database, clipId, on),
 
     async remove(clipId) {
-      if ([...holds].some((hold) => hold.clipId === clipId && hold.purpose === 'export')) return 'busy';
+      if ([...holds].some((hold) => hold.clipId === clipId && hold.purpose === 'export'))
+        return 'busy';
       const clip = await markForDeletion(database, clipId);
       if (!clip) {
         const kept = await findClip(database, clipId);
@@ -41,7 +49,8 @@ export function createLibrary(needs: Needs): ClipLibrary {
         await finishDeletion(needs, clip);
       } catch (error) {
         // The video goes first. While it is there nothing is lost, so the clip stays in History.
-        if (clip.filePath && (await files.size(clip.filePath)) !== null) await unmarkForDeletion(database, clipId);
+        if (clip.filePath && (await files.size(clip.filePath)) !== null)
+          await unmarkForDeletion(database, clipId);
         throw error;
       }
       return 'deleted';

@@ -21,14 +21,19 @@ export type Protection = {
   isOwed(): boolean;
 };
 
-export async function loadProtection({ clock, database, notices }: Pick<Core, 'clock' | 'database' | 'notices'>): Promise<Protection> {
+export async function loadProtection({
+  clock,
+  database,
+  notices,
+}: Pick<Core, 'clock' | 'database' | 'notices'>): Promise<Protection> {
   const moments = createEmitter<number>();
   const queue = createSerialQueue();
   const owed: ProtectionWindow[] = [];
 
   const last = await lastProtection(database);
   const nowMs = clock.epochMs();
-  let untilSec = last && last.fromMs <= nowMs ? clock.nowSec() + (last.untilMs - nowMs) / 1000 : -Infinity;
+  let untilSec =
+    last && last.fromMs <= nowMs ? clock.nowSec() + (last.untilMs - nowMs) / 1000 : -Infinity;
 
   const store = (): Promise<boolean> =>
     queue(async () => {
@@ -54,7 +59,10 @@ export async function loadProtection({ clock, database, notices }: Pick<Core, 'c
     protectAround(atSec) {
       const atMs = Math.round(clock.epochMs() + (atSec - clock.nowSec()) * 1000);
       untilSec = Math.max(untilSec, atSec + PROTECTED_SPAN_SEC);
-      owed.push({ fromMs: atMs - PROTECTED_SPAN_SEC * 1000, untilMs: atMs + PROTECTED_SPAN_SEC * 1000 });
+      owed.push({
+        fromMs: atMs - PROTECTED_SPAN_SEC * 1000,
+        untilMs: atMs + PROTECTED_SPAN_SEC * 1000,
+      });
       const stored = store();
       moments.emit(atSec);
       return stored;

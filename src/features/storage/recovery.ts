@@ -25,7 +25,14 @@ async function salvage(needs: RecoveryNeeds, clip: Clip): Promise<boolean> {
   }
   const { plays, facts } = await inspectFootage(needs, clip);
   if (plays) {
-    const recovered = { ...clip, ...facts, id: newId(), pending: false, protected: true, recovered: true };
+    const recovered = {
+      ...clip,
+      ...facts,
+      id: newId(),
+      pending: false,
+      protected: true,
+      recovered: true,
+    };
     return moveToRecoveredClip(database, clip.id, { ...recovered, state: 'saved' });
   }
   await changeClip(database.db, clip.id, { sizeBytes: facts.sizeBytes, pending: false });
@@ -71,7 +78,8 @@ export async function recoverFootage(needs: RecoveryNeeds): Promise<void> {
     });
 
   try {
-    for (const clip of await clipsMarkedForDeletion(database)) await finishDeletion(needs, clip).catch(report);
+    for (const clip of await clipsMarkedForDeletion(database))
+      await finishDeletion(needs, clip).catch(report);
     await adoptStrayVideos(needs).catch(report);
     let rescued = 0;
     for (const clip of await corruptClipsWithFootage(database)) {

@@ -19,9 +19,18 @@ export type Room = 'enough' | 'low' | 'full';
 /** Recycles what the limits ask for, oldest first. `recording` spares the run-up to this moment. */
 export type Recycler = (options: { recording: boolean }) => Promise<Room>;
 
-type Needs = Pick<Core, 'clock' | 'database' | 'library' | 'notices' | 'settings'> & { protection: Protection };
+type Needs = Pick<Core, 'clock' | 'database' | 'library' | 'notices' | 'settings'> & {
+  protection: Protection;
+};
 
-export function createRecycler({ clock, database, library, notices, settings, protection }: Needs): Recycler {
+export function createRecycler({
+  clock,
+  database,
+  library,
+  notices,
+  settings,
+  protection,
+}: Needs): Recycler {
   const queue = createSerialQueue();
   const capBytes = (): number => settings.get().capGB * BYTES_PER_GB;
   const minFreeBytes = (): number => settings.get().minFreeGB * BYTES_PER_GB;
@@ -37,7 +46,11 @@ export function createRecycler({ clock, database, library, notices, settings, pr
       const newest = recording || !shortOfSpace ? await newestSavedClip(database) : undefined;
       const runUpStart = new Date(clock.epochMs() - PROTECTED_SPAN_SEC * 1000).toISOString();
       const spared = [...passedOver, ...(newest ? [newest.id] : [])];
-      const clip = await oldestUnprotectedClip(database, spared, recording ? runUpStart : undefined);
+      const clip = await oldestUnprotectedClip(
+        database,
+        spared,
+        recording ? runUpStart : undefined,
+      );
       if (!clip || protection.isOwed()) break;
 
       const outcome = library.heldIds().includes(clip.id)
@@ -63,10 +76,12 @@ export function createRecycler({ clock, database, library, notices, settings, pr
     if (!recycling) return free < LEAST_FREE_BYTES + aheadBytes ? 'low' : 'enough';
 
     // Protected clips past the cap mean that every clip that could go has gone.
-    if (free < minFreeBytes() || summary.protectedBytes > capBytes()) return protection.isActive() ? 'low' : 'full';
+    if (free < minFreeBytes() || summary.protectedBytes > capBytes())
+      return protection.isActive() ? 'low' : 'full';
     const reclaimable = summary.clipBytes - summary.protectedBytes;
     const nearlyFull =
-      free + reclaimable < minFreeBytes() + aheadBytes || summary.protectedBytes > capBytes() * WARN_AT_CAP_SHARE;
+      free + reclaimable < minFreeBytes() + aheadBytes ||
+      summary.protectedBytes > capBytes() * WARN_AT_CAP_SHARE;
     return nearlyFull ? 'low' : 'enough';
   }
 

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './scripts/lib/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: '.cache/e2e',
+  // The tests record in real time, so they must not compete for the processor.
+  workers: 1,
+  timeout: 300_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    permissions: ['camera', 'microphone', 'geolocation'],
+    locale: 'de-DE',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,31 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Page } from '@/components/page';
+import { useRecording } from '@/features/recording/use-recording';
+import { useObservable } from '@/hooks/use-observable';
+import { messageOf } from '@/utils/errors';
+
+/** Takes the place of a screen that threw. The camera and the recorder live outside the screens. */
+export function ScreenFailure({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const recording = useRecording();
+  const { kind } = useObservable(recording.status);
+  return (
+    <Page title="This screen failed" onBack={router.canGoBack() ? router.back : undefined}>
+      <EmptyState
+        icon="warning"
+        title={kind === 'recording' ? 'Recording goes on' : 'Nothing is being recorded'}
+        hint={messageOf(error)}>
+        <Button label="Try again" onPress={retry} />
+        {kind === 'recording' && (
+          <Button look="secondary" label="Protect this moment" onPress={recording.protect} />
+        )}
+        {kind !== 'idle' && (
+          <Button look="destructive" label="Stop recording" onPress={recording.stop} />
+        )}
+      </EmptyState>
+    </Page>
+  );
+}

@@ -1,0 +1,109 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { beforeEachTest } from '#test/reset';
+
+/** A real temporary folder stands in for the app's container. Its name needs percent-encoding. */
+export const fakeDisk = { root: null };
+
+const removeRoot = () =>
+  fakeDisk.root && fs.rmSync(fakeDisk.root, { recursive: true, force: true });
+
+beforeEachTest(() => {
+  removeRoot();
+  fakeDisk.root = fs.mkdtempSync(path.join(tmpdir(), 'dash cam é-'));
+  for (const name of ['Documents', 'Caches']) fs.mkdirSync(path.join(fakeDisk.root, name));
+  /** iOS can answer null. */
+  fakeDisk.freeBytes = 100e9;
+  /** The bare path of a file in the app's media folder. */
+  fakeDisk.media = (relative) => path.join(fakeDisk.root, 'Documents/media', relative);
+}, removeRoot);
+
+function pathOf([first, ...rest]) {
+  if (typeof first === 'string' && !first.startsWith('file://'))
+    throw new Error(`URI is not absolute: ${first}`);
+  return path.join(first.path ?? fileURLToPath(first), ...rest);
+}
+
+class Entry {
+  constructor(...parts) {
+    this.path = pathOf(parts);
+  }
+  get name() {
+    return path.basename(this.path);
+  }
+  get parentDirectory() {
+    return new Directory(pathToFileURL(path.dirname(this.path)).href);
+  }
+  delete() {
+    if (!this.exists) throw new Error(`Unable to delete ${this.uri}: it does not exist`);
+    fs.rmSync(this.path, { recursive: true });
+  }
+  async move(destination, { overwrite = false } = {}) {
+    const target =
+      destination instanceof Directory ? path.join(destination.path, this.name) : destination.path;
+    if (fs.existsSync(target) && !overwrite) throw new Error('Destination already exists');
+    fs.renameSync(this.path, target);
+    this.path = target;
+  }
+}
+
+const statOf = (at) => fs.statSync(at, { throwIfNoEntry: false });
+
+export class File extends Entry {
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+  get exists() {
+    return statOf(this.path)?.isFile() ?? false;
+  }
+  get size() {
+    return statOf(this.path)?.size ?? null;
+  }
+  write(content) {
+    fs.writeFileSync(this.path, content);
+  }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+}
+
+export class Directory extends Entry {
+  get uri() {
+    return `${pathToFileURL(this.path).href}/`;
+  }
+  get exists() {
+    return statOf(this.path)?.isDirectory() ?? false;
+  }
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error('It already exists');
+    if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+  listAsRecords() {
+    return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
+      isDirectory: entry.isDirectory(),
+      uri: new (entry.isDirectory() ? Directory : File)(this, entry.name).uri,
+    }));
+  }
+}
+
+const inRoot = (name) => new Directory(pathToFileURL(fakeDisk.root).href, name);
+
+export const Paths = {
+  get document() {
+    return inRoot('Documents');
+  },
+  get cache() {
+    return inRoot('Caches');
+  },
+  get availableDiskSpace() {
+    return fakeDisk.freeBytes;
+  },
+  basename: (uri) => path.basename(fileURLToPath(uri)),
+  info(uri) {
+    const stat = statOf(fileURLToPath(uri));
+    return { exists: Boolean(stat), isDirectory: stat?.isDirectory() ?? null };
+  },
+};
