@@ -1,8 +1,7 @@
+import { test as base, chromium, expect } from '@playwright/test';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-import { test as base, chromium, expect } from '@playwright/test';
 
 import { serveFolder } from '../scripts/lib/serve';
 import { buildWeb } from '../scripts/lib/web-build';
@@ -62,6 +61,7 @@ export async function stopRecording(page) {
 }
 
 /** Rows of a query on the demo edition's database, each an array of columns. */
-export const query = (page, sql) => page.evaluate((text) => window.dashcam.core.database.db.values(text), sql);
+export const query = (page, sql) =>
+  page.evaluate((text) => window.dashcam.core.database.db.values(text), sql);
 
 export { expect };

@@ -32,7 +32,12 @@ export function createNotices(): Notices {
   return {
     standing,
     flashes,
-    post: (notice) => standing.set([notice, ...others(notice.id)].sort((a, b) => Number(b.tone === 'error') - Number(a.tone === 'error'))),
+    post: (notice) =>
+      standing.set(
+        [notice, ...others(notice.id)].sort(
+          (a, b) => Number(b.tone === 'error') - Number(a.tone === 'error'),
+        ),
+      ),
     withdraw(id) {
       const rest = others(id);
       if (rest.length < standing.get().length) standing.set(rest);

@@ -46,7 +46,10 @@ test('acceptance 3: with auto-resume, an app switch saves the clip and the retur
   await pass(5);
   await switchAwayAndBack();
 
-  expect(await app.clips()).toMatchObject([{ state: 'saved', endReason: 'interruption' }, { state: 'recording' }]);
+  expect(await app.clips()).toMatchObject([
+    { state: 'saved', endReason: 'interruption' },
+    { state: 'recording' },
+  ]);
   expect(screen.getByRole('timer')).toBeOnTheScreen();
   expect(screen.queryByText('Resume recording')).toBeNull();
 });
@@ -76,7 +79,9 @@ test('acceptance 10: a 3 g sample is an impact, and protects the clip', async ()
 
   const [clip] = await app.clips();
   expect(clip).toMatchObject({ state: 'recording', protected: true });
-  expect(await app.db.select().from(gEvents)).toMatchObject([{ clipId: clip.id, kind: 'impact', peakG: expect.closeTo(3, 1) }]);
+  expect(await app.db.select().from(gEvents)).toMatchObject([
+    { clipId: clip.id, kind: 'impact', peakG: expect.closeTo(3, 1) },
+  ]);
   expect(screen.getByText(/^Impact detected/)).toBeOnTheScreen();
 
   await press('Stop recording');
@@ -88,7 +93,9 @@ test('acceptance 12: without location, the video is saved, a notice shows and th
   const app = await renderApp();
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   await press('Record anyway');
-  expect(screen.getByText('No location access: recording without speed or track.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('No location access: recording without speed or track.'),
+  ).toBeOnTheScreen();
   act(() => fakeLocation.emit({ lat: 47, lon: 9, speedMps: 10 }));
   await pass(5);
   await press('Stop recording');
