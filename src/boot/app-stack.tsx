@@ -6,7 +6,6 @@ import { edition } from '@/boot/edition';
 import { FlashHost } from '@/components/flash-host';
 import { Overlay } from '@/constants/theme';
 import { CameraPreview } from '@/device/camera-preview';
-import { SvgStage } from '@/device/svg-stage';
 import type { Core } from '@/features/core';
 import { useRecording } from '@/features/recording/use-recording';
 import { useCore } from '@/features/use-core';
@@ -37,7 +36,6 @@ export function AppStack(): ReactElement {
         <Stack screenOptions={{ headerShown: false }} />
         <FlashHost />
       </View>
-      <SvgStage />
     </ThemeProvider>
   );
 }

@@ -39,6 +39,11 @@ export type ClipLife = {
 type Needs = FootageNeeds &
   Pick<Core, 'camera' | 'newId' | 'notices'> & { journal: Journal; afterSave(): void };
 
+/** From the last picture, not from the finish callback: closing the file is part of the gap. */
+function measureGap({ follower, startSec, row }: ClipLog): void {
+  follower?.set({ gapSec: Math.max(0, -follower.tSec(startSec + (row.durationSec ?? 0))) });
+}
+
 export function createClipLife(needs: Needs): ClipLife {
   const { camera, clock, files, journal, newId, notices, afterSave } = needs;
   const saving = createSerialQueue();
@@ -56,6 +61,7 @@ export function createClipLife(needs: Needs): ClipLife {
       durationSec,
     });
     log.set({ ...facts, pending: false, state: plays ? 'saved' : 'corrupt' });
+    measureGap(log);
     await journal.flush();
     if (!plays) reportCorrupt(fault);
     else if (fault)
@@ -97,13 +103,14 @@ export function createClipLife(needs: Needs): ClipLife {
     begin(trip, log) {
       const nowSec = clock.nowSec();
       const before = trip.lastClip;
-      const gapSec = before ? Math.round((nowSec - before.endSec) * 1000) / 1000 : null;
       log.unbrokenSinceSec =
         before && nowSec <= before.acceptsUntilSec ? before.unbrokenSinceSec : nowSec;
-      log.set({ gapSec });
       trip.firstStartSec ??= nowSec;
       trip.lastClip = log;
       journal.begin(log, nowSec);
+      if (!before) return;
+      before.follower = log;
+      measureGap(before);
     },
 
     end(log, ending, atSec) {

@@ -10,6 +10,8 @@ export class ClipLog {
   acceptsUntilSec = Infinity;
   /** The start of the first clip that leads up to this one without a break. */
   unbrokenSinceSec = Infinity;
+  /** The trip's next clip, once it has begun. */
+  follower: ClipLog | null = null;
   unsaved: ClipRows = noRows();
   private changed: Partial<NewClip> = {};
   private stored = false;
