@@ -5,6 +5,9 @@ import type { Course } from './course';
 import { advance, estimate, type Progress, startProgress } from './progress';
 import { prompt, SILENT_VOICE, type Voice } from './prompts';
 
+/** The first fix after a longer hole may be placed wrongly, and the second settles it. */
+const HOLE_SEC = 15;
+
 /** All that guidance knows about a drive, and what it has just said. */
 export type Following = { progress: Progress; voice: Voice; spoken: string | null };
 
@@ -12,10 +15,12 @@ export function startFollowing(...start: Parameters<typeof startProgress>): Foll
   return { progress: startProgress(...start), voice: SILENT_VOICE, spoken: null };
 }
 
-/** Guidance: a pure function of the route, its last state and a fix. A poor fix prompts nothing. */
+/** Guidance: a pure function of the route, its last state and a fix. */
 export function follow(course: Course, state: Following, fix: RawFix, units: Units): Following {
   const progress = advance(course, state.progress, fix);
-  if (progress.basis === 'estimate') return { progress, voice: state.voice, spoken: null };
+  const afterHole = fix.atSec - (state.progress.fixSec ?? fix.atSec) > HOLE_SEC;
+  const unsure = progress.basis === 'estimate' || (afterHole && progress.status === 'onRoute');
+  if (unsure) return { progress, voice: state.voice, spoken: null };
   const { voice, spoken } = prompt(course, progress, state.voice, units, fix.atSec);
   return { progress, voice, spoken };
 }

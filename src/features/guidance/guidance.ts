@@ -11,7 +11,6 @@ import { originOf, planRoute, shortfallM } from './plan-route';
 import { RoutingError } from './routing-error';
 import type { Place, Route } from './routing.types';
 
-export const MAX_SEARCH_CHARACTERS = 200;
 const POSITION_WAIT_SEC = 8;
 /** A route that ends further than this from its place needs the driver's consent. */
 const FAR_SHORT_M = 500;
@@ -35,7 +34,6 @@ export async function createGuidance(needs: JourneyNeeds): Promise<Guidance> {
   const outlook = createObservable<Outlook | null>(null);
   let stopJourney: Cancel | undefined;
   let cancelArrival: Cancel | undefined;
-  let latestChoice = 0;
 
   const hush = (): void => void speech.stop().catch(notices.failure('The voice did not stop'));
 
@@ -95,19 +93,11 @@ export async function createGuidance(needs: JourneyNeeds): Promise<Guidance> {
     route,
     outlook,
     end,
-    async search(text, signal) {
-      if (text.length > MAX_SEARCH_CHARACTERS) {
-        throw new RoutingError(
-          'tooLarge',
-          `Search for at most ${MAX_SEARCH_CHARACTERS} characters.`,
-        );
-      }
-      return routing.search(text, { near: telemetry.position.get() ?? undefined, signal });
-    },
+    search: (text, signal) =>
+      routing.search(text, { near: telemetry.position.get() ?? undefined, signal }),
     async goTo(place, { acceptShort, signal } = {}) {
-      const choice = ++latestChoice;
       const planned = await planRoute(routing, originOf(await position()), place);
-      if (choice !== latestChoice || signal?.aborted) return;
+      if (signal?.aborted) return;
       const shortM = shortfallM(planned);
       if (shortM > FAR_SHORT_M && !acceptShort) {
         const distance = distanceText(settings.get().units, shortM);

@@ -6,7 +6,7 @@ import { BYTES_PER_MB } from '@/utils/units';
 
 import { readPlaceAnswer } from './place-answer';
 import { MAX_ANSWER_MB, readRouteAnswer, routeRefusal } from './route-answer';
-import { OFFLINE_MESSAGE, RoutingError } from './routing-error';
+import { noServer, OFFLINE_MESSAGE, RoutingError } from './routing-error';
 import type { RoutingService } from './routing.types';
 import { readServerAddress } from './server-address';
 import type { Servers } from './servers';
@@ -22,7 +22,7 @@ const unreachable = (detail: string): RoutingError =>
 function baseUrl(typed: string): string {
   const { url, problem } = readServerAddress(typed);
   if (url) return url;
-  throw new RoutingError('noServer', OFFLINE_MESSAGE, problem ?? 'No routing server is set.');
+  throw noServer(problem);
 }
 
 /** Valhalla's `POST /route` and Photon's `GET /api`, on the servers that `servers` names. */

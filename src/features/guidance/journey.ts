@@ -59,10 +59,12 @@ export function startJourney(
   });
 
   function show(): void {
-    listener.show(
-      route,
-      outlookOf(course, following.progress, route.destName, rerouter.state.get()),
-    );
+    const context = {
+      destName: route.destName,
+      rerouting: rerouter.state.get(),
+      epochMs: clock.epochMs(),
+    };
+    listener.show(route, outlookOf(course, following.progress, context));
   }
 
   function say(text: string): void {

@@ -21,6 +21,7 @@ const DRIFT_SEC = 20;
 const DRIFT_SIGMA_M = 25;
 /** Over a hole in the fixes, speed returns to its recent mean in about this time. */
 const CRUISE_SEC = 30;
+const CRUISE_FIXES = 90;
 
 // Costs are negative log likelihoods.
 const MISS_COST = 8;
@@ -29,6 +30,7 @@ const TURN_ROUND_COST = 9;
 const BACKWARDS_COST = 0.4;
 /** More than two misses, so a place elsewhere on the route needs several fixes to win. */
 const JUMP_COST = 20;
+const RIVAL_COST = 1;
 const DROP_COST = 28;
 
 const MAX_GUESSES = 8;
@@ -38,7 +40,9 @@ const SAME_GUESS_M = 15;
 export type Guess = {
   offsetM: number;
   speedMps: number;
+  /** The mean speed over the last `cruiseFixes`. */
   cruiseMps: number;
+  cruiseFixes: number;
   /** -1 while driving the line backwards. */
   sense: 1 | -1;
   offsetVariance: number;
@@ -57,7 +61,8 @@ export function guessAt(offsetM: number, sigmaM: number, cost = 0): Guess {
   return {
     offsetM,
     speedMps: UNKNOWN_SPEED_MPS,
-    cruiseMps: 0,
+    cruiseMps: UNKNOWN_SPEED_MPS,
+    cruiseFixes: 0,
     sense: 1,
     offsetVariance: sigmaM ** 2,
     covariance: 0,
@@ -72,7 +77,7 @@ export function guessAt(offsetM: number, sigmaM: number, cost = 0): Guess {
 /** Where the guess expects the car after `sec`, given the speed that the fix reports. */
 function predict(guess: Guess, sec: number, fix: RawFix): Guess {
   const kept = Math.exp(-sec / CRUISE_SEC);
-  const cruiseMps = guess.cruiseMps || guess.speedMps;
+  const { cruiseMps, cruiseFixes } = guess;
   const excessMps = guess.speedMps - cruiseMps;
   let travelM = cruiseMps * sec + excessMps * CRUISE_SEC * (1 - kept);
   let speedMps = cruiseMps + excessMps * kept;
@@ -96,7 +101,8 @@ function predict(guess: Guess, sec: number, fix: RawFix): Guess {
   return {
     offsetM: guess.offsetM + guess.sense * Math.max(0, travelM),
     speedMps,
-    cruiseMps: guess.cruiseMps,
+    cruiseMps,
+    cruiseFixes,
     sense: guess.sense,
     offsetVariance,
     covariance,
@@ -134,11 +140,12 @@ function correct(guess: Guess, edge: Edge, fix: RawFix): Guess {
 
   const speedPerM = guess.covariance / guess.offsetVariance;
   const speedMps = clamp(guess.speedMps + speedPerM * guess.sense * shiftM, 0, TOP_SPEED_MPS);
-  const cruiseMps = guess.cruiseMps || speedMps;
+  const cruiseFixes = Math.min(CRUISE_FIXES, guess.cruiseFixes + 1);
   return {
     offsetM: edge.offsetM + alongM,
     speedMps,
-    cruiseMps: cruiseMps + (speedMps - cruiseMps) / CRUISE_SEC,
+    cruiseMps: guess.cruiseMps + (speedMps - guess.cruiseMps) / cruiseFixes,
+    cruiseFixes,
     sense: guess.sense,
     offsetVariance: guess.offsetVariance * (1 - gain),
     covariance: guess.covariance * (1 - gain),
@@ -188,6 +195,16 @@ function prune(guesses: Guess[]): Guess[] {
     if (!repeats) kept.push(guess);
   }
   return kept;
+}
+
+/**
+ * The best guess's offset. Just after a hole near a U-turn, one fix without a heading fits both
+ * sides of it; the middle is then near the truth whichever is right.
+ */
+export function likelyOffsetM([best, ...others]: Guess[]): number {
+  const rival = others.find((guess) => guess.sense === best.sense && guess.cost < RIVAL_COST);
+  const isNear = rival && Math.abs(rival.offsetM - best.offsetM) < 2 * CORRIDOR_M + SAME_GUESS_M;
+  return isNear ? (best.offsetM + rival.offsetM) / 2 : best.offsetM;
 }
 
 /**

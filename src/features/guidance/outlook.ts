@@ -19,6 +19,7 @@ export type Outlook = {
   then: RouteInstruction | null;
   remainingM: number;
   remainingSec: number;
+  arrivalMs: number;
 };
 
 const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
@@ -27,7 +28,7 @@ const ordinal = (n: number): string =>
   `${n}${(Math.floor(n / 10) !== 1 && ORDINAL_ENDINGS[n % 10]) || 'th'}`;
 
 /** On and before a roundabout the arrow says what it is, so the words start with the exit. */
-export function titleOf({ text, maneuver, exit }: RouteInstruction, destName: string): string {
+function titleOf({ text, maneuver, exit }: RouteInstruction, destName: string): string {
   if (maneuver === 'arrive') {
     const side = / on the (left|right)\b/.exec(text)?.[0];
     return side ? `${destName},${side}` : `Arrive at ${destName}`;
@@ -44,13 +45,13 @@ export function titleOf({ text, maneuver, exit }: RouteInstruction, destName: st
 export function outlookOf(
   course: Course,
   { status, basis, progressM, speedMps }: Progress,
-  destName: string,
-  rerouting: Rerouting,
+  { destName, rerouting, epochMs }: { destName: string; rerouting: Rerouting; epochMs: number },
 ): Outlook {
   const reachedM = status === 'arrived' ? course.totalM : progressM;
   const index = upcomingIndex(course, reachedM);
   const next = course.instructions[index];
   const follower = closeFollower(course, index, speedMps);
+  const remainingSec = secondsLeft(course, reachedM);
   return {
     status,
     rerouting,
@@ -61,6 +62,7 @@ export function outlookOf(
     distanceM: Math.max(0, next.offsetM - reachedM),
     then: follower === null ? null : course.instructions[follower],
     remainingM: course.totalM - reachedM,
-    remainingSec: secondsLeft(course, reachedM),
+    remainingSec,
+    arrivalMs: epochMs + remainingSec * 1000,
   };
 }

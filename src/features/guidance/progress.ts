@@ -1,7 +1,7 @@
 import type { RawFix } from '@/device/location.types';
 import { haversineM, isTrusted, type LatLon } from '@/utils/geo';
 
-import { CORRIDOR_M, type Guess, guessAt, match, MOVING_MPS } from './matching';
+import { CORRIDOR_M, type Guess, guessAt, likelyOffsetM, match, MOVING_MPS } from './matching';
 import { edgesNear, type RouteLine } from './route-line';
 
 const OFF_ROUTE_SEC = 5;
@@ -113,15 +113,16 @@ export function advance(line: RouteLine, state: Progress, fix: RawFix): Progress
 
   if (best.gapM !== null && best.sense > 0) {
     const start = startAfter(state, fix);
-    const fallM = state.progressM - best.offsetM;
-    const progressM = fallM > 0 && fallM < JITTER_M ? state.progressM : best.offsetM;
+    const offsetM = likelyOffsetM(guesses);
+    const fallM = state.progressM - offsetM;
+    const progressM = fallM > 0 && fallM < JITTER_M ? state.progressM : offsetM;
     const speedMps = fix.speedMps || best.speedMps;
     const arrived =
       !start &&
       line.totalM - progressM <= ARRIVAL_M + Math.min(speedMps, ARRIVAL_M) &&
       haversineM(fix, line.points[line.points.length - 1]) <= CORRIDOR_M + NOISE_M;
     const status = arrived ? 'arrived' : 'onRoute';
-    const anchor = { fix, offsetM: best.offsetM };
+    const anchor = { fix, offsetM };
     return { status, progressM, speedMps, basis: 'fix', guesses, fixSec, anchor, away, start };
   }
 

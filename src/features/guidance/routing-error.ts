@@ -14,6 +14,12 @@ export class RoutingError extends Error {
   }
 }
 
+export function noServer(
+  detail = 'No routing server is set. Add yours in Settings, under Navigation.',
+): RoutingError {
+  return new RoutingError('noServer', OFFLINE_MESSAGE, detail);
+}
+
 export function hasFault(error: unknown, ...faults: RoutingFault[]): error is RoutingError {
   return error instanceof RoutingError && faults.includes(error.fault);
 }
