@@ -100,6 +100,7 @@ AppState.addEventListener = (type, listener) =>
   type === 'change' ? listenTo('appState', listener) : { remove() {} };
 
 Linking.openSettings = async () => void fakePhone.settingsOpened++;
+Linking.openURL = jest.fn(async () => true);
 
 globalThis.expo.modules.PhoneState = {
   addListener: listenTo,

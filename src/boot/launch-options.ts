@@ -21,7 +21,8 @@ export function applyLaunchOptions(core: Needs, recording: Pick<Recording, 'star
   function ask(): void {
     waiting = true;
     // Record is also where a missing permission is asked for.
-    router.dismissTo('/');
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
     startIfAllowed();
   }
 
