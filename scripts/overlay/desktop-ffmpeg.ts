@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
@@ -7,10 +7,23 @@ import type { Ffmpeg } from '@/device/ffmpeg.types';
 
 import { ffmpegPath, ffprobePath } from '../lib/ffmpeg';
 
+const SCRIPT_OPTION = '-filter_complex_script';
+
+let scriptOption: string | undefined;
+
+/** Recent versions have dropped the phone's name for the option that reads a graph from a file. */
+function spelledHere(arg: string): string {
+  if (arg !== SCRIPT_OPTION) return arg;
+  scriptOption ??= execFileSync(ffmpegPath(), ['-hide_banner', '-h', 'long']).includes(arg)
+    ? arg
+    : '-/filter_complex';
+  return scriptOption;
+}
+
 /** FFmpeg's own programs, in place of the phone's library. */
 export const desktopFfmpeg: Ffmpeg = {
   async run(args, { signal, onProgress }) {
-    const child = spawn(ffmpegPath(), ['-progress', 'pipe:1', ...args]);
+    const child = spawn(ffmpegPath(), ['-progress', 'pipe:1', ...args.map(spelledHere)]);
     const stop = (): void => void child.kill('SIGKILL');
     signal.addEventListener('abort', stop);
     createInterface(child.stdout).on('line', (line) => {

@@ -1,0 +1,32 @@
+import { fakeFfmpeg } from '#test/fakes/ffmpeg-runner';
+
+import { phoneFfmpeg, probeVideo } from './ffmpeg';
+
+test('progress arrives in seconds, and stops with the run', async () => {
+  const onProgress = jest.fn();
+  const run = phoneFfmpeg.run([], { signal: new AbortController().signal, onProgress });
+  fakeFfmpeg.report(1500);
+  fakeFfmpeg.finish({ ok: true, output: '' });
+  await run;
+  fakeFfmpeg.report(2000);
+
+  expect(onProgress.mock.calls).toEqual([[1.5]]);
+});
+
+test('a cancel that comes before FFmpegKit has started still stops the run', async () => {
+  const stopper = new AbortController();
+  fakeFfmpeg.started = false;
+  const run = phoneFfmpeg.run([], { signal: stopper.signal, onProgress() {} });
+  stopper.abort();
+  fakeFfmpeg.started = true;
+  fakeFfmpeg.report(0);
+
+  expect(await run).toMatchObject({ ok: false });
+});
+
+test('probing names an unreadable file, and a device that FFmpeg does not load on', async () => {
+  fakeFfmpeg.durationSec = () => null;
+  await expect(probeVideo('/clip.mov')).rejects.toThrow('The video cannot be read (Invalid data');
+  fakeFfmpeg.loads = false;
+  await expect(probeVideo('/clip.mov')).rejects.toThrow('FFmpeg does not run on this device');
+});

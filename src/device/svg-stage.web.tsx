@@ -1,0 +1,4 @@
+/** The browser draws no overlay. */
+export function SvgStage(): null {
+  return null;
+}

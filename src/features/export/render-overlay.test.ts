@@ -1,0 +1,200 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { eastwardTrack, withHole } from '#test/tracks';
+import {
+  COLORS,
+  ffmpeg,
+  ffprobe,
+  find,
+  frameAt,
+  frameTimes,
+  makeVideo,
+  readFrames,
+  readStamp,
+  stamp,
+} from '#test/video';
+import { readVideoFacts } from '@/device/ffmpeg-probe';
+import { createTimeline } from '@/features/playback/timeline';
+
+import { renderOverlay } from './render-overlay';
+import { desktopTools } from '../../../scripts/overlay/desktop-tools';
+
+let folder;
+let source;
+
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), `it's a "clip", 100%d [é]; `));
+  source = join(folder, 'source.mov');
+});
+
+afterEach(() => rmSync(folder, { recursive: true }));
+
+async function render({
+  track = eastwardTrack(10),
+  tools = desktopTools(),
+  order,
+  ...subject
+} = {}) {
+  return renderOverlay(tools, {
+    subject: {
+      startedAt: '2027-01-04T08:00:00.000Z',
+      utcOffsetMin: 60,
+      units: 'kmh',
+      timeline: createTimeline(track),
+      ...subject,
+    },
+    videoPath: source,
+    video: await readVideoFacts(tools.ffmpeg, source),
+    folder,
+    fileName: 'result.mp4',
+    signal: new AbortController().signal,
+    onProgress() {},
+    mayFallBack: () => true,
+    ...order,
+  });
+}
+
+const streamsOf = (path) => ffprobe(path, '-show_streams').streams;
+
+function tag(rotationDeg) {
+  const untagged = join(folder, 'untagged.mov');
+  makeVideo(untagged, { sec: 1 });
+  ffmpeg('-display_rotation', String(rotationDeg), '-i', untagged, '-c', 'copy', source);
+}
+
+test.each([0, 90, 180, -90])(
+  'a clip tagged %i° comes out upright, with no tag left',
+  async (deg) => {
+    tag(deg);
+    const result = await render();
+
+    const [before, after] = [frameAt(source, 0), frameAt(result, 0)];
+    expect([after.width, after.height]).toEqual(deg % 180 ? [720, 1280] : [1280, 720]);
+    expect(streamsOf(result)[0].width).toBe(after.width);
+    const [was, is] = [find(before, COLORS.purple), find(after, COLORS.purple)];
+    expect(Math.hypot(is.x - was.x, is.y - was.y)).toBeLessThan(2);
+    expect(readStamp(after)).toEqual(stamp('36 km/h', '2027-01-04 09:00:00 UTC+01:00'));
+    const inset = find(after, COLORS.panel, after.height / 2);
+    expect(inset.right - inset.left).toBe(after.width / 4);
+  },
+);
+
+test("the time turns on the wall clock's second, through midnight, in the clip's zone", async () => {
+  makeVideo(source);
+  const startedAt = '2028-01-01T03:29:59.600Z';
+  const result = await render({ startedAt, utcOffsetMin: -210, units: 'mph' });
+
+  expect(readFrames(result, 0.3, 2).map(readStamp)).toEqual([
+    stamp('22 mph', '2027-12-31 23:59:59 UTC-03:30'),
+    stamp('22 mph', '2028-01-01 00:00:00 UTC-03:30'),
+  ]);
+  expect(Date.parse(ffprobe(result, '-show_format').format.tags.creation_time)).toBe(
+    Date.parse('2028-01-01T03:29:59Z'),
+  );
+});
+
+test('a GPS hole reads "No GPS" and hides the marker; an unknown speed is a dash', async () => {
+  makeVideo(source, { sec: 10, fps: 2 });
+  const speedAt = (tSec) => (tSec < 7 ? 10 : null);
+  const result = await render({ track: withHole(eastwardTrack(10, { speedAt }), 2, 7) });
+
+  const frames = [1, 4, 8].map((sec) => frameAt(result, sec));
+  expect(frames.map((frame) => readStamp(frame)[0])).toEqual(stamp('36 km/h', 'No GPS', '– km/h'));
+  expect(frames.map((frame) => find(frame, COLORS.marker) !== null)).toEqual([true, false, true]);
+});
+
+test('a clip with no track gets the time alone', async () => {
+  makeVideo(source);
+  const frame = frameAt(await render({ track: [] }), 1);
+
+  expect(readStamp(frame)).toEqual(stamp('2027-01-04 09:00:01 UTC+01:00'));
+  expect(find(frame, COLORS.panel, frame.height / 2)).toBeNull();
+});
+
+test('the marker moves between fixes, in small steps', async () => {
+  makeVideo(source, { fps: 30 });
+  const result = await render({ track: eastwardTrack(6, { speedAt: () => 60 }) });
+
+  const xs = readFrames(result, 0.5, 31).map((frame) => find(frame, COLORS.marker, 200).x);
+  const steps = xs.slice(1).map((x, index) => x - xs[index]);
+  expect(xs[30] - xs[0]).toBeGreaterThan(40);
+  expect(Math.min(...steps)).toBeGreaterThan(-0.7);
+  expect(Math.max(...steps)).toBeLessThan(2.7);
+});
+
+test.each(['mpeg4', undefined])(
+  'uneven frames all keep their times, with encoder %s',
+  async (name) => {
+    const filter = "settb=1/600,setpts='N*20+18*mod(N,2)+if(gt(N,40),300,0)'";
+    const args = ['-fps_mode', 'passthrough', '-enc_time_base', '1:600'];
+    makeVideo(source, { size: '320x180', fps: 30, sec: 3.1, filter, args });
+    const result = await render({ tools: desktopTools(name && [{ name }]) });
+
+    const times = frameTimes(source);
+    expect(times).toHaveLength(93);
+    expect(frameTimes(result)).toEqual(times.map((sec) => expect.closeTo(sec, 3)));
+  },
+);
+
+test('AAC sound is copied bit for bit, other sound becomes AAC, and silence stays', async () => {
+  const soundOf = (path) =>
+    String(ffmpeg('-i', path, '-map', '0:a', '-c', 'copy', '-f', 'md5', '-'));
+  const codecs = async () =>
+    streamsOf(await render())
+      .slice(1)
+      .map((stream) => stream.codec_name);
+
+  makeVideo(source, { size: '320x180', audio: 'aac' });
+  expect(soundOf(await render())).toBe(soundOf(source));
+  makeVideo(source, { size: '320x180', audio: 'pcm_s16le' });
+  expect(await codecs()).toEqual(['aac']);
+  makeVideo(source, { size: '320x180' });
+  expect(await codecs()).toEqual([]);
+});
+
+test('a fragmented recording becomes an ordinary MP4 with its index first', async () => {
+  makeVideo(source, { size: '320x180', audio: 'aac', args: ['-movflags', 'frag_keyframe'] });
+  const result = await render();
+
+  const bytes = readFileSync(result);
+  expect(bytes.includes('moof')).toBe(false);
+  expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
+  expect(frameTimes(result)).toHaveLength(20);
+});
+
+test('a refused encoder gives way to the next, which may need a smaller frame', async () => {
+  tag(90);
+  const tools = desktopTools([{ name: 'h264_mediacodec' }, { name: 'mpeg4', maxLongPx: 640 }]);
+
+  expect(streamsOf(await render({ tools }))).toMatchObject([{ width: 360, height: 640 }]);
+  await expect(render({ tools, order: { mayFallBack: () => false } })).rejects.toThrow(
+    "h264_mediacodec: Unknown encoder 'h264_mediacodec'",
+  );
+});
+
+test('a result that is cut short is refused, though FFmpeg ended well', async () => {
+  makeVideo(source, { size: '320x180', sec: 4 });
+  const tools = desktopTools([{ name: 'mpeg4' }]);
+  const run = (args, watch) => tools.ffmpeg.run(['-t', '2', ...args], watch);
+
+  await expect(render({ tools: { ...tools, ffmpeg: { ...tools.ffmpeg, run } } })).rejects.toThrow(
+    'the result lasts 00:02, not 00:04',
+  );
+});
+
+test('a 60-minute clip keeps its frames and its time, from a few small drawings', async () => {
+  makeVideo(source, { size: '640x640', sec: 3600, fps: '1/4' });
+  const track = eastwardTrack(3600, { speedAt: (tSec) => Math.floor(tSec / 10) % 50 });
+  const tools = desktopTools([{ name: 'mpeg4' }]);
+  const write = jest.fn(tools.write);
+  const result = await render({ track, tools: { ...tools, write } });
+
+  expect(frameTimes(result)).toHaveLength(900);
+  expect(readStamp(frameAt(result, 3596))).toEqual(
+    stamp('32 km/h', '2027-01-04 09:59:56 UTC+01:00'),
+  );
+  expect(write).toHaveBeenCalledTimes(7);
+  expect(write.mock.calls.reduce((sum, [, bytes]) => sum + bytes.length, 0)).toBeLessThan(4e6);
+});
