@@ -1,6 +1,10 @@
+import { album } from '@/device/album';
+import { overlayKit } from '@/device/overlay-kit';
 import type { Core } from '@/features/core';
+import { openExportQueue } from '@/features/export/export-queue';
+import type { ExportQueue } from '@/features/export/export-queue.types';
 import type { Recording } from '@/features/recording/recording.types';
 
-export async function startExportQueue(_core: Core, _recording: Recording): Promise<object> {
-  return {};
+export function startExportQueue(core: Core, recording: Recording): Promise<ExportQueue> {
+  return openExportQueue({ ...core, recording, album, kit: overlayKit });
 }

@@ -1,3 +1,5 @@
 import { serviceContext } from '@/hooks/service-context';
 
-export const [ExportQueueContext, useExportQueue] = serviceContext<object>('ExportQueue');
+import type { ExportQueue } from './export-queue.types';
+
+export const [ExportQueueContext, useExportQueue] = serviceContext<ExportQueue>('ExportQueue');

@@ -1,0 +1,47 @@
+import { eq, inArray } from 'drizzle-orm';
+
+import type { Database } from './database';
+import { type ExportJob, exportJobs } from './schema';
+
+export type ExportMode = ExportJob['mode'];
+
+export async function addExportJob(
+  { db, changes }: Database,
+  clipId: string,
+  mode: ExportMode,
+): Promise<number> {
+  const [{ id }] = await db
+    .insert(exportJobs)
+    .values({ clipId, mode, state: 'queued' })
+    .returning({ id: exportJobs.id });
+  changes.emit('exports');
+  return id;
+}
+
+export async function updateExportJob(
+  { db, changes }: Database,
+  id: number,
+  change: Partial<Pick<ExportJob, 'state' | 'progress' | 'error'>>,
+): Promise<void> {
+  await db.update(exportJobs).set(change).where(eq(exportJobs.id, id));
+  changes.emit('exports');
+}
+
+export async function removeExportJob({ db, changes }: Database, id: number): Promise<void> {
+  await db.delete(exportJobs).where(eq(exportJobs.id, id));
+  changes.emit('exports');
+}
+
+/** Fails every job that has not ended, and returns their clips' ids. */
+export async function failOpenExportJobs(
+  { db, changes }: Database,
+  error: string,
+): Promise<string[]> {
+  const failed = await db
+    .update(exportJobs)
+    .set({ state: 'failed', error })
+    .where(inArray(exportJobs.state, ['queued', 'running']))
+    .returning({ clipId: exportJobs.clipId });
+  changes.emit('exports');
+  return failed.map(({ clipId }) => clipId);
+}

@@ -1,0 +1,260 @@
+import fc from 'fast-check';
+
+import { clipRow, storeClip } from '#test/clips';
+import { exportJobs } from '@/db/schema';
+import { startRig } from '@/dev/virtual/rig';
+
+import { openExportQueue } from './export-queue';
+
+const CLIP_BYTES = 60e6;
+const REPORT = {
+  format: { duration: '60', bit_rate: '8000000' },
+  streams: [{ codec_type: 'video', width: 320, height: 180 }],
+};
+
+async function setUp() {
+  const rig = await startRig();
+  const { core, recording, disk } = rig;
+  const runs = [];
+  const album = {
+    name: 'album',
+    saved: [],
+    requestAccess: async () => true,
+    save: async (uri, name) => void album.saved.push({ uri, name }),
+  };
+  const kit = {
+    encoders: [{ name: 'h264_mediacodec' }, { name: 'mpeg4' }],
+    nativePath: (path) => path,
+    toPng: async () => new Uint8Array(1),
+    ffmpeg: {
+      probe: async () => ({ ok: true, output: JSON.stringify(REPORT) }),
+      run: (args, { signal, onProgress }) =>
+        new Promise((resolve) => {
+          disk.entries.set(args.at(-1), { size: CLIP_BYTES });
+          const end = (ok, output = '') => {
+            run.live = false;
+            resolve({ ok, output });
+          };
+          const run = { live: true, encoder: args[args.indexOf('-c:v') + 1], onProgress, end };
+          signal.addEventListener('abort', () => end(false));
+          runs.push(run);
+        }),
+    },
+  };
+  const screen = { holds: 0 };
+  const holdAwake = () => (screen.holds++, () => screen.holds--);
+  const launch = () => openExportQueue({ ...core, holdAwake, recording, album, kit });
+
+  const clips = ['a', 'b', 'c'].map((id) => clipRow(id));
+  await rig.recovered;
+  for (const clip of clips) {
+    await storeClip(core.database, clip);
+    disk.entries.set(clip.filePath, { size: CLIP_BYTES, footageSec: 60 });
+  }
+  const queue = await launch();
+  return {
+    ...rig,
+    album,
+    runs,
+    screen,
+    clips,
+    queue,
+    launch,
+    /** Does something, then lets all that follows from it happen. */
+    async after(action) {
+      await action;
+      await rig.clock.advance(0.5);
+    },
+    status: (id) => queue.statuses.get()[id],
+    rows: () => core.database.db.select().from(exportJobs),
+    leftovers: () => disk.list('exports'),
+  };
+}
+
+test('a plain export gives the album the recorded file itself', async () => {
+  const { after, queue, clips, album, runs, rows, flashes } = await setUp();
+  await after(queue.start(clips[0], 'plain'));
+
+  expect(album.saved).toEqual([
+    { uri: 'virtual:clips/a/video.mov', name: 'dashcam-2026-03-14-140300.mov' },
+  ]);
+  expect(runs).toEqual([]);
+  expect(await rows()).toMatchObject([{ clipId: 'a', mode: 'plain', state: 'done', progress: 1 }]);
+  expect(flashes).toEqual([{ text: 'Saved to album', tone: 'success' }]);
+});
+
+test('a job stores its progress, and holds the clip and the screen until it ends', async () => {
+  const { after, queue, clips, core, runs, rows, status, screen, leftovers } = await setUp();
+  await after(queue.start(clips[0], 'overlay'));
+  await after(runs[0].onProgress(30));
+
+  expect(status('a')).toEqual({ kind: 'encoding', progress: 0.5 });
+  expect(await rows()).toMatchObject([{ state: 'running', progress: 0.5 }]);
+  expect(await core.library.remove('a')).toBe('busy');
+  expect(screen.holds).toBe(1);
+
+  await after(runs[0].end(true));
+  expect(await leftovers()).toEqual([]);
+  expect(screen.holds).toBe(0);
+  expect(await core.library.remove('a')).toBe('deleted');
+});
+
+test('jobs run one at a time, in order, and a second tap adds none', async () => {
+  const { after, queue, clips, runs, rows, status } = await setUp();
+  await after(Promise.all([0, 0, 1, 2].map((index) => queue.start(clips[index], 'overlay'))));
+  expect((await rows()).map((row) => row.state)).toEqual(['running', 'queued', 'queued']);
+  expect(status('b')).toEqual({ kind: 'queued' });
+
+  await after(runs[0].end(true));
+  expect((await rows()).map((row) => row.state)).toEqual(['done', 'running', 'queued']);
+});
+
+test('cancelling stops FFmpeg and leaves no file, row or message', async () => {
+  const { after, queue, clips, runs, rows, album, flashes, leftovers } = await setUp();
+  await after(Promise.all(clips.slice(0, 2).map((clip) => queue.start(clip, 'overlay'))));
+  queue.cancel('b');
+  await after(queue.cancel('a'));
+
+  expect(runs).toMatchObject([{ live: false }]);
+  expect([await rows(), await leftovers(), album.saved, flashes]).toEqual([[], [], [], []]);
+});
+
+test('an overlay waits while recording runs; a plain export does not', async () => {
+  const { after, queue, clips, recording, runs, status, album } = await setUp();
+  await after(void recording.start());
+  await queue.start(clips[0], 'overlay');
+  await after(queue.start(clips[1], 'plain'));
+  expect([status('a'), runs.length, album.saved.length]).toEqual([{ kind: 'waiting' }, 0, 1]);
+
+  await after(void recording.stop());
+  expect(runs).toMatchObject([{ live: true }]);
+});
+
+test('a recording that starts stops the overlay, which begins again afterwards', async () => {
+  const { after, queue, clips, recording, runs, rows, status, leftovers } = await setUp();
+  await after(queue.start(clips[0], 'overlay'));
+  await after(runs[0].onProgress(30));
+  await after(void recording.start());
+
+  expect([runs[0].live, status('a'), await leftovers()]).toEqual([false, { kind: 'waiting' }, []]);
+  expect(await rows()).toMatchObject([{ state: 'queued', progress: 0 }]);
+
+  await after(void recording.stop());
+  await after(runs[1].end(true));
+  expect(await rows()).toMatchObject([{ state: 'done' }]);
+});
+
+test('an encoder lost by leaving the app is tried again on return, not a worse one', async () => {
+  const { after, queue, clips, foreground, runs } = await setUp();
+  await after(queue.start(clips[0], 'overlay'));
+  foreground.set(false);
+  await after(runs[0].end(false, 'Error encoding frame: -12903'));
+  expect(runs).toHaveLength(1);
+
+  await after(foreground.set(true));
+  expect(runs[1]).toMatchObject({ live: true, encoder: 'h264_mediacodec' });
+});
+
+test('when every encoder fails, the job fails with each cause and the next job runs', async () => {
+  const { after, queue, clips, runs, rows, status, flashes } = await setUp();
+  await after(Promise.all(clips.slice(0, 2).map((clip) => queue.start(clip, 'overlay'))));
+  await after(runs[0].end(false, '[h264_mediacodec @ 0x7b2] MediaCodec configure failed\n'));
+  await after(runs[1].end(false, 'Cannot allocate memory\n'));
+
+  const error =
+    'The video could not be encoded (h264_mediacodec: MediaCodec configure failed. mpeg4: Cannot allocate memory)';
+  expect(await rows()).toMatchObject([{ state: 'failed', error }, { state: 'running' }]);
+  expect(status('a')).toEqual({ kind: 'failed', error });
+  expect(flashes).toEqual([{ text: `Export failed: ${error}`, tone: 'error' }]);
+});
+
+test('a disk that fills up ends the job at once and gets its space back', async () => {
+  const { after, queue, clips, runs, status, leftovers } = await setUp();
+  await after(queue.start(clips[0], 'overlay'));
+  await after(runs[0].end(false, 'av_interleaved_write_frame(): No space left on device\n'));
+
+  expect(status('a').error).toMatch('The storage is full');
+  expect([runs.length, await leftovers()]).toEqual([1, []]);
+});
+
+test.each([
+  ['plain', false, 100e6, '110 MB and 100 MB'],
+  ['overlay', false, 150e6, '188 MB and 150 MB'],
+  ['plain', true, 550e6, '560 MB and 550 MB'],
+])('%s (recording: %s) is refused with %d bytes free', async (mode, records, freeBytes, sizes) => {
+  const { after, queue, clips, disk, recording, runs, status, album } = await setUp();
+  if (records) await after(void recording.start());
+  disk.freeBytes = async () => freeBytes;
+  await after(queue.start(clips[0], mode));
+
+  expect(status('a').error).toBe(`Not enough storage: this needs ${sizes} is free`);
+  expect([runs, album.saved]).toEqual([[], []]);
+});
+
+test('a missing file and a refusing album are each named', async () => {
+  const { after, queue, clips, disk, album, status } = await setUp();
+  disk.entries.delete(clips[0].filePath);
+  album.save = () => Promise.reject(new Error('The library is unavailable'));
+  await after(Promise.all(clips.slice(0, 2).map((clip) => queue.start(clip, 'plain'))));
+
+  expect(status('a').error).toBe('The recorded file is missing');
+  expect(status('b').error).toBe('The library is unavailable');
+});
+
+test('the launch after a kill fails the open jobs, says so and clears their files', async () => {
+  const { after, queue, clips, core, launch, rows, leftovers } = await setUp();
+  await after(queue.start(clips[2], 'plain'));
+  await after(Promise.all(clips.slice(0, 2).map((clip) => queue.start(clip, 'overlay'))));
+  expect(await leftovers()).not.toEqual([]);
+  const relaunched = await launch();
+
+  const error = 'The app closed before the export was finished';
+  const failed = { state: 'failed', error };
+  expect(await rows()).toMatchObject([{ state: 'done' }, failed, failed]);
+  expect(relaunched.statuses.get().a).toEqual({ kind: 'failed', error });
+  expect(core.notices.standing.get()).toContainEqual(expect.objectContaining({ id: 'export' }));
+  expect(await leftovers()).toEqual([]);
+});
+
+test('in any order of events, one FFmpeg runs at most and nothing is left behind', async () => {
+  const index = fc.nat(2);
+  const event = fc.oneof(
+    fc.tuple(fc.constantFrom('plain', 'overlay', 'cancel'), index),
+    fc.tuple(fc.constantFrom('succeed', 'fail', 'record', 'stop', 'leave', 'return', 'wait')),
+  );
+  const property = fc.asyncProperty(
+    fc.array(event, { maxLength: 25, size: 'max' }),
+    async (events) => {
+      const app = await setUp();
+      const { queue, clips, runs, recording, foreground } = app;
+      const live = () => runs.filter((run) => run.live);
+      const actions = {
+        plain: (at) => queue.start(clips[at], 'plain'),
+        overlay: (at) => queue.start(clips[at], 'overlay'),
+        cancel: (at) => queue.cancel(clips[at].id),
+        succeed: () => live()[0]?.end(true),
+        fail: () => live()[0]?.end(false),
+        record: () => recording.start(),
+        stop: () => recording.stop(),
+        leave: () => foreground.set(false),
+        return: () => foreground.set(true),
+      };
+      const ending = [['return'], ['wait'], ['stop'], ['wait'], ['wait']];
+      const drain = clips.flatMap(() => [['succeed'], ['wait']]);
+      for (const [name, at] of [...events, ...ending, ...drain]) {
+        if (name === 'wait') await app.after();
+        else void actions[name](at);
+        await Promise.resolve();
+        expect(live().length).toBeLessThanOrEqual(recording.busy.get() ? 0 : 1);
+      }
+
+      const states = (await app.rows()).map((row) => row.state);
+      expect(states.filter((state) => state !== 'failed')).toEqual(
+        app.album.saved.map(() => 'done'),
+      );
+      expect([await app.leftovers(), app.screen.holds]).toEqual([[], 0]);
+      for (const { id } of clips) expect(await app.core.library.remove(id)).toBe('deleted');
+    },
+  );
+  await fc.assert(property, { seed: 6, numRuns: 80 });
+});
