@@ -1,9 +1,9 @@
 import { KMH_PER_MPS, MPS2_PER_G } from '@/utils/units';
 
-import type { Pose } from '../town/plane';
-import type { Leg } from '../town/streets';
 import type { Itinerary } from './itinerary';
 import { createRoadAhead, type Mark } from './road-ahead';
+import type { Pose } from '../town/plane';
+import type { Leg } from '../town/streets';
 
 export const STEP_SEC = 0.02;
 
@@ -15,6 +15,7 @@ const REACTION_SEC = 0.9;
 const PEDAL_SEC = 0.2;
 const UNDER_LIMIT_KMH = 2;
 const OVER_LIMIT_KMH = 22;
+const WALKING_MPS = 1.5;
 const RED_LIGHT_SEC = 3;
 const HARD_BRAKE_MPS2 = 0.68 * MPS2_PER_G;
 /** Any slower, and a hard brake is over before it counts as one. */
@@ -90,7 +91,10 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
       const slack = 2 * PLANNED_BRAKE_MPS2 * roomM;
       if (slack >= squared) break;
       const limitMps = isHalt(mark) ? 0 : (mark.limitKmh + extraKmh) / KMH_PER_MPS;
-      squared = Math.min(squared, slack + Math.min(limitMps ** 2, CORNER_MPS2 / Math.abs(mark.bend)));
+      squared = Math.min(
+        squared,
+        slack + Math.min(limitMps ** 2, CORNER_MPS2 / Math.abs(mark.bend)),
+      );
     }
     return Math.sqrt(squared);
   }
@@ -100,7 +104,8 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
     switch (phase.kind) {
       case 'parked':
       case 'resting':
-        if (phase.kind === 'resting' && (phase.leftSec -= STEP_SEC) <= 0) phase = { kind: 'driving' };
+        if (phase.kind === 'resting' && (phase.leftSec -= STEP_SEC) <= 0)
+          phase = { kind: 'driving' };
         return -MOST_BRAKE_MPS2;
       case 'impact':
         if (speedMps === 0) phase = { kind: 'resting', leftSec: REST_SEC.crash };
@@ -110,7 +115,7 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
         else if (speedMps === 0) phase = { kind: 'resting', leftSec: REST_SEC.brake };
         return -HARD_BRAKE_MPS2;
       case 'driving': {
-        const halt = speedMps < 1.5 ? road.marks().slice(0, 3).find(isHalt) : undefined;
+        const halt = speedMps < WALKING_MPS ? road.marks().slice(0, 3).find(isHalt) : undefined;
         if (halt?.redLight) {
           halt.redLight = false;
           waitingAt = halt.pass.leg;
@@ -166,6 +171,8 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
       redLightOn: waitingAt ?? road.marks().find((mark) => mark.redLight)?.pass.leg ?? null,
     }),
     follow(next) {
+      // A route from a standstill has no heading, and may start backwards.
+      if (speedMps < WALKING_MPS) road.turnRoundFor(next);
       road.follow(next, turnNoticeM());
       if (phase.kind === 'parked') phase = { kind: 'driving' };
     },

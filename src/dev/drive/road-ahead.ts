@@ -1,7 +1,7 @@
+import { type Itinerary, legTowards } from './itinerary';
 import { apartM, between, curve, moved, type Pose, turnRad } from '../town/plane';
 import { JUNCTION_REACH_M, LANE_WIDTH_M, type Leg, legsAfter, SIGN_AT_M } from '../town/streets';
 import { TRAFFIC_LIGHTS } from '../town/town';
-import { type Itinerary, legTowards } from './itinerary';
 
 /** One pass along a leg. `step` is its place in the itinerary, or -1 off it. */
 type Pass = { leg: Leg; step: number; wrong: boolean };
@@ -25,12 +25,16 @@ export type RoadAhead = {
   isDestination(mark: Mark): boolean;
   /** The way stays as it is for `keepM`, which the car needs to slow for a turn. */
   follow(itinerary: Itinerary, keepM: number): void;
+  /** Makes a U-turn here, if the itinerary starts the other way along this street. */
+  turnRoundFor(itinerary: Itinerary): void;
   takeWrongTurn(keepM: number): void;
 };
 
 const HORIZON_M = 300;
 /** Leaves room at a red light for the car in front. */
 const QUEUE_M = 7;
+/** Gives a U-turn its depth. */
+const LEAST_HANDLE_M = 4;
 
 const laneEndM = (leg: Leg): number => leg.line.length - 1 - JUNCTION_REACH_M;
 
@@ -43,11 +47,12 @@ function marksOf(pass: Pass, fromM: number, before?: Mark): Mark[] {
   const poses: (Pose & { legM: number })[] = [];
   if (before) {
     const entry = lanePose(leg, fromM);
-    const handleM = 0.4 * apartM(before, entry);
+    const handleM = Math.max(LEAST_HANDLE_M, 0.4 * apartM(before, entry));
     const turn = curve(before, moved(before, handleM, 0), moved(entry, -handleM, 0), entry);
     poses.push(...turn.slice(1, -1).map((pose) => ({ ...pose, legM: 0 })));
   }
-  for (let legM = fromM; legM <= laneEndM(leg); legM++) poses.push({ ...lanePose(leg, legM), legM });
+  for (let legM = fromM; legM <= laneEndM(leg); legM++)
+    poses.push({ ...lanePose(leg, legM), legM });
 
   // A lower limit is heeded from the junction, a higher one only from its sign.
   const earlyLimitKmh = Math.min(leg.limitKmh, before?.limitKmh ?? Infinity);
@@ -123,6 +128,14 @@ export function createRoadAhead(first: Itinerary, startM: number): RoadAhead {
         reached = Math.max(reached, pass.step);
       }
       extend();
+    },
+    turnRoundFor({ legs: [leg] }) {
+      const [here] = marks;
+      if (here.legM === 0 || leg.from !== here.pass.leg.to || leg.to !== here.pass.leg.from) return;
+      marks = [
+        here,
+        ...marksOf({ leg, step: 0, wrong: false }, leg.line.length - 1 - here.legM, here),
+      ];
     },
     takeWrongTurn(keepM) {
       wrongTurnDue = true;

@@ -5,8 +5,8 @@ import { createEmitter, createObservable, type Writable } from '@/utils/observab
 import { MPS2_PER_G } from '@/utils/units';
 
 import { seededRandom } from '../seeded-random';
-import { toLatLon } from '../town/plane';
 import { type Car, STEP_SEC } from './car';
+import { toLatLon } from '../town/plane';
 
 const STEPS_PER_FIX = 1 / STEP_SEC;
 const DRIFT_M = 0.8;

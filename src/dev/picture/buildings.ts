@@ -1,6 +1,6 @@
+import { fillBox, fillLabel, type Rgb, type Seen, type View } from './view';
 import { moved, type Pose, turned } from '../town/plane';
 import type { Building } from '../town/scenery';
-import { fillBox, fillLabel, type Rgb, type Seen, type View } from './view';
 
 const WALLS: Rgb[] = [
   [232, 220, 196],

@@ -1,5 +1,5 @@
-import { moved, type Pose, turnRad } from '../town/plane';
 import { fillBox, fillLabel, type Rgb, type Seen, type View } from './view';
+import { moved, type Pose, turnRad } from '../town/plane';
 
 const NUMBER_PLATE = 'LM 482 KT';
 const BODY: Rgb = [44, 96, 168];

@@ -1,10 +1,10 @@
-import type { Scene } from '../drive/car';
-import { SCENERY, type Thing } from '../town/scenery';
 import { drawBuilding } from './buildings';
 import { drawCarInFront } from './car-in-front';
 import { drawGround, drawSky } from './landscape';
 import { drawFixture, drawSign, drawTree } from './roadside';
 import { type Context, createView, type Light, type Seen, type View } from './view';
+import type { Scene } from '../drive/car';
+import { SCENERY, type Thing } from '../town/scenery';
 
 const RADIUS_M: Record<Thing['kind'], number> = {
   building: 12,

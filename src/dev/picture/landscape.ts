@@ -1,9 +1,9 @@
 import { seededRandom } from '../seeded-random';
+import { type Rgb, SIGHT_M, type View } from './view';
 import { moved, type Point, type Pose, turnRad } from '../town/plane';
 import { PAVEMENT_WIDTH_M } from '../town/scenery';
 import { coarseLine, JUNCTION_REACH_M, LANE_WIDTH_M, LEGS, ROADS } from '../town/streets';
 import { ROUNDABOUT, TRAFFIC_LIGHTS } from '../town/town';
-import { type Rgb, SIGHT_M, type View } from './view';
 
 const GRASS: Rgb = [104, 148, 72];
 const HILLS: Rgb = [70, 112, 96];
@@ -84,7 +84,9 @@ export function drawSky(view: View): void {
   const bandPx = 6;
   for (let top = 0; top < horizonPx; top += bandPx) {
     const low = Math.max(0, 1 - (horizonPx - top) / (0.5 * focalPx)) ** 2;
-    const [r, g, b] = light.sky.map((value, i) => Math.round(value + (light.haze[i] - value) * low));
+    const [r, g, b] = light.sky.map((value, i) =>
+      Math.round(value + (light.haze[i] - value) * low),
+    );
     context.fillStyle = `rgb(${r},${g},${b})`;
     context.fillRect(0, top, width, bandPx);
   }

@@ -1,6 +1,6 @@
+import { fillBox, fillDisc, fillLabel, type Rgb, type Seen, type View } from './view';
 import { type Pose, turnRad } from '../town/plane';
 import type { Fixture, Sign, Tree } from '../town/scenery';
-import { fillBox, fillDisc, fillLabel, type Rgb, type Seen, type View } from './view';
 
 const STEEL: Rgb = [112, 118, 124];
 const DARK: Rgb = [30, 32, 36];

@@ -44,7 +44,7 @@ function buildingsAlong(leg: Leg): Building[] {
   const landmark = LANDMARKS.find(({ from, to }) => legBetween(from, to) === leg);
   const buildings: Building[] = [];
   // Corner plots go to one of the two streets, so that buildings never overlap.
-  for (let startM = 36; startM < leg.line.length - 42; ) {
+  for (let startM = 36; startM < leg.line.length - 42;) {
     const lengthM = shops ? within(12, 18) : within(10, 13);
     const endM = startM + lengthM + (shops ? within(0.2, 1.5) : within(5, 9));
     const here = landmark && landmark.atM >= startM && landmark.atM < endM ? landmark : undefined;

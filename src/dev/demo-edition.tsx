@@ -1,0 +1,30 @@
+import type { Edition } from '@/boot/edition.types';
+
+import { DemoBanner } from './demo-banner';
+import { ROUTING_META_NAME } from './routing-meta';
+import { type DemoControls, type Simulator, startSimulator } from './simulator';
+
+const keepsRealDevices = new URLSearchParams(location.search).get('devices') === 'real';
+
+let simulator: Simulator | undefined;
+let demo: DemoControls | undefined;
+
+export const edition: Edition = {
+  async replaceDevices(devices) {
+    if (keepsRealDevices) return devices;
+    // A launch that failed may be tried again, and there is still only one car.
+    simulator ??= startSimulator(devices);
+    return simulator.devices;
+  },
+
+  async onStarted(services) {
+    demo = simulator?.connect(services);
+    const server = document.querySelector<HTMLMetaElement>(`meta[name="${ROUTING_META_NAME}"]`);
+    if (demo && server) {
+      await services.core.settings.update({ routingUrl: server.content, searchUrl: '' });
+    }
+    Object.assign(globalThis, { dashcam: { ...services, demo } });
+  },
+
+  Banner: () => demo && <DemoBanner demo={demo} />,
+};
