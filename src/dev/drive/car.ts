@@ -24,7 +24,7 @@ const IMPACT_MPS2 = 4.2 * MPS2_PER_G;
 const IMPACT_AT_MPS = 4;
 const REST_SEC = { brake: 1.5, crash: 6 };
 /** From the camera to the back of the car in front. */
-const GAP_M = { touching: 2.2, standing: 5.5, perMps: 0.38 };
+const GAP_M = { touching: 2.6, standing: 5.5, perMps: 0.38 };
 
 export type Incident = keyof typeof REST_SEC;
 

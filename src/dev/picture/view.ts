@@ -38,7 +38,8 @@ export const NEAR_M = 0.8;
 const EYE_HEIGHT_M = 1.35;
 /** Of the picture's long side: a view 67° wide, like a phone's main camera. */
 const FOCAL_SHARE = 0.75;
-const HORIZON_SHARE = 0.52;
+/** Upright, the car in front sits above the Record screen's map. */
+const HORIZON_SHARE = { wide: 0.52, upright: 0.44 };
 
 export type View = {
   context: Context;
@@ -63,7 +64,8 @@ export type View = {
 export function createView(context: Context, light: Light, pose: Pose, pitchRad: number): View {
   const { width, height } = context.canvas;
   const focalPx = Math.max(width, height) * FOCAL_SHARE;
-  const horizonPx = height * HORIZON_SHARE - pitchRad * focalPx;
+  const horizonPx =
+    height * HORIZON_SHARE[width > height ? 'wide' : 'upright'] - pitchRad * focalPx;
   const [sin, cos] = [Math.sin(pose.headingRad), Math.cos(pose.headingRad)];
   const xPx = (right: number, ahead: number): number => width / 2 + (right * focalPx) / ahead;
   const yPx = (up: number, ahead: number): number =>

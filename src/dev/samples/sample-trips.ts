@@ -38,7 +38,7 @@ async function missingClips({ clock, database }: Needs): Promise<Job[]> {
           .startOf('day')
           .hour(script.startsAt.hour)
           .minute(script.startsAt.minute);
-    for (const [index, clip] of trip.entries()) {
+    for (const [index, clip] of [...trip.entries()].reverse()) {
       if (!stored[index] || stored[index].deleting) jobs.push({ script, trip, clip, tripStartMs });
     }
   }
