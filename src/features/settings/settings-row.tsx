@@ -4,6 +4,7 @@ import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { ChoiceBar } from '@/components/choice-bar';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon-set';
+import { onSpaceKey } from '@/components/space-key';
 import { ThemedText } from '@/components/themed-text';
 import { Spacing, Target } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -62,8 +63,9 @@ type SwitchRowProps = RowText & { value: boolean; onChange(on: boolean): void };
 
 /** The whole row is the switch's target. */
 export function SwitchRow({ value, onChange, ...text }: SwitchRowProps): ReactElement {
+  const flip = (): void => onChange(!value);
   return (
-    <PressableRow {...text} role="switch" aria-checked={value} onPress={() => onChange(!value)}>
+    <PressableRow {...text} {...onSpaceKey(flip)} role="switch" aria-checked={value} onPress={flip}>
       <View aria-hidden>
         <SwitchMark value={value} onChange={onChange} />
       </View>

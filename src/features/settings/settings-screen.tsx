@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
-import { MessageCard } from '@/components/message-card';
 import { Page } from '@/components/page';
 import { Spacing } from '@/constants/theme';
 import { RoutingSettings } from '@/features/guidance/routing-settings';
@@ -33,10 +32,12 @@ export function SettingsScreen(): ReactElement {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {recording && (
-            <MessageCard
-              tone="info"
-              text="Recording goes on. Video changes apply from the next clip."
-            />
+            <SettingsGroup>
+              <NoteRow
+                icon="info"
+                text="Recording goes on. Video changes apply from the next clip."
+              />
+            </SettingsGroup>
           )}
           <VideoSettings />
           <DrivingSettings />

@@ -79,7 +79,7 @@ export function VideoSettings(): ReactElement {
       />
       <SwitchRow
         label="Video rotation lock"
-        detail="Keeps the way up that a trip began with"
+        detail="One orientation for the whole trip"
         value={settings.rotationLock}
         onChange={(rotationLock) => change({ rotationLock })}
       />
