@@ -12,6 +12,8 @@ const PLANNED_BRAKE_MPS2 = 1.7;
 const MOST_BRAKE_MPS2 = 3.2;
 const MOST_PULL_MPS2 = 1.7;
 const REACTION_SEC = 0.9;
+/** The driver looks ahead ten times a second. */
+const STEPS_PER_LOOK = 5;
 const PEDAL_SEC = 0.2;
 const UNDER_LIMIT_KMH = 2;
 const OVER_LIMIT_KMH = 22;
@@ -74,6 +76,8 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
   let speeding = false;
   let waitingAt: Leg | null = null;
   let { speedMps } = start;
+  let aimMps = 0;
+  let steps = 0;
   let longMps2 = 0;
   let latMps2 = 0;
   let pitchRad = 0;
@@ -86,7 +90,9 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
   function wantedMps(): number {
     const extraKmh = speeding ? OVER_LIMIT_KMH : -UNDER_LIMIT_KMH;
     let squared = Infinity;
-    for (const [aheadM, mark] of road.marks().entries()) {
+    const marks = road.marks();
+    for (let aheadM = 0; aheadM < marks.length; aheadM++) {
+      const mark = marks[aheadM];
       const roomM = Math.max(0, aheadM - speedMps * REACTION_SEC);
       const slack = 2 * PLANNED_BRAKE_MPS2 * roomM;
       if (slack >= squared) break;
@@ -129,7 +135,8 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
             due = null;
           }
         }
-        const wanted = (wantedMps() - speedMps) / (REACTION_SEC - PEDAL_SEC);
+        if (steps % STEPS_PER_LOOK === 0) aimMps = wantedMps();
+        const wanted = (aimMps - speedMps) / (REACTION_SEC - PEDAL_SEC);
         return Math.max(-MOST_BRAKE_MPS2, Math.min(MOST_PULL_MPS2, wanted));
       }
     }
@@ -155,6 +162,7 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
       latMps2 += (speedMps ** 2 * road.marks()[1].bend - latMps2) * (STEP_SEC / PEDAL_SEC);
       pitchRad += (-0.0035 * longMps2 - pitchRad) * (STEP_SEC / PEDAL_SEC);
       moveCarInFront();
+      steps++;
     },
     state: () => ({
       speedMps,

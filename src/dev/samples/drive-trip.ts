@@ -97,9 +97,10 @@ export function driveTrip(script: TripScript): DrivenClip[] {
     overLimitSteps = over ? overLimitSteps + 1 : 0;
     if (overLimitSteps === SPEEDING_SEC / STEP_SEC) noteLimit(atSec, mark.limitKmh, true);
 
-    inClip(atSec, ({ scenes }, tSec) => {
-      const untilFrameSec = scenes.length / SAMPLE_FRAMES_PER_SEC - tSec;
-      if (untilFrameSec < STEP_SEC) scenes.push(car.scene(Math.max(0, untilFrameSec)));
+    inClip(atSec, ({ scenes, fromSec, toSec }, tSec) => {
+      const frameSec = scenes.length / SAMPLE_FRAMES_PER_SEC;
+      if (frameSec >= toSec - fromSec || frameSec >= tSec + STEP_SEC) return;
+      scenes.push(car.scene(Math.max(0, frameSec - tSec)));
     });
   }
   meter.flush();
