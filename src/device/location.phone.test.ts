@@ -78,6 +78,12 @@ describe.each([false, true])('with background: %s', (background) => {
     expect([options(), fixes, errors]).toEqual([[], [], []]);
   });
 
+  test('the phone’s Location switch being off is an error', async () => {
+    fakeLocation.servicesEnabled = false;
+    const { errors } = await watch(background);
+    expect(errors).toMatchObject([{ message: expect.stringMatching(/disabled|switched off/) }]);
+  });
+
   test('a refused start is an error, and nobody is asked for permission', async () => {
     fakeLocation.permission = 'unasked';
     const { errors } = await watch(background);

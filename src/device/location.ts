@@ -1,6 +1,7 @@
 import {
   Accuracy,
   ActivityType,
+  hasServicesEnabledAsync,
   hasStartedLocationUpdatesAsync,
   type LocationObject,
   type LocationOptions,
@@ -51,6 +52,11 @@ type Receiver = { onLocation(location: LocationObject): void; onError(error: unk
 const taskReceivers = new Set<Receiver>();
 const taskQueue = createSerialQueue();
 
+/** With its Location switch off, Android starts without complaint and then delivers nothing. */
+async function checkSwitch(): Promise<void> {
+  if (!(await hasServicesEnabledAsync())) throw new Error('Location is switched off on this phone');
+}
+
 function alignTask(): Promise<void> {
   return taskQueue(async () => {
     if (taskReceivers.size) await startLocationUpdatesAsync(TASK, TASK_OPTIONS);
@@ -69,7 +75,7 @@ defineTask<{ locations: LocationObject[] }>(TASK, async ({ data, error }) => {
 
 function watchBackground(receiver: Receiver): Cancel {
   taskReceivers.add(receiver);
-  alignTask().catch(receiver.onError);
+  alignTask().then(checkSwitch).catch(receiver.onError);
   return () => {
     taskReceivers.delete(receiver);
     alignTask().catch(receiver.onError);
@@ -79,13 +85,12 @@ function watchBackground(receiver: Receiver): Cancel {
 function watchForeground({ onLocation, onError }: Receiver): Cancel {
   let cancelled = false;
   let remove: Cancel | undefined;
-  watchPositionAsync(WATCH_OPTIONS, (location) => cancelled || onLocation(location), onError).then(
-    (subscription) => {
+  watchPositionAsync(WATCH_OPTIONS, (location) => cancelled || onLocation(location), onError)
+    .then((subscription) => {
       remove = () => subscription.remove();
-      if (cancelled) remove();
-    },
-    onError,
-  );
+      return cancelled ? remove() : checkSwitch();
+    })
+    .catch(onError);
   return () => {
     cancelled = true;
     remove?.();

@@ -27,7 +27,7 @@ export const fakeLocation = {
   permission: 'granted',
   /** What the driver answers when asked. */
   answer: 'granted',
-  /** iOS refuses to start while Location Services are off. */
+  /** The phone's Location switch. While it is off iOS refuses a start, and Android stays silent. */
   servicesEnabled: true,
   watchers: new Set(),
   /** The options of each running background task, by its name. */
@@ -97,6 +97,8 @@ export async function requestForegroundPermissionsAsync() {
   if (fakeLocation.permission === 'unasked') fakeLocation.permission = fakeLocation.answer;
   return getForegroundPermissionsAsync();
 }
+
+export const hasServicesEnabledAsync = async () => fakeLocation.servicesEnabled;
 
 function checkAccess() {
   if (!isGranted()) throw new Error('Not authorized to use location services');

@@ -55,12 +55,13 @@ export function createTelemetry(needs: Needs): Telemetry {
     position.set(null);
   }
 
-  function watchFixes(background: boolean, noticeId: string, failureText: string): Cancel {
+  function watchFixes(background: boolean): Cancel {
     return keepWatching<RawFix>(
       needs,
       {
-        noticeId,
-        failureText,
+        // One notice serves both watches, as they mostly fail for the same cause.
+        noticeId: 'location-failed',
+        failureText: 'GPS problem',
         watch: (...callbacks) => location.watch({ background }, ...callbacks),
       },
       onFix,
@@ -98,16 +99,14 @@ export function createTelemetry(needs: Needs): Telemetry {
   });
 
   const runLocation = createToggle(() => {
-    const cancel = watchFixes(false, 'location-failed', 'GPS stopped');
+    const cancel = watchFixes(false);
     return () => {
       cancel();
       forgetPosition();
     };
   });
 
-  const runBackground = createToggle(() =>
-    watchFixes(true, 'background-location-failed', 'GPS may stop when you leave the app'),
-  );
+  const runBackground = createToggle(() => watchFixes(true));
 
   function align() {
     const driving = holds.drive.held.get();
