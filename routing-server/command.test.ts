@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { describeWithSharedData, sharedData } from '#test/shared-data';
 
 import { launchRouting } from './launch';
+import { launchCommand } from '../scripts/lib/launch-command';
 
 const folder = mkdtempSync(join(tmpdir(), 'routing-'));
 const cache = join(folder, 'cache');
@@ -87,6 +88,13 @@ describeWithSharedData('the routing command on real maps', () => {
 
   test('asks for the country of a map without a border', async () => {
     await expect(launch(maps.monaco)).rejects.toThrow('Name the country with --country');
+  });
+
+  test('says that it needs python3 where there is none', async () => {
+    const args = [maps.monaco, '--cache', cache];
+    await expect(launchCommand('scripts/routing.ts', args, { PATH: folder })).rejects.toThrow(
+      'Valhalla needs python3',
+    );
   });
 
   test('refuses a map that was cut short, and leaves no build of it', async () => {

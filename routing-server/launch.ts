@@ -1,40 +1,6 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { launchCommand, type LaunchedServer } from '../scripts/lib/launch-command';
 
-import { ROOT } from '../scripts/lib/paths';
-
-export type LaunchedServer = {
-  url: string;
-  /** All that the command has printed so far. */
-  output(): string;
-  stop(): Promise<void>;
-};
-
-/** For tests: runs the routing command on a free loopback port, or rejects with what it printed. */
+/** For tests and benchmarks: the routing command on a free loopback port. */
 export function launchRouting(map: string, ...args: string[]): Promise<LaunchedServer> {
-  const command = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'scripts/routing.ts', map, '--port', '0', ...args],
-    { cwd: ROOT },
-  );
-  const closed = once(command, 'close');
-  let output = '';
-  return new Promise((resolve, reject) => {
-    closed.then(([code]) => reject(new Error(`Exit code ${code}. ${output}`)), reject);
-    for (const stream of [command.stdout, command.stderr]) {
-      stream.setEncoding('utf8').on('data', (text) => {
-        output += text;
-        const url = /(http:\/\/\S+)\n/.exec(output)?.[1];
-        if (!url) return;
-        resolve({
-          url,
-          output: () => output,
-          async stop() {
-            command.kill();
-            await closed;
-          },
-        });
-      });
-    }
-  });
+  return launchCommand('scripts/routing.ts', [map, '--port', '0', ...args]);
 }
