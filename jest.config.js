@@ -49,6 +49,8 @@ module.exports = {
       ...shared,
       displayName: 'rules',
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+      // Compiled for Node rather than Hermes, which keeps native async functions and runs far faster.
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
       moduleNameMapper: paths,
     },
     phone('ios', ['**/*.test.tsx', '**/*.phone.test.ts']),

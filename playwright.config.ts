@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './scripts/lib/chromium';
+import { chromiumOptions, PERMISSIONS } from './scripts/lib/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -14,7 +14,7 @@ export default defineConfig({
   use: {
     launchOptions: chromiumOptions(),
     viewport: { width: 390, height: 844 },
-    permissions: ['camera', 'microphone', 'geolocation'],
+    permissions: PERMISSIONS,
     locale: 'de-DE',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

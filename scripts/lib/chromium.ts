@@ -31,3 +31,6 @@ export function chromiumOptions(webcamFile?: string): LaunchOptions & { args: st
     ],
   };
 }
+
+/** Granting some permissions denies all the others, so the wake lock is named too. */
+export const PERMISSIONS = ['camera', 'microphone', 'geolocation', 'screen-wake-lock'];

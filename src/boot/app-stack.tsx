@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { CameraPreview } from '@/device/camera-preview';
 import type { Core } from '@/features/core';
 import { useRecording } from '@/features/recording/use-recording';
 import { useCore } from '@/features/use-core';
-import { useScheme } from '@/hooks/use-theme';
+import { FixedScheme, useScheme } from '@/hooks/use-theme';
 
 import { applyLaunchOptions } from './launch-options';
 
@@ -34,9 +34,18 @@ export function AppStack(): ReactElement {
         {/* Behind the navigator, which detaches hidden screens: Android's camera restarts when its preview is detached. Record shows it through; every other screen is opaque. */}
         <CameraPreview feed={core.camera.feed} />
         <Stack screenOptions={{ headerShown: false }} />
-        <FlashHost />
+        <Flashes />
       </View>
     </ThemeProvider>
+  );
+}
+
+/** Dark over Record, where a white card would dazzle at night. */
+function Flashes(): ReactElement {
+  return (
+    <FixedScheme value={usePathname() === '/' ? 'dark' : null}>
+      <FlashHost />
+    </FixedScheme>
   );
 }
 

@@ -1,0 +1,187 @@
+import { clipsOf, noticesOf, rolling } from '#test/rig';
+
+const statusOf = (rig) => rig.recording.status.get();
+
+async function after10s(options) {
+  const rig = await rolling(options);
+  await rig.clock.advance(10);
+  return rig;
+}
+
+describe('a call', () => {
+  test('saves the clip with a tone, and its end resumes the trip', async () => {
+    const rig = await after10s({ settings: { audio: true } });
+    rig.inCall.set(true);
+    await rig.clock.advance(2);
+    expect(rig.camera.running).toBeNull();
+    rig.inCall.set(false);
+    await rig.clock.advance(1);
+    const [first, second] = await clipsOf(rig);
+    expect(first).toMatchObject({ state: 'saved', endReason: 'interruption', interruptedBy: 'call' });
+    expect(second).toMatchObject({ tripId: first.tripId, gapSec: 2, hasAudio: true });
+    expect(rig.alarms).toEqual(['stopped']);
+  });
+
+  test('that goes on hands-free is recorded silently, and sound returns at the next clip', async () => {
+    const rig = await after10s({ settings: { audio: true } });
+    rig.inCall.set(true);
+    await rig.clock.advance(30);
+    rig.inCall.set(false);
+    await rig.clock.advance(40);
+    expect((await clipsOf(rig)).map((clip) => [clip.hasAudio, clip.gapSec])).toEqual([
+      [true, null],
+      [false, 5],
+      [true, 0],
+    ]);
+  });
+
+  test('without auto-resume leaves the trip to the driver', async () => {
+    const rig = await after10s({ settings: { autoResume: false } });
+    rig.inCall.set(true);
+    rig.inCall.set(false);
+    await rig.clock.advance(60);
+    expect(statusOf(rig)).toEqual({ kind: 'interrupted', by: 'call', resuming: false });
+    expect(noticesOf(rig)).toEqual(['Recording has stopped: a call came in.']);
+  });
+
+  test('that ends while the app is away resumes only on the return', async () => {
+    const rig = await after10s();
+    rig.inCall.set(true);
+    rig.foreground.set(false);
+    await rig.clock.advance(20);
+    rig.inCall.set(false);
+    await rig.clock.advance(20);
+    expect([rig.camera.running, rig.camera.config]).toEqual([null, null]);
+    rig.foreground.set(true);
+    await rig.clock.advance(1);
+    expect(statusOf(rig).kind).toBe('recording');
+  });
+});
+
+test('leaving the app saves the clip inside background time, with no timer', async () => {
+  let saved;
+  const rig = await after10s({
+    devices: ({ system }) => ({ system: { ...system, withBackgroundTime: (work) => (saved = work()) } }),
+  });
+  rig.foreground.set(false);
+  await saved;
+  expect(await clipsOf(rig)).toMatchObject([{ state: 'saved', interruptedBy: 'background' }]);
+});
+
+test('background location and the wake lock last as long as recording does', async () => {
+  const world = { background: 0, awake: false };
+  const watch = ({ background }) => {
+    world.background += Number(background);
+    return () => (world.background -= Number(background));
+  };
+  const rig = await after10s({
+    devices: ({ display }) => ({
+      location: { watch },
+      display: { ...display, setAwake: async (awake) => void (world.awake = awake) },
+    }),
+  });
+  expect(world).toEqual({ background: 1, awake: true });
+  rig.foreground.set(false);
+  await rig.clock.advance(1);
+  expect(world).toEqual({ background: 0, awake: false });
+  rig.foreground.set(true);
+  await rig.clock.advance(1);
+  expect(world).toEqual({ background: 1, awake: true });
+  await rig.recording.stop();
+  expect(world).toEqual({ background: 0, awake: false });
+});
+
+test.each([
+  ['an error', (camera) => camera.running.end({ kind: 'failed', error: new Error('-11800') }), '-11800'],
+  ['an unasked stop', (camera) => camera.running.end({ kind: 'stopped' }), 'the camera was taken away'],
+  ['a lost session', (camera) => camera.lost.emit(new Error('in use elsewhere')), 'in use elsewhere'],
+])('%s from the camera saves the clip, is heard and seen, and recording goes on', async (_, fail, cause) => {
+  const rig = await after10s();
+  fail(rig.camera);
+  await rig.clock.advance(2);
+  expect(await clipsOf(rig)).toMatchObject([
+    { state: 'saved', durationSec: 10, endReason: 'interruption', interruptedBy: 'camera' },
+    { state: 'recording', gapSec: 0.5 },
+  ]);
+  expect(rig.alarms).toEqual(['stopped']);
+  expect(noticesOf(rig)).toEqual([`Recording was interrupted: ${cause}.`]);
+});
+
+test('a microphone that fails the camera is left out', async () => {
+  const rig = await rolling({
+    settings: { audio: true },
+    devices: ({ camera }) => ({
+      camera: { ...camera, open: (config) => (config.audio ? Promise.reject(new Error('!pri')) : camera.open(config)) },
+    }),
+  });
+  await rig.clock.advance(3);
+  expect(await clipsOf(rig)).toMatchObject([{ state: 'recording', hasAudio: false }]);
+});
+
+describe('the watchdog', () => {
+  test('saves a file that has not grown for 5 s, warns and starts again, even without auto-resume', async () => {
+    const rig = await after10s({ settings: { autoResume: false } });
+    rig.camera.frozen = true;
+    await rig.clock.advance(4.5);
+    expect(statusOf(rig).kind).toBe('recording');
+    await rig.clock.advance(0.6);
+    rig.camera.frozen = false;
+    await rig.clock.advance(1);
+    expect(await clipsOf(rig)).toMatchObject([
+      { state: 'saved', durationSec: 10, interruptedBy: 'stall' },
+      { state: 'recording', gapSec: 5.5 },
+    ]);
+    expect(rig.alarms).toEqual(['stopped']);
+    expect(noticesOf(rig)).toEqual(['Recording was interrupted: the video stopped growing.']);
+  });
+
+  test('gives up after seven tries, and says so', async () => {
+    const rig = await after10s();
+    rig.camera.frozen = true;
+    await rig.clock.advance(600);
+    expect(statusOf(rig)).toEqual({ kind: 'interrupted', by: 'stall', resuming: false });
+    expect(await clipsOf(rig)).toHaveLength(8);
+    expect(noticesOf(rig)).toContain('Recording has stopped: the video stopped growing.');
+  });
+
+  test('closes a camera that never answers a stop', async () => {
+    const rig = await after10s({
+      devices: ({ camera }) => ({
+        camera: { ...camera, prepare: async (...args) => ({ ...(await camera.prepare(...args)), stop: async () => {} }) },
+      }),
+    });
+    const stopped = rig.recording.stop();
+    await rig.clock.advance(10);
+    await stopped;
+    expect(rig.camera.running).toBeNull();
+    expect(await clipsOf(rig)).toMatchObject([{ state: 'saved', endReason: 'stop' }]);
+  });
+});
+
+describe('heat', () => {
+  test('at "serious" leaves the video alone', async () => {
+    const rig = await after10s();
+    rig.heat.set('serious');
+    await rig.clock.advance(60);
+    expect(await clipsOf(rig)).toMatchObject([{ endReason: 'length' }, { resolution: 'medium' }]);
+  });
+
+  test('above it saves, goes on at Low, and goes back up at a split after 5 cool minutes', async () => {
+    const rig = await after10s({ settings: { autoResume: false } });
+    rig.heat.set('critical');
+    await rig.clock.advance(10);
+    expect(noticesOf(rig)).toEqual([expect.stringContaining('too hot')]);
+    expect(rig.core.settings.get().resolution).toBe('medium');
+    rig.heat.set('fair');
+    await rig.clock.advance(100);
+    rig.heat.set('serious');
+    rig.heat.set('nominal');
+    await rig.clock.advance(320);
+
+    const clips = await clipsOf(rig);
+    expect(clips[0]).toMatchObject({ state: 'saved', endReason: 'interruption', interruptedBy: 'heat' });
+    expect(clips.map((clip) => clip.resolution)).toEqual(['medium', ...Array(7).fill('low'), 'medium']);
+    expect(clips.at(-2).endReason).toBe('length');
+    expect(noticesOf(rig)).toEqual([]);
+  });
+});

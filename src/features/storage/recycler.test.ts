@@ -1,0 +1,128 @@
+import { addClip, clipsOf, crash, MB, noticesOf, rolling } from '#test/rig';
+import { startRig } from '@/dev/virtual/rig';
+import { createVirtualDisk } from '@/dev/virtual/virtual-disk';
+
+const FULL = 'Storage full — unprotect or delete clips';
+
+/** Old clips, oldest first, on a disk of `diskMB`; then Record is pressed. */
+async function recordWith(old, { settings, diskMB = 100_000, devices, before } = {}) {
+  const rig = await startRig({
+    settings: { recycle: true, capGB: 1, minFreeGB: 1, clipMinutes: 1, ...settings },
+    disk: createVirtualDisk(diskMB * MB),
+    devices,
+  });
+  await rig.recovered;
+  let hoursAgo = 100;
+  for (const [id, row] of Object.entries(old)) await addClip(rig, id, { megabytes: 400, hoursAgo: hoursAgo--, ...row });
+  before?.(rig);
+  await rig.recording.start();
+  await rig.clock.advance(0);
+  rig.left = async () => (await clipsOf(rig)).map((clip) => clip.id).filter((id) => id in old);
+  return rig;
+}
+
+test('the cap takes the oldest clips until the rest fit', async () => {
+  const rig = await recordWith({ a: {}, b: {}, c: {}, d: {} });
+  expect(await rig.left()).toEqual(['c', 'd']);
+  expect(await rig.disk.size('clips/a.mp4')).toBeNull();
+});
+
+test('protected, corrupt, playing and exporting clips are passed over', async () => {
+  const small = { megabytes: 200 };
+  const rig = await recordWith(
+    { kept: { ...small, protected: true }, corrupt: { ...small, state: 'corrupt' }, playing: small, exporting: small, old: small, newest: small },
+    {
+      before({ core }) {
+        core.library.hold('playing', 'playback');
+        core.library.hold('exporting', 'export');
+      },
+    },
+  );
+  expect(await rig.left()).toEqual(['kept', 'corrupt', 'playing', 'exporting', 'newest']);
+});
+
+test('the cap alone never takes the newest clip, and recording goes on', async () => {
+  const rig = await recordWith({ huge: { megabytes: 3000 } });
+  await rig.clock.advance(30);
+  expect(await rig.left()).toEqual(['huge']);
+  expect(rig.recording.status.get().kind).toBe('recording');
+});
+
+test('with recycling off, nothing is ever deleted', async () => {
+  const rig = await recordWith({ a: {}, b: {}, c: {}, d: {} }, { settings: { recycle: false } });
+  await rig.clock.advance(70);
+  expect(await rig.left()).toHaveLength(4);
+});
+
+test('free space is checked during a long clip, which then stops short of the run-up', async () => {
+  const rig = await recordWith({ a: {}, b: {} }, { diskMB: 1900, settings: { clipMinutes: 60, capGB: 64 } });
+  await rig.clock.advance(120);
+  expect(noticesOf(rig)).toEqual([expect.stringContaining('nearly full')]);
+  expect(await rig.left()).toEqual(['b']);
+  await rig.clock.advance(400);
+  expect(await clipsOf(rig)).toMatchObject([{ id: 'b' }, { state: 'saved', endReason: 'storage', durationSec: 510 }]);
+  expect([noticesOf(rig), rig.alarms, rig.recording.status.get().kind]).toEqual([[FULL], ['stopped'], 'idle']);
+});
+
+test.each([
+  [499, 'idle'],
+  [500, 'recording'],
+])('with %i MB free, the recorder is %s', async (diskMB, kind) => {
+  const rig = await recordWith({}, { diskMB, settings: { recycle: false } });
+  expect(rig.recording.status.get().kind).toBe(kind);
+  expect(noticesOf(rig).includes(FULL)).toBe(kind === 'idle');
+});
+
+test('protected clips past the cap refuse a start, until one is unprotected', async () => {
+  const kept = { protected: true };
+  const rig = await recordWith({ a: kept, b: kept, c: kept });
+  expect([rig.recording.status.get().kind, noticesOf(rig)]).toEqual(['idle', [FULL]]);
+  await rig.core.library.setProtected('a', false);
+  await rig.recording.start();
+  await rig.clock.advance(0);
+  expect([rig.recording.status.get().kind, await rig.left(), noticesOf(rig)]).toEqual(['recording', ['b', 'c'], []]);
+});
+
+test('in the minute after an impact, only the 500 MB limit stops recording', async () => {
+  const rig = await recordWith({}, { diskMB: 1015, settings: { clipMinutes: 5 } });
+  await rig.clock.advance(5);
+  crash(rig);
+  await rig.clock.advance(70);
+  expect(await clipsOf(rig)).toMatchObject([{ endReason: 'storage', durationSec: 70, protected: true }]);
+});
+
+test('a failed delete leaves that clip whole, and skips to the next', async () => {
+  const rig = await recordWith(
+    { stuck: {}, b: {}, c: {} },
+    {
+      devices: ({ files }) => ({
+        files: { ...files, remove: (path) => (path.includes('stuck') ? Promise.reject(new Error('busy')) : files.remove(path)) },
+      }),
+    },
+  );
+  expect(await rig.left()).toEqual(['stuck', 'c']);
+  expect(rig.flashes).toEqual([{ tone: 'error', text: 'An old clip could not be recycled: busy' }]);
+});
+
+test('a system that reports freed space late does not lose every clip', async () => {
+  const rig = await recordWith(
+    { a: {}, b: {}, c: {} },
+    { settings: { capGB: 64 }, devices: ({ files }) => ({ files: { ...files, freeBytes: async () => 900 * MB } }) },
+  );
+  expect(await rig.left()).toEqual(['b', 'c']);
+});
+
+test('an impact outlives 8 hours under a 1 GB cap, and recording is still running', async () => {
+  const rig = await rolling({ settings: { recycle: true, capGB: 1 } });
+  await rig.clock.advance(150);
+  crash(rig);
+  await rig.clock.advance(8 * 3600);
+
+  const clips = await clipsOf(rig);
+  const incident = clips.filter((clip) => clip.protected);
+  expect(incident.map((clip) => clip.startedAt.slice(11, 19))).toEqual(['08:01:00', '08:02:00', '08:03:00']);
+  for (const clip of incident) expect(await rig.disk.durationSec(clip.filePath)).toBe(60);
+  expect(rig.recording.status.get().kind).toBe('recording');
+  expect(await rig.core.library.summary()).toMatchObject({ clipBytes: 960 * MB, clipCount: 16 });
+  expect(rig.alarms).toEqual([]);
+});
