@@ -6,6 +6,7 @@ import { edition } from '@/boot/edition';
 import { FlashHost } from '@/components/flash-host';
 import { Overlay } from '@/constants/theme';
 import { CameraPreview } from '@/device/camera-preview';
+import { SvgStage } from '@/device/svg-stage';
 import type { Core } from '@/features/core';
 import { useRecording } from '@/features/recording/use-recording';
 import { useCore } from '@/features/use-core';
@@ -36,6 +37,7 @@ export function AppStack(): ReactElement {
         <Stack screenOptions={{ headerShown: false }} />
         <Flashes />
       </View>
+      <SvgStage />
     </ThemeProvider>
   );
 }

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Opacity, Radius, Spacing, Target } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { onSpaceKey } from './space-key';
 import { ThemedText } from './themed-text';
 
 type Props<T> = {
@@ -35,6 +36,7 @@ export function ChoiceBar<T extends string | number>({
             aria-label={choice.spokenLabel ?? choice.label}
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
+            {...onSpaceKey(() => onChange(choice.value))}
             style={({ pressed }) => [
               styles.choice,
               chosen && { backgroundColor: theme.background, borderColor: theme.accent },
