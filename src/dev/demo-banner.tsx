@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@/components/themed-text';
-import { Opacity, Overlay, Radius, Spacing, Target } from '@/constants/theme';
+import { Colors, Opacity, Radius, Spacing, Target } from '@/constants/theme';
 import { useNotices } from '@/hooks/use-notices';
 import { useObservable } from '@/hooks/use-observable';
-import { useTheme } from '@/hooks/use-theme';
+import { FixedScheme } from '@/hooks/use-theme';
 import { countText } from '@/utils/format';
 
 import { ControlsDialog } from './controls-dialog';
@@ -26,10 +26,10 @@ function Status({ demo }: Props): ReactElement {
   ].filter(Boolean);
   return (
     <View style={styles.status}>
-      <ThemedText type="footnote" themeColor="onFill" numberOfLines={1} style={styles.strong}>
+      <ThemedText type="footnote" themeColor="yellow" numberOfLines={1} style={styles.strong}>
         Simulated drive
       </ThemedText>
-      <ThemedText type="caption1" themeColor="onFill" numberOfLines={1} style={styles.plain}>
+      <ThemedText type="caption1" themeColor="textSecondary" numberOfLines={1} style={styles.plain}>
         {conditions.join(' · ') || street}
       </ThemedText>
     </View>
@@ -43,7 +43,7 @@ function Pill({ label, onPress }: { label: string; onPress(): void }): ReactElem
       onPress={onPress}
       style={({ pressed }) => [styles.target, pressed && { opacity: Opacity.pressedControl }]}>
       <View style={styles.pill}>
-        <ThemedText tabular type="footnote" themeColor="onFill" style={styles.strong}>
+        <ThemedText tabular type="footnote" style={styles.strong}>
           {label}
         </ThemedText>
       </View>
@@ -74,13 +74,14 @@ function SampleTripsPill({ demo: { sampleTrips } }: Props): ReactElement {
 }
 
 export function DemoBanner({ demo }: Props): ReactElement {
-  const { blueFill } = useTheme();
   const [controlsOpen, setControlsOpen] = useState(false);
   return (
-    <View role="region" aria-label="Demo" style={[styles.bar, { backgroundColor: blueFill }]}>
-      <Status demo={demo} />
-      <SampleTripsPill demo={demo} />
-      <Pill label="Controls" onPress={() => setControlsOpen(true)} />
+    <View role="region" aria-label="Demo" style={styles.bar}>
+      <FixedScheme value="dark">
+        <Status demo={demo} />
+        <SampleTripsPill demo={demo} />
+        <Pill label="Controls" onPress={() => setControlsOpen(true)} />
+      </FixedScheme>{' '}
       {controlsOpen && <ControlsDialog demo={demo} onClose={() => setControlsOpen(false)} />}
     </View>
   );
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     gap: Spacing.two,
     paddingLeft: Spacing.three,
     paddingRight: Spacing.two,
+    backgroundColor: Colors.dark.backgroundElement,
   },
   status: { flex: 1 },
   strong: { fontWeight: '600' },
@@ -102,6 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.two + Spacing.one,
     paddingVertical: Spacing.one + Spacing.half,
     borderRadius: Radius.pill,
-    backgroundColor: Overlay.control,
+    backgroundColor: Colors.dark.border,
   },
 });

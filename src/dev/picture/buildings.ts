@@ -28,7 +28,8 @@ const LIT_GLASS = 'rgb(250,212,130)';
 const FLOOR_M = 3;
 const ROOF_M = 3.2;
 const WINDOW_SIGHT_M = 170;
-const DETAIL_SIGHT_M = 70;
+const FRAME_SIGHT_M = 55;
+const LEAST_WALL_PX = 8;
 const SUN_HEADING_RAD = 3.9;
 
 const pick = (colors: Rgb[], look: number): Rgb => colors[Math.floor(look * 997) % colors.length];
@@ -114,7 +115,10 @@ function drawWall(
   const outline = panel(0, widthM / 2, 0, eavesM);
   if (role === 'gable') outline.splice(3, 0, at(0, eavesM + ROOF_M));
   view.fill(paint(pick(WALLS, look)), [outline]);
-  if (aheadM > WINDOW_SIGHT_M) return;
+  // Windows are most of the drawing's cost, and a wall seen edge-on hardly shows them.
+  const [left, right] = outline;
+  const widthPx = Math.abs(left.right / left.ahead - right.right / right.ahead) * view.focalPx;
+  if (aheadM > WINDOW_SIGHT_M || (aheadM > FRAME_SIGHT_M && widthPx < LEAST_WALL_PX)) return;
 
   const shop = shopFront && role === 'front';
   const columns = Math.floor(widthM / (role === 'gable' ? 4 : 2.9));
@@ -134,7 +138,7 @@ function drawWall(
     }
   }
   if (shop) doors.push(panel(0, widthM / 2, 2.75, 3.45));
-  if (aheadM < DETAIL_SIGHT_M) view.fill(paint(FRAME), frames);
+  if (aheadM < FRAME_SIGHT_M) view.fill(paint(FRAME), frames);
   view.fill(view.light.lampsOn && look < 0.6 ? LIT_GLASS : paint(GLASS), panes);
   view.fill(paint(pick(SHOP_BANDS, look)), doors);
 }

@@ -12,7 +12,7 @@ const LEAVES: Rgb[] = [
   [84, 134, 56],
   [50, 102, 66],
 ];
-const SIGN_LOW_EDGE_M = 1.9;
+const SIGN_LOW_EDGE_M = 2.3;
 
 /** 1 for a driver who is meant to see it, -1 from behind. */
 function facing(view: View, pose: Pose): number {
