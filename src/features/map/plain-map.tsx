@@ -82,7 +82,12 @@ export function PlainMap({
 function PlacedPin({ pin, viewport }: { pin: MapPin; viewport: Viewport }): ReactElement {
   const { x, y } = toPixel(viewport, pin.place);
   const spot = [styles.pin, { left: x - Target.min / 2, top: y - Target.min / 2 }];
-  if (!pin.press) return <View style={[spot, styles.inert]}>{pin.face}</View>;
+  if (!pin.press)
+    return (
+      <View testID={`pin ${pin.key}`} style={[spot, styles.inert]}>
+        {pin.face}
+      </View>
+    );
   return (
     <Pressable
       role="button"

@@ -57,7 +57,7 @@ export function ClipPlayer(props: Props): ReactElement {
   const fills = landscape || enlarged;
   return (
     <View style={[styles.fill, landscape && styles.row]}>
-      <View style={fills && styles.stage}>
+      <View style={[fills && styles.stage, landscape && enlarged && styles.row]}>
         <Picture
           transport={transport}
           obstacle={obstacle}
@@ -67,16 +67,18 @@ export function ClipPlayer(props: Props): ReactElement {
             beside && styles.inset,
           ]}
         />
-        {!beside && readout}
-        <Scrubber transport={transport} timeline={samples?.timeline ?? null} moments={moments} />
-        <TransportBar
-          transport={transport}
-          canPlay={!obstacle}
-          rate={rate}
-          onRate={(chosen) => onViewing({ ...viewing, rate: chosen })}
-          enlarged={enlarged}
-          onEnlarged={(on) => onViewing({ ...viewing, enlarged: on })}
-        />
+        <View style={landscape && enlarged && styles.narrowControls}>
+          {!beside && readout}
+          <Scrubber transport={transport} timeline={samples?.timeline ?? null} moments={moments} />
+          <TransportBar
+            transport={transport}
+            canPlay={!obstacle}
+            rate={rate}
+            onRate={(chosen) => onViewing({ ...viewing, rate: chosen })}
+            enlarged={enlarged}
+            onEnlarged={(on) => onViewing({ ...viewing, enlarged: on })}
+          />
+        </View>
       </View>
       {!enlarged && (
         <View style={landscape ? styles.side : styles.fill}>
@@ -107,6 +109,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   stage: { flex: 5 },
   side: { flex: 4 },
+  narrowControls: { width: 320, justifyContent: 'center' },
   inset: { marginHorizontal: Spacing.three, borderRadius: Radius.card },
   details: { gap: Spacing.three, paddingHorizontal: Spacing.three, paddingBottom: Spacing.four },
 });

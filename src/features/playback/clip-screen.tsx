@@ -69,7 +69,7 @@ export function ClipScreen(): ReactElement {
     if (detail === null) {
       return (
         <EmptyState icon="film" title="This clip is gone" hint="It was deleted or recycled.">
-          <Button label="Back to History" onPress={leave} />
+          <Button label="Back to History" onPress={() => router.dismissTo('/history')} />
         </EmptyState>
       );
     }

@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
 import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Opacity, Radius, Spacing, Target } from '@/constants/theme';
@@ -11,15 +9,14 @@ import { SaveSnapshotButton } from '@/features/export/save-snapshot-button';
 import { useTheme } from '@/hooks/use-theme';
 import { timerText } from '@/utils/format';
 
-import { clockAt } from './clip-time';
 import type { Moment } from './moments';
+import { SnapshotViewer } from './snapshot-viewer';
 import { StoredPicture } from './stored-picture';
 
 type Props = { clip: Clip; moments: Moment[]; onSeek(tSec: number): void };
 
 export function MomentList({ clip, moments, onSeek }: Props): ReactElement {
   const { backgroundElement } = useTheme();
-  const { height } = useWindowDimensions();
   const [shown, setShown] = useState<Snapshot | null>(null);
   return (
     <View style={styles.list}>
@@ -67,19 +64,7 @@ export function MomentList({ clip, moments, onSeek }: Props): ReactElement {
           </View>
         );
       })}
-      {shown && (
-        <Dialog
-          title={`Snapshot at ${clockAt(clip, shown.tSec).format('HH:mm:ss')}`}
-          onClose={() => setShown(null)}>
-          <StoredPicture
-            path={shown.filePath}
-            icon="snapshot"
-            contentFit="contain"
-            style={[styles.large, { height: height * 0.45 }]}
-          />
-          <Button compact look="secondary" label="Close" onPress={() => setShown(null)} />
-        </Dialog>
-      )}
+      {shown && <SnapshotViewer clip={clip} snapshot={shown} onClose={() => setShown(null)} />}
     </View>
   );
 }
@@ -104,5 +89,4 @@ const styles = StyleSheet.create({
   pressed: { opacity: Opacity.pressedCard },
   words: { flex: 1 },
   small: { width: 72, height: Target.min, borderRadius: Spacing.two },
-  large: { marginHorizontal: -Spacing.four },
 });

@@ -13,6 +13,8 @@ import { nearestG, NO_GPS } from './timeline';
 import type { Transport } from './transport';
 import { usePlayhead } from './use-playhead';
 
+const AXES = { longG: { label: 'Long', column: 1 }, latG: { label: 'Lat', column: 2 } } as const;
+
 type Props = { clip: Clip; transport: Transport; samples: Samples | null };
 
 /** Each figure is a stored sample, the nearest to the playhead. */
@@ -22,8 +24,8 @@ export function Readout({ clip, transport, samples }: Props): ReactElement {
       <Timestamp clip={clip} transport={transport} />
       <Speed transport={transport} samples={samples} />
       <View style={styles.forces}>
-        <Force transport={transport} samples={samples} axis="Long" />
-        <Force transport={transport} samples={samples} axis="Lat" />
+        <Force transport={transport} samples={samples} axis="longG" />
+        <Force transport={transport} samples={samples} axis="latG" />
       </View>
     </View>
   );
@@ -75,15 +77,15 @@ function Force({
   transport,
   samples,
   axis,
-}: Omit<Props, 'clip'> & { axis: 'Long' | 'Lat' }): ReactElement {
+}: Omit<Props, 'clip'> & { axis: keyof typeof AXES }): ReactElement {
   const text = usePlayhead(transport, (tSec) => {
     const sample = samples && nearestG(samples.g, tSec);
-    return gText(sample && sample[axis === 'Long' ? 1 : 2]);
+    return gText(sample && sample[AXES[axis].column]);
   });
   return (
     <View accessible style={styles.force}>
       <ThemedText type="caption2" themeColor="textSecondary" {...capped}>
-        {axis}
+        {AXES[axis].label}
       </ThemedText>
       <ThemedText testID={`readout-${axis}`} type="footnote" tabular {...capped}>
         {`${text} g`}
@@ -101,7 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.three,
   },
   time: { flex: 1 },
-  forces: { minWidth: 84 },
+  forces: { minWidth: 80 },
   force: {
     flexDirection: 'row',
     alignItems: 'baseline',

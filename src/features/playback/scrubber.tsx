@@ -77,7 +77,7 @@ export function Scrubber({ transport, timeline, moments }: Props): ReactElement 
           </View>
         </GestureDetector>
       </Slider>
-      <View aria-hidden style={styles.times}>
+      <View style={styles.times}>
         <Elapsed transport={transport} />
         <ThemedText
           type="caption1"

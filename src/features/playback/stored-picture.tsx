@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon-set';
+import { Overlay } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { useFileUri } from './use-file-uri';
@@ -12,23 +13,31 @@ type Props = {
   path: string;
   /** Stands in when there is no such file. */
   icon: IconName;
-  contentFit?: 'cover' | 'contain';
+  /** All of it, on black and at full resolution, for zooming. */
+  whole?: boolean;
   style: StyleProp<ViewStyle>;
 };
 
 /** A thumbnail or a snapshot. The control around it carries the label. */
-export function StoredPicture({ path, icon, contentFit = 'cover', style }: Props): ReactElement {
+export function StoredPicture({ path, icon, whole, style }: Props): ReactElement {
   const { backgroundSelected } = useTheme();
   const { data: uri, isError } = useFileUri(path);
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: backgroundSelected }, style]}>
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        { backgroundColor: whole && uri ? Overlay.black : backgroundSelected },
+        style,
+      ]}>
       {(isError || !path) && <Icon name={icon} themeColor="textSecondary" />}
       {uri && (
         <Image
           testID={`picture ${path}`}
           source={{ uri }}
           alt=""
-          contentFit={contentFit}
+          contentFit={whole ? 'contain' : 'cover'}
+          allowDownscaling={!whole}
           // A copy in the image cache would outlive the clip's deletion.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

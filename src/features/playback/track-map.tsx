@@ -22,7 +22,8 @@ import type { Samples } from './samples';
 import type { Timeline } from './timeline';
 import type { Transport } from './transport';
 
-const PADDING_PX = 28;
+const PADDING_PX = 24;
+const MOMENT_PX = 18;
 
 type Props = { transport: Transport; samples: Samples | null; moments: Moment[]; height: number };
 
@@ -63,7 +64,12 @@ function pinsOf({ timeline, knownUntilSec }: Samples, moments: Moment[]): MapPin
   }
   for (const { id, tSec, icon, color } of moments) {
     const place = timeline.at(tSec);
-    if (place) pins.push({ key: id, place, face: <IconFace icon={icon} themeColor={color} /> });
+    if (place)
+      pins.push({
+        key: id,
+        place,
+        face: <IconFace icon={icon} themeColor={color} size={MOMENT_PX} />,
+      });
   }
   return pins;
 }

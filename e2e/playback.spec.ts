@@ -1,0 +1,272 @@
+import AxeBuilder from '@axe-core/playwright';
+import fc from 'fast-check';
+
+import { button, expect, openApp, query, startRecording, stopRecording, test } from './app';
+import {
+  insertRows,
+  savedClip,
+  storeDrive,
+  windingTrack,
+} from '../scripts/bench/playback/stored-clips';
+import { COUNTER_BITS, counterVideo } from '../scripts/bench/playback/videos';
+
+const START = '2026-03-14T09:00:00.000Z';
+const row = (page, time = '') => page.getByRole('button', { name: `Clip at ${time}` });
+const video = (page) => page.getByTestId('picture').locator('video');
+
+async function openHistory(page, url) {
+  await openApp(page, `${url}/history`, { units: 'kmh' });
+  await page.waitForFunction(() => window.dashcam);
+}
+
+async function openClip(page, time) {
+  await row(page, time).click();
+  await expect.poll(() => video(page).evaluate(({ readyState }) => readyState)).toBeGreaterThan(2);
+}
+
+async function scrubTo(page, share) {
+  const { x, y, width, height } = await page.getByTestId('scrubber').boundingBox();
+  await page.mouse.click(x + share * width, y + height / 2);
+}
+
+async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** The burned-in counter and the readout, as each of the next display frames shows them. */
+async function watch(page, frames) {
+  await expect.poll(() => video(page).evaluate(({ seeking }) => seeking)).toBe(false);
+  return video(page).evaluate(
+    async (picture, [bits, count]) => {
+      const canvas = new OffscreenCanvas(bits * 8, 1).getContext('2d', {
+        willReadFrequently: true,
+      });
+      const text = (id) => document.querySelector(`[data-testid="${id}"]`).textContent;
+      const seen = [];
+      await new Promise(requestAnimationFrame);
+      while (seen.length < count) {
+        const frameMs = await new Promise(requestAnimationFrame);
+        canvas.drawImage(picture, 0, 0, bits * 8, 1);
+        // On a busy machine this test itself can be held up between the frame and its look.
+        if (performance.now() - frameMs > 25) continue;
+        const { data } = canvas.getImageData(0, 0, bits * 8, 1);
+        let frame = 0;
+        for (let bit = 0; bit < bits; bit++) if (data[(bit * 8 + 4) * 4] > 127) frame += 2 ** bit;
+        seen.push({
+          pictureSec: frame / 30,
+          readoutSec: text('elapsed')
+            .split(':')
+            .reduce((sec, part) => sec * 60 + Number(part), 0),
+          time: text('readout-time'),
+          speed: text('readout-speed'),
+        });
+      }
+      return seen;
+    },
+    [COUNTER_BITS, frames],
+  );
+}
+
+test('acceptance 8: on a clip that the app recorded, 00:30 shows the position and speed of tSec 30', async ({
+  page,
+  demoUrl,
+}) => {
+  await openApp(page, demoUrl, { units: 'kmh' });
+  await startRecording(page);
+  await expect
+    .poll(async () => (await query(page, 'select max(tSec) from track_points'))[0][0], {
+      timeout: 90_000,
+    })
+    .toBeGreaterThan(34);
+  await stopRecording(page);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await openClip(page);
+  const fixes = await query(
+    page,
+    'select tSec, lat, lon, speedMps from track_points order by tSec',
+  );
+  const marker = page.getByTestId('car-marker');
+  await expect(page.getByTestId('pin end')).toBeVisible();
+
+  for (let skips = 0; skips < 3; skips++) await button(page, 'Forward 10 seconds').click();
+  await expect(page.getByTestId('elapsed')).toHaveText('00:30.00');
+  await expect
+    .poll(() => video(page).evaluate((v) => [v.currentTime, v.seeking]))
+    .toEqual([30, false]);
+
+  const after = fixes.findIndex(([tSec]) => tSec > 30);
+  const [from, to] = [fixes[after - 1], fixes[after]];
+  const share = (30 - from[0]) / (to[0] - from[0]);
+  const nearest = share <= 0.5 ? from : to;
+  await expect(page.getByTestId('readout-speed')).toHaveText(
+    `${Math.round(nearest[3] * 3.6)} km/h`,
+  );
+
+  // The start and end marks give the map's origin and scale, apart from the app's own projection.
+  const [start, end, car] = await Promise.all(
+    [page.getByTestId('pin start'), page.getByTestId('pin end'), marker].map(centreOf),
+  );
+  const [, startLat, startLon] = fixes[0];
+  const flat = (lat, lon) => [(lon - startLon) * Math.cos((lat * Math.PI) / 180), startLat - lat];
+  const scale =
+    Math.hypot(end.x - start.x, end.y - start.y) / Math.hypot(...flat(...fixes.at(-1).slice(1, 3)));
+  const [east, south] = flat(
+    ...[1, 2].map((column) => from[column] + (to[column] - from[column]) * share),
+  );
+  expect(Math.hypot(car.x - start.x, car.y - start.y)).toBeGreaterThan(30);
+  expect(Math.hypot(start.x + east * scale - car.x, start.y + south * scale - car.y)).toBeLessThan(
+    1,
+  );
+});
+
+test('picture and readout agree within 0.1 s at 20 seeks, and playing at minutes 1 and 59', async ({
+  page,
+  demoUrl,
+}) => {
+  const file = counterVideo(3600);
+  await openHistory(page, demoUrl);
+  await storeDrive(page, savedClip('hour', START, 3600), file);
+  await openClip(page);
+  await expect(page.getByTestId('pin end')).toBeVisible();
+  const track = windingTrack('hour', 3600);
+
+  function worstOf(seen) {
+    for (const { readoutSec, time, speed } of seen) {
+      // The readout shows hundredths, so the true time lies within one of them.
+      const around = [readoutSec, readoutSec + 0.01];
+      expect(
+        around.map((sec) => new Date(Date.parse(START) + sec * 1000).toISOString().slice(11, 19)),
+      ).toContain(time);
+      expect(
+        around.map((sec) => `${Math.round(track[Math.ceil(sec - 0.5)].speedMps * 3.6)} km/h`),
+      ).toContain(speed);
+    }
+    return Math.max(...seen.map(({ pictureSec, readoutSec }) => Math.abs(pictureSec - readoutSec)));
+  }
+
+  const sought = [];
+  for (const [thousandths] of fc.sample(fc.tuple(fc.noBias(fc.integer({ min: 1, max: 998 }))), {
+    seed: 8,
+    numRuns: 20,
+  })) {
+    await scrubTo(page, thousandths / 1000);
+    const [seen] = await watch(page, 1);
+    expect(Math.abs(seen.readoutSec - thousandths * 3.6)).toBeLessThan(12);
+    sought.push(seen);
+  }
+  const worstSec = { seeks: worstOf(sought) };
+
+  for (const minute of [1, 59]) {
+    await scrubTo(page, minute / 60);
+    await button(page, 'Play').click();
+    const seen = await watch(page, 300);
+    await button(page, 'Pause').click();
+    expect(seen.at(-1).pictureSec - seen[0].pictureSec).toBeGreaterThan(4);
+    worstSec[`minute ${minute}`] = worstOf(seen);
+  }
+  console.log('Worst difference in seconds:', worstSec);
+  expect(Math.max(...Object.values(worstSec))).toBeLessThanOrEqual(0.1);
+
+  await button(page, 'Forward one frame').click();
+  const frames = [];
+  for (const name of ['Forward', 'Forward', 'Back', 'Back', 'Back']) {
+    await button(page, `${name} one frame`).click();
+    frames.push(Math.round((await watch(page, 1))[0].pictureSec * 30));
+  }
+  expect(frames.map((frame) => frame - frames[0])).toEqual([0, 1, 0, -1, -2]);
+});
+
+test('the path takes taps, the picture zooms and survives a rotation, and the trip plays on', async ({
+  page,
+  demoUrl,
+}) => {
+  const file = counterVideo(60);
+  await openHistory(page, demoUrl);
+  const trip = { tripId: 'trip', endReason: 'length' };
+  await storeDrive(page, { ...savedClip('first', START, 60), ...trip }, file);
+  await storeDrive(
+    page,
+    { ...savedClip('second', '2026-03-14T09:01:00.100Z', 60), ...trip, gapSec: 0.1 },
+    file,
+  );
+  await openClip(page, '09:00');
+
+  const braking = await centreOf(page.getByTestId('pin first 0'));
+  await page.mouse.click(braking.x, braking.y);
+  await expect(page.getByTestId('elapsed')).toHaveText(/^00:4[12]/);
+
+  const middle = await centreOf(page.getByTestId('picture'));
+  const touches = await page.context().newCDPSession(page);
+  for (const [type, apart] of [
+    ['touchStart', 20],
+    ...[30, 40, 60, 90].map((px) => ['touchMove', px]),
+    ['touchEnd'],
+  ]) {
+    const touchPoints = apart
+      ? [-1, 1].map((side, id) => ({ id, x: middle.x + side * apart, y: middle.y }))
+      : [];
+    await touches.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await expect.poll(async () => (await video(page).boundingBox()).width).toBeGreaterThan(1.4 * 390);
+  await button(page, 'Show the whole picture').click();
+
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa'])
+      .disableRules(['video-caption'])
+      .analyze();
+    expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
+  }
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  const map = page.getByLabel("Map of the clip's path");
+  await expect.poll(async () => (await map.boundingBox()).x).toBeGreaterThan(422);
+  expect((await watch(page, 1))[0].pictureSec).toBeCloseTo(42, 0);
+
+  await scrubTo(page, 0.98);
+  await button(page, 'Play').click();
+  await expect(page.getByText('2 of 2')).toBeVisible();
+  await expect(page.getByTestId('readout-time')).toHaveText(/09:01:0[2-9]/);
+  await button(page, 'Back').click();
+  await expect(row(page)).toHaveCount(2);
+});
+
+test('History protects on a long press, refuses that swipe, deletes on another, and pages on', async ({
+  page,
+  demoUrl,
+}) => {
+  await openHistory(page, demoUrl);
+  const clips = Array.from({ length: 100 }, (_, index) =>
+    savedClip(`clip ${index}`, new Date(Date.parse(START) - index * 60_000).toISOString(), 60),
+  );
+  await insertRows(page, 'clips', clips);
+
+  async function swipe(time) {
+    const { x, y } = await centreOf(row(page, time));
+    await page.mouse.move(x + 100, y);
+    await page.mouse.down();
+    await page.mouse.move(x - 60, y, { steps: 8 });
+    await page.mouse.up();
+  }
+
+  await row(page, '09:00').click({ delay: 900 });
+  await expect(row(page, '09:00')).toContainText('Protected');
+  await swipe('09:00');
+  await expect(
+    page.getByText('This clip is protected. Unprotect it before deleting it.'),
+  ).toBeVisible();
+  await swipe('08:59');
+  await button(page, 'Delete clip').click();
+  await expect(row(page, '08:59')).toHaveCount(0);
+  await expect(page).toHaveURL(/history$/);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(row(page, '07:21')).toBeVisible({ timeout: 300 });
+  }).toPass({ timeout: 60_000 });
+  await expect(row(page, '08:30')).toHaveCount(0);
+  await row(page, '07:21').click();
+  await expect(page.getByText(/The video file cannot be opened/)).toBeVisible();
+});
