@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream, existsSync, rmSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -50,6 +50,8 @@ export async function buildRegion(valhalla: Valhalla, options: BuildOptions): Pr
 
   // A build gets its name only when it is whole, so an interrupted one is never reused.
   const work = await mkdtemp(join(cache, 'unfinished-'));
+  const discard = (): void => rmSync(work, { recursive: true, force: true, maxRetries: 3 });
+  process.once('exit', discard);
   try {
     const manifest = await build(valhalla, work, options);
     await writeFile(join(work, MANIFEST_FILE), JSON.stringify(manifest));
@@ -59,7 +61,8 @@ export async function buildRegion(valhalla: Valhalla, options: BuildOptions): Pr
     });
     return await readRegion(folder, false);
   } finally {
-    await rm(work, { recursive: true, force: true });
+    process.off('exit', discard);
+    discard();
   }
 }
 

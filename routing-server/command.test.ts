@@ -90,6 +90,21 @@ describeWithSharedData('the routing command on real maps', () => {
     await expect(launch(maps.monaco)).rejects.toThrow('Name the country with --country');
   });
 
+  test('drives on the left in a country that does', async () => {
+    const server = await launch(maps.monaco, '--country', 'trinidad and tobago');
+    const answer = await route(server, data('routes/index.json')[2].request)
+      .then((response) => response.json())
+      .finally(server.stop);
+    const sides = answer.routes[0].legs[0].steps.map((step) => step.driving_side);
+    expect(new Set(sides)).toEqual(new Set(['left']));
+  });
+
+  test('will not route on the map’s stray roads in Alabama, where it knows no side', async () => {
+    const locations = [32.46, 32.47].map((lat) => ({ lat, lon: -86.46 }));
+    const answer = await route(servers.liechtenstein, { locations, costing: 'auto' });
+    expect((await answer.json()).error).toContain('driving side is unknown');
+  });
+
   test('says that it needs python3 where there is none', async () => {
     const args = [maps.monaco, '--cache', cache];
     await expect(launchCommand('scripts/routing.ts', args, { PATH: folder })).rejects.toThrow(

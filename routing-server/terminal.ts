@@ -1,8 +1,17 @@
+import { constants } from 'node:os';
+
 export function parsePort(text: string): number {
   if (!/^\d+$/.test(text.trim()) || Number(text) > 65_535) {
     throw new Error(`--port takes a number from 0 to 65535, not "${text}".`);
   }
   return Number(text);
+}
+
+/** Without this, Ctrl+C ends the process without running the exit handlers that tidy up. */
+export function exitOnSignals(): void {
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+    process.on(signal, () => process.exit(128 + constants.signals[signal]));
+  }
 }
 
 export type ProgressLines = { show(step: string, detail?: string): void; end(): void };

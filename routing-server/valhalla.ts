@@ -60,6 +60,8 @@ export function loadValhalla(): Valhalla {
     // Not through the package's launcher, which reports a killed tool as a success.
     async runTool(name, args, onLine) {
       const tool = spawn(join(folder, process.platform, process.arch, `valhalla_${name}`), args);
+      const stop = (): boolean => tool.kill();
+      process.prependOnceListener('exit', stop);
       let lastLine = '';
       for (const input of [tool.stdout, tool.stderr]) {
         createInterface({ input }).on('line', (line) => {
@@ -67,7 +69,7 @@ export function loadValhalla(): Valhalla {
           onLine?.(line);
         });
       }
-      const [code, signal] = await once(tool, 'close');
+      const [code, signal] = await once(tool, 'close').finally(() => process.off('exit', stop));
       if (code !== 0) {
         throw new Error(`Valhalla's ${name} ended with ${signal ?? `code ${code}`}: ${lastLine}`);
       }

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 
 import { ROUTING_META_NAME } from '@/dev/routing-meta';
 
-import { parsePort } from '../routing-server/terminal';
+import { exitOnSignals, parsePort } from '../routing-server/terminal';
 import { EngineUnavailable } from '../routing-server/valhalla';
 import { serveTown } from './demo/town-server';
 import { runCommand } from './lib/command';
@@ -19,7 +19,6 @@ const DEFAULT_PORT = '8090';
 function scratchFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'dashcam-demo-'));
   process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
   return folder;
 }
 
@@ -29,6 +28,7 @@ runCommand('demo', async (args) => {
     options: { port: { type: 'string', default: DEFAULT_PORT } },
   });
   const port = parsePort(values.port);
+  exitOnSignals();
   const folder = scratchFolder();
   // The port first, so that a taken one is reported before the slow build.
   const site = await serveFolder(folder, port).catch((error: NodeJS.ErrnoException) => {

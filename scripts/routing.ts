@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 
 import { type Country, parseCountry } from '../routing-server/country';
 import { startRoutingServer } from '../routing-server/server';
-import { createProgressLines, parsePort } from '../routing-server/terminal';
+import { createProgressLines, exitOnSignals, parsePort } from '../routing-server/terminal';
 import { parseAllowedName } from '../routing-server/web-guard';
 import { runCommand } from './lib/command';
 import { cachePath, userPath } from './lib/paths';
@@ -50,6 +50,7 @@ runCommand('routing', async (args) => {
   const host = values.host.trim();
   if (!host) throw new Error('--host takes an address of this computer, or 0.0.0.0 for all.');
 
+  exitOnSignals();
   const progress = createProgressLines();
   const { region, port } = await startRoutingServer({
     map: userPath(positionals[0]),
