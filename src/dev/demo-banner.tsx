@@ -58,6 +58,7 @@ function SampleTripsPill({ demo: { sampleTrips } }: Props): ReactElement {
   function open(): void {
     router.navigate('/history');
     if (progress !== null) return;
+    notices.flash('Filming the sample trips. Each clip appears as it is finished.');
     sampleTrips
       .add()
       .then((added) =>
