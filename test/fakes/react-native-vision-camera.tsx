@@ -82,6 +82,7 @@ function createRecorder(output, { filePath, maxDuration }) {
         else (startedMs === null ? callbacks.reject : callbacks.onError)(outcome);
       }, FINISH_MS);
     },
+    /** On Android, one that is cut off before its start leaves the start promise unsettled. */
     cutOff: () => recorder.finish(ios ? new Error('Recording Stopped') : 'stopped'),
 
     startRecording: (onFinished, onError) =>

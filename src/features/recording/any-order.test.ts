@@ -40,7 +40,8 @@ function unruly(camera, clock, world) {
         },
         async stop() {
           if (!began) world.misuses.push('stopped before the start');
-          if (camera.running && camera.running.path !== path) world.misuses.push('stopped an old take');
+          if (camera.running && camera.running.path !== path)
+            world.misuses.push('stopped an old take');
           mayFail('stop');
           return take.stop();
         },
@@ -61,10 +62,16 @@ const ACTIONS = {
   hot: (rig) => rig.heat.set('critical'),
   freeze: (rig) => (rig.camera.frozen = !rig.camera.frozen),
   preview: (rig) => rig.recording.holdPreview(),
-  length: ({ core }) => core.settings.update({ clipMinutes: core.settings.get().clipMinutes === 1 ? 5 : 1 }),
+  length: ({ core }) =>
+    core.settings.update({ clipMinutes: core.settings.get().clipMinutes === 1 ? 5 : 1 }),
   audio: ({ core }) => core.settings.update({ audio: !core.settings.get().audio }),
   echo: (_, world) => world.echoes.forEach((echo) => echo()),
-  ...Object.fromEntries(['open', 'prepare', 'start', 'stop'].map((step) => [`fail ${step}`, (_, world) => world.failing.add(step)])),
+  ...Object.fromEntries(
+    ['open', 'prepare', 'start', 'stop'].map((step) => [
+      `fail ${step}`,
+      (_, world) => world.failing.add(step),
+    ]),
+  ),
 };
 
 const steps = fc.array(

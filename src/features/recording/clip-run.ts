@@ -149,7 +149,7 @@ export class ClipRun {
   }
 
   private async record(rolling: Rolling): Promise<void> {
-    const { clock, keeper, life, onClip, telemetry } = this.needs;
+    const { clock, hasRoom, keeper, life, onClip, telemetry } = this.needs;
     let result: Awaited<Rolling['ended']> | null = null;
     try {
       // A stop must wait for the start, or the camera can hang. Android may end without either.
@@ -170,8 +170,11 @@ export class ClipRun {
     }
 
     const end = result?.end;
-    if (end?.kind === 'failed') this.end(cameraFault(end.error));
-    else if (end?.kind === 'stopped') this.end(cameraFault(new Error('the camera was taken away')));
+    if (end?.kind === 'failed') {
+      // A camera that runs out of disk reports an error like any other.
+      this.end((await hasRoom()) ? cameraFault(end.error) : { reason: 'storage' });
+    } else if (end?.kind === 'stopped')
+      this.end(cameraFault(new Error('the camera was taken away')));
     const ending = rolling.successor ? null : this.ending;
     if (ending) telemetry.flush();
     life.end(rolling.log, ending ?? { reason: 'length' }, result?.atSec ?? clock.nowSec());

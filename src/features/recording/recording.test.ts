@@ -11,7 +11,12 @@ describe('splitting', () => {
     await rig.clock.advance(clipMinutes * 60 + 5);
     await rig.recording.stop();
     expect(await clipsOf(rig)).toMatchObject([
-      { durationSec: clipMinutes * 60, endReason: 'length', gapSec: null, sizeBytes: clipMinutes * 60e6 },
+      {
+        durationSec: clipMinutes * 60,
+        endReason: 'length',
+        gapSec: null,
+        sizeBytes: clipMinutes * 60e6,
+      },
       { durationSec: 5, endReason: 'stop', gapSec: 0, state: 'saved' },
     ]);
     expect([rig.alarms, rig.flashes, noticesOf(rig)]).toEqual([[], [], []]);
@@ -44,7 +49,13 @@ describe('splitting', () => {
     await rig.recording.stop();
     expect(await clipsOf(rig)).toMatchObject([
       { durationSec: 60, resolution: 'medium' },
-      { durationSec: 300, resolution: 'medium', hasAudio: false, stabilized: false, endReason: 'length' },
+      {
+        durationSec: 300,
+        resolution: 'medium',
+        hasAudio: false,
+        stabilized: false,
+        endReason: 'length',
+      },
       { durationSec: 10, resolution: 'high', hasAudio: true, stabilized: true },
     ]);
     expect(rig.alarms).toEqual([]);
@@ -113,7 +124,9 @@ describe('commands', () => {
   test('one broken reader does not condemn a clip', async () => {
     const durationSec = () => Promise.reject(new Error('no FFmpeg here'));
     const rig = await rolling({
-      devices: ({ footage }) => ({ footage: { durationSec, writeThumbnail: footage.writeThumbnail } }),
+      devices: ({ footage }) => ({
+        footage: { durationSec, writeThumbnail: footage.writeThumbnail },
+      }),
     });
     await rig.clock.advance(7);
     await rig.recording.stop();
@@ -129,7 +142,8 @@ describe('samples', () => {
     await rig.recording.stop();
     const [first, second] = await clipsOf(rig);
     const track = await rowsOf(rig, trackPoints);
-    const offsets = (clip) => track.filter((point) => point.clipId === clip.id).map((point) => point.tSec);
+    const offsets = (clip) =>
+      track.filter((point) => point.clipId === clip.id).map((point) => point.tSec);
     expect(offsets(first)).toEqual(Array.from({ length: 59 }, (_, index) => index + 1));
     expect(offsets(second)).toEqual(Array.from({ length: 31 }, (_, index) => index));
     expect(first.distanceM + second.distanceM).toBeCloseTo(89 * 20, 0);
@@ -174,7 +188,10 @@ describe('samples', () => {
     rig.recording.noteSpeedLimit({ atSec: 2, limitKmh: 50, confidence: 0.9, exceeded: false });
     rig.recording.noteSpeedLimit({ atSec: 5, limitKmh: 50, confidence: 0.9, exceeded: true });
     await rig.recording.snapshot();
-    expect(await rowsOf(rig, speedLimitEvents)).toMatchObject([{ tSec: 2 }, { tSec: 5, exceeded: true }]);
+    expect(await rowsOf(rig, speedLimitEvents)).toMatchObject([
+      { tSec: 2 },
+      { tSec: 5, exceeded: true },
+    ]);
     expect(await clipsOf(rig)).toMatchObject([{ speedingCount: 1 }]);
     const [snapshot] = await rowsOf(rig, snapshots);
     expect(snapshot).toMatchObject({ tSec: 5, lat: fixAt(5).lat, lon: 9 });
@@ -187,14 +204,20 @@ describe('a database that cannot be written', () => {
     let full = false;
     const rig = await rolling({
       devices: ({ sql }) => ({
-        sql: { ...sql, exec: (text) => (full ? Promise.reject(new Error('database or disk is full')) : sql.exec(text)) },
+        sql: {
+          ...sql,
+          exec: (text) =>
+            full ? Promise.reject(new Error('database or disk is full')) : sql.exec(text),
+        },
       }),
     });
     await drive(rig, 5);
     full = true;
     await drive(rig, seconds);
     expect(rig.recording.status.get().kind).toBe('recording');
-    expect(noticesOf(rig)).toEqual(['GPS and G-force are not being saved: database or disk is full. The video goes on.']);
+    expect(noticesOf(rig)).toEqual([
+      'GPS and G-force are not being saved: database or disk is full. The video goes on.',
+    ]);
     full = false;
     await drive(rig, 5);
     await rig.recording.stop();

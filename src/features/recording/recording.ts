@@ -30,11 +30,10 @@ export function createRecording(
   const preview = createHolds();
   const busy = createObservable(false);
 
+  /** Also after a trip's last save, which must not recycle the clip that was just recorded. */
   async function guardRoom(): Promise<void> {
-    const recording = busy.get();
-    const hasRoom = await checkRoom({ recording, announce: recording });
-    if (!hasRoom && recording && control.status.get().kind === 'recording')
-      await control.finish('storage');
+    const hasRoom = await checkRoom({ recording: true, announce: busy.get() });
+    if (!hasRoom && control.status.get().kind === 'recording') await control.finish('storage');
   }
 
   const setRolling = createToggle(() => {

@@ -19,15 +19,16 @@ export function createRoomWatch({ notices }: Pick<Core, 'notices'>, recycle: Rec
     );
     // A check that fails must not cost footage; a disk that is really full stops the camera itself.
     if (!room) return true;
-    if (room === 'enough') notices.withdraw(NOTICE_ID);
-    else if (announce && (room === 'full' || told !== room)) {
-      notices.post({
-        id: NOTICE_ID,
-        tone: room === 'full' ? 'error' : 'warning',
-        text: TEXTS[room],
-      });
+    if (announce && (room === 'full' || room !== told)) {
+      told = room;
+      if (room === 'enough') notices.withdraw(NOTICE_ID);
+      else
+        notices.post({
+          id: NOTICE_ID,
+          tone: room === 'full' ? 'error' : 'warning',
+          text: TEXTS[room],
+        });
     }
-    if (announce || room === 'enough') told = room;
     return room !== 'full';
   };
 }

@@ -17,7 +17,11 @@ describe('a call', () => {
     rig.inCall.set(false);
     await rig.clock.advance(1);
     const [first, second] = await clipsOf(rig);
-    expect(first).toMatchObject({ state: 'saved', endReason: 'interruption', interruptedBy: 'call' });
+    expect(first).toMatchObject({
+      state: 'saved',
+      endReason: 'interruption',
+      interruptedBy: 'call',
+    });
     expect(second).toMatchObject({ tripId: first.tripId, gapSec: 2, hasAudio: true });
     expect(rig.alarms).toEqual(['stopped']);
   });
@@ -61,7 +65,9 @@ describe('a call', () => {
 test('leaving the app saves the clip inside background time, with no timer', async () => {
   let saved;
   const rig = await after10s({
-    devices: ({ system }) => ({ system: { ...system, withBackgroundTime: (work) => (saved = work()) } }),
+    devices: ({ system }) => ({
+      system: { ...system, withBackgroundTime: (work) => (saved = work()) },
+    }),
   });
   rig.foreground.set(false);
   await saved;
@@ -92,26 +98,44 @@ test('background location and the wake lock last as long as recording does', asy
 });
 
 test.each([
-  ['an error', (camera) => camera.running.end({ kind: 'failed', error: new Error('-11800') }), '-11800'],
-  ['an unasked stop', (camera) => camera.running.end({ kind: 'stopped' }), 'the camera was taken away'],
-  ['a lost session', (camera) => camera.lost.emit(new Error('in use elsewhere')), 'in use elsewhere'],
-])('%s from the camera saves the clip, is heard and seen, and recording goes on', async (_, fail, cause) => {
-  const rig = await after10s();
-  fail(rig.camera);
-  await rig.clock.advance(2);
-  expect(await clipsOf(rig)).toMatchObject([
-    { state: 'saved', durationSec: 10, endReason: 'interruption', interruptedBy: 'camera' },
-    { state: 'recording', gapSec: 0.5 },
-  ]);
-  expect(rig.alarms).toEqual(['stopped']);
-  expect(noticesOf(rig)).toEqual([`Recording was interrupted: ${cause}.`]);
-});
+  [
+    'an error',
+    (camera) => camera.running.end({ kind: 'failed', error: new Error('-11800') }),
+    '-11800',
+  ],
+  [
+    'an unasked stop',
+    (camera) => camera.running.end({ kind: 'stopped' }),
+    'the camera was taken away',
+  ],
+  [
+    'a lost session',
+    (camera) => camera.lost.emit(new Error('in use elsewhere')),
+    'in use elsewhere',
+  ],
+])(
+  '%s from the camera saves the clip, is heard and seen, and recording goes on',
+  async (_, fail, cause) => {
+    const rig = await after10s();
+    fail(rig.camera);
+    await rig.clock.advance(2);
+    expect(await clipsOf(rig)).toMatchObject([
+      { state: 'saved', durationSec: 10, endReason: 'interruption', interruptedBy: 'camera' },
+      { state: 'recording', gapSec: 0.5 },
+    ]);
+    expect(rig.alarms).toEqual(['stopped']);
+    expect(noticesOf(rig)).toEqual([`Recording was interrupted: ${cause}.`]);
+  },
+);
 
 test('a microphone that fails the camera is left out', async () => {
   const rig = await rolling({
     settings: { audio: true },
     devices: ({ camera }) => ({
-      camera: { ...camera, open: (config) => (config.audio ? Promise.reject(new Error('!pri')) : camera.open(config)) },
+      camera: {
+        ...camera,
+        open: (config) => (config.audio ? Promise.reject(new Error('!pri')) : camera.open(config)),
+      },
     }),
   });
   await rig.clock.advance(3);
@@ -147,7 +171,13 @@ describe('the watchdog', () => {
   test('closes a camera that never answers a stop', async () => {
     const rig = await after10s({
       devices: ({ camera }) => ({
-        camera: { ...camera, prepare: async (...args) => ({ ...(await camera.prepare(...args)), stop: async () => {} }) },
+        camera: {
+          ...camera,
+          prepare: async (...args) => ({
+            ...(await camera.prepare(...args)),
+            stop: async () => {},
+          }),
+        },
       }),
     });
     const stopped = rig.recording.stop();
@@ -179,8 +209,16 @@ describe('heat', () => {
     await rig.clock.advance(320);
 
     const clips = await clipsOf(rig);
-    expect(clips[0]).toMatchObject({ state: 'saved', endReason: 'interruption', interruptedBy: 'heat' });
-    expect(clips.map((clip) => clip.resolution)).toEqual(['medium', ...Array(7).fill('low'), 'medium']);
+    expect(clips[0]).toMatchObject({
+      state: 'saved',
+      endReason: 'interruption',
+      interruptedBy: 'heat',
+    });
+    expect(clips.map((clip) => clip.resolution)).toEqual([
+      'medium',
+      ...Array(7).fill('low'),
+      'medium',
+    ]);
     expect(clips.at(-2).endReason).toBe('length');
     expect(noticesOf(rig)).toEqual([]);
   });

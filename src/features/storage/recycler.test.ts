@@ -13,7 +13,8 @@ async function recordWith(old, { settings, diskMB = 100_000, devices, before } =
   });
   await rig.recovered;
   let hoursAgo = 100;
-  for (const [id, row] of Object.entries(old)) await addClip(rig, id, { megabytes: 400, hoursAgo: hoursAgo--, ...row });
+  for (const [id, row] of Object.entries(old))
+    await addClip(rig, id, { megabytes: 400, hoursAgo: hoursAgo--, ...row });
   before?.(rig);
   await rig.recording.start();
   await rig.clock.advance(0);
@@ -30,7 +31,14 @@ test('the cap takes the oldest clips until the rest fit', async () => {
 test('protected, corrupt, playing and exporting clips are passed over', async () => {
   const small = { megabytes: 200 };
   const rig = await recordWith(
-    { kept: { ...small, protected: true }, corrupt: { ...small, state: 'corrupt' }, playing: small, exporting: small, old: small, newest: small },
+    {
+      kept: { ...small, protected: true },
+      corrupt: { ...small, state: 'corrupt' },
+      playing: small,
+      exporting: small,
+      old: small,
+      newest: small,
+    },
     {
       before({ core }) {
         core.library.hold('playing', 'playback');
@@ -55,13 +63,23 @@ test('with recycling off, nothing is ever deleted', async () => {
 });
 
 test('free space is checked during a long clip, which then stops short of the run-up', async () => {
-  const rig = await recordWith({ a: {}, b: {} }, { diskMB: 1900, settings: { clipMinutes: 60, capGB: 64 } });
+  const rig = await recordWith(
+    { a: {}, b: {} },
+    { diskMB: 1900, settings: { clipMinutes: 60, capGB: 64 } },
+  );
   await rig.clock.advance(120);
   expect(noticesOf(rig)).toEqual([expect.stringContaining('nearly full')]);
   expect(await rig.left()).toEqual(['b']);
   await rig.clock.advance(400);
-  expect(await clipsOf(rig)).toMatchObject([{ id: 'b' }, { state: 'saved', endReason: 'storage', durationSec: 510 }]);
-  expect([noticesOf(rig), rig.alarms, rig.recording.status.get().kind]).toEqual([[FULL], ['stopped'], 'idle']);
+  expect(await clipsOf(rig)).toMatchObject([
+    { id: 'b' },
+    { state: 'saved', endReason: 'storage', durationSec: 510 },
+  ]);
+  expect([noticesOf(rig), rig.alarms, rig.recording.status.get().kind]).toEqual([
+    [FULL],
+    ['stopped'],
+    'idle',
+  ]);
 });
 
 test.each([
@@ -80,7 +98,11 @@ test('protected clips past the cap refuse a start, until one is unprotected', as
   await rig.core.library.setProtected('a', false);
   await rig.recording.start();
   await rig.clock.advance(0);
-  expect([rig.recording.status.get().kind, await rig.left(), noticesOf(rig)]).toEqual(['recording', ['b', 'c'], []]);
+  expect([rig.recording.status.get().kind, await rig.left(), noticesOf(rig)]).toEqual([
+    'recording',
+    ['b', 'c'],
+    [],
+  ]);
 });
 
 test('in the minute after an impact, only the 500 MB limit stops recording', async () => {
@@ -88,7 +110,9 @@ test('in the minute after an impact, only the 500 MB limit stops recording', asy
   await rig.clock.advance(5);
   crash(rig);
   await rig.clock.advance(70);
-  expect(await clipsOf(rig)).toMatchObject([{ endReason: 'storage', durationSec: 70, protected: true }]);
+  expect(await clipsOf(rig)).toMatchObject([
+    { endReason: 'storage', durationSec: 70, protected: true },
+  ]);
 });
 
 test('a failed delete leaves that clip whole, and skips to the next', async () => {
@@ -96,7 +120,11 @@ test('a failed delete leaves that clip whole, and skips to the next', async () =
     { stuck: {}, b: {}, c: {} },
     {
       devices: ({ files }) => ({
-        files: { ...files, remove: (path) => (path.includes('stuck') ? Promise.reject(new Error('busy')) : files.remove(path)) },
+        files: {
+          ...files,
+          remove: (path) =>
+            path.includes('stuck') ? Promise.reject(new Error('busy')) : files.remove(path),
+        },
       }),
     },
   );
@@ -107,7 +135,10 @@ test('a failed delete leaves that clip whole, and skips to the next', async () =
 test('a system that reports freed space late does not lose every clip', async () => {
   const rig = await recordWith(
     { a: {}, b: {}, c: {} },
-    { settings: { capGB: 64 }, devices: ({ files }) => ({ files: { ...files, freeBytes: async () => 900 * MB } }) },
+    {
+      settings: { capGB: 64 },
+      devices: ({ files }) => ({ files: { ...files, freeBytes: async () => 900 * MB } }),
+    },
   );
   expect(await rig.left()).toEqual(['b', 'c']);
 });
@@ -120,7 +151,11 @@ test('an impact outlives 8 hours under a 1 GB cap, and recording is still runnin
 
   const clips = await clipsOf(rig);
   const incident = clips.filter((clip) => clip.protected);
-  expect(incident.map((clip) => clip.startedAt.slice(11, 19))).toEqual(['08:01:00', '08:02:00', '08:03:00']);
+  expect(incident.map((clip) => clip.startedAt.slice(11, 19))).toEqual([
+    '08:01:00',
+    '08:02:00',
+    '08:03:00',
+  ]);
   for (const clip of incident) expect(await rig.disk.durationSec(clip.filePath)).toBe(60);
   expect(rig.recording.status.get().kind).toBe('recording');
   expect(await rig.core.library.summary()).toMatchObject({ clipBytes: 960 * MB, clipCount: 16 });
