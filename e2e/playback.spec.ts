@@ -133,8 +133,8 @@ test('picture and readout agree within 0.1 s at 20 seeks, and playing at minutes
 
   function worstOf(seen) {
     for (const { readoutSec, time, speed } of seen) {
-      // The readout shows hundredths, so the true time lies within one of them.
-      const around = [readoutSec, readoutSec + 0.01];
+      // The readout names the start of a frame, and the playhead lies within that frame.
+      const around = [readoutSec - 0.005, readoutSec + 0.04];
       expect(
         around.map((sec) => new Date(Date.parse(START) + sec * 1000).toISOString().slice(11, 19)),
       ).toContain(time);

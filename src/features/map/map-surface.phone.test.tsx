@@ -125,7 +125,7 @@ if (Platform.OS === 'android') {
       expect(fakeMaps.maps).toEqual([]);
       for (const color of ['green', 'yellow'])
         expect(screen.getByTestId(`line-${color}`, HIDDEN)).toBeTruthy();
-      await gesture('map-tap', [{ x: 200, y: MAP_SIZE.height / 2 + 10 }]);
+      await gesture('map-tap', Array(2).fill({ x: 200, y: MAP_SIZE.height / 2 + 10 }));
       expect(elapsed()).toHaveTextContent(/^00:4\d/);
       expect(screen.getByTestId('car-marker').props.style[1].transform).toEqual([
         { translateX: expect.closeTo(200) },

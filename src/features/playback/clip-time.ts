@@ -1,5 +1,6 @@
 import type { Dayjs } from 'dayjs';
 
+import { FRAMES_PER_SEC } from '@/constants/video';
 import type { Clip } from '@/db/schema';
 import { timerText, wallTime } from '@/utils/format';
 
@@ -10,9 +11,14 @@ export function clockAt(clip: Pick<Clip, 'startedAt' | 'utcOffsetMin'>, tSec = 0
   return wallTime(Date.parse(clip.startedAt) + tSec * 1000, clip.utcOffsetMin);
 }
 
-/** 04:05.67: fine enough to tell one frame from the next. */
-export function playheadText(tSec: number): string {
-  const hundredths = Math.floor(tSec * 100 + 1e-6);
+/** The frame that is shown at `tSec`, counted from 0. Forgives a player's rounding. */
+export function frameAt(tSec: number): number {
+  return Math.floor((tSec + 0.001) * FRAMES_PER_SEC);
+}
+
+/** 04:05.67: when the frame at `tSec` begins. */
+export function frameTimeText(tSec: number): string {
+  const hundredths = Math.round((frameAt(tSec) * 100) / FRAMES_PER_SEC);
   return `${timerText(hundredths / 100)}.${String(hundredths % 100).padStart(2, '0')}`;
 }
 

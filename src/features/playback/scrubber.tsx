@@ -8,11 +8,10 @@ import { OVERLAY_FONT_SCALE, Radius, Spacing, Target } from '@/constants/theme';
 import { IconFace } from '@/features/map/map-faces';
 import { useSize } from '@/features/map/use-size';
 import { useSettings } from '@/features/settings/use-settings';
-import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
 import { timerText } from '@/utils/format';
 
-import { lengthText, playheadText } from './clip-time';
+import { frameTimeText, lengthText } from './clip-time';
 import type { Moment } from './moments';
 import { speedCurve } from './speed-curve';
 import type { Timeline } from './timeline';
@@ -140,9 +139,10 @@ function Needle({
 }
 
 function Elapsed({ transport }: { transport: Transport }): ReactElement {
+  const text = usePlayhead(transport, frameTimeText);
   return (
     <ThemedText testID="elapsed" type="caption1" tabular maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
-      {playheadText(useObservable(transport.timeSec))}
+      {text}
     </ThemedText>
   );
 }

@@ -10,6 +10,8 @@ import {
   type Observable,
 } from '@/utils/observable';
 
+import { frameAt } from './clip-time';
+
 export const RATES = [0.25, 0.5, 1, 2, 4];
 export const SKIP_SEC = 10;
 
@@ -191,7 +193,7 @@ export function createTransport(needs: TransportNeeds): Transport {
 
     step(frames) {
       pause();
-      const frame = Math.floor((timeSec.get() + INTO_FRAME_SEC / 2) * FRAMES_PER_SEC) + frames;
+      const frame = frameAt(timeSec.get()) + frames;
       seek(frame > 0 ? frame / FRAMES_PER_SEC + INTO_FRAME_SEC : 0);
     },
 
