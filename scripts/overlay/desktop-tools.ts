@@ -24,15 +24,11 @@ export function desktopEncoder(wanted?: string): Encoder {
   throw new Error(`this FFmpeg has no video encoder "${wanted}"; try ${usable.join(' or ')}`);
 }
 
-export function svgToPng(xml: string): Uint8Array {
-  return new Resvg(xml, { font: { loadSystemFonts: false } }).render().asPng();
-}
-
 export function desktopTools(encoders: Encoder[] = [desktopEncoder()]): OverlayTools {
   return {
     ffmpeg: desktopFfmpeg,
     encoders,
-    toPng: async ({ xml }) => svgToPng(xml),
+    toPng: async ({ xml }) => new Resvg(xml, { font: { loadSystemFonts: false } }).render().asPng(),
     nativePath: (path) => resolve(path),
     async write(path, bytes) {
       await mkdir(dirname(path), { recursive: true });

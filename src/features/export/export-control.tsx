@@ -33,7 +33,6 @@ export function ExportControl({ clip }: { clip: Clip }): ReactElement {
         label={labelOf(status)}
         icon={status?.kind === 'failed' ? 'error' : 'export'}
         hint={status && 'Shows the state of the export'}
-        disabled={clip.state !== 'saved'}
         onPress={() => setOpen(true)}
         style={styles.button}
       />

@@ -37,7 +37,6 @@ async function commandsFor(video) {
     folder: 'exports',
     fileName: 'result.mp4',
     signal: new AbortController().signal,
-    mayFallBack: () => true,
   });
   await expect(rendering).rejects.toThrow('could not be encoded');
   return { commands, graph };

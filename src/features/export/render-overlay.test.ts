@@ -50,8 +50,6 @@ async function render({
     folder,
     fileName: 'result.mp4',
     signal: new AbortController().signal,
-    onProgress() {},
-    mayFallBack: () => true,
     ...order,
   });
 }

@@ -25,9 +25,9 @@ export type OverlayOrder = {
   folder: string;
   fileName: string;
   signal: AbortSignal;
-  onProgress(share: number): void;
-  /** Asked after an encoder has failed. */
-  mayFallBack(): boolean;
+  onProgress?(share: number): void;
+  /** Asked after an encoder has failed; false keeps the next from being tried. */
+  mayFallBack?(): boolean;
 };
 
 /** FFmpeg's first complaints are the cause; the later ones follow from them. */
@@ -88,7 +88,7 @@ export async function renderOverlay(tools: OverlayTools, order: OverlayOrder): P
     if (signal.aborted) break;
     const { ok, output } = await tools.ffmpeg.run(args, {
       signal,
-      onProgress: (sec) => order.onProgress(Math.min(1, sec / video.durationSec)),
+      onProgress: (sec) => order.onProgress?.(Math.min(1, sec / video.durationSec)),
     });
     if (signal.aborted) break;
     if (output.includes(DISK_FULL)) throw new Error('The storage is full. Free some space.');
@@ -101,7 +101,7 @@ export async function renderOverlay(tools: OverlayTools, order: OverlayOrder): P
       : causeIn(output);
     if (!flaw) return path;
     failures.push(`${encoder.name}: ${flaw}`);
-    if (!order.mayFallBack()) break;
+    if (order.mayFallBack?.() === false) break;
   }
   throw new Error(
     signal.aborted

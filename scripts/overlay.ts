@@ -1,0 +1,85 @@
+import { mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { TrackPoint } from '@/db/schema';
+import { readVideoFacts } from '@/device/ffmpeg-probe';
+import { renderOverlay } from '@/features/export/render-overlay';
+import { createTimeline } from '@/features/playback/timeline';
+
+import { runCommand } from './lib/command';
+import { userPath } from './lib/paths';
+import { desktopEncoder, desktopTools } from './overlay/desktop-tools';
+import { parseStart, startOfFile } from './overlay/start-time';
+import { type Drive, readDrive } from './replay/drive';
+import { recordDrive } from './replay/record-drive';
+
+const USAGE =
+  'usage: npm run -s overlay -- VIDEO DRIVE OUT.mp4 [--encoder NAME] [--units kmh|mph] [--start TIME]';
+
+/** The track that the app stores when it records the drive's first `sec` seconds. */
+async function recordTrack(drive: Drive, sec: number): Promise<TrackPoint[]> {
+  const fixes = drive.fixes.filter(({ atSec }) => atSec <= sec);
+  const clips = await recordDrive({ fixes, samples: [], durationSec: sec }, { clipMinutes: 60 });
+  return clips.flatMap(({ track, offsetSec }) =>
+    track.map((fix) => ({ ...fix, tSec: offsetSec + fix.tSec })),
+  );
+}
+
+function checkPaths(videoPath: string, outPath: string): void {
+  const [video, out] = [videoPath, outPath].map((path) =>
+    statSync(path, { throwIfNoEntry: false }),
+  );
+  if (!video?.isFile()) throw new Error(`there is no file ${videoPath}`);
+  if (out && !out.isFile()) throw new Error(`${outPath} is not a file`);
+  if (out?.ino === video.ino && out.dev === video.dev) {
+    throw new Error(`${outPath} is the video itself, which is never changed; name another file`);
+  }
+}
+
+runCommand('overlay', async (args) => {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: {
+      encoder: { type: 'string' },
+      units: { type: 'string', default: 'kmh' },
+      start: { type: 'string' },
+    },
+  });
+  if (positionals.length !== 3) throw new Error(USAGE);
+  const [videoPath, drivePath, outPath] = positionals.map(userPath);
+  const { units } = values;
+  if (units !== 'kmh' && units !== 'mph') throw new Error(`--units is kmh or mph, not "${units}"`);
+  checkPaths(videoPath, outPath);
+
+  const encoder = desktopEncoder(values.encoder);
+  const tools = desktopTools([encoder]);
+  const video = await readVideoFacts(tools.ffmpeg, videoPath).catch((error: Error) => {
+    throw new Error(`${videoPath}: ${error.message}`);
+  });
+  const start =
+    values.start === undefined ? await startOfFile(videoPath) : parseStart(values.start);
+  const track = await recordTrack(readDrive(drivePath), video.durationSec);
+
+  const stopper = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopper.abort());
+  // Beside the result, which then appears whole or not at all.
+  mkdirSync(dirname(outPath), { recursive: true });
+  const folder = mkdtempSync(join(dirname(outPath), '.overlay-'));
+  try {
+    const rendered = await renderOverlay(tools, {
+      subject: { ...start, units, timeline: createTimeline(track) },
+      videoPath,
+      video,
+      folder,
+      fileName: 'result.mp4',
+      signal: stopper.signal,
+    });
+    renameSync(rendered, outPath);
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+  const { durationSec } = video;
+  return { output: outPath, encoder: encoder.name, ...start, durationSec, fixes: track.length };
+});

@@ -1,0 +1,54 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { PixelRatio, Platform, processColor } from 'react-native';
+import SvgViewModule from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
+
+import { Colors, Overlay } from '@/constants/theme';
+import { panelPicture } from '@/features/export/overlay-shapes';
+
+import { drawOnStage, SvgStage } from './svg-stage';
+
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
+  __esModule: true,
+  default: { toDataURL: jest.fn() },
+}));
+
+async function stageInset() {
+  const strokes = [{ color: 'green', d: 'M1 1L5 5' }];
+  const picture = panelPicture({ width: 1920, height: 1080 }, { width: 480, height: 270 }, strokes);
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+  render(<SvgStage />);
+  let drawing;
+  act(() => void (drawing = Promise.allSettled([drawOnStage(picture)])));
+  fireEvent(screen.getByTestId('svg-stage', { includeHiddenElements: true }), 'layout');
+  const [, size, callback] = SvgViewModule.toDataURL.mock.lastCall;
+  return { size, answer: (...base64) => act(() => (callback(...base64), drawing)) };
+}
+
+test('the native views get the inset at its size, and their PNG comes back as bytes', async () => {
+  const { size, answer } = await stageInset();
+  const propsOf = (type) => screen.UNSAFE_getByType(type).props;
+
+  expect(size).toEqual(
+    Platform.OS === 'ios' ? { width: 160, height: 90 } : { width: 480, height: 270 },
+  );
+  expect(propsOf(Platform.OS === 'ios' ? 'RNSVGSvgView' : 'RNSVGSvgViewAndroid')).toMatchObject({
+    bbWidth: 160,
+    vbWidth: 480,
+    vbHeight: 270,
+  });
+  expect(propsOf('RNSVGRect').fill.payload).toBe(processColor(Overlay.label));
+  expect(propsOf('RNSVGPath').stroke.payload).toBe(processColor(Colors.dark.green));
+
+  expect(await answer('iVBORw==')).toMatchObject([
+    { value: Uint8Array.of(0x89, 0x50, 0x4e, 0x47) },
+  ]);
+  expect(screen.toJSON()).toBeNull();
+});
+
+test('an answer with no picture is an error', async () => {
+  const { answer } = await stageInset();
+
+  expect(await answer()).toMatchObject([
+    { reason: { message: 'The phone did not draw the overlay' } },
+  ]);
+});
