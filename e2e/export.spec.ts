@@ -29,7 +29,9 @@ test('the browser downloads a clip and a snapshot as recorded, and leaves overla
   await page.evaluate(() => window.dashcam.recording.snapshot());
   await stopRecording(page);
   const [[clipId, stillPath]] = await query(page, 'select clipId, filePath from snapshots');
-  const [[clipPath]] = await query(page, "select filePath from clips where state = 'saved'");
+  const savedPaths = () => query(page, "select filePath from clips where state = 'saved'");
+  await expect.poll(savedPaths).toHaveLength(1);
+  const [[clipPath]] = await savedPaths();
   await page.goto(`${demoUrl}/clip/${clipId}`);
 
   await button(page, 'Export').click();

@@ -32,6 +32,7 @@ export function encodingArgs(video: VideoFacts, { name }: Encoder): string[] {
     name.startsWith('hevc') ? ['-tag:v', 'hvc1'] : [],
     // A phone's frames come unevenly. The default time base, one frame, would drop close ones.
     ['-fps_mode', 'vfr', '-enc_time_base:v', '1:60000'],
-    ['-movflags', '+faststart', '-f', 'mp4'],
+    // No faststart: it rewrites the whole file, even when a recording has just stopped the job.
+    ['-f', 'mp4'],
   ].flat();
 }

@@ -11,7 +11,7 @@ import { renderOverlay } from './render-overlay';
 const FILTERS = 'crop format hflip loop overlay scale setpts settb transpose vflip';
 const OPTIONS =
   'b:v c:a c:v display_rotation enc_time_base:v f filter_complex_script fps_mode g i map ' +
-  'metadata movflags nostats nostdin pattern_type q:v tag:v v y';
+  'metadata nostats nostdin pattern_type q:v tag:v v y';
 const ENCODERS = {
   ios: ['h264_videotoolbox'],
   android: ['h264_mediacodec', 'hevc_mediacodec', 'mpeg4'],

@@ -1,8 +1,9 @@
-import { readVideoFacts } from '@/device/ffmpeg-probe';
+import { countFrames, readVideoFacts } from '@/device/ffmpeg-probe';
 import type { VideoFacts } from '@/device/ffmpeg.types';
 import type { MediaFiles } from '@/device/files.types';
 import type { OverlayKit } from '@/device/overlay-kit.types';
 import type { Size } from '@/features/map/viewport';
+import { messageOf } from '@/utils/errors';
 import { timerText } from '@/utils/format';
 
 import { encodingArgs, frameFor } from './encoding';
@@ -61,9 +62,19 @@ async function prepare(tools: OverlayTools, order: OverlayOrder, frame: Size): P
 }
 
 /** Null when the result is whole. */
-function flawOf(result: VideoFacts, source: VideoFacts, frame: Size): string | null {
+async function flawOf(
+  { ffmpeg }: OverlayTools,
+  { video: source, videoPath }: OverlayOrder,
+  frame: Size,
+  resultPath: string,
+): Promise<string | null> {
+  const result = await readVideoFacts(ffmpeg, resultPath);
   if (Math.abs(result.pictureSec - source.pictureSec) > LENGTH_TOLERANCE_SEC) {
-    return `the result lasts ${timerText(result.pictureSec)}, not ${timerText(source.pictureSec)}`;
+    // A recording that was cut off may state more than it holds, and end in a torn frame.
+    const lost = (await countFrames(ffmpeg, videoPath)) - (await countFrames(ffmpeg, resultPath));
+    if (lost !== 0 && lost !== 1) {
+      return `the result lasts ${timerText(result.pictureSec)}, not ${timerText(source.pictureSec)}`;
+    }
   }
   if (result.width !== frame.width || result.height !== frame.height || result.rotationDeg !== 0) {
     return 'the result has the wrong size or rotation';
@@ -94,10 +105,7 @@ export async function renderOverlay(tools: OverlayTools, order: OverlayOrder): P
     if (output.includes(DISK_FULL)) throw new Error('The storage is full. Free some space.');
 
     const flaw = ok
-      ? await readVideoFacts(tools.ffmpeg, tools.nativePath(path)).then(
-          (result) => flawOf(result, video, frame),
-          (error: Error) => error.message,
-        )
+      ? await flawOf(tools, order, frame, tools.nativePath(path)).catch(messageOf)
       : causeIn(output);
     if (!flaw) return path;
     failures.push(`${encoder.name}: ${flaw}`);
