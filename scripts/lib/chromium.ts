@@ -32,5 +32,5 @@ export function chromiumOptions(webcamFile?: string): LaunchOptions & { args: st
   };
 }
 
-/** Granting some permissions denies all the others, so the wake lock is named too. */
-export const PERMISSIONS = ['camera', 'microphone', 'geolocation', 'screen-wake-lock'];
+/** Granting some permissions denies all the others, so motion and the wake lock are named too. */
+export const PERMISSIONS = ['camera', 'microphone', 'geolocation', 'accelerometer', 'screen-wake-lock'];
