@@ -6,7 +6,7 @@ import { attachSensors } from './sensors';
 import { during, simulate } from '../test/drives/synthetic';
 
 const KILL_MOMENTS_SEC = fc
-  .sample(fc.integer({ min: 4000, max: 14_000 }), { seed: 5, numRuns: 5 })
+  .sample(fc.integer({ min: 4000, max: 14_000 }), { seed: 5, numRuns: 5, unbiased: true })
   .map((ms) => ms / 1000);
 const CRASH_ROUND = 2;
 

@@ -33,4 +33,10 @@ export function chromiumOptions(webcamFile?: string): LaunchOptions & { args: st
 }
 
 /** Granting some permissions denies all the others, so motion and the wake lock are named too. */
-export const PERMISSIONS = ['camera', 'microphone', 'geolocation', 'accelerometer', 'screen-wake-lock'];
+export const PERMISSIONS = [
+  'camera',
+  'microphone',
+  'geolocation',
+  'accelerometer',
+  'screen-wake-lock',
+];

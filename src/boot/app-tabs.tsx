@@ -1,14 +1,24 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { TabBar } from '@/features/dashboard/tab-bar';
 
 export function AppTabs(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
       <Tabs.Screen name="history" />
       <Tabs.Screen name="settings" />
     </Tabs>
   );
+}
+
+/** The browser leaves the other tabs drawn, and Record, which is transparent, would show them. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>{children}</View>;
 }

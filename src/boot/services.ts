@@ -24,7 +24,11 @@ async function startServices(): Promise<Services> {
   const { core, recording } = started;
 
   const queries = new QueryClient();
-  core.database.changes.subscribe((subject) => queries.invalidateQueries({ queryKey: [subject] }));
+  core.database.changes.subscribe(async (subject) => {
+    // Invalidating alone would let a first read that is under way keep its stale answer.
+    await queries.cancelQueries({ queryKey: [subject] });
+    await queries.invalidateQueries({ queryKey: [subject] });
+  });
 
   const [guidance, exportQueue, speedWatch] = await Promise.all([
     startGuidance(core),

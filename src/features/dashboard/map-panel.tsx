@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Radius, Spacing } from '@/constants/theme';
 import { useRouteLine } from '@/features/guidance/use-route-line';
@@ -10,14 +10,20 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { OverlayText } from './overlay-text';
 
-const MAP_PANEL_SIZE = 200;
+/** Of the screen's shorter side. */
+const PANEL_SHARE = 0.46;
+const LARGEST_PANEL = 280;
 
 export function MapPanel(): ReactElement {
   const { backgroundElement } = useTheme();
   const heat = useObservable(useCore().system.heat);
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(LARGEST_PANEL, Math.round(Math.min(width, height) * PANEL_SHARE));
   const paused = heat === 'serious' || heat === 'critical';
   return (
-    <View testID="map-panel" style={[styles.panel, { backgroundColor: backgroundElement }]}>
+    <View
+      testID="map-panel"
+      style={[styles.panel, { width: size, maxHeight: size, backgroundColor: backgroundElement }]}>
       {paused ? (
         <OverlayText type="footnote" themeColor="textSecondary" style={styles.paused}>
           The map is paused while the phone is hot
@@ -39,9 +45,7 @@ const styles = StyleSheet.create({
   // Takes the height that notices leave it.
   panel: {
     flex: 1,
-    width: MAP_PANEL_SIZE,
     maxWidth: '100%',
-    maxHeight: MAP_PANEL_SIZE,
     justifyContent: 'center',
     borderRadius: Radius.card,
     overflow: 'hidden',
