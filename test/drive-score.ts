@@ -1,5 +1,8 @@
-import { haversineM, isTrusted } from '@/utils/geo';
+import { seededRandom } from '@/dev/seeded-random';
+import { edgesNear, measureLine } from '@/features/guidance/route-line';
+import { bearingDeg, haversineM, isTrusted, RAD_PER_DEG } from '@/utils/geo';
 
+import { moved } from '../scripts/bench/guidance/made-up-route';
 import { driveAlong } from '../scripts/bench/guidance/simulated-drive';
 import { guideAlong } from '../scripts/replay/guidance';
 
@@ -30,4 +33,34 @@ export function faultsOnDrive(route, options) {
   else if (haversineM(arrival.truePlace, route.points.at(-1)) > LIMIT_M)
     faults.push('arrived afar');
   return faults;
+}
+
+/**
+ * Leaves a route at a seeded point, 45 to 135 degrees to either side, and gives the time from passing
+ * 50 m to `offRoute`: by the noisy fixes and by the car's true path. Null when that way out comes
+ * near the route again.
+ */
+export function departure(route, options) {
+  const random = seededRandom(options.seed + 1000);
+  const driven = route.points.slice(0, 2 + Math.floor(random() * 0.8 * (route.points.length - 2)));
+  if (measureLine(driven).totalM > route.totalM - 100) return null;
+  const turnDeg = (45 + 90 * random()) * (random() < 0.5 ? -1 : 1);
+  const heading = (bearingDeg(driven.at(-2), driven.at(-1)) + turnDeg) * RAD_PER_DEG;
+  const far = moved(driven.at(-1), 400 * Math.sin(heading), 400 * Math.cos(heading));
+  const fixes = driveAlong([...driven, far], options);
+
+  const line = measureLine(route.points);
+  const gapM = (at) => Math.min(500, ...edgesNear(line, at, 500).map((edge) => edge.gapM));
+  const tail = fixes.slice(-50);
+  function passedSec(placeOf) {
+    const gapsM = tail.map((fix) => gapM(placeOf(fix)));
+    const first = gapsM.findIndex((m) => m > 50);
+    if (first < 1 || first > tail.length - 9 || gapsM.slice(first).some((m) => m <= 50))
+      return null;
+    return tail[first].atSec - (gapsM[first] - 50) / (gapsM[first] - gapsM[first - 1]);
+  }
+  const [byFixes, byTruth] = [passedSec((fix) => fix), passedSec((fix) => fix.truePlace)];
+  if (byFixes === null || byTruth === null) return null;
+  const noticedSec = guideAlong(route, fixes).find((entry) => entry.status === 'offRoute')?.tSec;
+  return { byFixesSec: noticedSec - byFixes, byTruthSec: noticedSec - byTruth };
 }

@@ -1,9 +1,9 @@
 import axios from 'axios';
 
+import { seededRandom } from '@/dev/seeded-random';
 import { readRouteAnswer } from '@/features/guidance/route-answer';
 
 import { launchRouting } from '../routing-server/launch';
-import { seededRandom } from '../scripts/bench/guidance/made-up-route';
 import { sharedData } from '../scripts/lib/paths';
 
 export const MAPS = {

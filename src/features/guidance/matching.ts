@@ -30,6 +30,9 @@ const TURN_ROUND_COST = 9;
 const BACKWARDS_COST = 0.4;
 /** More than two misses, so a place elsewhere on the route needs several fixes to win. */
 const JUMP_COST = 20;
+/** A car that slows to this, or whose fix fits this badly, may be turning round. */
+const TURNING_MPS = 4;
+const POOR_FIT_COST = 3;
 const RIVAL_COST = 1;
 const DROP_COST = 28;
 
@@ -99,7 +102,7 @@ function predict(guess: Guess, sec: number, fix: RawFix): Guess {
   }
   const fade = Math.exp(-sec / DRIFT_SEC);
   return {
-    offsetM: guess.offsetM + guess.sense * Math.max(0, travelM),
+    offsetM: guess.offsetM + guess.sense * Math.max(-TURNING_MPS, travelM),
     speedMps,
     cruiseMps,
     cruiseFixes,
@@ -139,7 +142,13 @@ function correct(guess: Guess, edge: Edge, fix: RawFix): Guess {
   }
 
   const speedPerM = guess.covariance / guess.offsetVariance;
-  const speedMps = clamp(guess.speedMps + speedPerM * guess.sense * shiftM, 0, TOP_SPEED_MPS);
+  const speedMps = clamp(
+    guess.speedMps + speedPerM * guess.sense * shiftM,
+    -TOP_SPEED_MPS,
+    TOP_SPEED_MPS,
+  );
+  // A guess that is dragged against its own direction gives way to one that has turned round.
+  cost += Math.max(0, -speedMps - SPEED_SIGMA_MPS);
   const cruiseFixes = Math.min(CRUISE_FIXES, guess.cruiseFixes + 1);
   return {
     offsetM: edge.offsetM + alongM,
@@ -173,26 +182,30 @@ function branch(line: RouteLine, guess: Guess, sec: number, fix: RawFix, into: G
 }
 
 /** Wherever else the line passes the fix. Of equal places, the next one ahead is the likeliest. */
-function elsewhere(line: RouteLine, fix: RawFix, progressM: number, cost: number): Guess[] {
+function elsewhere(line: RouteLine, fix: RawFix, progressM: number, best: Guess): Guess[] {
   return edgesNear(line, fix, CORRIDOR_M).flatMap((edge) => {
     const jumpM = edge.nearestM - progressM;
-    const jumpCost = JUMP_COST + Math.log1p(Math.abs(jumpM) / 1000) / 2 + (jumpM < 0 ? 2 : 0);
-    const guess = predict(guessAt(edge.nearestM, FIX_SIGMA_M, cost + jumpCost), 0, fix);
-    return [correct(guess, edge, fix), correct({ ...guess, sense: -1 }, edge, fix)];
+    const cost = best.cost + Math.log1p(Math.abs(jumpM) / 1000) / 2 + (jumpM < 0 ? 2 : 0);
+    // Driving back along a road that the route later returns by is no wrong way, but a short cut.
+    const isWayBack =
+      jumpM > CORRIDOR_M && best.gapM !== null && edge.gapM < best.gapM + FIX_SIGMA_M;
+    const guess = predict(guessAt(edge.nearestM, FIX_SIGMA_M, cost + JUMP_COST), 0, fix);
+    const onward = isWayBack ? { ...best, offsetM: edge.nearestM, sense: 1 as const, cost } : guess;
+    return [correct(onward, edge, fix), correct({ ...guess, sense: -1 }, edge, fix)];
   });
 }
 
 /** The likeliest distinct guesses, best first. */
 function prune(guesses: Guess[]): Guess[] {
-  guesses.sort((a, b) => a.cost - b.cost);
   const kept: Guess[] = [];
-  for (const guess of guesses) {
-    if (kept.length === MAX_GUESSES || guess.cost > guesses[0].cost + DROP_COST) break;
-    const repeats = kept.some(
-      (other) =>
-        other.sense === guess.sense && Math.abs(other.offsetM - guess.offsetM) < SAME_GUESS_M,
+  for (let rest = guesses; rest.length > 0 && kept.length < MAX_GUESSES;) {
+    const best = rest.reduce((one, other) => (other.cost < one.cost ? other : one));
+    kept.push(best);
+    rest = rest.filter(
+      ({ cost, sense, offsetM }) =>
+        cost <= kept[0].cost + DROP_COST &&
+        (sense !== best.sense || Math.abs(offsetM - best.offsetM) >= SAME_GUESS_M),
     );
-    if (!repeats) kept.push(guess);
   }
   return kept;
 }
@@ -221,13 +234,16 @@ export function match(
 ): Guess[] {
   const branches: Guess[] = [];
   for (const guess of guesses) branch(line, guess, sec, fix, branches);
-  const [leader] = guesses;
-  const sense = leader.sense > 0 ? -1 : 1;
-  branch(line, { ...leader, sense, cost: TURN_ROUND_COST }, sec, fix, branches);
-
   let kept = prune(branches);
+
+  const [leader] = guesses;
+  if (kept[0].cost > POOR_FIT_COST || leader.speedMps < TURNING_MPS) {
+    const sense = leader.sense > 0 ? -1 : 1;
+    branch(line, { ...leader, sense, cost: TURN_ROUND_COST }, sec, fix, kept);
+    kept = prune(kept);
+  }
   if (kept[0].gapM === null || kept[0].sense < 0) {
-    kept = prune([...kept, ...elsewhere(line, fix, progressM, kept[0].cost)]);
+    kept = prune([...kept, ...elsewhere(line, fix, progressM, kept[0])]);
   }
   const bestCost = kept[0].cost;
   for (const guess of kept) guess.cost -= bestCost;

@@ -2,7 +2,7 @@ import type { RawFix } from '@/device/location.types';
 import { haversineM, isTrusted, type LatLon } from '@/utils/geo';
 
 import { CORRIDOR_M, type Guess, guessAt, likelyOffsetM, match, MOVING_MPS } from './matching';
-import { edgesNear, type RouteLine } from './route-line';
+import { clamp, edgesNear, type RouteLine } from './route-line';
 
 const OFF_ROUTE_SEC = 5;
 /** Two strays with a hole between them are no departure. */
@@ -116,10 +116,10 @@ export function advance(line: RouteLine, state: Progress, fix: RawFix): Progress
     const offsetM = likelyOffsetM(guesses);
     const fallM = state.progressM - offsetM;
     const progressM = fallM > 0 && fallM < JITTER_M ? state.progressM : offsetM;
-    const speedMps = fix.speedMps || best.speedMps;
+    const speedMps = fix.speedMps ?? Math.max(0, best.speedMps);
     const arrived =
       !start &&
-      line.totalM - progressM <= ARRIVAL_M + Math.min(speedMps, ARRIVAL_M) &&
+      line.totalM - progressM <= ARRIVAL_M + clamp(best.speedMps, 0, ARRIVAL_M) &&
       haversineM(fix, line.points[line.points.length - 1]) <= CORRIDOR_M + NOISE_M;
     const status = arrived ? 'arrived' : 'onRoute';
     const anchor = { fix, offsetM };

@@ -24,7 +24,10 @@ const DEPART_M = 60;
 const STALE_M = 8;
 /** An older estimate is too rough to say "now". */
 const TURN_ESTIMATE_SEC = 30;
-/** The time to finish a sentence before a prompt that can wait. */
+/** A prompt that can wait lets the last one finish, and the car get clear of the last turn. */
+const CHARACTERS_PER_SEC = 15;
+const CLEAR_M = 20;
+/** It stops waiting this long before the prompt at the turn is due. */
 const SENTENCE_SEC = 4;
 const REMEMBERED_MANEUVERS = 16;
 
@@ -97,7 +100,9 @@ function duePrompt(
   // The way out of a roundabout was named on the way in.
   if (isExit && next.exit) return null;
   const urgent = distanceM < turnM + SENTENCE_SEC * speedMps;
-  if (atSec - voice.lastSec < SENTENCE_SEC && !urgent) return null;
+  const talking = atSec - voice.lastSec < voice.lastText.length / CHARACTERS_PER_SEC;
+  const turning = index > 1 && progressM - course.instructions[index - 1].offsetM < CLEAR_M;
+  if ((talking || turning) && !urgent) return null;
   const aheadM = leadM(AHEAD_LEAD, speedMps);
   const isFar = speedMps >= FAST_MPS && distanceM <= leadM(FAR_LEAD, speedMps);
   let stage: number = Stage.none;
