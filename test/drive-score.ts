@@ -64,3 +64,37 @@ export function departure(route, options) {
   const noticedSec = guideAlong(route, fixes).find((entry) => entry.status === 'offRoute')?.tSec;
   return { byFixesSec: noticedSec - byFixes, byTruthSec: noticedSec - byTruth };
 }
+
+/**
+ * Drives a route with noise and lists each maneuver that was never named before the car reached it,
+ * each prompt for a maneuver that lay over 15 m behind, and each prompt that repeats the last.
+ */
+export function promptFaults(route, options) {
+  const fixes = driveAlong(route.points, options);
+  const prompts = guideAlong(route, fixes)
+    .map(({ spoken }, i) => ({ text: spoken?.toLowerCase(), atM: fixes[i].trueM }))
+    .filter(({ text }) => text);
+  const names = (prompt, { text }) => prompt.text.includes(text.toLowerCase());
+  const turns = route.instructions.slice(1, -1);
+  const unsaid = turns.filter(
+    (turn, i) =>
+      // The way out of a roundabout is named on the way in.
+      !(turn.maneuver === 'roundaboutExit' && turn.exit) &&
+      !prompts.some(
+        (prompt) =>
+          names(prompt, turn) &&
+          prompt.atM < turn.offsetM + 15 &&
+          prompt.atM > (turns[i - 3]?.offsetM ?? 0) - 200,
+      ),
+  );
+  const stale = prompts.filter(
+    (prompt) =>
+      prompt.atM > 60 &&
+      turns.some((turn) => names(prompt, turn)) &&
+      !turns.some((turn) => names(prompt, turn) && prompt.atM < turn.offsetM + 15),
+  );
+  const repeated = prompts.filter(({ text }, i) => text === prompts[i - 1]?.text);
+  return Object.entries({ unsaid, stale, repeated }).flatMap(([fault, list]) =>
+    list.map((item) => `${fault} at ${Math.round(item.offsetM ?? item.atM)} m: ${item.text}`),
+  );
+}

@@ -3,8 +3,8 @@ import { RAD_PER_DEG } from '@/utils/geo';
 import { clamp } from './route-line';
 import type { RouteInstruction } from './routing.types';
 
-export const ARROW_BOX = 48;
-const MIDDLE = ARROW_BOX / 2;
+export const ARROW_VIEW_BOX = '-1 -1 50 50';
+const MIDDLE = 24;
 const HEAD_LENGTH = 11;
 const HEAD_HALF_WIDTH = 9;
 const RING_RADIUS = 10;

@@ -44,7 +44,6 @@ export function closeFollower(course: Course, index: number, speedMps: number): 
 
 export function secondsLeft(course: Course, progressM: number): number {
   const next = upcomingIndex(course, progressM);
-  if (next === 0) return 0;
   const { instructionOffsetsM: offsetsM, remainingSec } = course;
   const share =
     Math.max(0, offsetsM[next] - progressM) / (offsetsM[next] - offsetsM[next - 1] || 1);

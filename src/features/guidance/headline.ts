@@ -9,9 +9,9 @@ export type Headline = { lead: string; detail: string };
 
 const OFF_ROUTE: Record<Rerouting, Headline> = {
   asking: { lead: 'Rerouting…', detail: 'Finding a new way' },
-  pausing: { lead: 'Off route', detail: 'Head for the line on the map' },
+  pausing: { lead: 'Off route', detail: 'Return to the route' },
   offline: { lead: 'Off route', detail: OFFLINE_MESSAGE },
-  refused: { lead: 'Off route', detail: 'No new route from here. Head for the line on the map.' },
+  refused: { lead: 'Off route', detail: 'No new route from here. Return to the route.' },
 };
 
 export function headlineOf(outlook: Outlook, units: Units): Headline {

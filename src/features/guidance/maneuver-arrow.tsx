@@ -7,7 +7,7 @@ import { ThemedText } from '@/components/themed-text';
 import { Opacity, type ThemeColor } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-import { ARROW_BOX, arrowShape, isRoundabout } from './arrow-shape';
+import { ARROW_VIEW_BOX, arrowShape, isRoundabout } from './arrow-shape';
 import type { RouteInstruction } from './routing.types';
 
 /** In a smaller arrow the exit's number cannot be read. */
@@ -30,7 +30,7 @@ export function ManeuverArrow({ instruction, size, themeColor = 'onFill' }: Prop
   const round = isRoundabout(instruction);
   return (
     <View aria-hidden style={box}>
-      <Svg viewBox={`0 0 ${ARROW_BOX} ${ARROW_BOX}`} style={StyleSheet.absoluteFill}>
+      <Svg viewBox={ARROW_VIEW_BOX} style={StyleSheet.absoluteFill}>
         <G fill="none" stroke={color} strokeWidth={round ? 4.5 : 6} strokeLinejoin="round">
           {others && <Path d={others} opacity={Opacity.disabled} strokeLinecap="round" />}
           <Path d={way} strokeLinecap="round" />

@@ -37,6 +37,8 @@ const RIVAL_COST = 1;
 const DROP_COST = 28;
 
 const MAX_GUESSES = 8;
+/** Guesses that miss every fix never fall behind each other, and would crowd out new ones. */
+const MAX_MISSING = 3;
 const SAME_GUESS_M = 15;
 
 /** One account of where on the line the car is: a Kalman filter over offset and speed. */
@@ -198,11 +200,14 @@ function elsewhere(line: RouteLine, fix: RawFix, progressM: number, best: Guess)
 /** The likeliest distinct guesses, best first. */
 function prune(guesses: Guess[]): Guess[] {
   const kept: Guess[] = [];
+  let missing = 0;
   for (let rest = guesses; rest.length > 0 && kept.length < MAX_GUESSES;) {
     const best = rest.reduce((one, other) => (other.cost < one.cost ? other : one));
     kept.push(best);
+    if (best.gapM === null) missing++;
     rest = rest.filter(
-      ({ cost, sense, offsetM }) =>
+      ({ cost, sense, offsetM, gapM }) =>
+        (gapM !== null || missing < MAX_MISSING) &&
         cost <= kept[0].cost + DROP_COST &&
         (sense !== best.sense || Math.abs(offsetM - best.offsetM) >= SAME_GUESS_M),
     );

@@ -143,6 +143,20 @@ test('a road 45 m beside the route is still the route, and one 60 m beside it is
   expect(beside(60).at(-1).status).toBe('offRoute');
 });
 
+test('driving back on the opposite carriageway, 30 m from the line, is off the route', () => {
+  const entries = guideAlong(
+    path([0, 2000]),
+    driveThrough([
+      [0, 0],
+      [0, 900],
+      [-30, 900],
+      [-30, 100],
+    ]),
+  );
+  expect(firstWith(entries, 'offRoute')).toBeLessThan(130);
+  expect(entries.at(-1).status).toBe('offRoute');
+});
+
 test('four wild fixes that claim to be accurate neither stop progress nor leave the route', () => {
   const fixes = driveThrough(
     [

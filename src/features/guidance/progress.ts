@@ -10,8 +10,9 @@ const OFF_ROUTE_FIXES = 3;
 /** A fix beyond the corridor by less than its noise may be early, and starts the count late. */
 const NOISE_M = 6;
 const NOISE_DELAY_SEC = 0.5;
-/** Driving backwards further from the line than this is another road. */
-const WRONG_WAY_GAP_M = 25;
+/** Further from the line than this, going against it may be another road, and must last longer. */
+const BESIDE_M = 15;
+const WRONG_WAY_BESIDE_M = 250;
 
 const START_SIGMA_M = 25;
 /** Progress does not fall back by less than this, so the distance to a turn never flickers. */
@@ -35,6 +36,8 @@ export type Progress = {
   fixSec: number | null;
   /** The last fix that lay on the route and followed it. */
   anchor: { fix: RawFix; offsetM: number } | null;
+  /** Where the car began to drive against the line. */
+  turnedAtM: number | null;
   away: { sinceSec: number; fixes: number } | null;
   /** The car cannot arrive until it has been `leaveM` from its first fix: the start of a loop is no arrival. */
   start: { at: LatLon | null; leaveM: number } | null;
@@ -58,6 +61,7 @@ export function startProgress(
     guesses: [guessAt(progressM, START_SIGMA_M)],
     fixSec: resumed?.atSec ?? null,
     anchor: null,
+    turnedAtM: null,
     away: null,
     start: progressM > UNDER_WAY_M ? null : { at: null, leaveM },
   };
@@ -77,10 +81,10 @@ export function estimate(line: RouteLine, state: Progress, atSec: number): Progr
 
 /** How long the car has been out of the corridor, or driving back along it. */
 function awayAfter(line: RouteLine, state: Progress, best: Guess, fix: RawFix): Progress['away'] {
+  const beside = Math.hypot(best.driftEastM, best.driftNorthM) > BESIDE_M;
+  const backM = best.sense < 0 && state.turnedAtM !== null ? state.turnedAtM - best.offsetM : 0;
   const wrongWay =
-    best.sense < 0 &&
-    (best.gapM ?? Infinity) < WRONG_WAY_GAP_M &&
-    Math.abs((state.anchor?.offsetM ?? 0) - best.offsetM) > CORRIDOR_M;
+    best.gapM !== null && backM > (beside && !state.away ? WRONG_WAY_BESIDE_M : CORRIDOR_M);
   if (best.gapM !== null && !wrongWay) return null;
   const edges = wrongWay ? [] : edgesNear(line, fix, CORRIDOR_M + NOISE_M);
   if (edges.some((edge) => edge.gapM <= CORRIDOR_M)) return null;
@@ -123,7 +127,18 @@ export function advance(line: RouteLine, state: Progress, fix: RawFix): Progress
       haversineM(fix, line.points[line.points.length - 1]) <= CORRIDOR_M + NOISE_M;
     const status = arrived ? 'arrived' : 'onRoute';
     const anchor = { fix, offsetM };
-    return { status, progressM, speedMps, basis: 'fix', guesses, fixSec, anchor, away, start };
+    return {
+      status,
+      progressM,
+      speedMps,
+      basis: 'fix',
+      guesses,
+      fixSec,
+      anchor,
+      turnedAtM: null,
+      away,
+      start,
+    };
   }
 
   const fired = away && away.fixes >= OFF_ROUTE_FIXES && fixSec - away.sinceSec >= OFF_ROUTE_SEC;
@@ -134,7 +149,11 @@ export function advance(line: RouteLine, state: Progress, fix: RawFix): Progress
     fixSec,
     away,
   };
-  if (best.gapM !== null) return { ...next, basis: 'astray', progressM: best.offsetM };
+  if (best.gapM !== null) {
+    const sameStretch = Math.abs(state.progressM - best.offsetM) < 2 * CORRIDOR_M;
+    const turnedAtM = sameStretch ? (state.turnedAtM ?? state.progressM) : best.offsetM;
+    return { ...next, basis: 'astray', progressM: best.offsetM, turnedAtM };
+  }
   if (!fired && isLeap(state, fix)) return estimate(line, next, fixSec);
   return { ...next, basis: 'astray' };
 }

@@ -20,8 +20,9 @@ const FAST_MPS = 20;
 const LONG_STRETCH_M = 3000;
 /** "Drive north" is stale beyond this. */
 const DEPART_M = 60;
-/** Nearer than this, the car may be in the turn already. */
+/** Nearer than this, a moving car may be in the turn already. */
 const STALE_M = 8;
+const KNOT_M = 50;
 /** An older estimate is too rough to say "now". */
 const TURN_ESTIMATE_SEC = 30;
 /** A prompt that can wait lets the last one finish, and the car get clear of the last turn. */
@@ -57,9 +58,17 @@ function stageSaid(voice: Voice, index: number): number {
 }
 
 function turnPrompt(course: Course, index: number, speedMps: number): Prompt {
+  const { instructions } = course;
   const follower = closeFollower(course, index, speedMps);
-  const then = follower === null ? '' : ` Then ${foretold(course.instructions[follower])}`;
-  return { index, stage: Stage.turn, text: course.instructions[index].text + then, follower };
+  const named = follower === null ? [] : [instructions[follower]];
+  // In a knot of three, the car may pass the last two between fixes.
+  const third = follower === null ? undefined : instructions[follower + 1];
+  const isKnot = third && third.offsetM - instructions[index].offsetM < KNOT_M;
+  if (isKnot && third.maneuver !== 'roundaboutExit') named.push(third);
+  const text = [instructions[index].text, ...named.map((then) => `Then ${foretold(then)}`)].join(
+    ' ',
+  );
+  return { index, stage: Stage.turn, text, follower };
 }
 
 function duePrompt(
@@ -83,17 +92,16 @@ function duePrompt(
   const isExit = next.maneuver === 'roundaboutExit';
   const turnM = leadM(isExit ? ROUNDABOUT_EXIT_LEAD : TURN_LEAD, speedMps);
 
-  if (
-    !voice.lastText &&
-    index === 1 &&
-    progressM < DEPART_M &&
-    (index === last || distanceM > turnM)
-  ) {
-    return turnPrompt(course, 0, speedMps);
+  if (!voice.lastText && progressM < DEPART_M) {
+    // A turn right at the start is said in place of the departure, even if the fix lies just past it.
+    const toFirstM = course.instructions[1].offsetM - progressM;
+    if (last === 1 || toFirstM > turnM) return turnPrompt(course, 0, speedMps);
+    if (toFirstM > -2 * STALE_M) return turnPrompt(course, 1, speedMps);
   }
   if (distanceM <= turnM) {
     const rough = atSec - (anchor?.fix.atSec ?? atSec) > TURN_ESTIMATE_SEC;
-    if (index === last || said === Stage.turn || distanceM < STALE_M || rough) return null;
+    if (index === last || said === Stage.turn || distanceM < Math.min(STALE_M, speedMps) || rough)
+      return null;
     return turnPrompt(course, index, speedMps);
   }
 

@@ -110,7 +110,9 @@ export function readRouteAnswer(answer: unknown): RoutePlan {
   const steps = checkedAnswer(answerSchema, answer, WHAT).routes[0].legs.flatMap(
     (leg) => leg.steps,
   );
-  if (kindOf(steps.at(-1)) !== 'arrive') throw badAnswer(WHAT, 'Its last step is no arrival.');
+  if (steps.length < 2 || kindOf(steps.at(-1)) !== 'arrive') {
+    throw badAnswer(WHAT, 'It does not run from a departure to an arrival.');
+  }
 
   const points: LatLon[] = [];
   let totalM = 0;

@@ -7,8 +7,15 @@ import { IconButton } from '@/components/icon-button';
 import { Radius, Spacing, Target, TextStyles } from '@/constants/theme';
 import { useScheme, useTheme } from '@/hooks/use-theme';
 
+const isWeb = Platform.OS === 'web';
+
 // The sheet's own field keeps the list above the keyboard, and throws on blur in a browser.
-const Field = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
+const Field = isWeb ? TextInput : BottomSheetTextInput;
+
+/** A browser's own autofocus would scroll the page to the field while the sheet is still rising. */
+function focusAtOnce(field?: { focus(options: FocusOptions): void } | null): void {
+  field?.focus({ preventScroll: true });
+}
 
 type Props = { text: string; busy: boolean; onChange(text: string): void; onEscape(): void };
 
@@ -24,7 +31,8 @@ export function SearchField({ text, busy, onChange, onEscape }: Props): ReactEle
         )}
       </View>
       <Field
-        autoFocus
+        ref={isWeb ? focusAtOnce : undefined}
+        autoFocus={!isWeb}
         disableFullscreenUI
         role="searchbox"
         aria-label="Search for a destination"

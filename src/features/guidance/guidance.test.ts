@@ -1,0 +1,324 @@
+import { createFixedRouting, MUSEUM } from '#test/fixed-routing';
+import { driveThrough, fixAt, mapPoint, planOf } from '#test/guided-drive';
+import { listDestinations } from '@/db/destinations';
+import { loadRoute } from '@/db/routes';
+import { clips, trackPoints } from '@/db/schema';
+import { isVisible } from '@/db/visible-clips';
+import { createManualClock } from '@/dev/virtual/manual-clock';
+import { nodeSqlDriver } from '@/dev/virtual/node-database';
+import { startRig } from '@/dev/virtual/rig';
+import { createHolds } from '@/utils/holds';
+import { createObservable } from '@/utils/observable';
+
+import { createGuidance } from './guidance';
+import { RoutingError } from './routing-error';
+
+/** Launching again with the same `sql` is a relaunch after a kill. */
+async function launch({ sql = nodeSqlDriver(), epochMs, settings } = {}) {
+  const rig = await startRig({
+    settings,
+    clock: createManualClock(epochMs),
+    devices: () => ({ sql }),
+  });
+  const { core, clock } = rig;
+  core.telemetry.hold('display');
+  const [awake, online, routing] = [
+    createHolds(),
+    createObservable(true),
+    createFixedRouting(clock),
+  ];
+  const speech = {
+    said: [],
+    say: async (text) => void speech.said.push(text),
+    stop: jest.fn(async () => {}),
+  };
+  const guidance = await createGuidance({
+    ...core,
+    holdAwake: awake.take,
+    routing,
+    speech,
+    online,
+  });
+
+  async function send(fixes) {
+    for (const fix of fixes) {
+      await clock.advance(1);
+      rig.fixes.emit({ ...fix, atSec: clock.nowSec() });
+    }
+    await clock.advance(0);
+  }
+  const drive = (...points) => send(driveThrough(points).slice(1));
+  const stand = (sec, ...at) => send(Array.from({ length: sec }, () => fixAt(0, ...at)));
+  async function go(place = MUSEUM, options = {}) {
+    const going = guidance.goTo(place, options);
+    await Promise.allSettled([going, stand(1, 0, 0)]);
+    return going;
+  }
+  return {
+    ...rig,
+    sql,
+    guidance,
+    routing,
+    speech,
+    online,
+    awake,
+    drive,
+    stand,
+    go,
+    outlook: guidance.outlook.get,
+  };
+}
+
+const northFrom = (from) => planOf([{ through: [[0, 3000]] }], from);
+
+async function guided(options) {
+  const app = await launch(options);
+  await app.go();
+  return app;
+}
+
+test('a drive is spoken, shown and ended, and holds the screen awake only until it arrives', async () => {
+  const app = await guided();
+  expect(app.awake.held.get()).toBe(true);
+  await app.drive([0, 0], [0, 300]);
+  expect(app.outlook()).toMatchObject({ status: 'onRoute', title: 'Turn right onto Road 1' });
+  expect(app.outlook().distanceM).toBeCloseTo(300, -1);
+  expect(app.outlook().remainingSec).toBeCloseTo(1500 / 12, -1);
+
+  await app.drive([0, 300], [0, 600], [600, 600], [600, 1200]);
+  expect(app.speech.said).toEqual([
+    'Drive on Road 0.',
+    'In 250 meters, turn right onto Road 1.',
+    'Turn right onto Road 1.',
+    'In 250 meters, turn left onto Road 2.',
+    'Turn left onto Road 2.',
+    'In 250 meters, you will arrive at your destination.',
+    'You have arrived at your destination.',
+  ]);
+  expect(app.outlook().status).toBe('arrived');
+  expect(app.awake.held.get()).toBe(false);
+  expect(await loadRoute(app.core.database)).toBeUndefined();
+  await app.clock.advance(20);
+  expect([app.outlook(), app.guidance.route.get(), app.flashes]).toEqual([null, null, []]);
+});
+
+describe('choosing a place', () => {
+  test('fails without a position, and asks the server nothing', async () => {
+    const app = await launch();
+    const failure = expect(app.guidance.goTo(MUSEUM)).rejects.toThrow('no GPS position');
+    await app.clock.advance(8);
+    await failure;
+    expect(app.routing.requests).toEqual([]);
+  });
+
+  test('needs consent for a route that ends far short', async () => {
+    const app = await launch();
+    const hut = { ...MUSEUM, name: 'Hut', ...mapPoint(600, 8200) };
+    await expect(app.go(hut)).rejects.toThrow('The route ends 7.0 km short of Hut.');
+    expect(app.outlook()).toBeNull();
+    await app.go(hut, { acceptShort: true });
+    expect(app.outlook().destName).toBe('Hut');
+  });
+
+  test('refuses a route that starts far from the car', async () => {
+    const app = await launch();
+    app.routing.plan = () => northFrom(mapPoint(9000, 0));
+    await expect(app.go()).rejects.toThrow('no road where you are');
+  });
+
+  test('leaves the present route alone when it fails or is given up', async () => {
+    const app = await guided();
+    await app.go({ ...MUSEUM, name: 'Other' }, { signal: AbortSignal.abort() });
+    app.routing.reachable = false;
+    await expect(app.go()).rejects.toThrow('Navigation needs a connection; recording continues.');
+    expect(app.guidance.route.get().id).toBe('route-1');
+  });
+
+  test('keeps the last twelve, each once and the newest first', async () => {
+    const app = await launch();
+    for (const n of [...Array(14).keys(), 5]) {
+      await app.go({ ...MUSEUM, name: `${n}`, ...mapPoint(600 + n, 1200) });
+    }
+    const names = (await listDestinations(app.core.database)).map((place) => place.name);
+    expect(names.join(' ')).toBe('5 13 12 11 10 9 8 7 6 4 3 2');
+  });
+});
+
+describe('rerouting', () => {
+  const reroutes = (app) => app.routing.requests.slice(1);
+
+  test('starts 5 s after passing 50 m, with the heading, and guides along the new route', async () => {
+    const app = await guided();
+    app.routing.plan = northFrom;
+    await app.drive([0, 0], [0, 690]);
+    expect(reroutes(app)).toEqual([]);
+    await app.drive([0, 690], [0, 730]);
+    expect(reroutes(app)).toMatchObject([{ from: { headingDeg: 0 } }]);
+    expect(app.outlook()).toMatchObject({ status: 'onRoute', destName: 'Museum' });
+    expect((await loadRoute(app.core.database)).route.id).toBe('route-2');
+  });
+
+  test('makes one request at a time, and drops an answer that comes after the car is back', async () => {
+    const app = await guided();
+    Object.assign(app.routing, { plan: northFrom, delaySec: 40 });
+    await app.drive([0, 0], [0, 750], [100, 750]);
+    expect(app.outlook()).toMatchObject({ status: 'offRoute', rerouting: 'asking' });
+    await app.drive([100, 750], [100, 600], [500, 600]);
+    expect(reroutes(app)).toHaveLength(1);
+    expect(app.guidance.route.get().id).toBe('route-1');
+    expect(app.outlook().status).toBe('onRoute');
+  });
+
+  test('drops an answer that comes after the route was ended', async () => {
+    const app = await guided();
+    app.routing.delaySec = 5;
+    await app.drive([0, 0], [0, 730]);
+    app.guidance.end();
+    await app.stand(10, 0, 730);
+    expect(reroutes(app)).toHaveLength(1);
+    expect([app.outlook(), await loadRoute(app.core.database)]).toEqual([null, undefined]);
+  });
+
+  test('asks once for a car that stands off the road, and about once a minute for one that circles', async () => {
+    const app = await guided();
+    await app.stand(300, -100, 0);
+    expect(reroutes(app)).toHaveLength(1);
+    expect(reroutes(app)[0].from).not.toHaveProperty('headingDeg');
+    for (let lap = 0; lap < 15; lap++) {
+      await app.drive([-100, 0], [-200, 0], [-200, 100], [-100, 100], [-100, 0]);
+    }
+    expect(reroutes(app).length).toBeGreaterThan(5);
+    expect(reroutes(app).length).toBeLessThanOrEqual(13);
+  });
+
+  test('waits while the phone is offline, and asks as soon as it is not', async () => {
+    const app = await guided();
+    app.routing.plan = northFrom;
+    app.online.set(false);
+    await app.drive([0, 0], [0, 1100]);
+    expect(app.speech.said).toContain('Turn right onto Road 1.');
+    expect(app.outlook()).toMatchObject({ status: 'offRoute', rerouting: 'offline' });
+    expect(reroutes(app)).toEqual([]);
+    app.online.set(true);
+    await app.drive([0, 1100], [0, 1110]);
+    expect(app.outlook().status).toBe('onRoute');
+  });
+
+  test('tries a silent server again after growing pauses', async () => {
+    const app = await guided();
+    app.routing.reachable = false;
+    await app.drive([0, 0], [0, 2700]);
+    const times = reroutes(app).map((request) => request.atSec);
+    expect(times.slice(1).map((sec, i) => sec - times[i])).toEqual([10, 20, 40, 60, 60]);
+    expect(app.flashes).toEqual([]);
+  });
+
+  test('says once why the server gives no route', async () => {
+    const app = await guided();
+    app.routing.plan = () => {
+      throw new RoutingError('noRoad', 'No road leads there.');
+    };
+    await app.drive([0, 0], [0, 1500]);
+    expect(reroutes(app).length).toBeGreaterThan(1);
+    expect(app.flashes).toEqual([{ text: 'No new route: No road leads there.', tone: 'error' }]);
+  });
+
+  test('waits for the foreground', async () => {
+    const app = await guided();
+    app.foreground.set(false);
+    await app.drive([0, 0], [0, 900]);
+    expect(reroutes(app)).toEqual([]);
+    app.foreground.set(true);
+    await app.drive([0, 900], [0, 910]);
+    expect(reroutes(app)).toHaveLength(1);
+  });
+});
+
+test('a tunnel is guided by an estimate, of which no track point is stored', async () => {
+  const app = await guided();
+  await app.recording.start();
+  await app.drive([0, 0], [0, 200]);
+  await app.clock.advance(20);
+  expect(app.outlook().estimated).toBe(true);
+  expect(Math.abs(app.outlook().distanceM - 200)).toBeLessThan(10);
+  expect(app.speech.said.at(-1)).toBe('In 250 meters, turn right onto Road 1.');
+  await app.recording.stop();
+  const stored = await app.core.database.db.select().from(trackPoints);
+  expect(stored.length).toBeGreaterThan(15);
+  expect(Math.max(...stored.map((point) => point.lat))).toBeLessThan(mapPoint(0, 201).lat);
+});
+
+test('the route goes on through clip splits and an interruption, and disturbs no clip', async () => {
+  const app = await guided({ settings: { clipMinutes: 1 } });
+  await app.recording.start();
+  await app.drive([0, 0], [0, 600], [100, 600]);
+  app.foreground.set(false);
+  await app.drive([100, 600], [200, 600]);
+  app.foreground.set(true);
+  await app.drive([200, 600], [600, 600], [600, 900]);
+  await app.recording.stop();
+  expect(app.outlook().remainingM).toBeCloseTo(300, -1);
+  const saved = await app.core.database.db
+    .select()
+    .from(clips)
+    .where(isVisible)
+    .orderBy(clips.startedAt);
+  expect(saved.map((clip) => clip.endReason)).toEqual(['length', 'interruption', 'length', 'stop']);
+});
+
+describe('after a relaunch', () => {
+  async function relaunch(afterSec) {
+    const before = await guided();
+    await before.drive([0, 0], [0, 600], [300, 600]);
+    return launch({ sql: before.sql, epochMs: before.clock.epochMs() + afterSec * 1000 });
+  }
+
+  test('the route is taken up where the car now is, with no server', async () => {
+    const app = await relaunch(40);
+    expect(app.outlook().title).toBe('Turn left onto Road 2');
+    await app.drive([600, 700], [600, 710]);
+    expect(app.outlook().remainingM).toBeCloseTo(490, -1);
+    expect(app.routing.requests).toEqual([]);
+  });
+
+  test('a route left for 30 minutes is gone', async () => {
+    const app = await relaunch(30 * 60);
+    expect([app.outlook(), await loadRoute(app.core.database)]).toEqual([null, undefined]);
+  });
+});
+
+test.each([
+  ['parked on the route', (app, sec) => app.stand(sec, 0, 300)],
+  ['parked off it', (app, sec) => app.stand(sec, -200, 300)],
+  ['without GPS', (app, sec) => app.clock.advance(sec)],
+])('a route ends by itself after 30 minutes %s', async (_, wait) => {
+  const app = await guided();
+  await app.drive([0, 0], [0, 300]);
+  await wait(app, 29 * 60);
+  expect(app.outlook()).not.toBeNull();
+  await wait(app, 70);
+  expect([app.outlook(), app.awake.held.get()]).toEqual([null, false]);
+  expect(app.flashes.at(-1).text).toBe('The route ended after 30 minutes without progress.');
+});
+
+test.each([
+  ['muted', (app, on) => app.core.settings.update({ voiceMuted: on })],
+  ['in a call', (app, on) => app.inCall.set(on)],
+])('the voice stops while %s, and does not catch up afterwards', async (_, silence) => {
+  const app = await guided();
+  await silence(app, true);
+  expect(app.speech.stop).toHaveBeenCalled();
+  await app.drive([0, 0], [0, 600], [100, 600]);
+  await silence(app, false);
+  await app.drive([100, 600], [400, 600]);
+  expect(app.speech.said).toEqual(['Drive on Road 0.', 'In 250 meters, turn left onto Road 2.']);
+});
+
+test('a voice that fails is reported once', async () => {
+  const app = await guided();
+  app.speech.say = () => Promise.reject(new Error('no voice is working'));
+  await app.drive([0, 0], [0, 600]);
+  expect(app.flashes.map((flash) => flash.text)).toEqual([
+    'Directions cannot be spoken: no voice is working',
+  ]);
+});
