@@ -12,7 +12,7 @@ const NOISE_M = 6;
 const NOISE_DELAY_SEC = 0.5;
 /** Further from the line than this, going against it may be another road, and must last longer. */
 const BESIDE_M = 15;
-const WRONG_WAY_BESIDE_M = 250;
+const WRONG_WAY_BESIDE_M = 300;
 
 const START_SIGMA_M = 25;
 /** Progress does not fall back by less than this, so the distance to a turn never flickers. */
@@ -81,10 +81,9 @@ export function estimate(line: RouteLine, state: Progress, atSec: number): Progr
 
 /** How long the car has been out of the corridor, or driving back along it. */
 function awayAfter(line: RouteLine, state: Progress, best: Guess, fix: RawFix): Progress['away'] {
-  const beside = Math.hypot(best.driftEastM, best.driftNorthM) > BESIDE_M;
   const backM = best.sense < 0 && state.turnedAtM !== null ? state.turnedAtM - best.offsetM : 0;
   const wrongWay =
-    best.gapM !== null && backM > (beside && !state.away ? WRONG_WAY_BESIDE_M : CORRIDOR_M);
+    best.gapM !== null && backM > (best.gapM > BESIDE_M ? WRONG_WAY_BESIDE_M : CORRIDOR_M);
   if (best.gapM !== null && !wrongWay) return null;
   const edges = wrongWay ? [] : edgesNear(line, fix, CORRIDOR_M + NOISE_M);
   if (edges.some((edge) => edge.gapM <= CORRIDOR_M)) return null;
