@@ -1,0 +1,27 @@
+"""Tensor layouts and classes. src/features/speed-limits/sign-tensors.ts states the same."""
+
+FRAME_WIDTH = 1280
+FRAME_HEIGHT = 960
+
+# The finder answers once per square cell: score, centre offset x and y, log width, log height.
+# Offsets and sizes are in cells.
+CELL = 16
+CELL_VALUES = 5
+
+# The reader sees a box widened by CROP_MARGIN and stretched to a square.
+CROP_SIZE = 48
+CROP_MARGIN = 1.2
+
+ROUND_VALUES = tuple(range(5, 131, 5))
+RECTANGULAR_VALUES = tuple(range(10, 86, 5))
+
+NO_LIMIT = 0
+CLASS_COUNT = 1 + len(ROUND_VALUES) + len(RECTANGULAR_VALUES)
+
+
+def round_class(value: int) -> int:
+    return 1 + ROUND_VALUES.index(value)
+
+
+def rectangular_class(value: int) -> int:
+    return 1 + len(ROUND_VALUES) + RECTANGULAR_VALUES.index(value)

@@ -1,0 +1,125 @@
+"""Training patches for the finder, with what it should answer in each cell."""
+
+from random import Random
+
+import numpy as np
+
+from boxes import Box, cut
+from camera import log_uniform, photograph
+from contract import CELL
+from dataset import OTHER_SIGN, UNREADABLE, Photo, RealData
+from limit_signs import draw_limit
+from look_alikes import draw_look_alike
+from networks import halve
+from scenes import place_board, place_real, random_photo, random_window
+from scenes import background as empty_background
+
+PATCH = 256
+CELLS = PATCH // CELL
+SMALLEST_SIGN = 15
+SMALLEST_PLATE = 21
+
+# Channels of a target: the cell's share of one sign's weight, its box, and 1 where no sign is near.
+CENTRE, BOX, EMPTY = 0, slice(1, 5), 5
+
+
+def finder_sample(
+    rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
+) -> tuple[np.ndarray, np.ndarray]:
+    """A halved patch and its target."""
+    image, limits, ignored = _base(rng, data, mistakes)
+    for _ in range(rng.choice((0, 0, 2, 3, 4, 5))):
+        width = log_uniform(rng, 16, 70) if rng.random() < 0.87 else log_uniform(rng, 70, 210)
+        x, y = (rng.uniform(width * 0.45, PATCH - width * 0.45) for _ in range(2))
+        at = Box(x, y, width, width * 1.3)
+        if any(at.grown(1.7).touches(other) for other in limits + ignored):
+            continue
+        choice = rng.random()
+        if choice < 0.45:
+            board, _ = draw_limit(rng)
+            box = place_board(rng, image, board, at)
+            legible = board.sign_height == 1 or width >= SMALLEST_PLATE
+            (limits if legible else ignored).append(box)
+        elif choice < 0.62:
+            board, close = draw_look_alike(rng)
+            box = place_board(rng, image, board, at)
+            if close:
+                ignored.append(box)
+        elif width < 100:
+            sign = rng.choice(data.tile_signs if rng.random() < 0.75 else data.scene_signs)
+            box = place_real(rng, image, sign, at)
+            if sign.label.limit != OTHER_SIGN:
+                limits.append(box)
+    image = photograph(rng, image, 1.3)
+    if rng.random() < 0.08:
+        _letterbox(rng, image, limits)
+    return halve(image), _target(limits, ignored)
+
+
+def _base(
+    rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
+) -> tuple[np.ndarray, list[Box], list[Box]]:
+    choice = rng.random()
+    if choice < 0.25:
+        return empty_background(rng, data, PATCH), [], []
+    side = PATCH * log_uniform(rng, 0.7, 1.5)
+    if choice < 0.55:
+        sign = rng.choice(data.scene_signs)
+        if rng.random() < 0.4:  # Far signs are the hardest, and the photographs have few
+            side = PATCH * min(2.5, sign.label.box.height / rng.uniform(SMALLEST_SIGN, 26))
+        photo, window = sign.photo, _around(rng, sign.label.box, side)
+    elif choice < 0.8 and mistakes:
+        photo, box = rng.choice(mistakes)
+        window = _around(rng, box, side)
+    else:
+        photo = random_photo(rng, data)
+        window = random_window(rng, photo, side)
+
+    image = cut(photo.pixels, window, PATCH)
+    scale = PATCH / window.width
+    limits, ignored = [], []
+    for label in photo.labels:
+        if label.limit == OTHER_SIGN or not label.box.touches(window):
+            continue
+        box = label.box.scaled(scale)
+        box = box._replace(
+            x=box.x - window.x * scale + PATCH / 2, y=box.y - window.y * scale + PATCH / 2
+        )
+        whole = all(box.width * 0.3 < centre < PATCH - box.width * 0.3 for centre in box[:2])
+        readable = label.limit != UNREADABLE and box.height >= SMALLEST_SIGN
+        (limits if whole and readable else ignored).append(box)
+    return image, limits, ignored
+
+
+def _around(rng: Random, box: Box, side: float) -> Box:
+    x, y = (centre + rng.uniform(-0.35, 0.35) * side for centre in box[:2])
+    return Box(x, y, side, side)
+
+
+def _letterbox(rng: Random, image: np.ndarray, limits: list[Box]) -> None:
+    """The resizer's black bar, on the left or on top. Mirroring in training gives the right."""
+    axis = rng.choice((0, 1))
+    free = min((box[axis] - box[axis + 2] / 2 for box in limits), default=PATCH / 2)
+    image.swapaxes(0, 1 - axis)[: max(0, round(free * rng.uniform(0.5, 1)))] = 0
+
+
+def _target(limits: list[Box], ignored: list[Box]) -> np.ndarray:
+    """Cells on a sign but off its centre are left free, as the app merges boxes that overlap."""
+    target = np.zeros((CELLS, CELLS, 6), np.float32)
+    target[..., EMPTY] = 1
+    rows, columns = np.mgrid[:CELLS, :CELLS] + 0.5
+    for box in limits + ignored:
+        x, y, width, height = box.scaled(1 / CELL)
+        near = (abs(x - columns) < max(1, width * 0.3)) & (abs(y - rows) < max(1, height * 0.3))
+        target[near, EMPTY] = 0
+    for box in limits:
+        x, y, width, height = box.scaled(1 / CELL)
+        dx, dy = x - columns, y - rows
+        spread = max(0.45, (width * height) ** 0.5 / 7)
+        heat = np.exp(-(dx**2 + dy**2) / (2 * spread**2))
+        own = heat > 0.25 * heat.max()
+        sizes = np.broadcast_to(np.log([width, height]), (CELLS, CELLS, 2))
+        target[own, BOX] = np.dstack([dx, dy, sizes])[own]
+        target[own, CENTRE] = heat[own] / heat[own].sum()
+        target[own, EMPTY] = 0
+    return target

@@ -1,0 +1,122 @@
+"""Draws speed-limit signs in the styles of many countries."""
+
+from random import Random
+
+from board import BLACK, BLUE, GREY, ORANGE, RED, WHITE, YELLOW, Board, Colour
+from contract import RECTANGULAR_VALUES, ROUND_VALUES, rectangular_class, round_class
+from fonts import ANY_SANS, HIGHWAY
+
+# Round signs that end in 5 are rare on the road, so a doubtful 30 should not lean towards 35.
+ROUND_WEIGHTS = tuple(
+    (5 if value in (10, 40, 90, 110, 130) else 4) if value % 10 == 0 else 2 if value < 50 else 1
+    for value in ROUND_VALUES
+)
+PLATE_WORDS = ("ZONE", "AREA", "RAPPEL", "300 m", "7-17h", "AHEAD", "ROAD WORK", "RADAR", "2 km")
+
+
+def draw_limit(rng: Random) -> tuple[Board, int]:
+    """A limit sign and its class."""
+    board = Board(rng)
+    if rng.random() < 0.62:
+        value = rng.choices(ROUND_VALUES, ROUND_WEIGHTS)[0]
+        _round_limit(board, value)
+        return board, round_class(value)
+    value = rng.choice(RECTANGULAR_VALUES)
+    _rectangular_limit(board, value)
+    return board, rectangular_class(value)
+
+
+def post(board: Board) -> None:
+    rng = board.rng
+    if rng.random() < 0.75:
+        top = rng.choice((0, 0, -1.3))
+        board.line([(0, top), (0, 1.3)], rng.uniform(0.06, 0.22), board.shade(GREY, 25))
+
+
+def red_ring(board: Board) -> tuple[float, Colour]:
+    """An empty prohibition sign on its mount. Returns its inner radius and its ink."""
+    rng = board.rng
+    style = rng.choices(("white", "yellow", "lit", "blue ink"), (76, 13, 7, 4))[0]
+    ground = board.shade({"yellow": YELLOW, "lit": BLACK}.get(style, WHITE), 14)
+    ink = board.shade({"lit": rng.choice((WHITE, YELLOW)), "blue ink": BLUE}.get(style, BLACK))
+    post(board)
+    if style == "lit":
+        board.plate(rng.uniform(1.1, 1.8), rng.uniform(1.1, 1.8), ground)
+    else:
+        _round_mount(board)
+    faded = rng.random() < 0.15
+    board.disc(0.5, board.shade(rng.choice(((215, 105, 95), (140, 45, 55))) if faded else RED, 28))
+    inner = rng.uniform(0.35, 0.425)
+    board.disc(inner, ground)
+    return inner, ink
+
+
+def _round_mount(board: Board) -> None:
+    rng = board.rng
+    white, font = board.shade(WHITE, 12), rng.choice(ANY_SANS)
+    choice = rng.random()
+    if choice < 0.18:  # Zone boards, and the upright plates of Australia
+        y = rng.choice((0, 0.15, -0.15))
+        board.framed_plate(rng.uniform(1.12, 1.5), rng.uniform(1.5, 1.7), white, BLACK, y)
+        if y:
+            board.text(rng.choice(PLATE_WORDS), font, BLACK, 0.2, 0.95, y=y * 4.8)
+    elif choice < 0.27:
+        backing = board.shade(rng.choice((YELLOW, YELLOW, GREY, BLACK, BLUE, ORANGE)), 30)
+        board.plate(rng.uniform(1.15, 1.7), rng.uniform(1.15, 1.9), backing)
+    elif choice < 0.45:
+        y = rng.choice((0.78, 0.78, -0.78))
+        board.framed_plate(rng.uniform(0.7, 1.1), 0.45, white, BLACK, y)
+        board.text(rng.choice(PLATE_WORDS), font, BLACK, 0.2, 0.65, y=y)
+    if rng.random() < 0.5:
+        board.disc(rng.uniform(0.51, 0.54), white)
+
+
+def _round_limit(board: Board, value: int) -> None:
+    rng = board.rng
+    inner, ink = red_ring(board)
+    font = rng.choice(ANY_SANS)
+    height = inner * (rng.uniform(0.74, 1.1) if value >= 100 else rng.uniform(0.82, 1.25))
+    width = 2 * (inner**2 - (height / 2) ** 2) ** 0.5 * rng.uniform(0.9, 1.03)
+    if rng.random() < 0.07:  # Ireland and others print the unit
+        board.text(str(value), font, ink, height * 0.85, width * 0.9, y=-0.07)
+        board.text(rng.choice(("km/h", "km/h", "km")), font, ink, 0.12, 0.36, y=0.22)
+    else:
+        x, y = rng.uniform(-0.015, 0.015), rng.uniform(-0.02, 0.02)
+        board.text(str(value), font, ink, height, width, x, y)
+
+
+def upright_plate(board: Board, ground: Colour, ink: Colour) -> None:
+    """An empty US regulatory plate, often with another above or below it."""
+    rng = board.rng
+    board.sign_height = rng.uniform(1.2, 1.36)
+    post(board)
+    if rng.random() < 0.25:
+        y = rng.choice((-1, 1)) * (board.sign_height / 2 + 0.23)
+        colour = board.shade(rng.choice((WHITE, WHITE, YELLOW, ORANGE)))
+        board.framed_plate(1, 0.4, colour, BLACK, y)
+        words = rng.choice(("RADAR", "WORK ZONE", "ENFORCED", "NO PARKING", "CITYWIDE"))
+        board.text(words, rng.choice(HIGHWAY), BLACK, 0.15, 0.8, y=y)
+    board.framed_plate(1, board.sign_height, ground, ink)
+
+
+def words_over_number(board: Board, words: tuple[str, ...], number: str, ink: Colour) -> None:
+    """The layout of the US sign R2-1."""
+    rng = board.rng
+    tall = board.sign_height
+    font = rng.choice(HIGHWAY if rng.random() < 0.8 else ANY_SANS)
+    word_height = tall * rng.uniform(0.115, 0.155)
+    rows = (-0.31, -0.105) if len(words) == 2 else (-0.25,)
+    for word, row in zip(words, rows, strict=True):
+        y = tall * (row + rng.uniform(-0.015, 0.015))
+        board.text(word, font, ink, word_height, rng.uniform(0.72, 0.84), y=y)
+    height = tall * (rng.uniform(0.27, 0.39) if len(words) == 2 else rng.uniform(0.36, 0.48))
+    y = tall * (rng.uniform(0.19, 0.245) if len(words) == 2 else 0.16)
+    board.text(number, font, ink, height, rng.uniform(0.68, 0.84), y=y)
+
+
+def _rectangular_limit(board: Board, value: int) -> None:
+    ink = board.shade(BLACK, 20)
+    upright_plate(board, board.shade(WHITE, 12), ink)
+    # Oregon leaves out the second word.
+    words = ("SPEED",) if board.rng.random() < 0.05 else ("SPEED", "LIMIT")
+    words_over_number(board, words, str(value), ink)

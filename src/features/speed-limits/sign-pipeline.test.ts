@@ -1,0 +1,106 @@
+import { MAX_SIGNS } from './sign-boxes';
+import { readSigns, readSignsAsync, type SignModels } from './sign-pipeline';
+import {
+  CELL_COLUMNS,
+  CELL_PX,
+  CELL_ROWS,
+  CELL_VALUES,
+  CROP_PX,
+  FRAME_HEIGHT_PX,
+  FRAME_WIDTH_PX,
+  SIGN_CLASSES,
+} from './sign-tensors';
+
+type Proposal = { x: number; y: number; size: number; logit: number };
+
+function finderOutput(proposals: Proposal[]): ArrayBuffer {
+  const cells = new Float32Array(CELL_COLUMNS * CELL_ROWS * CELL_VALUES).fill(-9);
+  for (const { x, y, size, logit } of proposals) {
+    const [column, row] = [Math.floor(x / CELL_PX), Math.floor(y / CELL_PX)];
+    const logSize = Math.log(size / CELL_PX);
+    cells.set(
+      [logit, x / CELL_PX - column - 0.5, y / CELL_PX - row - 0.5, logSize, logSize],
+      (row * CELL_COLUMNS + column) * CELL_VALUES,
+    );
+  }
+  return cells.buffer;
+}
+
+/** Black, with squares of one level each. */
+function frameWith(squares: { x: number; y: number; size: number; level: number }[]): ArrayBuffer {
+  const pixels = new Uint8Array(FRAME_WIDTH_PX * FRAME_HEIGHT_PX * 3);
+  for (const { x, y, size, level } of squares) {
+    for (let row = y - size / 2; row < y + size / 2; row++) {
+      const start = (row * FRAME_WIDTH_PX + x - size / 2) * 3;
+      pixels.fill(level, start, start + size * 3);
+    }
+  }
+  return pixels.buffer;
+}
+
+/** The reader answers with the class of the crop's middle level, reusing its buffer as a phone does. */
+function standIns(proposals: Proposal[], confidence = 0.875) {
+  const crops: Uint8Array[] = [];
+  const answer = new Float32Array(SIGN_CLASSES.length);
+  const models: SignModels = {
+    finder: () => [finderOutput(proposals)],
+    reader: (input) => {
+      const crop = new Uint8Array(input);
+      crops.push(crop);
+      answer.fill((1 - confidence) / (answer.length - 1));
+      answer[crop[((CROP_PX + 1) * CROP_PX * 3) / 2]] = confidence;
+      return [answer.buffer];
+    },
+  };
+  return { models, crops };
+}
+
+const near = { x: 1001, y: 403, size: 40, logit: 1, level: 10 };
+const far = { x: 200, y: 500, size: 20, logit: 2, level: 42 };
+
+test('reads each sign, the surest first, alike in both drivers', async () => {
+  const { models } = standIns([near, far]);
+  const frame = frameWith([near, far]);
+  const expected = [
+    { value: 85, shape: 'rectangular', confidence: 0.875 },
+    { value: 50, shape: 'round', confidence: 0.875 },
+  ];
+  expect(readSigns(frame, models)).toEqual(expected);
+  expect(
+    await readSignsAsync(frame, {
+      finder: async (input) => models.finder(input),
+      reader: async (input) => models.reader(input),
+    }),
+  ).toEqual(expected);
+});
+
+test('the crop is the box with an even margin', () => {
+  const { models, crops } = standIns([near]);
+  readSigns(frameWith([near]), models);
+  const expected = Array.from({ length: CROP_PX ** 2 * 3 }, (_, index) => {
+    const place = [Math.floor(index / 3) % CROP_PX, Math.floor(index / 3 / CROP_PX)];
+    return place.every((at) => at >= 4 && at < 44) ? near.level : 0;
+  });
+  expect([...crops[0]]).toEqual(expected);
+});
+
+test('neighbouring cells that see one sign give one reading', () => {
+  const { models } = standIns([near, { ...near, x: near.x + 12, logit: 0 }]);
+  expect(readSigns(frameWith([near]), models)).toHaveLength(1);
+});
+
+test('a crop that is no limit, or a doubtful one, gives no reading', () => {
+  expect(readSigns(frameWith([]), standIns([near]).models)).toEqual([]);
+  expect(readSigns(frameWith([near]), standIns([near], 0.4).models)).toEqual([]);
+});
+
+test('the reader runs a bounded number of times', () => {
+  const crowd = Array.from({ length: 20 }, (_, index) => ({ ...near, x: 30 + index * 60 }));
+  const { models, crops } = standIns(crowd);
+  readSigns(frameWith([]), models);
+  expect(crops).toHaveLength(MAX_SIGNS);
+});
+
+test('a frame of the wrong size is refused', () => {
+  expect(() => readSigns(new ArrayBuffer(12), standIns([]).models)).toThrow('not 12 bytes');
+});
