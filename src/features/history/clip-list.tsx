@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { ThemedText } from '@/components/themed-text';
@@ -23,13 +23,20 @@ type Props = {
 export function ClipList({ among, empty, onOpen }: Props): ReactElement {
   const { database } = useCore();
   const [actions, question] = useClipActions();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, refetch, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...STORED_QUERY,
     queryKey: ['clips', 'pages', among],
     queryFn: ({ pageParam }) => readClipPage(database, pageParam, among),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page): PageCursor | undefined => page[PAGE_CLIPS - 1],
   });
+  const [pagesWanted, setPagesWanted] = useState(1);
+  // Waits for a read that is under way: a next page would cancel it and leave stale rows.
+  const readsOn = hasNextPage && !isFetching && !error && (data?.pages.length ?? 0) < pagesWanted;
+  useEffect(() => {
+    if (readsOn) void fetchNextPage();
+  }, [readsOn, fetchNextPage]);
+
   if (!data || error) return <NotLoaded error={error} onRetry={() => void refetch()} />;
   if (!data.pages[0].length) return empty;
 
@@ -47,9 +54,7 @@ export function ClipList({ among, empty, onOpen }: Props): ReactElement {
         )}
         stickySectionHeadersEnabled={false}
         windowSize={7}
-        onEndReached={() => {
-          if (hasNextPage) void fetchNextPage();
-        }}
+        onEndReached={() => setPagesWanted(data.pages.length + 1)}
         contentContainerStyle={styles.content}
       />
       {question}

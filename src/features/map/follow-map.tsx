@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
@@ -13,7 +13,7 @@ import { follow, type Following } from './following';
 import { IconFace } from './map-faces';
 import { MapSurface } from './map-surface';
 import type { MapPin } from './map-surface.types';
-import { indexRoute, type RouteIndex } from './route-index';
+import { routeNear } from './route-index';
 import type { MapLine } from './track-drawing';
 import { useSize } from './use-size';
 import { type Size, viewAround } from './viewport';
@@ -24,8 +24,6 @@ type Props = { position: RawFix | null; route: LatLon[] | null };
 export function FollowMap({ position, route }: Props): ReactElement {
   const { backgroundElement } = useTheme();
   const [size, onLayout] = useSize();
-  // Walking 200,000 points for each fix must not hang on what the compiler chooses to cache.
-  const routeNear = useMemo(() => indexRoute(route ?? []), [route]);
   const [following, setFollowing] = useState<Following | null>(null);
   if (position && position.atSec !== following?.fix.atSec)
     setFollowing(follow(following, position));
@@ -37,13 +35,7 @@ export function FollowMap({ position, route }: Props): ReactElement {
       onLayout={onLayout}
       style={[styles.fill, { backgroundColor: backgroundElement }]}>
       {size && following && (
-        <Surroundings
-          size={size}
-          following={following}
-          located={position !== null}
-          routeNear={routeNear}
-          destination={route?.[route.length - 1]}
-        />
+        <Surroundings size={size} following={following} located={position !== null} route={route} />
       )}
       {!position && (
         <View style={[styles.fill, styles.waiting]}>
@@ -65,18 +57,20 @@ type SurroundingsProps = {
   size: Size;
   following: Following;
   located: boolean;
-  routeNear: RouteIndex;
-  destination: LatLon | undefined;
+  route: LatLon[] | null;
 };
 
-function Surroundings(props: SurroundingsProps): ReactElement {
-  const { size, following, located, routeNear, destination } = props;
+function Surroundings({ size, following, located, route }: SurroundingsProps): ReactElement {
   const { fix, headingDeg, spanM, trail } = following;
   const viewport = viewAround(fix, size, spanM);
   const lines: MapLine[] = [
-    ...routeNear(viewport).map((points): MapLine => ({ color: 'blue', points })),
+    ...(route ? routeNear(route, viewport) : []).map((points): MapLine => ({
+      color: 'blue',
+      points,
+    })),
     { color: 'textSecondary', points: trail },
   ];
+  const destination = route?.[route.length - 1];
   const pins: MapPin[] = destination
     ? [{ key: 'destination', place: destination, face: <IconFace icon="flag" /> }]
     : [];

@@ -2,7 +2,7 @@ import { eastwardTrack, M_PER_DEG, withHole } from '#test/tracks';
 
 import { follow } from './following';
 import { scaleBar } from './map-scale';
-import { indexRoute } from './route-index';
+import { routeNear } from './route-index';
 import { isInView, viewAround } from './viewport';
 
 const SIZE = { width: 200, height: 200 };
@@ -36,7 +36,7 @@ test.each([0, 170])(
   'a look-up on 200,000 points from longitude %d gives all in view, and little else',
   (startLon) => {
     const route = eastwardTrack(199_999, { startLon });
-    const near = indexRoute(route);
+    const near = (viewport) => routeNear(route, viewport);
     for (const index of [0, 111_195, 199_999]) {
       const viewport = viewAround(route[index], SIZE, 500);
       const [part, ...others] = near(viewport);
@@ -56,7 +56,7 @@ test('a long straight edge is found from its middle, and an empty route has no p
     { lat: 0, lon: 20_000 / M_PER_DEG },
   ];
   const viewport = viewAround({ lat: 0, lon: 10_000 / M_PER_DEG }, SIZE, 500);
-  expect([indexRoute(route)(viewport), indexRoute([])(viewport)]).toEqual([[route], []]);
+  expect([routeNear(route, viewport), routeNear([], viewport)]).toEqual([[route], []]);
 });
 
 test.each([
@@ -67,4 +67,13 @@ test.each([
 ])('the scale bar in %s across %d m is %s', (units, spanM, text, px) => {
   const bar = scaleBar(viewAround({ lat: 47, lon: 9 }, SIZE, spanM), units);
   expect(bar).toEqual({ text, px: expect.closeTo(px, 1) });
+});
+
+test('after the first, a look-up reads only the points near the view', () => {
+  let reads = 0;
+  const route = new Proxy(eastwardTrack(199_999), { get: (points, key) => (reads++, points[key]) });
+  routeNear(route, viewAround(route[0], SIZE, 500));
+  reads = 0;
+  routeNear(route, viewAround(route[150_000], SIZE, 500));
+  expect(reads).toBeLessThan(250);
 });

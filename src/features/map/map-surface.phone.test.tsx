@@ -80,6 +80,10 @@ describe(Platform.OS === 'ios' ? 'on iOS, which needs no key' : 'on Android with
   test('a dragged map stays put, zooms from there, and goes after a marker that leaves it', async () => {
     await openTrack(eastwardTrack(59, { startLon: 179.9999 }));
     const [map] = fakeMaps.maps;
+    const sides = screen
+      .getAllByTestId('polyline')
+      .map(({ props }) => new Set(props.coordinates.map(({ longitude }) => Math.sign(longitude))));
+    expect(sides).toEqual([new Set([1]), new Set([-1])]);
     act(() =>
       map.dragTo({ latitude: 0, longitude: 179.9999, latitudeDelta: 0.001, longitudeDelta: 0.002 }),
     );

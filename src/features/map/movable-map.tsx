@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { MapSurface } from './map-surface';
 import type { SurfaceProps } from './map-surface.types';
 import type { MapCamera } from './use-map-camera';
-import { zoomed } from './viewport';
+import { isInView, toPixel, zoomed } from './viewport';
 
 const ZOOM_STEP = 2;
 
@@ -22,6 +22,15 @@ type Props = Omit<SurfaceProps, 'viewport' | 'onMove'> & {
 export function MovableMap({ label, camera, style, ...surface }: Props): ReactElement {
   const theme = useTheme();
   const { viewport, onLayout, move, refit } = camera;
+
+  /** About the marker, where that is in view, so that zooming in does not lose it. */
+  function zoom(factor: number): void {
+    const pose = surface.car?.get();
+    move((view) =>
+      zoomed(view, factor, pose && isInView(view, pose) ? toPixel(view, pose) : undefined),
+    );
+  }
+
   return (
     <View
       role="group"
@@ -35,13 +44,13 @@ export function MovableMap({ label, camera, style, ...surface }: Props): ReactEl
           icon="plus"
           label="Zoom in on the map"
           size={18}
-          onPress={() => move((view) => zoomed(view, ZOOM_STEP))}
+          onPress={() => zoom(ZOOM_STEP)}
         />
         <IconButton
           icon="minus"
           label="Zoom out of the map"
           size={18}
-          onPress={() => move((view) => zoomed(view, 1 / ZOOM_STEP))}
+          onPress={() => zoom(1 / ZOOM_STEP)}
         />
         <IconButton icon="map" label="Fit the map" size={18} onPress={refit} />
       </View>

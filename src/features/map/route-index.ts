@@ -15,8 +15,7 @@ type Branch = {
   halves: [Branch, Branch] | null;
 };
 
-/** The parts of a route that may cross a view. */
-export type RouteIndex = (viewport: Viewport) => LatLon[][];
+type RouteIndex = (viewport: Viewport) => LatLon[][];
 
 function branchOf(route: LatLon[], from: number, to: number): Branch {
   if (to - from > LEAF_POINTS) {
@@ -46,8 +45,7 @@ function branchOf(route: LatLon[], from: number, to: number): Branch {
   };
 }
 
-/** Built once a route. A look-up then costs what is near the view, however long the route is. */
-export function indexRoute(route: LatLon[]): RouteIndex {
+function indexRoute(route: LatLon[]): RouteIndex {
   if (!route.length) return () => [];
   const root = branchOf(route, 0, route.length - 1);
   return (viewport) => {
@@ -70,4 +68,13 @@ export function indexRoute(route: LatLon[]): RouteIndex {
     visit(root);
     return spans.map(({ from, to }) => route.slice(from, to + 1));
   };
+}
+
+const indexes = new WeakMap<LatLon[], RouteIndex>();
+
+/** The parts of a route that may cross a view. Only a route's first look-up walks all of it. */
+export function routeNear(route: LatLon[], viewport: Viewport): LatLon[][] {
+  const index = indexes.get(route) ?? indexRoute(route);
+  indexes.set(route, index);
+  return index(viewport);
 }

@@ -22,7 +22,7 @@ import { type Observable, watch } from '@/utils/observable';
 
 import { CarFace } from './map-faces';
 import type { MapPin, Pose, SurfaceProps } from './map-surface.types';
-import { LINE_PX } from './track-drawing';
+import { LINE_PX, type MapLine } from './track-drawing';
 import { toPlace, type Viewport } from './viewport';
 
 const GLIDE_MS = 300;
@@ -42,6 +42,17 @@ function regionOf(viewport: Viewport): Region {
     latitudeDelta: north - south,
     longitudeDelta: Math.min(WIDEST_DEG, viewport.width / viewport.scale),
   };
+}
+
+/** No map is left to choose which way round the globe an edge over the 180th meridian runs. */
+function splitAtMeridian({ color, points }: MapLine): MapLine[] {
+  const parts: MapLine[] = [];
+  points.forEach((point, index) => {
+    const crosses = index > 0 && Math.abs(point.lon - points[index - 1].lon) > 180;
+    if (index === 0 || crosses) parts.push({ color, points: [] });
+    parts[parts.length - 1].points.push(point);
+  });
+  return parts;
 }
 
 /** Apple's map on iOS and Google's on Android. */
@@ -88,7 +99,7 @@ export function TileMap({ viewport, lines, pins, car, onMove, onTap }: SurfacePr
         if (action !== 'marker-press')
           onTap?.({ lat: coordinate.latitude, lon: coordinate.longitude });
       }}>
-      {lines?.map(({ color, points }, index) => (
+      {lines?.flatMap(splitAtMeridian).map(({ color, points }, index) => (
         <Polyline
           key={index}
           coordinates={points.map(latLng)}

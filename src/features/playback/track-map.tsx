@@ -13,7 +13,7 @@ import { useMapCamera } from '@/features/map/use-map-camera';
 import { isInView } from '@/features/map/viewport';
 import { useSettings } from '@/features/settings/use-settings';
 import { useTheme } from '@/hooks/use-theme';
-import type { Observable } from '@/utils/observable';
+import { type Observable, watch } from '@/utils/observable';
 import { SPEED_LABELS } from '@/utils/units';
 
 import type { Moment } from './moments';
@@ -89,11 +89,14 @@ function PathMap({
 
   // A zoomed map goes after a marker that leaves it, unless the driver has looked elsewhere.
   useEffect(() => {
-    const start = car.get();
-    if (!viewport || (start && !isInView(viewport, start))) return;
-    return car.subscribe((pose) => {
-      if (!pose || isInView(viewport, pose, CAR_PX / 2)) return;
-      move((view) => ({ ...view, center: { lat: pose.lat, lon: pose.lon } }));
+    if (!viewport) return;
+    let wasInView = false;
+    return watch(car, (pose) => {
+      if (!pose) return;
+      const inView = isInView(viewport, pose, CAR_PX / 2);
+      if (wasInView && !inView)
+        move((view) => ({ ...view, center: { lat: pose.lat, lon: pose.lon } }));
+      wasInView = inView;
     });
   }, [car, viewport, move]);
 
