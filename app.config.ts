@@ -55,6 +55,7 @@ const config: ExpoConfig = {
     './plugins/with-location-mode-only',
     './plugins/with-no-device-transfer',
     './plugins/with-every-mount',
+    './plugins/with-current-shortcut',
     [
       'expo-build-properties',
       {

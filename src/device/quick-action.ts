@@ -29,7 +29,7 @@ export function offerQuickAction(
   }
 
   addListener(({ id }) => {
-    // iOS hands an action to the local module too, which must not give it out later.
+    // The local module has the same action, and must not give it out later.
     PhoneState.takeShortcut().catch(onError);
     hear(id);
   });

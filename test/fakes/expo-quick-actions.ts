@@ -16,7 +16,7 @@ export function chooseQuickAction(title) {
   const action = fakePhone.quickActions.find((item) => item.title === title);
   if (!action) throw new Error(`The home screen offers no "${title}"`);
   fakePhone.leave();
-  if (Platform.OS === 'ios') fakePhone.launchShortcut = action.id;
+  fakePhone.launchShortcut = action.id;
   fakePhone.events.quickAction.emit(action);
   fakePhone.comeBack();
 }

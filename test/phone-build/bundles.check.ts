@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { runTool } from './expo-cli';
+import { runTool } from './programs';
 import { cachePath, ROOT } from '../../scripts/lib/paths';
 import notices from '../../src/features/settings/licence-texts.json';
 

@@ -1,8 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { autolinking, runTool } from './expo-cli';
+import { autolinking, runTool, syntaxErrors } from './programs';
 import { ROOT } from '../../scripts/lib/paths';
 
 const MODULES = ['ffmpeg-runner', 'phone-state'];
@@ -15,14 +14,6 @@ const sourcesOf = (name, extension) =>
   readdirSync(join(ROOT, 'modules', name), { recursive: true })
     .filter((path) => path.endsWith(extension) && !path.startsWith('android/build/'))
     .map((path) => join('modules', name, path));
-
-/** In a process of its own: V8's optimizing compiler needs gigabytes for the Swift grammar. */
-function syntaxErrors(language, source) {
-  const parser = join(__dirname, 'syntax-errors.js');
-  return JSON.parse(
-    execFileSync(process.execPath, ['--liftoff-only', parser, language], { input: source }),
-  );
-}
 
 describe('autolinking', () => {
   let apple, android;

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import * as plist from 'simple-plist';
 
-import { autolinking, runTool } from './expo-cli';
+import { autolinking, runTool, syntaxErrors } from './programs';
 import { ROOT } from '../../scripts/lib/paths';
 
 const MAPS_KEY_NAME = 'com.google.android.geo.API_KEY';
@@ -160,6 +160,18 @@ describe('Android', () => {
 
   test.each(['ic_launcher', 'shortcut_record'])('has the adaptive icon %s', (name) => {
     expect(existsSync(join(build.cwd, MAIN, `res/mipmap-anydpi-v26/${name}.xml`))).toBe(true);
+  });
+
+  test('keeps the quick action in its activity’s intent current, also when generated twice', () => {
+    runTool('expo', ['prebuild', '--no-install', '--no-clean', '--platform', 'android'], {
+      cwd: build.cwd,
+    });
+    const activity = readFileSync(
+      join(build.cwd, MAIN, 'java/app/dashcam/recorder/MainActivity.kt'),
+      'utf8',
+    );
+    expect(activity.match(/setIntent\(intent\)|removeExtra\("shortcut_data"\)/g)).toHaveLength(2);
+    expect(syntaxErrors('kotlin', activity)).toEqual([]);
   });
 
   test('has no Maps key unless one is given', () => {

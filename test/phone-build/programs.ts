@@ -25,3 +25,11 @@ export function runTool(program, args, { cwd = ROOT, env = {} } = {}) {
 
 export const autolinking = (...args) =>
   JSON.parse(runTool('expo-modules-autolinking', [...args, '--json']));
+
+/** In a process of its own: V8's optimizing compiler needs gigabytes for the Swift grammar. */
+export function syntaxErrors(language, source) {
+  const parser = join(__dirname, 'syntax-errors.js');
+  return JSON.parse(
+    execFileSync(process.execPath, ['--liftoff-only', parser, language], { input: source }),
+  );
+}
