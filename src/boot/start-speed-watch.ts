@@ -1,6 +1,11 @@
 import type { Core } from '@/features/core';
 import type { Recording } from '@/features/recording/recording.types';
+import { readFrames } from '@/features/speed-limits/frame-reader';
+import { createSpeedWatch, type SpeedWatch } from '@/features/speed-limits/speed-watch';
 
-export async function startSpeedWatch(_core: Core, _recording: Recording): Promise<object> {
-  return {};
+/** Does not wait for the models, so that they never delay a recording. */
+export async function startSpeedWatch(core: Core, recording: Recording): Promise<SpeedWatch> {
+  return createSpeedWatch(core, recording, (options) => {
+    readFrames(core.camera.feed, options).catch(options.onError);
+  });
 }

@@ -1,3 +1,5 @@
 import { serviceContext } from '@/hooks/service-context';
 
-export const [SpeedWatchContext, useSpeedWatch] = serviceContext<object>('SpeedWatch');
+import type { SpeedWatch } from './speed-watch';
+
+export const [SpeedWatchContext, useSpeedWatch] = serviceContext<SpeedWatch>('SpeedWatch');

@@ -50,6 +50,6 @@ export function keepWatching<T>(
     ended = true;
     cancelRetry?.();
     cancelWatch();
-    recover();
+    if (failing) recover();
   };
 }

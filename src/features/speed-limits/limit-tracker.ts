@@ -1,0 +1,78 @@
+import type { Clock } from '@/utils/clock';
+import { type Cancel, createObservable, type Observable } from '@/utils/observable';
+import { KM_PER_MILE, type Units } from '@/utils/units';
+
+import type { SignReading } from './sign-pipeline';
+
+const MIN_CONFIDENCE = 0.8;
+const CONFIRM_SEC = 1;
+const LIFE_SEC = 600;
+/** A value seen again within this time is the same sign, still in view. */
+const SAME_SIGN_SEC = 5;
+/** Keeps rounding from deciding two frames that are exactly a second apart. */
+const ROUNDING_SEC = 1e-6;
+
+/** The United Kingdom, and the territories and countries that post its kind of sign. */
+const ROUND_MPH_REGIONS = 'GB GG IM JE AI FK KY MS SH TC VG AG DM GD KN LC VC'.split(' ');
+
+/** `value` is as posted, in the sign's own `units`. */
+export type SpeedLimit = SignReading & { units: Units; limitKmh: number };
+
+/** Everything read in one frame. */
+export type FrameReadings = { atSec: number; readings: SignReading[] };
+
+export type LimitTracker = {
+  limit: Observable<SpeedLimit | null>;
+  /** Returns the limit when this frame makes a new sign accepted. */
+  addFrame(frame: FrameReadings): SpeedLimit | null;
+  /** The sign that set the limit does not set it again while it stays in view. */
+  clear(): void;
+};
+
+const agree = (a: SignReading, b: SignReading) => a.value === b.value && a.shape === b.shape;
+
+export function createLimitTracker(clock: Clock, region: string | null): LimitTracker {
+  const limit = createObservable<SpeedLimit | null>(null);
+  const roundUnits = region && ROUND_MPH_REGIONS.includes(region) ? 'mph' : 'kmh';
+  let recent: (SignReading & { atSec: number })[] = [];
+  let inView: { sign: SignReading; atSec: number } | null = null;
+  let cancelExpiry: Cancel | undefined;
+
+  function toLimit(reading: SignReading): SpeedLimit {
+    const units = reading.shape === 'round' ? roundUnits : 'mph';
+    return { ...reading, units, limitKmh: reading.value * (units === 'mph' ? KM_PER_MILE : 1) };
+  }
+
+  function clear() {
+    cancelExpiry?.();
+    limit.set(null);
+  }
+
+  /** Of signs posted together, the lower ones are for lorries, ramps or rain. */
+  function highestConfirmed({ atSec, readings }: FrameReadings): SpeedLimit | undefined {
+    const sure = readings.filter(({ confidence }) => confidence >= MIN_CONFIDENCE);
+    const earlier = recent.filter((seen) => atSec - seen.atSec <= CONFIRM_SEC + ROUNDING_SEC);
+    recent = [...earlier, ...sure.map((reading) => ({ ...reading, atSec }))];
+    return sure
+      .filter((reading) => earlier.some((seen) => agree(seen, reading)))
+      .map(toLimit)
+      .sort((a, b) => b.limitKmh - a.limitKmh)[0];
+  }
+
+  return {
+    limit,
+    clear,
+    addFrame(frame) {
+      const sign = highestConfirmed(frame);
+      if (!sign) return null;
+      const isNew =
+        !inView || !agree(inView.sign, sign) || frame.atSec - inView.atSec > SAME_SIGN_SEC;
+      inView = { sign, atSec: frame.atSec };
+      cancelExpiry?.();
+      cancelExpiry = clock.after(LIFE_SEC, clear);
+      if (!isNew) return null;
+      limit.set(sign);
+      return sign;
+    },
+  };
+}

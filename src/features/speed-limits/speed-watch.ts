@@ -1,0 +1,97 @@
+import type { Core } from '@/features/core';
+import type { Recording } from '@/features/recording/recording.types';
+import { messageOf } from '@/utils/errors';
+import { type Cancel, createObservable, type Observable, watch } from '@/utils/observable';
+import { KMH_PER_MPS } from '@/utils/units';
+
+import type { FrameReaderOptions } from './frame-reader.types';
+import { createLimitTracker, type SpeedLimit } from './limit-tracker';
+import { createSpeedingRule } from './speeding-rule';
+
+/** Just under 6 and 12 frames at 30 fps. The slower pace still sees a sign thrice in a second. */
+const READ_INTERVAL_SEC = 0.19;
+const HOT_READ_INTERVAL_SEC = 0.39;
+const OVERLAY_SEC = 4;
+const NOTICE_ID = 'sign-reading-failed';
+
+export type SpeedWatch = {
+  limit: Observable<SpeedLimit | null>;
+  /** The limit that is being exceeded, for the few seconds of an alert. */
+  alert: Observable<SpeedLimit | null>;
+  clearLimit(): void;
+};
+
+type Needs = Pick<
+  Core,
+  'clock' | 'notices' | 'settings' | 'telemetry' | 'system' | 'sound' | 'region'
+>;
+
+export function createSpeedWatch(
+  { clock, notices, settings, telemetry, system, sound, region }: Needs,
+  recording: Pick<Recording, 'noteSpeedLimit'>,
+  startReading: (options: FrameReaderOptions) => void,
+): SpeedWatch {
+  const tracker = createLimitTracker(clock, region);
+  const judge = createSpeedingRule();
+  const alert = createObservable<SpeedLimit | null>(null);
+  const intervalSec = createObservable(READ_INTERVAL_SEC);
+  let cancelOverlay: Cancel | undefined;
+  let failing = false;
+
+  function note({ limitKmh, confidence }: SpeedLimit, atSec: number, exceeded: boolean) {
+    recording.noteSpeedLimit({ atSec, limitKmh, confidence, exceeded });
+  }
+
+  function endAlert() {
+    cancelOverlay?.();
+    alert.set(null);
+  }
+
+  telemetry.fixes.subscribe(({ atSec, speedMps, trusted }) => {
+    if (!trusted || speedMps === null) return;
+    const { speedAlert, toleranceKmh } = settings.get();
+    const limit = tracker.limit.get();
+    const allowedKmh = limit && speedAlert ? limit.limitKmh + toleranceKmh : Infinity;
+    const verdict = judge(atSec, speedMps * KMH_PER_MPS, allowedKmh);
+    if (limit && verdict.newEpisode) note(limit, atSec, true);
+    if (!verdict.alert) return;
+    alert.set(limit);
+    cancelOverlay = clock.after(OVERLAY_SEC, endAlert);
+    sound.play('speeding').catch(notices.failure('The speed alert could not sound'));
+  });
+
+  watch(system.heat, (heat) => {
+    const hot = heat === 'serious' || heat === 'critical';
+    intervalSec.set(hot ? HOT_READ_INTERVAL_SEC : READ_INTERVAL_SEC);
+  });
+
+  startReading({
+    clock,
+    intervalSec,
+    onFrame(frame) {
+      if (failing) notices.withdraw(NOTICE_ID);
+      failing = false;
+      const accepted = tracker.addFrame(frame);
+      if (accepted) note(accepted, frame.atSec, false);
+    },
+    onError(error) {
+      // Posted once, so that a notice the driver has closed stays closed.
+      if (failing) return;
+      failing = true;
+      notices.post({
+        id: NOTICE_ID,
+        tone: 'warning',
+        text: `Sign reading is off: ${messageOf(error)}`,
+      });
+    },
+  });
+
+  return {
+    limit: tracker.limit,
+    alert,
+    clearLimit() {
+      tracker.clear();
+      endAlert();
+    },
+  };
+}
