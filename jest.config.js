@@ -13,6 +13,8 @@ const ES_MODULE_PACKAGES =
   '(@?react-native|@?expo|standard-navigation|supercluster|kdbush|cheap-ruler|fast-png|iobuffer|@litertjs)';
 
 const shared = {
+  // Looking a global up through Jest's sandbox is slow, and the numeric suites do little else.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/(\\.cache|dist|ios|android|e2e)/'],
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES})`,
@@ -51,7 +53,12 @@ module.exports = {
       displayName: 'rules',
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
       // Compiled for Node rather than Hermes, which keeps native async functions and runs far faster.
-      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', platform: 'web', isServer: true } },
+        ],
+      },
       moduleNameMapper: paths,
     },
     phone('ios', ['**/*.test.tsx', '**/*.phone.test.ts']),

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Overlay, Spacing } from '@/constants/theme';
 import { NextTurn } from '@/features/guidance/next-turn';
 import { useRecording } from '@/features/recording/use-recording';
+import { useSpeedWatch } from '@/features/speed-limits/use-speed-watch';
 import { useCore } from '@/features/use-core';
 import { useLandscape } from '@/hooks/use-landscape';
 import { useObservable } from '@/hooks/use-observable';
@@ -23,16 +24,17 @@ export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
   const { kind } = useObservable(status);
   const landscape = useLandscape();
 
+  useEffect(() => holdAwake(), [holdAwake]);
+
+  // At 0% the speeding alert could not be seen by day.
+  const alerting = useObservable(useSpeedWatch().alert) !== null;
   useEffect(() => {
+    if (alerting) return;
     const dim = (on: boolean): void =>
       void setDimmed(on).catch(notices.failure('The brightness could not be changed'));
-    const release = holdAwake();
     dim(true);
-    return () => {
-      release();
-      dim(false);
-    };
-  }, [holdAwake, notices, setDimmed]);
+    return () => dim(false);
+  }, [alerting, notices, setDimmed]);
 
   useEffect(() => {
     const wasOnTrip = status.get().kind !== 'idle';
