@@ -38,12 +38,13 @@ export function faultsOnDrive(route, options) {
 /**
  * Leaves a route at a seeded point, 45 to 135 degrees to either side, and gives the time from passing
  * 50 m to `offRoute`: by the noisy fixes and by the car's true path. Null when that way out comes
- * near the route again.
+ * near the route again, or runs along it for 80 m and so is no departure.
  */
 export function departure(route, options) {
   const random = seededRandom(options.seed + 1000);
   const driven = route.points.slice(0, 2 + Math.floor(random() * 0.8 * (route.points.length - 2)));
-  if (measureLine(driven).totalM > route.totalM - 100) return null;
+  const leftM = measureLine(driven).totalM;
+  if (leftM > route.totalM - 100) return null;
   const turnDeg = (45 + 90 * random()) * (random() < 0.5 ? -1 : 1);
   const heading = (bearingDeg(driven.at(-2), driven.at(-1)) + turnDeg) * RAD_PER_DEG;
   const far = moved(driven.at(-1), 400 * Math.sin(heading), 400 * Math.cos(heading));
@@ -51,6 +52,8 @@ export function departure(route, options) {
 
   const line = measureLine(route.points);
   const gapM = (at) => Math.min(500, ...edgesNear(line, at, 500).map((edge) => edge.gapM));
+  const onLine = (fix) => fix.trueM > leftM + 80 && gapM(fix.truePlace) < 15;
+  if (fixes.slice(-50).some(onLine)) return null;
   const tail = fixes.slice(-50);
   function passedSec(placeOf) {
     const gapsM = tail.map((fix) => gapM(placeOf(fix)));

@@ -2,11 +2,9 @@ import type { RawFix } from '@/device/location.types';
 import type { Units } from '@/utils/units';
 
 import type { Course } from './course';
+import { HOLE_SEC } from './matching';
 import { advance, estimate, type Progress, startProgress } from './progress';
 import { prompt, SILENT_VOICE, type Voice } from './prompts';
-
-/** The first fix after a longer hole may be placed wrongly, and the second settles it. */
-const HOLE_SEC = 15;
 
 /** All that guidance knows about a drive, and what it has just said. */
 export type Following = { progress: Progress; voice: Voice; spoken: string | null };
@@ -18,6 +16,7 @@ export function startFollowing(...start: Parameters<typeof startProgress>): Foll
 /** Guidance: a pure function of the route, its last state and a fix. */
 export function follow(course: Course, state: Following, fix: RawFix, units: Units): Following {
   const progress = advance(course, state.progress, fix);
+  // The first fix after a hole may be placed wrongly; the second settles it.
   const afterHole = fix.atSec - (state.progress.fixSec ?? fix.atSec) > HOLE_SEC;
   const unsure = progress.basis === 'estimate' || (afterHole && progress.status === 'onRoute');
   if (unsure) return { progress, voice: state.voice, spoken: null };

@@ -111,6 +111,12 @@ describe('choosing a place', () => {
     expect(app.routing.requests).toEqual([]);
   });
 
+  test('fails at once when location is denied', async () => {
+    const app = await launch();
+    app.permissions.set({ ...app.permissions.get(), location: 'denied' });
+    await expect(app.guidance.goTo(MUSEUM)).rejects.toThrow('Navigation needs your location');
+  });
+
   test('needs consent for a route that ends far short', async () => {
     const app = await launch();
     const hut = { ...MUSEUM, name: 'Hut', ...mapPoint(600, 8200) };
@@ -199,6 +205,7 @@ describe('rerouting', () => {
     expect(app.speech.said).toContain('Turn right onto Road 1.');
     expect(app.outlook()).toMatchObject({ status: 'offRoute', rerouting: 'offline' });
     expect(reroutes(app)).toEqual([]);
+    expect(app.speech.said.filter((text) => text.startsWith('Off route'))).toHaveLength(1);
     app.online.set(true);
     await app.drive([0, 1100], [0, 1110]);
     expect(app.outlook().status).toBe('onRoute');

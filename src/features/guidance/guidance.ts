@@ -1,5 +1,6 @@
 import { rememberDestination } from '@/db/destinations';
 import { clearRoute, loadRoute } from '@/db/routes';
+import type { Core } from '@/features/core';
 import type { Fix } from '@/features/telemetry/telemetry.types';
 import { within } from '@/utils/clock';
 import { distanceText } from '@/utils/format';
@@ -28,7 +29,9 @@ export type Guidance = {
 };
 
 /** Takes up the route that was being followed when the app last ran. */
-export async function createGuidance(needs: JourneyNeeds): Promise<Guidance> {
+export async function createGuidance(
+  needs: JourneyNeeds & Pick<Core, 'permissions'>,
+): Promise<Guidance> {
   const { clock, notices, settings, database, telemetry, system, routing, speech } = needs;
   const route = createObservable<Route | null>(null);
   const outlook = createObservable<Outlook | null>(null);
@@ -67,12 +70,14 @@ export async function createGuidance(needs: JourneyNeeds): Promise<Guidance> {
   }
 
   async function position(): Promise<Fix> {
+    if (needs.permissions.status.get().location === 'denied') {
+      throw new Error('Navigation needs your location. Allow it in the system settings.');
+    }
     const cancels = [telemetry.hold('display')];
     const found = new Promise<Fix>((resolve) => {
       cancels.push(watch(telemetry.position, (fix) => fix && resolve(fix)));
     });
-    const message =
-      'There is no GPS position to start from. Check that location is on and allowed.';
+    const message = 'There is no GPS position to start from. Try again under open sky.';
     return within(clock, POSITION_WAIT_SEC, message, found).finally(() => {
       for (const cancel of cancels) cancel();
     });

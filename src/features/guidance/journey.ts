@@ -49,6 +49,7 @@ export function startJourney(
   );
   let savedSec = clock.nowSec();
   let voiceFailed = false;
+  let toldOffline = false;
   let running = true;
 
   const rerouter = createRerouter({
@@ -101,6 +102,10 @@ export function startJourney(
     const { status, away } = following.progress;
     const lost = running && status === 'offRoute' && away && fix.trusted;
     if (lost && system.foreground.get()) rerouter.offRouteAt(originOf(fix));
+    // Once a departure, so that a driver who only listens knows why the directions have stopped.
+    const stranded = status === 'offRoute' && (toldOffline || rerouter.state.get() === 'offline');
+    if (stranded && !toldOffline) say('Off route. A new route needs a connection.');
+    toldOffline = stranded;
   }
 
   function onTick(): void {

@@ -7,6 +7,8 @@ import { clamp, type Edge, edgesNear, type RouteLine } from './route-line';
 export const CORRIDOR_M = 50;
 /** Below this a receiver's heading is noise. */
 export const MOVING_MPS = 2;
+/** After a longer hole in the fixes, the car's place is in real doubt. */
+export const HOLE_SEC = 15;
 
 const FIX_SIGMA_M = 6;
 const SPEED_SIGMA_MPS = 1;
@@ -22,6 +24,11 @@ const DRIFT_SIGMA_M = 25;
 /** Over a hole in the fixes, speed returns to its recent mean in about this time. */
 const CRUISE_SEC = 30;
 const CRUISE_FIXES = 90;
+/** A speed that scatters by less than this is steady. */
+const STEADY_MPS = 1.7;
+/** The error of the mean speed: after one fix, and at best. */
+const FIRST_MEAN_MPS = 3;
+const BEST_MEAN_MPS = 0.3;
 
 // Costs are negative log likelihoods.
 const MISS_COST = 8;
@@ -45,8 +52,9 @@ const SAME_GUESS_M = 15;
 export type Guess = {
   offsetM: number;
   speedMps: number;
-  /** The mean speed over the last `cruiseFixes`. */
+  /** The mean and variance of speed over the last `cruiseFixes`. */
   cruiseMps: number;
+  cruiseVariance: number;
   cruiseFixes: number;
   /** -1 while driving the line backwards. */
   sense: 1 | -1;
@@ -67,6 +75,7 @@ export function guessAt(offsetM: number, sigmaM: number, cost = 0): Guess {
     offsetM,
     speedMps: UNKNOWN_SPEED_MPS,
     cruiseMps: UNKNOWN_SPEED_MPS,
+    cruiseVariance: 0,
     cruiseFixes: 0,
     sense: 1,
     offsetVariance: sigmaM ** 2,
@@ -82,7 +91,7 @@ export function guessAt(offsetM: number, sigmaM: number, cost = 0): Guess {
 /** Where the guess expects the car after `sec`, given the speed that the fix reports. */
 function predict(guess: Guess, sec: number, fix: RawFix): Guess {
   const kept = Math.exp(-sec / CRUISE_SEC);
-  const { cruiseMps, cruiseFixes } = guess;
+  const { cruiseMps, cruiseVariance, cruiseFixes } = guess;
   const excessMps = guess.speedMps - cruiseMps;
   let travelM = cruiseMps * sec + excessMps * CRUISE_SEC * (1 - kept);
   let speedMps = cruiseMps + excessMps * kept;
@@ -107,6 +116,7 @@ function predict(guess: Guess, sec: number, fix: RawFix): Guess {
     offsetM: guess.offsetM + guess.sense * Math.max(-TURNING_MPS, travelM),
     speedMps,
     cruiseMps,
+    cruiseVariance,
     cruiseFixes,
     sense: guess.sense,
     offsetVariance,
@@ -117,6 +127,13 @@ function predict(guess: Guess, sec: number, fix: RawFix): Guess {
     gapM: null,
     cost: guess.cost + (guess.sense < 0 ? BACKWARDS_COST : 0),
   };
+}
+
+/** A sharper expectation after a hole: a car that had kept its speed went on keeping it. */
+function cruising(guess: Guess, sec: number, fix: RawFix): Guess {
+  const meanVariance = FIRST_MEAN_MPS ** 2 / (guess.cruiseFixes + 1) + BEST_MEAN_MPS ** 2;
+  const offsetVariance = guess.offsetVariance + (guess.cruiseVariance + meanVariance) * sec ** 2;
+  return { ...predict(guess, sec, fix), offsetVariance, covariance: 0 };
 }
 
 /** The guess, corrected on the assumption that the fix was made on this edge. */
@@ -152,10 +169,13 @@ function correct(guess: Guess, edge: Edge, fix: RawFix): Guess {
   // A guess that is dragged against its own direction gives way to one that has turned round.
   cost += Math.max(0, -speedMps - SPEED_SIGMA_MPS);
   const cruiseFixes = Math.min(CRUISE_FIXES, guess.cruiseFixes + 1);
+  const cruiseMps = guess.cruiseMps + (speedMps - guess.cruiseMps) / cruiseFixes;
   return {
     offsetM: edge.offsetM + alongM,
     speedMps,
-    cruiseMps: guess.cruiseMps + (speedMps - guess.cruiseMps) / cruiseFixes,
+    cruiseMps,
+    cruiseVariance:
+      guess.cruiseVariance + ((speedMps - cruiseMps) ** 2 - guess.cruiseVariance) / cruiseFixes,
     cruiseFixes,
     sense: guess.sense,
     offsetVariance: guess.offsetVariance * (1 - gain),
@@ -169,8 +189,7 @@ function correct(guess: Guess, edge: Edge, fix: RawFix): Guess {
 }
 
 /** Every way in which a guess can explain the fix, a stray included. */
-function branch(line: RouteLine, guess: Guess, sec: number, fix: RawFix, into: Guess[]): void {
-  const expected = predict(guess, sec, fix);
+function branch(line: RouteLine, guess: Guess, expected: Guess, fix: RawFix, into: Guess[]): void {
   const reachM = 4 * Math.sqrt(expected.offsetVariance) + SAME_GUESS_M;
   // However long the hole, the car has not gone back over it.
   const backM = Math.min(reachM, Math.abs(expected.offsetM - guess.offsetM) + CORRIDOR_M);
@@ -238,13 +257,16 @@ export function match(
   progressM: number,
 ): Guess[] {
   const branches: Guess[] = [];
-  for (const guess of guesses) branch(line, guess, sec, fix, branches);
+  for (const guess of guesses) branch(line, guess, predict(guess, sec, fix), fix, branches);
+  const [leader] = guesses;
+  if (sec > HOLE_SEC && leader.cruiseVariance < STEADY_MPS ** 2) {
+    branch(line, leader, cruising(leader, sec, fix), fix, branches);
+  }
   let kept = prune(branches);
 
-  const [leader] = guesses;
   if (kept[0].cost > POOR_FIT_COST || leader.speedMps < TURNING_MPS) {
-    const sense = leader.sense > 0 ? -1 : 1;
-    branch(line, { ...leader, sense, cost: TURN_ROUND_COST }, sec, fix, kept);
+    const turned: Guess = { ...leader, sense: leader.sense > 0 ? -1 : 1, cost: TURN_ROUND_COST };
+    branch(line, turned, predict(turned, sec, fix), fix, kept);
     kept = prune(kept);
   }
   if (kept[0].gapM === null || kept[0].sense < 0) {

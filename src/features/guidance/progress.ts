@@ -13,6 +13,8 @@ const NOISE_DELAY_SEC = 0.5;
 /** Further from the line than this, going against it may be another road, and must last longer. */
 const BESIDE_M = 15;
 const WRONG_WAY_BESIDE_M = 300;
+/** A longer step backwards is a hop to another part of the line, and starts the count again. */
+const SAME_STRETCH_M = 40;
 
 const START_SIGMA_M = 25;
 /** Progress does not fall back by less than this, so the distance to a turn never flickers. */
@@ -149,7 +151,7 @@ export function advance(line: RouteLine, state: Progress, fix: RawFix): Progress
     away,
   };
   if (best.gapM !== null) {
-    const sameStretch = Math.abs(state.progressM - best.offsetM) < 2 * CORRIDOR_M;
+    const sameStretch = Math.abs(state.progressM - best.offsetM) < SAME_STRETCH_M;
     const turnedAtM = sameStretch ? (state.turnedAtM ?? state.progressM) : best.offsetM;
     return { ...next, basis: 'astray', progressM: best.offsetM, turnedAtM };
   }
