@@ -13,6 +13,7 @@ import type { Observable } from '@/utils/observable';
 import { CAR_PX, CarFace } from './map-faces';
 import { gridPath, scaleBar } from './map-scale';
 import type { MapPin, Pose, SurfaceProps } from './map-surface.types';
+import { OWN_LAYER } from './own-layer';
 import { LINE_PX, strokesOf } from './track-drawing';
 import { TrackStrokes } from './track-strokes';
 import { isInView, panned, toPixel, toPlace, type Viewport, zoomed } from './viewport';
@@ -64,7 +65,11 @@ export function PlainMap({
         </View>
       </GestureDetector>
       <View aria-hidden style={styles.scale}>
-        <ThemedText type="caption2" themeColor="textSecondary" allowFontScaling={false}>
+        <ThemedText
+          type="caption2"
+          themeColor="textSecondary"
+          allowFontScaling={false}
+          style={[styles.length, { backgroundColor: theme.backgroundElement }]}>
           {bar.text}
         </ThemedText>
         <View style={[styles.bar, { width: bar.px, borderColor: theme.textSecondary }]} />
@@ -120,6 +125,7 @@ function Car({ car, viewport }: CarProps): ReactElement | null {
 const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden' },
   scale: { position: 'absolute', left: Spacing.two, bottom: Spacing.two, pointerEvents: 'none' },
+  length: { alignSelf: 'flex-start' },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
   pin: {
     position: 'absolute',
@@ -129,5 +135,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   inert: { pointerEvents: 'none' },
-  car: { position: 'absolute', left: -CAR_PX / 2, top: -CAR_PX / 2, pointerEvents: 'none' },
+  car: {
+    position: 'absolute',
+    left: -CAR_PX / 2,
+    top: -CAR_PX / 2,
+    pointerEvents: 'none',
+    ...OWN_LAYER,
+  },
 });

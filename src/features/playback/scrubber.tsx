@@ -6,6 +6,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE, Radius, Spacing, Target } from '@/constants/theme';
 import { IconFace } from '@/features/map/map-faces';
+import { OWN_LAYER } from '@/features/map/own-layer';
 import { useSize } from '@/features/map/use-size';
 import { useSettings } from '@/features/settings/use-settings';
 import { useTheme } from '@/hooks/use-theme';
@@ -160,6 +161,7 @@ const styles = StyleSheet.create({
     width: NEEDLE_PX,
     borderRadius: Radius.pill,
     pointerEvents: 'none',
+    ...OWN_LAYER,
   },
   times: { flexDirection: 'row', justifyContent: 'space-between' },
 });
