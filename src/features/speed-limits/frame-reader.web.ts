@@ -1,3 +1,4 @@
+import wasmFile from '@litertjs/core/wasm/litert_wasm_compat_internal.wasm';
 import { Asset } from 'expo-asset';
 
 import type { CameraFeed } from '@/device/camera.types';
@@ -8,15 +9,13 @@ import type { WorkerAnswer, WorkerJob } from './frame-worker';
 import { MODEL_FILES } from './model-files';
 import type { SignReading } from './sign-pipeline';
 
-const WASM_FILE = require('@litertjs/core/wasm/litert_wasm_compat_internal.wasm');
-
 const urlOf = (file: number | string) => new URL(Asset.fromModule(file).uri, location.href).href;
 
 /** Gives a function that has the worker read one picture at a time. */
 function startWorker(): (picture: ImageBitmap) => Promise<SignReading[]> {
   const worker = new Worker(new URL('./frame-worker', window.location.href));
   const urls = {
-    wasm: urlOf(WASM_FILE),
+    wasm: urlOf(wasmFile),
     finder: urlOf(MODEL_FILES.finder),
     reader: urlOf(MODEL_FILES.reader),
   };

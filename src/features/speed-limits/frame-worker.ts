@@ -1,5 +1,6 @@
 // The browser's web worker: a picture in, its sign readings out.
 import { loadLiteRt } from '@litertjs/core';
+import moduleFactory from '@litertjs/core/wasm/litert_wasm_compat_internal.js';
 
 import { messageOf } from '@/utils/errors';
 
@@ -19,7 +20,7 @@ let models: Promise<AsyncSignModels> | undefined;
 
 async function load(urls: WorkerJob['urls']): Promise<AsyncSignModels> {
   Object.assign(self, {
-    ModuleFactory: require('@litertjs/core/wasm/litert_wasm_compat_internal.js'),
+    ModuleFactory: moduleFactory,
     // Its routine start-up log goes to standard error; real failures are thrown.
     Module: { locateFile: () => urls.wasm, printErr: console.info },
   });

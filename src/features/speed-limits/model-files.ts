@@ -1,7 +1,5 @@
-import type { SignModelName } from './sign-tensors';
+import finder from '@/assets/models/sign-finder.tflite';
+import reader from '@/assets/models/sign-reader.tflite';
 
 /** For expo-asset. */
-export const MODEL_FILES: Record<SignModelName, number | string> = {
-  finder: require('@/assets/models/sign-finder.tflite'),
-  reader: require('@/assets/models/sign-reader.tflite'),
-};
+export const MODEL_FILES = { finder, reader };
