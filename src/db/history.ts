@@ -33,7 +33,7 @@ export function readClipPage(
 
 export type ClipStart = LatLon & Pick<Clip, 'id' | 'startedAt' | 'utcOffsetMin'>;
 
-export type ClipStarts = { starts: ClipStart[]; withoutPosition: number };
+type ClipStarts = { starts: ClipStart[]; withoutPosition: number };
 
 export async function readClipStarts({ db }: Database): Promise<ClipStarts> {
   const { id, startedAt, utcOffsetMin, startLat, startLon } = clips;

@@ -20,7 +20,7 @@ export type Spot = { key: string; place: LatLon } & (
 );
 
 /** The clips and clusters in a view. */
-export type Clusters = (viewport: Viewport) => Spot[];
+type Clusters = (viewport: Viewport) => Spot[];
 
 export function clusterStarts(starts: ClipStart[]): Clusters {
   const index = new Supercluster<ClipStart>({

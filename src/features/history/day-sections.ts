@@ -1,7 +1,7 @@
 import type { Clip } from '@/db/schema';
 import { clockAt, DAY_FORMAT } from '@/features/playback/clip-time';
 
-export type DaySection = { key: string; title: string; data: Clip[] };
+type DaySection = { key: string; title: string; data: Clip[] };
 
 /** Newest day first. A clip belongs to the day that its own clock showed. */
 export function daySections(clips: Clip[]): DaySection[] {

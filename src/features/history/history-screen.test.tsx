@@ -172,3 +172,11 @@ test('on the map a cluster zooms in, clips from one place are listed, and a sing
   await tapPin('Clip of Sat 14 Mar 2026, 14:01');
   expect(screen.getByTestId('readout-time')).toHaveTextContent('14:01:00');
 });
+
+test('an address of a clip that is gone leads back to History', async () => {
+  await renderApp({ url: '/clip/gone' });
+  await pass(0.5, 0.1);
+  expect(screen.getByText('This clip is gone')).toBeVisible();
+  await press('Back to History');
+  expect(screen.getByText('No clips yet — tap Record to start.')).toBeVisible();
+});

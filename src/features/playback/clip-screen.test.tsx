@@ -273,14 +273,6 @@ test('a corrupt clip can only be deleted, and leads to its recovered footage', a
   expectShown('readout-speed', '40 km/h');
 });
 
-test('an address of a clip that is gone leads back to History', async () => {
-  await renderApp({ url: '/clip/gone' });
-  await pass(0.5, 0.1);
-  expect(screen.getByText('This clip is gone')).toBeVisible();
-  await press('Back to History');
-  expect(screen.getByText('No clips yet — tap Record to start.')).toBeVisible();
-});
-
 test('a recording that starts during playback closes the player before it sets the audio mode', async () => {
   const app = await open(undefined, {}, { audio: true });
   await press('Play');

@@ -10,7 +10,7 @@ const COLUMN_PX = 2;
 /** The top of the curve stands for at least this, so that a crawl does not look like a race. */
 const LOWEST_TOP_MPS = 15;
 
-export type CurveBand = { color: ThemeColor; line: string; area: string };
+type CurveBand = { color: ThemeColor; line: string; area: string };
 
 /** Each column's highest speed, so that a short peak in a long clip still shows. */
 function columnSpeeds(timeline: Timeline, durationSec: number, count: number): (number | null)[] {

@@ -25,7 +25,7 @@ const HALTED_SEC = 0.5;
 /** Just inside a frame, as Android rounds a seek down to the millisecond. */
 const INTO_FRAME_SEC = 0.002;
 
-export type TransportNeeds = {
+type TransportNeeds = {
   durationSec: number;
   clock: Clock;
   openPlayer: OpenPlayer;

@@ -15,7 +15,7 @@ const INTERRUPTIONS: Record<Interruption, string> = {
   shutdown: 'the app was shut down',
 };
 
-export type TripLink = {
+type TripLink = {
   clip: TripClip;
   /** What lies between the two clips. */
   text: string;
