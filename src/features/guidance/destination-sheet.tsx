@@ -1,6 +1,4 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
@@ -10,10 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/icon-button';
 import { ThemedText } from '@/components/themed-text';
-import { CONTENT_WIDTH, Radius, Spacing, Target } from '@/constants/theme';
+import { CONTENT_WIDTH, Spacing, Target } from '@/constants/theme';
 import { useSettings } from '@/features/settings/use-settings';
 import { useLandscape } from '@/hooks/use-landscape';
-import { useTheme } from '@/hooks/use-theme';
 
 import { DestinationList } from './destination-list';
 import { hasFault, noServer } from './routing-error';
@@ -21,27 +18,14 @@ import { RoutingTrouble } from './routing-trouble';
 import type { Place } from './routing.types';
 import { SearchField } from './search-field';
 import { serversOf } from './servers';
+import { SheetBackdrop, SheetGround, SheetHandle } from './sheet-parts';
 import { useChoice } from './use-choice';
 import { usePlaceSearch } from './use-place-search';
 
 const SNAP_POINTS = ['100%'];
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.3}
-      accessible={false}
-      accessibilityRole="none"
-    />
-  );
-}
-
 /** Open while it is mounted. It is dark, as Record is: a white sheet would dazzle at night. */
 export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement {
-  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const landscape = useLandscape();
   const hasServer = serversOf(useSettings()).routingUrl !== '';
@@ -88,14 +72,11 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
       enableDynamicSizing={false}
       snapPoints={SNAP_POINTS}
       // Upright, the recording timer stays in view above the sheet.
-      topInset={insets.top + (landscape ? Spacing.two : Target.driving)}
+      topInset={insets.top + Spacing.two + (landscape ? 0 : Target.min)}
       keyboardBehavior="extend"
-      backdropComponent={Backdrop}
-      backgroundStyle={[
-        styles.ground,
-        { backgroundColor: theme.background, borderColor: theme.border },
-      ]}
-      handleIndicatorStyle={{ backgroundColor: theme.textSecondary }}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetGround}
+      handleComponent={SheetHandle}
       // As one accessible element, the sheet would hide its content from screen readers.
       accessible={false}
       accessibilityRole="none"
@@ -154,12 +135,6 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  ground: {
-    borderRadius: Radius.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    borderWidth: StyleSheet.hairlineWidth,
-  },
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   header: { gap: Spacing.one, paddingBottom: Spacing.two },
