@@ -4,13 +4,13 @@ import { createFixCleaner } from '@/features/telemetry/fix-cleaner';
 import { createGMeter } from '@/features/telemetry/g-meter';
 import { createObservable } from '@/utils/observable';
 
-import { apartM, toLatLon } from '../town/plane';
-import { coarseLine, legBetween, LEGS, legsThrough } from '../town/streets';
-import { TOUR } from '../town/town';
 import { createCar, STEP_SEC } from './car';
 import { followRoutes } from './chauffeur';
 import { roundThrough } from './itinerary';
 import { createSensors } from './sensors';
+import { apartM, toLatLon } from '../town/plane';
+import { coarseLine, legBetween, LEGS, legsThrough } from '../town/streets';
+import { TOUR } from '../town/town';
 
 /** The car with the app's own telemetry rules listening. */
 function setUp() {

@@ -1,6 +1,6 @@
-import { apartM, toPoint } from '../town/plane';
 import { driveTrip, SAMPLE_FRAMES_PER_SEC } from './drive-trip';
 import { TRIP_SCRIPTS } from './trip-scripts';
+import { apartM, toPoint } from '../town/plane';
 
 const clips = TRIP_SCRIPTS.flatMap(driveTrip);
 
