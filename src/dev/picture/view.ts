@@ -33,7 +33,7 @@ export const LIGHTS = {
 } satisfies Record<string, Light>;
 
 export const SIGHT_M = 320;
-export const NEAR_M = 0.8;
+const NEAR_M = 0.8;
 
 const EYE_HEIGHT_M = 1.35;
 /** Of the picture's long side: a view 67° wide, like a phone's main camera. */
