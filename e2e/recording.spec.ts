@@ -81,7 +81,7 @@ test('the release build records with sound, and the clip is there after a reload
 
   await page.reload();
   await page.getByRole('tab', { name: 'History' }).click();
-  await expect(page.getByText('Today')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Clip at/ })).toBeVisible();
   const [file, ...others] = await copyRecordedVideos(page, profile);
   expect(others).toEqual([]);
   expect(

@@ -42,11 +42,12 @@ export function AppStack(): ReactElement {
   );
 }
 
-/** Dark over Record, where a white card would dazzle at night. */
+/** Over Record, a white card would dazzle at night, and one at the top would hide the next turn. */
 function Flashes(): ReactElement {
+  const onRecord = usePathname() === '/';
   return (
-    <FixedScheme value={usePathname() === '/' ? 'dark' : null}>
-      <FlashHost />
+    <FixedScheme value={onRecord ? 'dark' : null}>
+      <FlashHost lowered={onRecord} />
     </FixedScheme>
   );
 }

@@ -12,7 +12,7 @@ const SHOWN_MS = 3500;
 const ERROR_SHOWN_MS = 7000;
 
 /** Shows the latest flashed message above every screen. Touches pass through it. */
-export function FlashHost(): ReactElement | null {
+export function FlashHost({ lowered }: { lowered: boolean }): ReactElement | null {
   const { flashes } = useNotices();
   const { top } = useSafeAreaInsets();
   const [message, setMessage] = useState<Message | null>(null);
@@ -30,7 +30,7 @@ export function FlashHost(): ReactElement | null {
 
   if (!message) return null;
   return (
-    <View style={[styles.layer, { top: top + Spacing.two }]}>
+    <View style={[styles.layer, { top: lowered ? '50%' : top + Spacing.two }]}>
       <View style={styles.raised}>
         <MessageCard {...message} />
       </View>

@@ -35,7 +35,7 @@ function DateAndTime(): ReactElement {
   return (
     <View accessible>
       <OverlayText type="title3">{time.format('HH:mm:ss')}</OverlayText>
-      <OverlayText type="footnote">{time.format('ddd D MMM YYYY')}</OverlayText>
+      <OverlayText type="footnote">{time.format('D MMM YYYY')}</OverlayText>
     </View>
   );
 }
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     gap: Spacing.two,
   },
   card: {

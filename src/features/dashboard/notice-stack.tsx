@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { MessageCard } from '@/components/message-card';
 import { Spacing } from '@/constants/theme';
-import { useRecording } from '@/features/recording/use-recording';
 import { useChangeSettings, useSettings } from '@/features/settings/use-settings';
 import { useNotices } from '@/hooks/use-notices';
 import { useObservable } from '@/hooks/use-observable';
@@ -13,14 +12,9 @@ import { useObservable } from '@/hooks/use-observable';
 export function NoticeStack(): ReactElement {
   const notices = useNotices();
   const standing = useObservable(notices.standing);
-  const recording = useRecording();
-  const status = useObservable(recording.status);
 
   return (
     <ScrollView style={styles.stack} contentContainerStyle={styles.content}>
-      {status.kind === 'interrupted' && !status.resuming && (
-        <Button icon="record" label="Resume recording" onPress={recording.start} />
-      )}
       {standing.map(({ id, text, tone, action }) => (
         <MessageCard key={id} text={text} tone={tone} onClose={() => notices.withdraw(id)}>
           {action && <Button compact look="secondary" label={action.label} onPress={action.run} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/button';
 import { Overlay, Radius, Spacing } from '@/constants/theme';
 import type { RecordingStatus } from '@/features/recording/recording.types';
 import { useRecording } from '@/features/recording/use-recording';
@@ -20,10 +21,17 @@ export const STATUS_WORDS: Record<RecordingStatus['kind'], string> = {
   interrupted: 'Interrupted',
 };
 
-/** The red dot and the timer show only while the camera has confirmed a clip. */
+/**
+ * The red dot and the timer show only while the camera has confirmed a clip. A trip that waits for
+ * the driver shows its button in their place.
+ */
 export function TripTimer(): ReactElement {
-  const status = useObservable(useRecording().status);
+  const recording = useRecording();
+  const status = useObservable(recording.status);
   useAnnouncement(status.kind === 'recording' ? STATUS_WORDS.recording : null);
+  if (status.kind === 'interrupted' && !status.resuming) {
+    return <Button icon="record" label="Resume recording" onPress={recording.start} />;
+  }
   return (
     <View style={styles.pill}>
       {status.kind === 'recording' ? (
