@@ -4,8 +4,9 @@ import './fake-phone';
 import { cleanUpFakes, resetFakes } from './reset';
 
 jest.mock('../modules/ffmpeg-runner', () => jest.requireActual('./fakes/ffmpeg-runner'));
-// Expo's preset mocks this package too, and would hide the fake.
+// Expo's preset mocks these too, and would hide the fakes.
 jest.unmock('expo-file-system');
+jest.unmock('expo-file-system/legacy');
 
 beforeEach(resetFakes);
 afterAll(cleanUpFakes);

@@ -44,9 +44,10 @@ export async function startCore(devices: Devices, notices: Notices): Promise<Sta
   );
 
   const awake = createHolds();
-  awake.held.subscribe((held) =>
-    display.setAwake(held).catch(notices.failure('The screen may not stay awake')),
-  );
+  const applyAwake = (): Promise<void> =>
+    display.setAwake(awake.held.get()).catch(notices.failure('The screen may not stay awake'));
+  awake.held.subscribe(applyAwake);
+  system.foreground.subscribe((foreground) => foreground && awake.held.get() && applyAwake());
 
   const core: Core = {
     camera,

@@ -165,3 +165,12 @@ test('a snapshot is moved out of the temporary folder, and the take goes on', as
   await camera.takePhoto('snapshots/a/1.jpg');
   expect([existsSync(fakeDisk.media('snapshots/a/1.jpg')), ends]).toEqual([true, []]);
 });
+
+test('it records again after the system has rebuilt the screen', async () => {
+  await camera.open(PLAIN);
+  await camera.close();
+  fakeCamera.rebuildActivity();
+  await camera.open(PLAIN);
+  await roll();
+  expect(fakeCamera.takes).toHaveLength(1);
+});

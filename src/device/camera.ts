@@ -126,6 +126,10 @@ export function createCamera(_files: MediaFiles): Camera {
       live = null;
       rotation.stop();
       await session?.stop();
+      if (Platform.OS !== 'android') return;
+      // An Android session dies for good with its activity, which the system may rebuild at any pause.
+      session?.dispose();
+      session = null;
     },
 
     async prepare(path, maxSec) {

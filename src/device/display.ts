@@ -24,7 +24,11 @@ export function createDisplay(): Display {
   let restore: (() => Promise<void>) | null = null;
   return {
     setAwake: (awake) =>
-      queue(() => (awake ? activateKeepAwakeAsync(AWAKE_TAG) : deactivateKeepAwake(AWAKE_TAG))),
+      queue(async () => {
+        // Android flags its window only on the first tag, and the window may be a new one.
+        await deactivateKeepAwake(AWAKE_TAG);
+        if (awake) await activateKeepAwakeAsync(AWAKE_TAG);
+      }),
     setDimmed: (dimmed) =>
       queue(async () => {
         if (dimmed) {

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import { excludeFromBackup } from './backup';
 import type { MediaFiles } from './files.types';
@@ -54,6 +55,7 @@ export async function openMediaFiles(onError: (error: unknown) => void): Promise
         ? directory.listAsRecords().map(({ uri }) => Paths.basename(uri))
         : [];
     },
-    freeBytes: async () => Paths.availableDiskSpace ?? null,
+    // Unlike `Paths.availableDiskSpace`, this counts what iOS would purge to make room.
+    freeBytes: getFreeDiskStorageAsync,
   };
 }

@@ -15,7 +15,7 @@ beforeEachTest(() => {
   removeRoot();
   fakeDisk.root = fs.mkdtempSync(path.join(tmpdir(), 'dash cam é-'));
   for (const name of ['Documents', 'Caches']) fs.mkdirSync(path.join(fakeDisk.root, name));
-  /** iOS can answer null. */
+
   fakeDisk.freeBytes = 100e9;
   /** The bare path of a file in the app's media folder. */
   fakeDisk.media = (relative) => path.join(fakeDisk.root, 'Documents/media', relative);
@@ -98,9 +98,7 @@ export const Paths = {
   get cache() {
     return inRoot('Caches');
   },
-  get availableDiskSpace() {
-    return fakeDisk.freeBytes;
-  },
+
   basename: (uri) => path.basename(fileURLToPath(uri)),
   info(uri) {
     const stat = statOf(fileURLToPath(uri));

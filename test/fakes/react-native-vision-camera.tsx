@@ -50,6 +50,7 @@ beforeEachTest(() => {
       );
       fakeCamera.recorder?.cutOff();
     },
+    rebuildActivity: () => void (fakeCamera.session.destroyed = !ios),
     fillDisk: () =>
       fakeCamera.recorder.finish(new Error(ios ? 'Disk Full' : 'ERROR_INSUFFICIENT_STORAGE')),
   });
@@ -163,7 +164,10 @@ function createSession() {
         options,
       });
     },
-    start: async () => void (session.isRunning = true),
+    /** On Android, a session whose activity was destroyed never runs again. */
+    destroyed: false,
+    dispose: () => void (session.destroyed = true),
+    start: async () => void (session.isRunning = !session.destroyed),
     async stop() {
       session.isRunning = false;
       fakeCamera.recorder?.cutOff();

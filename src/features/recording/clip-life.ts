@@ -7,12 +7,9 @@ import { videoPath } from '@/features/storage/media-paths';
 import { messageOf } from '@/utils/errors';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import { ClipLog } from './clip-log';
+import { ClipLog, inThousandths } from './clip-log';
 import type { Journal } from './journal';
 import type { Interruption } from './recording.types';
-
-/** Samples in a gap this short go to the clip before it, and the way driven to the clip after. */
-const BRIDGED_GAP_SEC = 3;
 
 /** One press of Record, resumes included. */
 export type Trip = { id: string; firstStartSec?: number; lastClip?: ClipLog };
@@ -41,7 +38,13 @@ type Needs = FootageNeeds &
 
 /** From the last picture, not from the finish callback: closing the file is part of the gap. */
 function measureGap({ follower, startSec, row }: ClipLog): void {
-  follower?.set({ gapSec: Math.max(0, -follower.tSec(startSec + (row.durationSec ?? 0))) });
+  if (!follower) return;
+  // The monotonic clock stands still while the phone sleeps, as it may during an interruption.
+  const apartSec =
+    row.endReason === 'interruption'
+      ? (Date.parse(follower.row.startedAt) - Date.parse(row.startedAt)) / 1000
+      : follower.startSec - startSec;
+  follower.set({ gapSec: Math.max(0, inThousandths(apartSec - (row.durationSec ?? 0))) });
 }
 
 export function createClipLife(needs: Needs): ClipLife {
@@ -103,8 +106,7 @@ export function createClipLife(needs: Needs): ClipLife {
     begin(trip, log) {
       const nowSec = clock.nowSec();
       const before = trip.lastClip;
-      log.unbrokenSinceSec =
-        before && nowSec <= before.acceptsUntilSec ? before.unbrokenSinceSec : nowSec;
+      log.unbrokenSinceSec = before?.reaches(nowSec) ? before.unbrokenSinceSec : nowSec;
       trip.firstStartSec ??= nowSec;
       trip.lastClip = log;
       journal.begin(log, nowSec);
@@ -114,10 +116,9 @@ export function createClipLife(needs: Needs): ClipLife {
     },
 
     end(log, ending, atSec) {
-      const tripGoesOn = ending.reason === 'length' || ending.reason === 'interruption';
       const durationSec = Math.max(0, log.tSec(atSec));
       log.endSec = atSec;
-      log.acceptsUntilSec = atSec + (tripGoesOn ? BRIDGED_GAP_SEC : 0);
+
       log.set({
         state: 'finalizing',
         durationSec,

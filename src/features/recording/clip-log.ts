@@ -2,12 +2,16 @@ import { addClipRows, changeClip, type ClipRows, noRows, putClip } from '@/db/cl
 import type { Queries } from '@/db/database';
 import type { NewClip } from '@/db/schema';
 
+export const inThousandths = (value: number): number => Math.round(value * 1000) / 1000;
+
+/** Samples in a gap this short go to the clip before it, and the way driven to the clip after. */
+const BRIDGED_GAP_SEC = 3;
+
 /** A clip while it is being recorded: its row, and what of it has yet to reach the database. */
 export class ClipLog {
   startSec = Infinity;
   endSec = Infinity;
-  /** Samples up to this moment are the clip's own. */
-  acceptsUntilSec = Infinity;
+
   /** The start of the first clip that leads up to this one without a break. */
   unbrokenSinceSec = Infinity;
   /** The trip's next clip, once it has begun. */
@@ -24,9 +28,14 @@ export class ClipLog {
     Object.assign(this.changed, change);
   }
 
-  /** In whole milliseconds. */
   tSec(atSec: number): number {
-    return Math.round((atSec - this.startSec) * 1000) / 1000;
+    return inThousandths(atSec - this.startSec);
+  }
+
+  /** Whether the clip was still running at `atSec`, or had ended within `gapSec` on a trip that goes on. */
+  reaches(atSec: number, gapSec = BRIDGED_GAP_SEC): boolean {
+    const tripGoesOn = this.row.endReason === 'length' || this.row.endReason === 'interruption';
+    return atSec <= this.endSec + (tripGoesOn ? gapSec : 0);
   }
 
   get isDirty(): boolean {

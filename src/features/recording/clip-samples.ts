@@ -1,10 +1,9 @@
 import type { Core } from '@/features/core';
+import { PROTECTED_SPAN_SEC } from '@/features/storage/protection';
 
-import type { ClipLog } from './clip-log';
+import { type ClipLog, inThousandths } from './clip-log';
 import type { Journal } from './journal';
 import type { Recording } from './recording.types';
-
-const inThousandths = (value: number): number => Math.round(value * 1000) / 1000;
 
 /** Files each sample under the clip that its timestamp lies in, whenever it arrives. */
 export function fileSamples(
@@ -43,7 +42,8 @@ export function fileSamples(
   });
 
   telemetry.gEvents.subscribe(({ atSec, id, kind, peakG }) => {
-    const log = journal.logAt(atSec);
+    // An impact during an interruption is evidence too, so it stays with the clip before.
+    const log = journal.logAt(atSec, kind === 'impact' ? PROTECTED_SPAN_SEC : undefined);
     log?.unsaved.gEvents.push({ id, kind, peakG, clipId: log.row.id, tSec: log.tSec(atSec) });
     if (kind === 'impact') void journal.flush();
   });

@@ -20,8 +20,8 @@ export type Journal = {
   discard(log: ClipLog): Promise<void>;
   /** The clip takes the samples from `atSec` on. */
   begin(log: ClipLog, atSec: number): void;
-  /** The clip that a moment belongs to. */
-  logAt(atSec: number): ClipLog | undefined;
+  /** The clip that a moment belongs to; see `ClipLog.reaches`. */
+  logAt(atSec: number, gapSec?: number): ClipLog | undefined;
   /** Never rejects: what cannot be written is kept for the next try, and the driver is told. */
   flush(): Promise<void>;
 };
@@ -137,10 +137,10 @@ export function createJournal({
       });
       void flush();
     },
-    logAt(atSec) {
+    logAt(atSec, gapSec) {
       let latest: ClipLog | undefined;
       for (const log of logs) if (log.startSec <= atSec) latest = log;
-      return latest && atSec <= latest.acceptsUntilSec ? latest : undefined;
+      return latest?.reaches(atSec, gapSec) ? latest : undefined;
     },
   };
 }

@@ -223,3 +223,41 @@ describe('heat', () => {
     expect(noticesOf(rig)).toEqual([]);
   });
 });
+
+test('sound that two faults took away returns at the next clip', async () => {
+  const rig = await after10s({ settings: { audio: true } });
+  for (let fault = 0; fault < 2; fault++) {
+    rig.camera.lost.emit(new Error('lost'));
+    await rig.clock.advance(2);
+  }
+  await rig.clock.advance(65);
+  expect((await clipsOf(rig)).map((clip) => clip.hasAudio)).toEqual([true, true, false, true]);
+});
+
+test('a call that holds the camera past the last try is followed by a resume', async () => {
+  const rig = await after10s({
+    devices: ({ camera, system }) => ({
+      camera: {
+        ...camera,
+        prepare: (...args) =>
+          system.inCall.get() ? Promise.reject(new Error('in use')) : camera.prepare(...args),
+      },
+    }),
+  });
+  rig.inCall.set(true);
+  await rig.clock.advance(120);
+  expect(statusOf(rig)).toMatchObject({ kind: 'interrupted', resuming: false });
+  rig.inCall.set(false);
+  await rig.clock.advance(1);
+  expect(statusOf(rig).kind).toBe('recording');
+});
+
+test('a break counts the time that the phone slept', async () => {
+  const rig = await after10s();
+  rig.foreground.set(false);
+  await rig.clock.advance(8);
+  rig.clock.setWallClock(rig.clock.epochMs() + 1_800_000);
+  rig.foreground.set(true);
+  await rig.clock.advance(1);
+  expect((await clipsOf(rig))[1].gapSec).toBe(1808);
+});

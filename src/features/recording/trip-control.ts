@@ -9,12 +9,11 @@ import { type Pause, pauseAfter, pauseMessage } from './pause';
 import type { RecordingStatus } from './recording.types';
 import type { RoomWatch } from './room-watch';
 
-/** A clip that lasts this long shows that the camera works again. */
+/** Recording for this long after a resume shows that the camera works again. */
 const HEALTHY_SEC = 30;
 /** A busy microphone can fail the whole camera, so after this many faults it is left out. */
 const FAULTS_BEFORE_SILENCE = 2;
 const NOTICE_ID = 'interruption';
-const RESUMED_NOTICE_SEC = 20;
 
 type Needs = Omit<RunNeeds, 'wantedConfig' | 'hasRoom' | 'onClip' | 'onEnding'> &
   Pick<Core, 'newId' | 'permissions' | 'sound' | 'system'> & { checkRoom: RoomWatch };
@@ -106,7 +105,6 @@ export function createTripControl(needs: Needs): TripControl {
   }
 
   function onRunDone(ending: Ending): void {
-    if (run?.clip && ending.reason === 'length') faults = 0;
     // Closing and opening again is what revives a frozen camera.
     if (ending.reason === 'interruption' && (ending.by === 'camera' || ending.by === 'stall'))
       void keeper.close();
@@ -119,7 +117,6 @@ export function createTripControl(needs: Needs): TripControl {
   }
 
   function beginPause({ by, cause }: Extract<Ending, { reason: 'interruption' }>): void {
-    if (run?.clip && clock.nowSec() - run.clip.log.startSec >= HEALTHY_SEC) faults = 0;
     pause = pauseAfter(by, settings.get().autoResume, faults);
     if (cause) faults++;
     // A retry that fails again is no news, unless it was the last.
@@ -131,7 +128,10 @@ export function createTripControl(needs: Needs): TripControl {
   function resume(): void {
     if (!pause || !system.foreground.get()) return;
     pause = null;
-    setTimer(RESUMED_NOTICE_SEC, () => notices.withdraw(NOTICE_ID));
+    setTimer(HEALTHY_SEC, () => {
+      if (run?.clip) faults = 0;
+      notices.withdraw(NOTICE_ID);
+    });
     advance();
   }
 
@@ -154,19 +154,21 @@ export function createTripControl(needs: Needs): TripControl {
     await life.settled();
   }
 
+  /** What held the camera is gone, so tries that have run out begin afresh. */
+  function onWayClear(): void {
+    if (!pause || !(pause.resuming || settings.get().autoResume)) return;
+    faults = 0;
+    resume();
+  }
+
   system.foreground.subscribe((foreground) => {
-    if (!foreground) {
-      interrupt({ reason: 'interruption', by: 'background' });
-      system.withBackgroundTime(allSaved).catch(notices.failure('Saving in the background failed'));
-    } else if (pause?.resuming || (pause && settings.get().autoResume)) {
-      faults = 0;
-      resume();
-    }
+    if (foreground) return onWayClear();
+    interrupt({ reason: 'interruption', by: 'background' });
+    system.withBackgroundTime(allSaved).catch(notices.failure('Saving in the background failed'));
   });
-  system.inCall.subscribe((inCall) => {
-    if (inCall) interrupt({ reason: 'interruption', by: 'call' });
-    else if (pause?.by === 'call' && pause.resuming) resume();
-  });
+  system.inCall.subscribe((inCall) =>
+    inCall ? interrupt({ reason: 'interruption', by: 'call' }) : onWayClear(),
+  );
   camera.lost.subscribe((cause) => interrupt({ reason: 'interruption', by: 'camera', cause }));
   overheated.subscribe((hot) => {
     if (hot && run && run.config.resolution !== 'low')

@@ -26,7 +26,9 @@ test('an impact in the gap protects both sides, and is kept with the clip before
   await rig.clock.advance(140);
   await rig.recording.stop();
   expect(await flagsOf(rig)).toBe('01100');
-  expect(await rowsOf(rig, gEvents)).toMatchObject([{ clipId: (await clipsOf(rig))[1].id, tSec: 60.2 }]);
+  expect(await rowsOf(rig, gEvents)).toMatchObject([
+    { clipId: (await clipsOf(rig))[1].id, tSec: 60.2 },
+  ]);
 });
 
 test('an impact while the trip is interrupted protects the clips on both sides of the break', async () => {
@@ -39,6 +41,9 @@ test('an impact while the trip is interrupted protects the clips on both sides o
   await rig.recording.start();
   await rig.clock.advance(70);
   expect(await flagsOf(rig)).toBe('0110');
+  expect(await rowsOf(rig, gEvents)).toMatchObject([
+    { clipId: (await clipsOf(rig))[1].id, tSec: 70 },
+  ]);
 });
 
 test('Protect does the same without stopping, and is on disk when it answers', async () => {
@@ -70,27 +75,40 @@ test('a wall clock that jumps does not hide the clip before', async () => {
 test.each([
   [30, true],
   [61, false],
-])('a clip that starts after a relaunch %i s later: protected is %s', async (laterSec, expected) => {
-  const sql = nodeSqlDriver();
-  const before = await rolling({ devices: () => ({ sql }) });
-  await before.clock.advance(5);
-  crash(before);
-  await before.clock.advance(0);
+])(
+  'a clip that starts after a relaunch %i s later: protected is %s',
+  async (laterSec, expected) => {
+    const sql = nodeSqlDriver();
+    const before = await rolling({ devices: () => ({ sql }) });
+    await before.clock.advance(5);
+    crash(before);
+    await before.clock.advance(0);
 
-  const clock = createManualClock(before.clock.epochMs() + laterSec * 1000);
-  const after = await rolling({ clock, disk: before.disk, devices: () => ({ sql }) });
-  expect((await clipsOf(after)).at(-1)).toMatchObject({ state: 'recording', protected: expected });
-});
+    const clock = createManualClock(before.clock.epochMs() + laterSec * 1000);
+    const after = await rolling({ clock, disk: before.disk, devices: () => ({ sql }) });
+    expect((await clipsOf(after)).at(-1)).toMatchObject({
+      state: 'recording',
+      protected: expected,
+    });
+  },
+);
 
 test('protection that cannot be written is shown, and written as soon as it can be', async () => {
   let broken = false;
   const rig = await rolling({
-    devices: ({ sql }) => ({ sql: { ...sql, exec: (text) => (broken ? Promise.reject(new Error('I/O error')) : sql.exec(text)) } }),
+    devices: ({ sql }) => ({
+      sql: {
+        ...sql,
+        exec: (text) => (broken ? Promise.reject(new Error('I/O error')) : sql.exec(text)),
+      },
+    }),
   });
   await rig.clock.advance(70);
   broken = true;
   await rig.recording.protect();
-  expect(noticesOf(rig)).toContain('Protection is not saved yet: I/O error. Nothing is recycled until it is.');
+  expect(noticesOf(rig)).toContain(
+    'Protection is not saved yet: I/O error. Nothing is recycled until it is.',
+  );
   expect(rig.flashes).toEqual([]);
   broken = false;
   await rig.clock.advance(3);

@@ -36,11 +36,16 @@ export function createRecycler({
   const minFreeBytes = (): number => settings.get().minFreeGB * BYTES_PER_GB;
   const freeOf = (summary: StorageSummary): number => summary.freeBytes ?? Infinity;
 
+  const mostFreeOf = (summary: StorageSummary): number =>
+    freeOf(summary) + summary.clipBytes - summary.protectedBytes;
+
   async function recycle(recording: boolean): Promise<StorageSummary> {
     let summary = await library.summary();
     const passedOver: string[] = [];
     while (settings.get().recycle) {
-      const shortOfSpace = freeOf(summary) < minFreeBytes();
+      // Where even all the clips would not make room, recording stops anyway and they are kept.
+      const wouldHelp = mostFreeOf(summary) >= minFreeBytes() || protection.isActive();
+      const shortOfSpace = freeOf(summary) < minFreeBytes() && wouldHelp;
       if (!shortOfSpace && summary.clipBytes <= capBytes()) break;
 
       const newest = recording || !shortOfSpace ? await newestSavedClip(database) : undefined;
@@ -78,9 +83,9 @@ export function createRecycler({
     // Protected clips past the cap mean that every clip that could go has gone.
     if (free < minFreeBytes() || summary.protectedBytes > capBytes())
       return protection.isActive() ? 'low' : 'full';
-    const reclaimable = summary.clipBytes - summary.protectedBytes;
+
     const nearlyFull =
-      free + reclaimable < minFreeBytes() + aheadBytes ||
+      mostFreeOf(summary) < minFreeBytes() + aheadBytes ||
       summary.protectedBytes > capBytes() * WARN_AT_CAP_SHARE;
     return nearlyFull ? 'low' : 'enough';
   }

@@ -1,0 +1,3 @@
+import { fakeDisk } from './expo-file-system';
+
+export const getFreeDiskStorageAsync = async () => fakeDisk.freeBytes;
