@@ -52,7 +52,7 @@ const scaleText = (page, scale) =>
  * Checks what is on screen at each size, in both themes and with large text, and leaves a
  * screenshot of each in `.cache/screens`.
  */
-export async function checkScreen(page, name) {
+export async function checkScreen(page, name, checkLayout) {
   for (const [colorScheme, scale] of [
     ['dark', 1.3],
     ['light', 1],
@@ -63,6 +63,7 @@ export async function checkScreen(page, name) {
       await page.waitForTimeout(400);
       await scaleText(page, scale);
       await expect.poll(() => awkwardControls(page), { message: name }).toEqual([]);
+      await checkLayout?.(page);
       await page.screenshot({
         path: cachePath('screens', `${name}-${colorScheme}-${size.width}.png`),
       });

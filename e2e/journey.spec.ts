@@ -11,6 +11,18 @@ test.afterAll(() => server?.stop());
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+/** A driver's thumb must never land on two controls. */
+async function expectControlsApart(page) {
+  const names = /^(Navigate|Hide map|Dim the|Take a|Stop rec|Protect this|End route|Mute)/;
+  const boxes = await page
+    .getByRole('button', { name: names })
+    .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
+  expect(boxes).toHaveLength(8);
+  const overlaps = (a, b) =>
+    a !== b && a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+  expect(boxes.filter((a) => boxes.some((b) => overlaps(a, b)))).toEqual([]);
+}
+
 test('a commute, a crash and a claim, with every screen checked on the way', async ({
   page,
   demoUrl,
@@ -31,7 +43,7 @@ test('a commute, a crash and a claim, with every screen checked on the way', asy
   await page.getByRole('searchbox').fill('hotel');
   await page.getByRole('button', { name: /Hotel/ }).first().click();
   await expect(page.getByRole('region', { name: 'Guidance' })).toBeVisible();
-  await checkScreen(page, 'record-guided');
+  await checkScreen(page, 'record-guided', expectControlsApart);
   await button(page, 'Dim the screen').click();
   await checkScreen(page, 'record-dimmed');
   await button(page, 'Wake the screen').click();
@@ -39,7 +51,7 @@ test('a commute, a crash and a claim, with every screen checked on the way', asy
   await page.evaluate(() => window.dashcam.demo.crash());
   await expect(page.getByText(/^Impact detected/)).toBeVisible({ timeout: 90_000 });
   await button(page, 'Take a snapshot').click();
-  await checkScreen(page, 'record-impact');
+  await checkScreen(page, 'record-impact', expectControlsApart);
   await stopRecording(page);
 
   await openTab(page, 'History');

@@ -50,6 +50,7 @@ export function createTripControl(needs: Needs): TripControl {
   let run: ClipRun | null = null;
   let pause: Pause | null = null;
   let faults = 0;
+  let tripsSaving = 0;
   let cancelTimer: Cancel | undefined;
 
   function wantedConfig(): CameraConfig {
@@ -66,7 +67,7 @@ export function createTripControl(needs: Needs): TripControl {
   }
 
   function currentStatus(): RecordingStatus {
-    if (!trip) return { kind: run ? 'stopping' : 'idle' };
+    if (!trip) return { kind: run || tripsSaving > 0 ? 'stopping' : 'idle' };
     if (pause) return { kind: 'interrupted', by: pause.by, resuming: pause.resuming };
     if (!run?.clip || run.ending) return { kind: 'starting' };
     const { log, maxSec } = run.clip;
@@ -190,12 +191,15 @@ export function createTripControl(needs: Needs): TripControl {
       notices.withdraw(NOTICE_ID);
       advance();
     },
-    finish(reason) {
+    async finish(reason) {
       if (trip && reason === 'storage') soundAlarm();
       endTrip();
+      tripsSaving++;
       run?.end({ reason });
       advance();
-      return allSaved();
+      await allSaved();
+      tripsSaving--;
+      advance();
     },
   };
 }
