@@ -1,7 +1,7 @@
 import type { Core } from '@/features/core';
 import type { Cancel } from '@/utils/observable';
 
-export const STALL_SEC = 5;
+const STALL_SEC = 5;
 
 /** Calls `onStall` once the file has not grown in five looks, a second apart. */
 export function watchGrowth(
