@@ -10,7 +10,7 @@ const fakes = Object.fromEntries(
 );
 
 const ES_MODULE_PACKAGES =
-  '(@?react-native|@?expo|standard-navigation|supercluster|kdbush|cheap-ruler|@litertjs)';
+  '(@?react-native|@?expo|standard-navigation|supercluster|kdbush|@litertjs)';
 
 const shared = {
   // Looking a global up through Jest's sandbox is slow, and the numeric suites do little else.
