@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { fakePhone } from '#test/fake-phone';
 import { fakeAccelerometer } from '#test/fakes/expo-sensors';
 import { systemClock } from '@/utils/clock';
 
@@ -33,6 +34,20 @@ test('it asks for more than 50 samples a second, and stops when cancelled', () =
   const { cancel } = watch();
   expect(fakeAccelerometer.intervalMs).toBeLessThan(20);
   cancel();
+  expect(fakeAccelerometer.listeners.size).toBe(0);
+});
+
+test('samples go on after the system has rebuilt the interface, until it is cancelled', () => {
+  const { samples, cancel } = watch();
+  fakePhone.leave();
+  fakeAccelerometer.destroyActivity();
+  fakePhone.comeBack();
+  fakeAccelerometer.emitG();
+  expect(samples).toHaveLength(1);
+
+  cancel();
+  fakePhone.leave();
+  fakePhone.comeBack();
   expect(fakeAccelerometer.listeners.size).toBe(0);
 });
 

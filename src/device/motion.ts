@@ -1,5 +1,5 @@
 import { Accelerometer } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Clock } from '@/utils/clock';
 
@@ -17,13 +17,24 @@ export function createMotionSource(clock: Clock): MotionSource {
     watch(onSample, onError) {
       const timeOf = createSensorTime(clock);
       Accelerometer.setUpdateInterval(INTERVAL_MS);
-      const subscription = Accelerometer.addListener(({ x, y, z, timestamp }) =>
-        onSample({ atSec: timeOf(timestamp), x: x * scale, y: y * scale, z: z * scale }),
-      );
+      const listen = () =>
+        Accelerometer.addListener(({ x, y, z, timestamp }) =>
+          onSample({ atSec: timeOf(timestamp), x: x * scale, y: y * scale, z: z * scale }),
+        );
+      let subscription = listen();
+      // Android's sensor stops for good with its activity, which the system may rebuild at any pause.
+      const returns = AppState.addEventListener('change', (state) => {
+        if (Platform.OS !== 'android' || state !== 'active') return;
+        subscription.remove();
+        subscription = listen();
+      });
       Accelerometer.isAvailableAsync().then((available) => {
         if (!available) onError(new Error('This phone has no accelerometer'));
       }, onError);
-      return () => subscription.remove();
+      return () => {
+        returns.remove();
+        subscription.remove();
+      };
     },
   };
 }

@@ -10,9 +10,16 @@ export const fakeAccelerometer = {
   available: true,
   intervalMs: 100,
   listeners: new Set(),
+  observing: false,
+
+  /** Android's sensor then stays off, until a first listener is added again. */
+  destroyActivity() {
+    if (Platform.OS === 'android') this.observing = false;
+  },
 
   /** Takes m/s² with gravity, lying face up being z = +9.81; each platform gets its own form. */
   emit({ x, y, z, ageSec = 0 }) {
+    if (!this.observing) return;
     const scale = (Platform.OS === 'ios' ? -1 : 1) / STANDARD_GRAVITY_MPS2;
     const timestamp = UPTIME_SEC + performance.now() / 1000 - ageSec;
     for (const listener of [...this.listeners]) {
@@ -27,7 +34,7 @@ export const fakeAccelerometer = {
 };
 
 beforeEachTest(() => {
-  Object.assign(fakeAccelerometer, { available: true, intervalMs: 100 });
+  Object.assign(fakeAccelerometer, { available: true, intervalMs: 100, observing: false });
   fakeAccelerometer.listeners.clear();
 });
 
@@ -37,6 +44,7 @@ export const Accelerometer = {
     fakeAccelerometer.intervalMs = intervalMs;
   },
   addListener(listener) {
+    if (!fakeAccelerometer.listeners.size) fakeAccelerometer.observing = true;
     fakeAccelerometer.listeners.add(listener);
     return { remove: () => void fakeAccelerometer.listeners.delete(listener) };
   },
