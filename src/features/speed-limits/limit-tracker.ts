@@ -27,6 +27,8 @@ export type LimitTracker = {
   addFrame(frame: FrameReadings): SpeedLimit | null;
   /** The sign that set the limit does not set it again while it stays in view. */
   clear(): void;
+  /** Counts the time that the phone slept, which its timers and monotonic clock leave out. */
+  wake(): void;
 };
 
 const agree = (a: SignReading, b: SignReading) => a.value === b.value && a.shape === b.shape;
@@ -35,7 +37,7 @@ export function createLimitTracker(clock: Clock, region: string | null): LimitTr
   const limit = createObservable<SpeedLimit | null>(null);
   const roundUnits = region && ROUND_MPH_REGIONS.includes(region) ? 'mph' : 'kmh';
   let recent: (SignReading & { atSec: number })[] = [];
-  let inView: { sign: SignReading; atSec: number } | null = null;
+  let inView: { sign: SignReading; atSec: number; epochMs: number } | null = null;
   let cancelExpiry: Cancel | undefined;
 
   function toLimit(reading: SignReading): SpeedLimit {
@@ -46,6 +48,12 @@ export function createLimitTracker(clock: Clock, region: string | null): LimitTr
   function clear() {
     cancelExpiry?.();
     limit.set(null);
+  }
+
+  function expireIn(sec: number) {
+    cancelExpiry?.();
+    if (sec > 0) cancelExpiry = clock.after(sec, clear);
+    else clear();
   }
 
   /** Of signs posted together, the lower ones are for lorries, ramps or rain. */
@@ -62,14 +70,18 @@ export function createLimitTracker(clock: Clock, region: string | null): LimitTr
   return {
     limit,
     clear,
+    wake() {
+      if (!inView) return;
+      const wallAgeSec = (clock.epochMs() - inView.epochMs) / 1000;
+      expireIn(LIFE_SEC - Math.max(wallAgeSec, clock.nowSec() - inView.atSec));
+    },
     addFrame(frame) {
       const sign = highestConfirmed(frame);
       if (!sign) return null;
       const isNew =
         !inView || !agree(inView.sign, sign) || frame.atSec - inView.atSec > SAME_SIGN_SEC;
-      inView = { sign, atSec: frame.atSec };
-      cancelExpiry?.();
-      cancelExpiry = clock.after(LIFE_SEC, clear);
+      inView = { sign, atSec: frame.atSec, epochMs: clock.epochMs() };
+      expireIn(LIFE_SEC);
       if (!isNew) return null;
       limit.set(sign);
       return sign;

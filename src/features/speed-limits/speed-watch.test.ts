@@ -118,6 +118,24 @@ describe('accepting a sign', () => {
     expect(value()).toBeNull();
   });
 
+  test.each([
+    [400, 199.9, 50],
+    [400, 200.1, null],
+    [3600, 0, null],
+    [-3600, 600.1, null],
+  ])(
+    'after a sleep of %d s, which stops timers, and %d s more, the limit is %s',
+    async (sleptSec, awakeSec, expected) => {
+      const { passSign, clock, foreground, value } = await setUp();
+      await passSign(round(50));
+      foreground.set(false);
+      clock.setWallClock(clock.epochMs() + sleptSec * 1000);
+      foreground.set(true);
+      await clock.advance(awakeSec);
+      expect(value()).toBe(expected);
+    },
+  );
+
   test('a sign that stays in view is stored once, and its like further on once more', async () => {
     const { passSign, clock, stored } = await setUp();
     for (let count = 0; count < 40; count++) await passSign(round(50));

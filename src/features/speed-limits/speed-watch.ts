@@ -60,6 +60,8 @@ export function createSpeedWatch(
     sound.play('speeding').catch(notices.failure('The speed alert could not sound'));
   });
 
+  system.foreground.subscribe((inFront) => inFront && tracker.wake());
+
   watch(system.heat, (heat) => {
     const hot = heat === 'serious' || heat === 'critical';
     intervalSec.set(hot ? HOT_READ_INTERVAL_SEC : READ_INTERVAL_SEC);
