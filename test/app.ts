@@ -24,13 +24,16 @@ export const openTab = (name) => press(name, 'tab');
 /**
  * Launches the real app, with its router, services and phone files, over the library fakes.
  * A second call in one test is a relaunch after a kill: the database and the files are still there.
+ * With `sameProcess` only the screens are built again, as Android may do.
  */
-export async function renderApp({ settings, url = '/' } = {}) {
+export async function renderApp({ settings, url = '/', sameProcess = false } = {}) {
   if (settings) await AsyncStorage.setItem('settings', JSON.stringify(settings));
   if (!screen.isDetached) screen.unmount();
-  running.services = null;
-  jest.useFakeTimers();
-  jest.clearAllTimers();
+  if (!sameProcess) {
+    running.services = null;
+    jest.useFakeTimers();
+    jest.clearAllTimers();
+  }
   renderRouter('src/app', { initialUrl: url });
   await pass(0.1);
   const services = await running.services;

@@ -12,20 +12,20 @@ import { useRecording } from '@/features/recording/use-recording';
 import { useCore } from '@/features/use-core';
 import { FixedScheme, useScheme } from '@/hooks/use-theme';
 
-import { applyLaunchOptions } from './launch-options';
+import { createLaunchOptions } from './launch-options';
 
-const launched = new WeakSet<Core>();
+const launchOptions = new WeakMap<Core, () => void>();
 
 export function AppStack(): ReactElement {
   const core = useCore();
   const recording = useRecording();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
-  // Here, as the launch options navigate; and once, as the interface may be built again.
+  // Here, as the launch options navigate; their listeners are added once, however often this mounts.
   useEffect(() => {
-    if (launched.has(core)) return;
-    launched.add(core);
-    applyLaunchOptions(core, recording);
+    const onOpened = launchOptions.get(core) ?? createLaunchOptions(core, recording);
+    launchOptions.set(core, onOpened);
+    onOpened();
   }, [core, recording]);
 
   return (

@@ -140,3 +140,12 @@ describe('the quick action from a warm start', () => {
     expect(fakeCamera.misuses).toEqual([]);
   });
 });
+
+test('auto-start acts again when the app is opened in a process that Android kept', async () => {
+  const app = await renderApp({ settings: { autoStartOnLaunch: true } });
+  await pass(2);
+  await press('Stop recording');
+  await renderApp({ sameProcess: true });
+  await pass(2);
+  expect(await app.clips()).toMatchObject([{ state: 'saved' }, { state: 'recording' }]);
+});

@@ -6,8 +6,11 @@ import type { Recording } from '@/features/recording/recording.types';
 
 type Needs = Pick<Core, 'settings' | 'permissions' | 'system' | 'notices'>;
 
-/** Auto-start and the quick action. Each waits until the camera may be used, and then acts once. */
-export function applyLaunchOptions(core: Needs, recording: Pick<Recording, 'start'>): void {
+/**
+ * Auto-start and the quick action. Each waits until the camera may be used, and then acts once.
+ * Call the result each time the app is opened: Android may keep the process from the time before.
+ */
+export function createLaunchOptions(core: Needs, recording: Pick<Recording, 'start'>): () => void {
   const { settings, permissions, system, notices } = core;
   let waiting = false;
 
@@ -29,5 +32,7 @@ export function applyLaunchOptions(core: Needs, recording: Pick<Recording, 'star
   permissions.status.subscribe(startIfAllowed);
   system.foreground.subscribe(startIfAllowed);
   offerQuickAction(system.foreground, ask, notices.failure('The quick action is unavailable'));
-  if (settings.get().autoStartOnLaunch) ask();
+  return () => {
+    if (settings.get().autoStartOnLaunch) ask();
+  };
 }

@@ -72,6 +72,12 @@ export function RoundControl({
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', justifyContent: 'center', gap: Spacing.half },
-  disc: { position: 'absolute', inset: 0, borderRadius: Radius.pill },
+  disc: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: Radius.pill,
+    borderWidth: 1,
+    borderColor: Overlay.rim,
+  },
   caption: { fontSize: 10, lineHeight: 12 },
 });

@@ -1,13 +1,20 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 
 import { Colors, type Theme } from '@/constants/theme';
+import { createObservable } from '@/utils/observable';
+
+import { useObservable } from './use-observable';
+
+// One listener for all views: with one each, those that mount during a change can disagree.
+const systemScheme = createObservable(Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => systemScheme.set(colorScheme));
 
 /** Record sets this to `dark`; everywhere else the system decides. */
 export const FixedScheme = createContext<'dark' | null>(null);
 
 export function useScheme(): 'light' | 'dark' {
-  const system = useColorScheme();
+  const system = useObservable(systemScheme);
   return use(FixedScheme) ?? (system === 'dark' ? 'dark' : 'light');
 }
 

@@ -24,7 +24,7 @@ const CARDS: Record<PermissionName, { icon: IconName; title: string; why: string
   location: {
     icon: 'locationOff',
     title: 'Location access is needed',
-    why: 'Your speed and position are stored with each clip, as evidence. Without them, clips have no track.',
+    why: 'Your speed and position are stored with each clip, as evidence. Without location, clips have no track.',
   },
 };
 
