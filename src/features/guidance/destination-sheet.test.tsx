@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import axios, { AxiosError } from 'axios';
 
 import { openTab, pass, press, renderApp } from '#test/app';
 import { fakeLocation } from '#test/fakes/expo-location';
@@ -14,22 +13,32 @@ const PLACES = { Museum: [600, 1200], Mill: [600, 1190], 'Mountain hut': [600, 8
 
 let requests, delaysSec, routeAnswer;
 
-// The server, behind axios's adapter: no socket is opened.
+/** Expo's fetch, with a body that comes a byte at a time. */
+function answerOf({ status, data }) {
+  const bytes = Buffer.from(JSON.stringify(data)).values();
+  async function read() {
+    const { done, value } = bytes.next();
+    return { done, value: Uint8Array.of(value) };
+  }
+  return { status, headers: new Headers(), body: { getReader: () => ({ read }) } };
+}
+
+// The server, in place of fetch: no socket is opened.
 beforeEach(() => {
   [requests, delaysSec, routeAnswer] = [[], {}, { status: 200, data: madeUpAnswer(TWO_TURNS) }];
-  axios.defaults.adapter = async (config) => {
-    requests.push(config);
-    if (!fakeNetwork.connected) throw new AxiosError('Network Error');
-    const text = config.params?.q;
+  globalThis.fetch = async ({ url }) => {
+    const text = new URL(url).searchParams.get('q');
+    requests.push({ url, text });
+    if (!fakeNetwork.connected) throw new Error('fetch failed: The network is unreachable');
     await new Promise((resolve) => setTimeout(resolve, 1000 * (delaysSec[text ?? 'route'] ?? 0)));
-    if (!text) return routeAnswer;
+    if (!text) return answerOf(routeAnswer);
     const features = Object.entries(PLACES)
       .filter(([name]) => name.toLowerCase().startsWith(text.toLowerCase()))
       .map(([name, at]) => ({
-        properties: { name, street: 'High Street', city: 'Town' },
+        properties: { name, street: 'High Street', city: 'Zürich' },
         geometry: { coordinates: [mapPoint(...at).lon, mapPoint(...at).lat] },
       }));
-    return { status: 200, data: { features } };
+    return answerOf({ status: 200, data: { features } });
   };
 });
 
@@ -81,7 +90,7 @@ test('acceptance 11: offline, a search shows the message and the recording goes 
 test('choosing a result returns to Record, where the banner guides, mutes and ends', async () => {
   await openSheet({ ...SETTINGS, units: 'mph' });
   await type('  MUS ');
-  expect(screen.getByText('High Street, Town')).toBeOnTheScreen();
+  expect(screen.getByText('High Street, Zürich')).toBeOnTheScreen();
   expect(screen.getByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
   await choose(/^Museum/);
   expect(field()).toBeNull();
@@ -127,7 +136,7 @@ test('quick typing makes one request, and a late answer is ignored', async () =>
   await type('m', 0.1);
   await type('mu');
   await type('mi', 5);
-  expect(requests.map((request) => request.params.q)).toEqual(['mu', 'mi']);
+  expect(requests.map((request) => request.text)).toEqual(['mu', 'mi']);
   expect(screen.getByText('Mill')).toBeOnTheScreen();
   expect(screen.queryByText('Museum')).toBeNull();
 });
@@ -154,6 +163,22 @@ test('coordinates and text past the limit are answered without the server', asyn
   expect(requests).toEqual([]);
   await choose(/^47.01080, 9.00790/);
   expect(screen.getByText('Turn right onto Road 1')).toBeOnTheScreen();
+});
+
+test('a pasted link is read on the phone, however long, and never sent as a search', async () => {
+  await openSheet();
+  await type('https://maps.example.org/s/Xy12');
+  expect(screen.getByText(/This link holds no coordinates/)).toBeOnTheScreen();
+  await type(`https://maps.example.org/?q=47.0108,9.0079&session=${'a'.repeat(300)}`);
+  expect(screen.getByText('47.01080, 9.00790')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+test('with a search server but none for routes, nothing is searched', async () => {
+  await openSheet({ ...SETTINGS, routingUrl: '', searchUrl: 'http://localhost:2322' });
+  await type('mus');
+  expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
+  expect(requests).toEqual([]);
 });
 
 test('no match, no road and a route that ends far short each have their message', async () => {

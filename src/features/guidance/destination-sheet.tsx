@@ -31,7 +31,7 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
   const hasServer = serversOf(useSettings()).routingUrl !== '';
   const list = useRef<BottomSheetScrollViewMethods>(null);
   const [text, setText] = useState('');
-  const search = usePlaceSearch(text);
+  const search = usePlaceSearch(hasServer ? text : '');
   const choice = useChoice(onClose);
 
   useEffect(() => {

@@ -50,6 +50,15 @@ describe('choosing a place', () => {
     expect(app.routing.requests).toEqual([]);
   });
 
+  test('sends no position once it is given up while waiting for one', async () => {
+    const app = await launch();
+    const choice = new AbortController();
+    const going = app.guidance.goTo(MUSEUM, { signal: choice.signal });
+    choice.abort();
+    await Promise.all([going, app.stand(1, 0, 0)]);
+    expect(app.routing.requests).toEqual([]);
+  });
+
   test('fails at once when location is denied', async () => {
     const app = await launch();
     app.permissions.set({ ...app.permissions.get(), location: 'denied' });
@@ -167,6 +176,18 @@ describe('rerouting', () => {
     await app.drive([0, 0], [0, 1500]);
     expect(reroutes(app).length).toBeGreaterThan(1);
     expect(app.flashes).toEqual([{ text: 'No new route: No road leads there.', tone: 'error' }]);
+  });
+
+  test('does not blame the connection for a departure after it has come back', async () => {
+    const app = await guided();
+    app.online.set(false);
+    await app.drive([0, 0], [0, 100], [150, 100], [150, 200], [0, 200], [0, 400]);
+    expect(app.outlook().status).toBe('onRoute');
+    app.online.set(true);
+    app.foreground.set(false);
+    await app.drive([0, 400], [0, 900]);
+    expect(app.outlook()).toMatchObject({ status: 'offRoute', rerouting: 'pausing' });
+    expect(app.speech.said.filter((text) => text.includes('connection'))).toHaveLength(1);
   });
 
   test('waits for the foreground', async () => {

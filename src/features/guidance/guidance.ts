@@ -101,7 +101,9 @@ export async function createGuidance(
     search: (text, signal) =>
       routing.search(text, { near: telemetry.position.get() ?? undefined, signal }),
     async goTo(place, { acceptShort, signal } = {}) {
-      const planned = await planRoute(routing, originOf(await position()), place);
+      const from = originOf(await position());
+      if (signal?.aborted) return;
+      const planned = await planRoute(routing, from, place);
       if (signal?.aborted) return;
       const shortM = shortfallM(planned);
       if (shortM > FAR_SHORT_M && !acceptShort) {

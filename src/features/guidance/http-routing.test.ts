@@ -146,10 +146,35 @@ test.each([
     withSteps((steps) => (steps[1].geometry += 'AA'.repeat(200_000))),
     '200,000 points',
   ],
-  ['too large an answer', (response) => response.end(Buffer.alloc(20_000_001, ' ')), 'over 20 MB'],
+  [
+    'a line too long to be worth decoding',
+    withSteps((steps) => (steps[1].geometry += '??'.repeat(2_000_000))),
+    '200,000 points',
+  ],
 ])('%s gets its message', async (_, respond, message) => {
   answer = respond;
   await expect(routing.route(HERE, MUSEUM)).rejects.toThrow(message);
+});
+
+test.each([302, 307])('a redirect (%i) is not followed with the position', async (status) => {
+  answer = (response, request) =>
+    response.writeHead(status, { location: `/elsewhere${request.url}` }).end();
+  const refusal = { message: OFFLINE, detail: expect.stringContaining('redirects') };
+  await expect(routing.route(HERE, MUSEUM)).rejects.toMatchObject(refusal);
+  await expect(routing.search('a', { near: HERE })).rejects.toMatchObject(refusal);
+  expect(requests).toHaveLength(2);
+});
+
+test.each([
+  ['states its size', { 'content-length': 20_000_001 }, 1],
+  ['does not', {}, 20_000_001],
+])('too large an answer that %s is cut off before its end', async (_, headers, bytes) => {
+  const closed = new Promise((resolve) => {
+    answer = (response) =>
+      response.on('close', resolve).writeHead(200, headers).write(Buffer.alloc(bytes, ' '));
+  });
+  await expect(routing.route(HERE, MUSEUM)).rejects.toThrow('over 20 MB');
+  await closed;
 });
 
 test('a maneuver of an unknown type is taken for a turn', async () => {

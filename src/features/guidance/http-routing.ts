@@ -2,11 +2,11 @@ import axios, { type AxiosRequestConfig } from 'axios';
 
 import type { Core } from '@/features/core';
 import { messageOf } from '@/utils/errors';
-import { BYTES_PER_MB } from '@/utils/units';
 
+import { guardedFetch } from './guarded-fetch';
 import { readPlaceAnswer } from './place-answer';
-import { MAX_ANSWER_MB, readRouteAnswer, routeRefusal } from './route-answer';
-import { noServer, OFFLINE_MESSAGE, RoutingError } from './routing-error';
+import { readRouteAnswer, routeRefusal } from './route-answer';
+import { noServer, RoutingError, unreachable } from './routing-error';
 import type { RoutingService } from './routing.types';
 import { readServerAddress } from './server-address';
 import type { Servers } from './servers';
@@ -16,8 +16,7 @@ const MAX_RESULTS = 12;
 /** Search only ranks by nearness, so it is told the position to about a kilometre. */
 const NEAR_DIGITS = 2;
 
-const unreachable = (detail: string): RoutingError =>
-  new RoutingError('unreachable', OFFLINE_MESSAGE, detail);
+const TRANSPORT: AxiosRequestConfig = { adapter: 'fetch', env: { fetch: guardedFetch } };
 
 function baseUrl(typed: string): string {
   const { url, problem } = readServerAddress(typed);
@@ -32,33 +31,20 @@ export function createHttpRouting(
 ): RoutingService {
   async function ask(request: AxiosRequestConfig, signal?: AbortSignal): Promise<unknown> {
     const controller = new AbortController();
-    let reason: RoutingError | undefined;
-    const giveUp = (error: RoutingError): void => {
-      reason = error;
-      controller.abort();
-    };
+    let timedOut = false;
     signal?.addEventListener('abort', () => controller.abort());
-    // axios's own timeout and size limit differ between its adapters; these hold on all of them.
-    const cancelTimer = clock.after(TIMEOUT_SEC, () =>
-      giveUp(unreachable(`The server did not answer within ${TIMEOUT_SEC} s.`)),
-    );
+    const cancelTimer = clock.after(TIMEOUT_SEC, () => {
+      timedOut = true;
+      controller.abort();
+    });
     const { status, data } = await axios
-      .request({
-        ...request,
-        signal: controller.signal,
-        maxRedirects: 0,
-        proxy: false,
-        validateStatus: null,
-        onDownloadProgress({ loaded, total = 0 }) {
-          if (Math.max(loaded, total) <= MAX_ANSWER_MB * BYTES_PER_MB) return;
-          giveUp(new RoutingError('tooLarge', `The server’s answer is over ${MAX_ANSWER_MB} MB.`));
-        },
-      })
+      .request({ ...request, ...TRANSPORT, signal: controller.signal, validateStatus: null })
       .catch((error) => {
-        throw reason ?? unreachable(`The server could not be reached (${messageOf(error)}).`);
+        if (timedOut) throw unreachable(`The server did not answer within ${TIMEOUT_SEC} s.`);
+        if (error.cause instanceof RoutingError) throw error.cause;
+        throw unreachable(`The server could not be reached (${messageOf(error)}).`);
       })
       .finally(cancelTimer);
-    if (reason) throw reason;
     if (status === 200) return data;
     throw routeRefusal(data) ?? unreachable(`The server refused with HTTP ${status}.`);
   }

@@ -75,7 +75,10 @@ export function createRerouter({ clock, online, request, onRefusal }: Needs): Re
       if (isDue(origin)) void ask(origin);
     },
     reconnected() {
-      if (state.get() === 'offline') endedSec = -Infinity;
+      if (state.get() !== 'offline') return;
+      endedSec = -Infinity;
+      tries = 0;
+      state.set('pausing');
     },
   };
 }

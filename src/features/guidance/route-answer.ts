@@ -10,6 +10,7 @@ import type { Route, RouteInstruction } from './routing.types';
 export const MAX_ANSWER_MB = 20;
 const MAX_POINTS = 200_000;
 const POLYLINE_DIGITS = 6;
+const MOST_CHARACTERS_A_POINT = 12;
 const WHAT = 'a Valhalla route';
 
 const stepSchema = z.object({
@@ -98,6 +99,12 @@ export function routeRefusal(answer: unknown): RoutingError | null {
   return message ? new RoutingError('noRoad', message) : null;
 }
 
+const tooManyPoints = (): RoutingError =>
+  new RoutingError(
+    'tooLarge',
+    'The route has more than 200,000 points. Choose a place on the way.',
+  );
+
 export type RoutePlan = Pick<Route, 'points' | 'instructions' | 'totalM' | 'etaSec'>;
 
 /**
@@ -118,6 +125,8 @@ export function readRouteAnswer(answer: unknown): RoutePlan {
   let totalM = 0;
   const instructions = steps.map((step, index) => {
     const instruction = instructionAt(steps, index, totalM);
+    // Decoded, 20 MB of line would be millions of arrays.
+    if (step.geometry.length > MAX_POINTS * MOST_CHARACTERS_A_POINT) throw tooManyPoints();
     for (const [lat, lon] of polyline.decode(step.geometry, POLYLINE_DIGITS)) {
       if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
         throw badAnswer(WHAT, 'Its line leaves the globe.');
@@ -125,12 +134,7 @@ export function readRouteAnswer(answer: unknown): RoutePlan {
       const last = points.at(-1);
       if (last?.lat === lat && last.lon === lon) continue;
       if (last) totalM += haversineM(last, { lat, lon });
-      if (points.push({ lat, lon }) > MAX_POINTS) {
-        throw new RoutingError(
-          'tooLarge',
-          'The route has more than 200,000 points. Choose a place on the way.',
-        );
-      }
+      if (points.push({ lat, lon }) > MAX_POINTS) throw tooManyPoints();
     }
     return instruction;
   });

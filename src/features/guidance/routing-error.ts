@@ -20,6 +20,10 @@ export function noServer(
   return new RoutingError('noServer', OFFLINE_MESSAGE, detail);
 }
 
+export function unreachable(detail: string): RoutingError {
+  return new RoutingError('unreachable', OFFLINE_MESSAGE, detail);
+}
+
 export function hasFault(error: unknown, ...faults: RoutingFault[]): error is RoutingError {
   return error instanceof RoutingError && faults.includes(error.fault);
 }

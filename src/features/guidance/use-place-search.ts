@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { readCoordinates } from './coordinates';
+import { isLink, readCoordinates } from './coordinates';
 import type { Place } from './routing.types';
 import { useGuidance } from './use-guidance';
 
@@ -18,10 +18,17 @@ export type PlaceSearch =
 /** What can be said about the text without asking the server. */
 function answerAtOnce(text: string): PlaceSearch | null {
   if (!text) return { phase: 'blank' };
-  if ([...text].length > MAX_SEARCH_CHARACTERS) {
+  const link = isLink(text);
+  if (!link && [...text].length > MAX_SEARCH_CHARACTERS) {
     return { phase: 'refused', reason: `Search for at most ${MAX_SEARCH_CHARACTERS} characters.` };
   }
   const pasted = readCoordinates(text);
+  if (link && !pasted) {
+    return {
+      phase: 'refused',
+      reason: 'This link holds no coordinates. Type the place’s name or address.',
+    };
+  }
   if (pasted !== 'outOfRange') return pasted && { phase: 'found', places: [pasted] };
   return {
     phase: 'refused',
