@@ -38,6 +38,18 @@ export function parseCountry(text: string): Country {
   throw new Error(`"${text}" is not a country. Give its two-letter code, such as DE, GB or US.`);
 }
 
+/** What an address may call the country: in English, in its own language, or by its code. */
+export function countryNames({ code, name }: Country): string[] {
+  if (!/^[A-Z]{2}$/.test(code)) return [name];
+  const { language } = new Intl.Locale(`und-${code}`).maximize();
+  const named = ['en', language].flatMap((locale) =>
+    (['long', 'short'] as const).map(
+      (style) => new Intl.DisplayNames(locale, { type: 'region', style }).of(code) ?? code,
+    ),
+  );
+  return [...new Set([name, ...named, code])];
+}
+
 export function territoryOf(country: Country, { west, south, east, north }: Box): Territory {
   const box = {
     west: Math.max(-180, west - BORDER_MARGIN_DEG),

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { countryNames, parseCountry } from './country';
 import { indexPlaces } from './index-places';
 import { openPlaceSearch } from './search-places';
 
@@ -41,7 +42,7 @@ const folder = mkdtempSync(join(tmpdir(), 'places-'));
 let search;
 beforeAll(async () => {
   await indexPlaces([MAP], join(folder, 'places.sqlite'));
-  search = openPlaceSearch(join(folder, 'places.sqlite'));
+  search = openPlaceSearch(join(folder, 'places.sqlite'), countryNames(parseCountry('AT')));
 });
 afterAll(() => {
   search.close();
@@ -56,6 +57,19 @@ test.each(['Mühlstraße 30', '  MUHLSTRASSE,30 ', 'muehlstr. 30 westheim', '30 
     expect(find(text)).toMatchObject([{ housenumber: '30', city: 'Westheim' }]);
   },
 );
+
+test.each([
+  'Mühlstraße 30, Westheim, Austria',
+  'Mühlstraße 30 Westheim Österreich',
+  'Mühlstraße 30, 6800 Westheim',
+  'Mühlstraße 30, A-6800 Westheim, AT',
+])('finds the house in a whole postal address: %s', (text) => {
+  expect(find(text)).toMatchObject([{ housenumber: '30', city: 'Westheim' }]);
+});
+
+test('another town or country is not passed over', () => {
+  expect([find('Mühlstraße 30, Paris'), find('Mühlstraße 30, Westheim, France')]).toEqual([[], []]);
+});
 
 test('a house number is matched whole, with or without a space before its letter', () => {
   expect(find('muhl 3')).toMatchObject([{ housenumber: '3' }]);

@@ -26,6 +26,10 @@ const SAME_START_BONUS = 0.5;
 /** Each tenfold distance costs this much of a score in which a full match of the name is 4. */
 const DISTANCE_COST = 0.8;
 
+const POSTCODE_DIGITS = 4;
+/** The "FL-" of "FL-9490". */
+const POSTCODE_PREFIX = /(?<=\s)[a-z]{1,3}-(?=\d{4,5}\b)/gi;
+
 const isNumber = (word: string): boolean => /^\p{N}/u.test(word);
 const fits = (typed: string, word: string): boolean =>
   isNumber(typed) ? word === typed : word.startsWith(typed);
@@ -52,7 +56,26 @@ function isSame(a: Candidate, b: Candidate): boolean {
   return (one.name !== undefined || sameAddress) && haversineM(a, b) < SAME_PLACE_M;
 }
 
-export function openPlaceSearch(file: string): PlaceSearch {
+/** The words to try, in order: a pasted address holds more than the index does. */
+function* readingsOf(text: string, countries: string[]): Generator<string[]> {
+  const parts = text.split(/[,;\n]/).filter((part) => wordsOf(part).length > 0);
+  const isCountry = (words: string[]): boolean => countries.includes(words.join(' '));
+  // "Vaduz, Liechtenstein" is the town, not what in it is named after the country.
+  if (parts.length > 1 && isCountry(wordsOf(parts.at(-1)!))) parts.pop();
+  let words = wordsOf(parts.join(' ').replace(POSTCODE_PREFIX, ''));
+  yield words;
+
+  const countryAt = words.findIndex((_, index) => index > 0 && isCountry(words.slice(index)));
+  if (countryAt > 0) yield (words = words.slice(0, countryAt));
+  // Maps often lack a house's postcode.
+  const numbers = words.filter(isNumber);
+  if (numbers.length < 2) return;
+  const longest = numbers.reduce((one, other) => (other.length >= one.length ? other : one));
+  if (longest.length >= POSTCODE_DIGITS) yield words.filter((word) => word !== longest);
+}
+
+export function openPlaceSearch(file: string, countryNames: string[]): PlaceSearch {
+  const countries = countryNames.map((name) => wordsOf(name).join(' '));
   const db = new Database(file, { readonly: true });
   const matches = `SELECT lat, lon, places.names, properties
     FROM words JOIN places ON places.id = words.rowid WHERE words MATCH @match`;
@@ -79,8 +102,13 @@ export function openPlaceSearch(file: string): PlaceSearch {
 
   return {
     find(text, limit, near) {
-      const typed = [...new Set(wordsOf(text))];
-      let candidates = ranked(typed, near);
+      let typed: string[] = [];
+      let candidates: Candidate[] = [];
+      for (const words of readingsOf(text, countries)) {
+        typed = [...new Set(words)];
+        candidates = ranked(typed, near);
+        if (candidates.length > 0) break;
+      }
       if (candidates.length === 0 && typed.some(isNumber)) {
         // A house number or postcode that the map lacks still leads to its street.
         const words = typed.filter((word) => !isNumber(word) && word.length > 1);

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { LatLon } from '@/utils/geo';
 
 import { type BuildOptions, buildRegion, type Region } from './build-region';
-import { holds } from './country';
+import { countryNames, holds } from './country';
 import { createHttpApi } from './http-api';
 import { openPlaceSearch } from './search-places';
 import { configFor, type Engine, loadValhalla, NO_ROAD_THERE } from './valhalla';
@@ -31,7 +31,7 @@ export async function startRoutingServer(options: ServerOptions): Promise<Routin
       throw Object.assign(new Error(message), { code: NO_ROAD_THERE });
     },
   };
-  const search = openPlaceSearch(region.placesFile);
+  const search = openPlaceSearch(region.placesFile, region.countries.flatMap(countryNames));
   const app = createHttpApi(engineWithinBorders, search, allowedNames);
   app.addHook('onClose', async () => search.close());
 
