@@ -28,6 +28,8 @@ export function encodingArgs(video: VideoFacts, { name }: Encoder): string[] {
     ['-c:v', name, '-g', String(FRAMES_PER_SEC)],
     // mpeg4 would take the time base below for its frame rate, and miss any bit rate.
     name === 'mpeg4' ? ['-q:v', '3'] : ['-b:v', String(bitRateFor(video))],
+    // Many Qualcomm encoders refuse planar input.
+    name.endsWith('mediacodec') ? ['-pix_fmt', 'nv12'] : [],
     // Apple's players refuse HEVC's default tag.
     name.startsWith('hevc') ? ['-tag:v', 'hvc1'] : [],
     // A phone's frames come unevenly. The default time base, one frame, would drop close ones.

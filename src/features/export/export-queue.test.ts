@@ -159,7 +159,7 @@ test('when every encoder fails, the job fails with each cause and the next job r
   const { after, queue, clips, runs, rows, status, flashes } = await setUp();
   await after(Promise.all(clips.slice(0, 2).map((clip) => queue.start(clip, 'overlay'))));
   await after(runs[0].end(false, '[h264_mediacodec @ 0x7b2] MediaCodec configure failed\n'));
-  await after(runs[1].end(false, 'Cannot allocate memory\n'));
+  await after(runs[1].end(false, 'frame=  12 fps=0.0 q=3.0    \rCannot allocate memory\n'));
 
   const error =
     'The video could not be encoded (h264_mediacodec: MediaCodec configure failed. mpeg4: Cannot allocate memory)';
@@ -187,8 +187,22 @@ test.each([
   disk.freeBytes = async () => freeBytes;
   await after(queue.start(clips[0], mode));
 
-  expect(status('a').error).toBe(`Not enough storage: this needs ${sizes} is free`);
+  const advice = records ? '. It fits once the recording is stopped.' : '';
+  expect(status('a').error).toBe(`Not enough storage: this needs ${sizes} is free${advice}`);
   expect([runs, album.saved]).toEqual([[], []]);
+});
+
+test('while recording, an export leaves the free space that recycling insists on', async () => {
+  const { after, queue, clips, core, disk, recording, status, album } = await setUp();
+  await core.settings.update({ recycle: true, minFreeGB: 2 });
+  await after(void recording.start());
+  disk.freeBytes = async () => 2.03e9;
+  await after(queue.start(clips[0], 'plain'));
+  expect([status('a'), album.saved]).toMatchObject([{ kind: 'failed' }, []]);
+
+  await after(void recording.stop());
+  await after(queue.start(clips[0], 'plain'));
+  expect(album.saved).toHaveLength(1);
 });
 
 test('a missing file and a refusing album are each named', async () => {

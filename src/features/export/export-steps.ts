@@ -8,7 +8,7 @@ import { loadTimeline } from '@/features/playback/timeline';
 import type { Recording } from '@/features/recording/recording.types';
 import { LEAST_FREE_BYTES } from '@/features/storage/recycler';
 import { bytesText, wallTime } from '@/utils/format';
-import { BYTES_PER_MB } from '@/utils/units';
+import { BYTES_PER_GB, BYTES_PER_MB } from '@/utils/units';
 
 import { bitRateFor } from './encoding';
 import { type OverlayOrder, renderOverlay } from './render-overlay';
@@ -48,15 +48,21 @@ async function sizeOf({ files }: ExportDeps, path: string): Promise<number> {
   return bytes;
 }
 
-async function requireRoom({ files, recording }: ExportDeps, bytes: number): Promise<void> {
-  // An export must not be what stops a recording.
-  const neededBytes = bytes + (recording.busy.get() ? LEAST_FREE_BYTES : SPARE_BYTES);
-  const freeBytes = await files.freeBytes();
-  if (freeBytes !== null && freeBytes < neededBytes) {
-    throw new Error(
-      `Not enough storage: this needs ${bytesText(neededBytes)} and ${bytesText(freeBytes)} is free`,
-    );
-  }
+/** An export must not be what stops a recording. */
+function reserveBytes({ recording, settings }: ExportDeps): number {
+  if (!recording.busy.get()) return SPARE_BYTES;
+  const { recycle, minFreeGB } = settings.get();
+  return recycle ? minFreeGB * BYTES_PER_GB : LEAST_FREE_BYTES;
+}
+
+async function requireRoom(deps: ExportDeps, bytes: number): Promise<void> {
+  const neededBytes = bytes + reserveBytes(deps);
+  const freeBytes = await deps.files.freeBytes();
+  if (freeBytes === null || freeBytes >= neededBytes) return;
+  const advice = freeBytes >= bytes + SPARE_BYTES ? '. It fits once the recording is stopped.' : '';
+  throw new Error(
+    `Not enough storage: this needs ${bytesText(neededBytes)} and ${bytesText(freeBytes)} is free${advice}`,
+  );
 }
 
 /** A media file, and the name to offer it under. */

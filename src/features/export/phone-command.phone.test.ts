@@ -11,7 +11,7 @@ import { renderOverlay } from './render-overlay';
 const FILTERS = 'crop format hflip loop overlay scale setpts settb transpose vflip';
 const OPTIONS =
   'b:v c:a c:v display_rotation enc_time_base:v f filter_complex_script fps_mode g i map ' +
-  'metadata nostats nostdin pattern_type q:v tag:v v y';
+  'metadata nostdin pattern_type pix_fmt q:v tag:v v y';
 const ENCODERS = {
   ios: ['h264_videotoolbox'],
   android: ['h264_mediacodec', 'hevc_mediacodec', 'mpeg4'],
@@ -69,6 +69,7 @@ test.each([
     expect(outside('mov png pam', inputTypes)).toEqual([]);
     expect(outside('copy aac', valuesOf(args, '-c:a'))).toEqual([]);
     expect(valuesOf(args, '-c:v')).toEqual(ENCODERS[Platform.OS]);
+    expect(valuesOf(args, '-pix_fmt')).toEqual(Platform.OS === 'android' ? ['nv12', 'nv12'] : []);
     expect(valuesOf(args, '-tag:v')).toEqual(Platform.OS === 'android' ? ['hvc1'] : []);
   },
 );

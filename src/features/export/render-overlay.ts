@@ -33,7 +33,9 @@ export type OverlayOrder = {
 
 /** FFmpeg's first complaints are the cause; the later ones follow from them. */
 function causeIn(log: string): string {
-  const lines = log.split('\n').map((line) => line.replace(/^(\[.*? @ \w+\] )+/, '').trim());
+  const lines = log
+    .split(/[\r\n]/)
+    .map((line) => line.replace(/^(\[.*? @ \w+\] )+|^(frame|size)=.*/, '').trim());
   return (
     [...new Set(lines.filter(Boolean))].slice(0, LOG_LINES_TOLD).join('; ') || 'no reason given'
   );
@@ -91,7 +93,8 @@ export async function renderOverlay(tools: OverlayTools, order: OverlayOrder): P
   for (const encoder of tools.encoders) {
     const frame = frameFor(video, encoder);
     const args = [
-      ...['-v', 'error', '-nostats', '-nostdin', '-y'],
+      // With -nostats, FFmpegKit reports progress at every packet instead of twice a second.
+      ...['-v', 'error', '-nostdin', '-y'],
       ...(await prepare(tools, order, frame)),
       ...encodingArgs(video, encoder),
       ...['-metadata', `creation_time=${subject.startedAt}`, tools.nativePath(path)],
