@@ -1,6 +1,7 @@
 import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
 
+import { startPlaying } from './player-start';
 import type { OpenPlayer } from './player.types';
 
 /** On iOS any player, even a muted one, takes the audio session from a running recording. */
@@ -30,7 +31,7 @@ export const openPlayer: OpenPlayer = (uri, onEvent) => {
     },
     play(rate) {
       video.playbackRate = rate;
-      video.play();
+      startPlaying(video, onEvent);
     },
     pause: () => video.pause(),
     setScrubbing(on) {

@@ -22,3 +22,5 @@ export type Player = {
 };
 
 export type OpenPlayer = (uri: string, onEvent: (event: PlayerEvent) => void) => Player;
+
+export type StartPlaying = (video: VideoPlayer, onEvent: (event: PlayerEvent) => void) => void;

@@ -32,6 +32,7 @@ class VideoPlayer {
   status = 'loading';
   scrubbingModeOptions = {};
   seeks = 0;
+  scrubbedToSec = 0;
   listeners = new Set();
   rate = 1;
   anchor = { tSec: 0, atMs: 0 };
@@ -96,6 +97,11 @@ class VideoPlayer {
   set currentTime(tSec) {
     this.assertLive();
     this.seeks++;
+    // iOS remembers where it last scrubbed to, however far it has played since.
+    if (Platform.OS === 'ios' && this.scrubbingModeOptions.scrubbingModeEnabled) {
+      if (tSec === this.scrubbedToSec) return;
+      this.scrubbedToSec = tSec;
+    }
     clearTimeout(this.seekTimer);
     this.seekTimer = setTimeout(() => {
       const landedSec = Platform.OS === 'android' ? Math.floor(tSec * 1000) / 1000 : tSec;

@@ -35,6 +35,11 @@ export default class MapView extends Component {
     fakeMaps.maps = without(fakeMaps.maps, this);
   }
 
+  /** iOS drops the native map under `display: 'none'`, and makes a new one when it is shown. */
+  showAgain() {
+    if (Platform.OS === 'ios') this.dragTo(this.props.initialRegion);
+  }
+
   animateToRegion(region) {
     this.animations++;
     this.dragTo(region);
@@ -88,6 +93,11 @@ export class Marker extends Component {
   }
 
   redraw() {}
+
+  /** The map hears nothing of it. */
+  tap() {
+    this.props.onPress?.({ nativeEvent: { action: 'marker-press', coordinate: this.coordinate } });
+  }
 
   render() {
     const { testID, accessibilityLabel, onPress, children } = this.props;

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
@@ -23,8 +24,11 @@ type Props = {
 export function ClipList({ among, empty, onOpen }: Props): ReactElement {
   const { database } = useCore();
   const [actions, question] = useClipActions();
+  const isShown = useIsFocused();
   const { data, error, refetch, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...STORED_QUERY,
+    // Out of sight, each split of a recording would read every loaded page again.
+    enabled: isShown,
     queryKey: ['clips', 'pages', among],
     queryFn: ({ pageParam }) => readClipPage(database, pageParam, among),
     initialPageParam: null as PageCursor | null,
@@ -32,7 +36,8 @@ export function ClipList({ among, empty, onOpen }: Props): ReactElement {
   });
   const [pagesWanted, setPagesWanted] = useState(1);
   // Waits for a read that is under way: a next page would cancel it and leave stale rows.
-  const readsOn = hasNextPage && !isFetching && !error && (data?.pages.length ?? 0) < pagesWanted;
+  const readsOn =
+    isShown && hasNextPage && !isFetching && !error && (data?.pages.length ?? 0) < pagesWanted;
   useEffect(() => {
     if (readsOn) void fetchNextPage();
   }, [readsOn, fetchNextPage]);

@@ -18,7 +18,18 @@ import { GestureCard } from './gesture-card';
 type Badge = { text: string; icon: IconName; color: ThemeColor; applies(clip: Clip): boolean };
 
 const BADGES: Badge[] = [
-  { text: 'Recording', icon: 'record', color: 'accentText', applies: isBeingRecorded },
+  {
+    text: 'Recording',
+    icon: 'record',
+    color: 'accentText',
+    applies: (clip) => clip.state === 'recording',
+  },
+  {
+    text: 'Saving',
+    icon: 'save',
+    color: 'textSecondary',
+    applies: (clip) => clip.state === 'finalizing',
+  },
   {
     text: 'Corrupt',
     icon: 'warning',

@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +9,7 @@ import { ThemedText } from '@/components/themed-text';
 import { Spacing } from '@/constants/theme';
 import { readClipStarts } from '@/db/history';
 import { useCore } from '@/features/use-core';
-import { useStored } from '@/features/use-stored';
+import { STORED_QUERY } from '@/features/use-stored';
 import { useTheme } from '@/hooks/use-theme';
 import { countText } from '@/utils/format';
 
@@ -18,7 +20,13 @@ import { NoClips, NotLoaded } from './history-states';
 export function HistoryMap({ onOpen }: { onOpen(clipId: string): void }): ReactElement {
   const { database } = useCore();
   const { background } = useTheme();
-  const { data, error, refetch } = useStored(['clips', 'starts'], () => readClipStarts(database));
+  const { data, error, refetch } = useQuery({
+    ...STORED_QUERY,
+    // Out of sight, each split of a recording would read and cluster every clip again.
+    enabled: useIsFocused(),
+    queryKey: ['clips', 'starts'],
+    queryFn: () => readClipStarts(database),
+  });
   const [listed, setListed] = useState<string[] | null>(null);
   if (!data || error) return <NotLoaded error={error} onRetry={() => void refetch()} />;
 

@@ -6,6 +6,7 @@ import { clipRow } from '#test/clips';
 import { fakeDisk } from '#test/fakes/expo-file-system';
 import { fakeMaps } from '#test/fakes/react-native-maps';
 import { gesture, layOut, MAP_SIZE, saveClip } from '#test/playback';
+import * as historyQueries from '@/db/history';
 
 const swipe = (id, px = 120) =>
   gesture(
@@ -179,4 +180,21 @@ test('an address of a clip that is gone leads back to History', async () => {
   expect(screen.getByText('This clip is gone')).toBeVisible();
   await press('Back to History');
   expect(screen.getByText('No clips yet — tap Record to start.')).toBeVisible();
+});
+
+test.each([
+  ['List', 'readClipPage', () => expect(rows()).toHaveLength(2)],
+  ['Map', 'readClipStarts', () => expect(screen.getByText(/^2 clips without/)).toBeVisible()],
+])('out of sight the %s reads nothing, and it catches up on return', async (view, query, check) => {
+  const app = await openHistory(clipRow('old', { startedAt: minutesAgo(5) }));
+  await press(view, 'radio');
+  await openTab('Settings');
+  const read = jest.spyOn(historyQueries, query);
+  await saveClip(app, clipRow('new'));
+  await pass(0.5, 0.1);
+  expect(read).not.toHaveBeenCalled();
+  await openTab('History');
+  expect(read).toHaveBeenCalledTimes(1);
+  check();
+  read.mockRestore();
 });

@@ -77,6 +77,22 @@ describe(Platform.OS === 'ios' ? 'on iOS, which needs no key' : 'on Android with
     expect(fakeMaps.car.coordinate.longitude * M_PER_DEG).toBeCloseTo(125);
   });
 
+  test("a tap on a pin of the path seeks to the pin's place", async () => {
+    await openTrack();
+    act(() =>
+      fakeMaps.markers.find(({ coordinate }) => coordinate.longitude === TRACK[59].lon).tap(),
+    );
+    expect(elapsed()).toHaveTextContent('00:59.00');
+  });
+
+  test('a map that was hidden comes back where it was left', async () => {
+    await openTrack();
+    const [map] = fakeMaps.maps;
+    act(() => map.dragTo({ latitude: 1, longitude: 2, latitudeDelta: 0.01, longitudeDelta: 0.02 }));
+    act(() => map.showAgain());
+    expect(map.region).toMatchObject({ longitude: 2, longitudeDelta: expect.closeTo(0.02, 6) });
+  });
+
   test('a dragged map stays put, zooms from there, and goes after a marker that leaves it', async () => {
     await openTrack(eastwardTrack(59, { startLon: 179.9999 }));
     const [map] = fakeMaps.maps;

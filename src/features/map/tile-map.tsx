@@ -60,7 +60,6 @@ export function TileMap({ viewport, lines, pins, car, onMove, onTap }: SurfacePr
   const theme = useTheme();
   const scheme = useScheme();
   const map = useRef<MapView>(null);
-  const [initialRegion] = useState(() => regionOf(viewport));
   const [ready, setReady] = useState(false);
   // What the map shows already: sending that back would fight the finger that moved it.
   const shown = useRef<Pick<Viewport, 'center' | 'scale'>>(viewport);
@@ -84,7 +83,8 @@ export function TileMap({ viewport, lines, pins, car, onMove, onTap }: SurfacePr
     <MapView
       ref={map}
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
+      // Read once by each native map. iOS makes a new one whenever a hidden map is shown again.
+      initialRegion={regionOf(viewport)}
       userInterfaceStyle={scheme}
       scrollEnabled={Boolean(onMove)}
       zoomEnabled={Boolean(onMove)}
@@ -110,7 +110,7 @@ export function TileMap({ viewport, lines, pins, car, onMove, onTap }: SurfacePr
         />
       ))}
       {pins?.map((pin) => (
-        <PinMarker key={`${scheme} ${pin.key}`} pin={pin} />
+        <PinMarker key={`${scheme} ${pin.key}`} pin={pin} onTap={onTap} />
       ))}
       {car && <Car car={car} />}
     </MapView>
@@ -128,7 +128,9 @@ function Face({ marker, children }: FaceProps): ReactElement {
   );
 }
 
-function PinMarker({ pin: { place, face, press } }: { pin: MapPin }): ReactElement {
+type PinProps = Pick<SurfaceProps, 'onTap'> & { pin: MapPin };
+
+function PinMarker({ pin: { place, face, press }, onTap }: PinProps): ReactElement {
   const marker = useRef<MapMarker>(null);
   return (
     <Marker
@@ -137,7 +139,8 @@ function PinMarker({ pin: { place, face, press } }: { pin: MapPin }): ReactEleme
       anchor={CENTRED}
       tracksViewChanges={false}
       accessibilityLabel={press?.label}
-      onPress={press?.run}>
+      // Google's map gives a tap on a marker to that marker alone.
+      onPress={press ? press.run : () => onTap?.(place)}>
       <Face marker={marker}>{face}</Face>
     </Marker>
   );

@@ -95,7 +95,12 @@ export function ClipPlayer(props: Props): ReactElement {
               />
             )}
             <ActionRow clip={clip} actions={actions} />
-            <MomentList clip={clip} moments={moments} onSeek={transport.seek} />
+            <MomentList
+              clip={clip}
+              moments={moments}
+              onSeek={transport.seek}
+              onPause={transport.pause}
+            />
             <ClipFacts clip={clip} place={place} />
           </ScrollView>
         </View>

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
+import { Stack, useLocalSearchParams, useNavigation, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -27,6 +27,7 @@ const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 export function ClipScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const router = useRouter();
+  const navigation = useNavigation();
   const { database, notices } = useCore();
   const [viewing, setViewing] = useState<Viewing>({ rate: 1, enlarged: false });
   const [autoplayId, setAutoplayId] = useState<string | null>(null);
@@ -42,7 +43,10 @@ export function ClipScreen(): ReactElement {
   });
 
   const leave = (): void => (router.canGoBack() ? router.back() : router.replace('/history'));
-  const [actions, question] = useClipActions(leave);
+  // The driver may have left already while the files were being removed.
+  const [actions, question] = useClipActions(() => {
+    if (navigation.isFocused()) leave();
+  });
   const place = detail?.clip.state === 'saved' ? placeInTrip(detail.trip, detail.clip.id) : null;
 
   function show(clipId: string, autoplay = false): void {
@@ -140,7 +144,7 @@ function Unplayable({ clip, actions, onShow }: UnplayableProps): ReactElement {
     return (
       <EmptyState
         icon="record"
-        title="This clip is being recorded"
+        title={`This clip is being ${clip.state === 'recording' ? 'recorded' : 'saved'}`}
         hint="It plays once it is saved.">
         <ActionRow clip={clip} actions={actions} />
       </EmptyState>

@@ -13,9 +13,9 @@ import type { Moment } from './moments';
 import { SnapshotViewer } from './snapshot-viewer';
 import { StoredPicture } from './stored-picture';
 
-type Props = { clip: Clip; moments: Moment[]; onSeek(tSec: number): void };
+type Props = { clip: Clip; moments: Moment[]; onSeek(tSec: number): void; onPause(): void };
 
-export function MomentList({ clip, moments, onSeek }: Props): ReactElement {
+export function MomentList({ clip, moments, onSeek, onPause }: Props): ReactElement {
   const { backgroundElement } = useTheme();
   const [shown, setShown] = useState<Snapshot | null>(null);
   return (
@@ -52,6 +52,7 @@ export function MomentList({ clip, moments, onSeek }: Props): ReactElement {
                   role="button"
                   aria-label={`Show the snapshot at ${timerText(tSec)}`}
                   onPress={() => {
+                    onPause();
                     onSeek(tSec);
                     setShown(snapshot);
                   }}

@@ -21,8 +21,17 @@ const G_EVENT_LOOKS: Record<GEvent['kind'], Pick<Moment, 'title' | 'icon' | 'col
   hardAccel: { title: 'Hard acceleration', icon: 'accelerate', color: 'warningText' },
 };
 
+/** An impact during a break is kept with the clip before, and a recovered video can end early. */
+function withLateness(moment: Moment, durationSec: number): Moment {
+  const lateSec = Math.round(moment.tSec - durationSec);
+  if (lateSec < 1) return moment;
+  const lateness = `${lateSec} s after the video ends`;
+  return { ...moment, detail: moment.detail ? `${moment.detail}, ${lateness}` : lateness };
+}
+
 /** In time order. */
-export function momentsOf({ gEvents, snapshots, speedings }: ClipDetail, units: Units): Moment[] {
+export function momentsOf(detail: ClipDetail, units: Units): Moment[] {
+  const { clip, gEvents, snapshots, speedings } = detail;
   return [
     ...gEvents.map(({ id, tSec, kind, peakG }): Moment => ({
       id,
@@ -46,5 +55,7 @@ export function momentsOf({ gEvents, snapshots, speedings }: ClipDetail, units: 
       icon: 'speeding',
       color: 'warningText',
     })),
-  ].sort((one, other) => one.tSec - other.tSec);
+  ]
+    .map((moment) => withLateness(moment, clip.durationSec))
+    .sort((one, other) => one.tSec - other.tSec);
 }

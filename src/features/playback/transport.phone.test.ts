@@ -138,3 +138,26 @@ test('closing leaves the audio session and the player alone, and seeking goes on
   expect([fakeVideo.open, fakeVideo.sessionGrabs, jest.getTimerCount()]).toEqual([[], grabs, 0]);
   expect([transport.timeSec.get(), transport.playing.get()]).toEqual([12, false]);
 });
+
+test('a second tap on the same spot of the scrubber brings the picture back there', () => {
+  const { transport, video } = open();
+  for (let taps = 0; taps < 2; taps++) {
+    transport.scrub(20);
+    transport.endScrub();
+    pass(0.1);
+    expect(video.shownSec).toBe(20);
+    transport.skip(10);
+    pass(0.1);
+  }
+});
+
+test('a video that fails and loads again is shown again, at the playhead', () => {
+  const { transport, video } = open();
+  transport.seek(20);
+  pass(0.1);
+  video.emit('statusChange', { status: 'error', error: { message: 'Operation interrupted' } });
+  video.restart(0);
+  video.emit('statusChange', { status: 'readyToPlay' });
+  pass(0.1);
+  expect([transport.failure.get(), video.shownSec]).toEqual([null, 20]);
+});

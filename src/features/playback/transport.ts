@@ -131,7 +131,9 @@ export function createTransport(needs: TransportNeeds): Transport {
     switch (event.kind) {
       case 'ready':
         buffering = false;
-        if (loaded) return;
+        // iOS may fail a video in the background, and loads it again on the return.
+        if (loaded && failure.get() === null) return;
+        failure.set(null);
         loaded = player.get();
         if (timeSec.get() > 0) seekPlayer();
         return applyIntent();
@@ -212,7 +214,8 @@ export function createTransport(needs: TransportNeeds): Transport {
       stopScrubSeeks();
       stopScrubSeeks = null;
       loaded?.setScrubbing(false);
-      if (soughtSec !== timeSec.get()) seekPlayer();
+      // Always: while it scrubs, iOS drops a seek to the time that it last scrubbed to.
+      seekPlayer();
       // A browser's player would start again from the beginning.
       if (isAtEnd()) playing.set(false);
       applyIntent();

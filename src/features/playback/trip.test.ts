@@ -47,3 +47,8 @@ test('deleted clips are never passed off as a short gap, or as the ends of the t
   });
   expect(placeInTrip(trip, 'd').ending).toBe('Later clips were deleted or damaged');
 });
+
+test('an interruption is not passed off as the end of the trip', () => {
+  const trip = [at('a', 0, { endReason: 'interruption', interruptedBy: 'call' })];
+  expect(placeInTrip(trip, 'a').ending).toBe('Video cut off: a phone call');
+});

@@ -57,17 +57,23 @@ function linkOf(earlier: TripClip, later: TripClip): Omit<TripLink, 'clip'> {
     : { text: `Gap of ${spanText(gapSec)}`, isBreak: gapSec >= 1 };
 }
 
+function endingOf(last: TripClip): string {
+  const reason = reasonOf(last);
+  if (!reason) return 'Later clips were deleted or damaged';
+  // An interrupted trip may yet resume, or may have gone on in clips that are now deleted.
+  return `${last.endReason === 'interruption' ? 'Video cut off' : 'Trip ended'}: ${reason}`;
+}
+
 /** `trip` is in order and holds the clip. */
 export function placeInTrip(trip: TripClip[], clipId: string): TripPlace {
   const index = trip.findIndex(({ id }) => id === clipId);
   const [before, own, after] = [trip[index - 1], trip[index], trip[index + 1]];
-  const reason = reasonOf(own);
   return {
     number: index + 1,
     count: trip.length,
     previous: before ? { clip: before, ...linkOf(before, own) } : null,
     next: after ? { clip: after, ...linkOf(own, after) } : null,
     beginning: own.gapSec === null ? 'Start of the trip' : 'Earlier clips were deleted or damaged',
-    ending: reason ? `Trip ended: ${reason}` : 'Later clips were deleted or damaged',
+    ending: endingOf(own),
   };
 }

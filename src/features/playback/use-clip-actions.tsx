@@ -9,7 +9,7 @@ import { clockAt, DAY_FORMAT } from './clip-time';
 
 export const REFUSALS: Record<Exclude<Removal, 'deleted'>, string> = {
   protected: 'This clip is protected. Unprotect it before deleting it.',
-  busy: 'This clip is being recorded or exported, so it cannot be deleted yet.',
+  busy: 'This clip is being recorded, saved or exported, so it cannot be deleted yet.',
 };
 
 export type ClipActions = {

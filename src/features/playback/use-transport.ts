@@ -62,5 +62,10 @@ export function useTransport(
   if (error) obstacle = { kind: 'missing', cause: messageOf(error) };
   else if (isRecording && playerSilencesRecording) obstacle = { kind: 'recording' };
   else if (failure) obstacle = { kind: 'unplayable', cause: failure };
+
+  // A trip can play on into a clip whose file is missing.
+  useEffect(() => {
+    if (error) transport.pause();
+  }, [transport, error]);
   return { transport, obstacle };
 }

@@ -1,0 +1,3 @@
+import type { StartPlaying } from './player.types';
+
+export const startPlaying: StartPlaying = (video) => video.play();
