@@ -12,7 +12,8 @@ export async function rolling({ settings, ...options } = {}) {
   return rig;
 }
 
-export const clipsOf = (rig) => rig.core.database.db.select().from(clips).where(isVisible).orderBy(clips.startedAt);
+export const clipsOf = (rig) =>
+  rig.core.database.db.select().from(clips).where(isVisible).orderBy(clips.startedAt);
 
 export const rowsOf = (rig, table) => rig.core.database.db.select().from(table);
 
@@ -41,7 +42,8 @@ export async function addClip(rig, id, { hoursAgo = 24, megabytes = 60, ...row }
 /** One 3 g sample between calm ones, now. */
 export function crash(rig) {
   const nowSec = rig.clock.nowSec();
-  for (const back of [0.08, 0.06, 0.04, 0.02]) rig.accelerations.emit({ atSec: nowSec - back, x: 0, y: 9.81, z: 0 });
+  for (const back of [0.08, 0.06, 0.04, 0.02])
+    rig.accelerations.emit({ atSec: nowSec - back, x: 0, y: 9.81, z: 0 });
   rig.accelerations.emit({ atSec: nowSec, x: 0, y: 9.81, z: 3 * 9.81 });
 }
 

@@ -22,7 +22,7 @@ test('a migration that fails leaves the database as it was', async () => {
   const driver = nodeSqlDriver();
   await (await openNodeDatabase(driver)).db.insert(protectionWindows).values(window(1));
   const broken = [...nodeMigrations, 'DELETE FROM protection_windows; NOT SQL;'];
-  await expect(openDatabase(driver, broken)).rejects.toThrow('syntax error');
+  await expect(openDatabase(driver, broken)).rejects.toHaveProperty('code', 'SQLITE_ERROR');
   expect(await (await openNodeDatabase(driver)).db.select().from(protectionWindows)).toHaveLength(
     1,
   );

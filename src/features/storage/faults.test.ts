@@ -22,21 +22,32 @@ function createSaboteur(plan) {
     state.onKill();
     return never;
   };
-  const guard = (name, call) => async (...args) => {
-    if (state.dead) return never;
-    const fault = state.steps.push(name) - 1 === plan?.step && plan.fault;
-    if (fault === 'kill before') return kill();
-    if (fault === 'error') throw new Error(`${name} failed`);
-    const result = call(...args);
-    if (fault === 'kill after') return Promise.allSettled([result, kill()]);
-    return result;
-  };
-  const wrap = (device, names) => ({ ...device, ...Object.fromEntries(names.map((name) => [name, guard(name, device[name])])) });
+  const guard =
+    (name, call) =>
+    async (...args) => {
+      if (state.dead) return never;
+      const fault = state.steps.push(name) - 1 === plan?.step && plan.fault;
+      if (fault === 'kill before') return kill();
+      if (fault === 'error') throw new Error(`${name} failed`);
+      const result = call(...args);
+      if (fault === 'kill after') return Promise.allSettled([result, kill()]);
+      return result;
+    };
+  const wrap = (device, names) => ({
+    ...device,
+    ...Object.fromEntries(names.map((name) => [name, guard(name, device[name])])),
+  });
   const devices = ({ files, footage, sql, camera }) => ({
     files: wrap(files, ['size', 'remove', 'list', 'freeBytes']),
     footage: wrap(footage, ['durationSec', 'writeThumbnail']),
     sql: wrap(sql, ['query', 'exec']),
-    camera: wrap({ ...camera, prepare: async (...args) => wrap(await camera.prepare(...args), ['start', 'stop']) }, ['open', 'close', 'prepare', 'takePhoto']),
+    camera: wrap(
+      {
+        ...camera,
+        prepare: async (...args) => wrap(await camera.prepare(...args), ['start', 'stop']),
+      },
+      ['open', 'close', 'prepare', 'takePhoto'],
+    ),
   });
   return { state, killed, devices };
 }
@@ -47,7 +58,8 @@ async function usedPhone() {
   const rig = await startRig({ devices: () => ({ sql: nodeSqlDriver(connection) }) });
   await rig.recovered;
   await addClip(rig, 'evidence', { hoursAgo: 9, megabytes: 300, protected: true });
-  for (const [index, id] of ['oldest', 'older', 'unwanted'].entries()) await addClip(rig, id, { hoursAgo: 8 - index, megabytes: 300 });
+  for (const [index, id] of ['oldest', 'older', 'unwanted'].entries())
+    await addClip(rig, id, { hoursAgo: 8 - index, megabytes: 300 });
   await addClip(rig, 'half-deleted', { hoursAgo: 4, deleting: true });
   await addClip(rig, 'cut-off', { hoursAgo: 3, state: 'recording', endedAt: null, sizeBytes: 0 });
   rig.disk.entries.set('clips/stray.mp4', { size: 37 * MB, footageSec: 37 });
@@ -89,17 +101,40 @@ async function runWithFault(phone, script, plan) {
   const clock = createManualClock();
   // A dead process has no timers, and its camera writes nothing.
   const alive = (run) => () => state.dead || run();
-  const mortal = { ...clock, after: (sec, run) => clock.after(sec, alive(run)), every: (sec, run) => clock.every(sec, alive(run)) };
-  const launch = startRig({ settings, disk, clock: mortal, devices: (real) => devices({ ...real, sql }) });
+  const mortal = {
+    ...clock,
+    after: (sec, run) => clock.after(sec, alive(run)),
+    every: (sec, run) => clock.every(sec, alive(run)),
+  };
+  const launch = startRig({
+    settings,
+    disk,
+    clock: mortal,
+    devices: (real) => devices({ ...real, sql }),
+  });
   // An error while opening the database fails the launch, which the driver then repeats.
-  await Promise.race([killed, launch.then((rig) => life(rig, script, facts), (error) => expect(messageOf(error)).toMatch(/^(query|exec) failed$/))]);
+  await Promise.race([
+    killed,
+    launch.then(
+      (rig) => life(rig, script, facts),
+      (error) => expect(messageOf(error)).toMatch(/^(query|exec) failed$/),
+    ),
+  ]);
   state.dead = true;
   if (connection.inTransaction) connection.exec('ROLLBACK');
 
   const frozen = createVirtualDisk();
   for (const [path, file] of disk.entries) frozen.entries.set(path, { ...file });
-  const protectedPaths = connection.prepare("select filePath from clips where protected and filePath != ''").pluck().all();
-  const rig = await startRig({ settings, disk: frozen, clock: createManualClock(clock.epochMs() + 5000), devices: () => ({ sql }) });
+  const protectedPaths = connection
+    .prepare("select filePath from clips where protected and filePath != ''")
+    .pluck()
+    .all();
+  const rig = await startRig({
+    settings,
+    disk: frozen,
+    clock: createManualClock(clock.epochMs() + 5000),
+    devices: () => ({ sql }),
+  });
   await rig.recovered;
   return { rig, facts, protectedPaths, steps: state.steps, completed: plan?.fault === 'error' };
 }
@@ -109,19 +144,29 @@ async function expectWhole({ rig, facts, protectedPaths, completed }) {
   const videos = [...rig.disk.entries].filter(([path]) => path.startsWith('clips/'));
   const rowOf = (path) => rows.filter((clip) => clip.filePath === path);
 
-  const mustBeProtected = ['clips/evidence.mp4', 'clips/cut-off.mp4', 'clips/stray.mp4', ...protectedPaths];
+  const mustBeProtected = [
+    'clips/evidence.mp4',
+    'clips/cut-off.mp4',
+    'clips/stray.mp4',
+    ...protectedPaths,
+  ];
   if (completed && facts.crashPath) mustBeProtected.push(facts.crashPath);
   for (const path of mustBeProtected) {
     expect(rowOf(path)).toMatchObject([{ protected: true }]);
     expect(rig.disk.entries.has(path)).toBe(true);
   }
-  for (const [path, file] of videos) expect(rowOf(path)).toMatchObject([{ state: file.footageSec ? 'saved' : 'corrupt' }]);
+  for (const [path, file] of videos)
+    expect(rowOf(path)).toMatchObject([{ state: file.footageSec ? 'saved' : 'corrupt' }]);
   for (const path of facts.deleted) {
     expect(path).toMatch(/half-deleted|oldest|older|unwanted/);
     expect([rowOf(path), rig.disk.entries.has(path)]).toEqual([[], false]);
   }
   for (const clip of rows) {
-    expect(clip).toMatchObject({ pending: false, deleting: false, state: expect.stringMatching(/saved|corrupt/) });
+    expect(clip).toMatchObject({
+      pending: false,
+      deleting: false,
+      state: expect.stringMatching(/saved|corrupt/),
+    });
     if (clip.state === 'saved') expect(rig.disk.entries.has(clip.filePath)).toBe(true);
   }
   const { clipBytes } = await rig.core.library.summary();
@@ -132,11 +177,16 @@ test('a kill or an error at any step loses no footage and brings none back', asy
   const phone = await usedPhone();
   const moment = fc.integer({ min: 0, max: 2 });
   let runs = 0;
-  for (const script of fc.sample(fc.record({ splitAt: moment, crashAt: moment }), { seed: 3, numRuns: 20 })) {
+  for (const script of fc.sample(fc.record({ splitAt: moment, crashAt: moment }), {
+    seed: 3,
+    numRuns: 20,
+  })) {
     if (runs >= 1000) break;
     const clean = await runWithFault(phone, script, null);
     await expectWhole(clean);
-    expect(clean.facts.deleted).toEqual(expect.arrayContaining(['clips/oldest.mp4', 'clips/unwanted.mp4']));
+    expect(clean.facts.deleted).toEqual(
+      expect.arrayContaining(['clips/oldest.mp4', 'clips/unwanted.mp4']),
+    );
     for (const [step, name] of clean.steps.entries()) {
       for (const fault of FAULTS) {
         runs++;

@@ -12,7 +12,11 @@ async function killAfter(life, start = rolling) {
   await first.recovered;
   await life(first);
   const relaunch = async () => {
-    const rig = await startRig({ devices, disk: first.disk, clock: createManualClock(first.clock.epochMs() + 600_000) });
+    const rig = await startRig({
+      devices,
+      disk: first.disk,
+      clock: createManualClock(first.clock.epochMs() + 600_000),
+    });
     await rig.recovered;
     return Object.assign(rig, { relaunch });
   };
@@ -29,12 +33,24 @@ describe('recovery at launch', () => {
     const recovered = all.find((clip) => clip.recovered);
     expect(all).toMatchObject([
       { state: 'corrupt', recoveredAs: recovered.id, filePath: '', sizeBytes: 0 },
-      { state: 'saved', protected: true, durationSec: 20, sizeBytes: 20 * MB, interruptedBy: 'shutdown', maxSpeedMps: 20 },
+      {
+        state: 'saved',
+        protected: true,
+        durationSec: 20,
+        sizeBytes: 20 * MB,
+        interruptedBy: 'shutdown',
+        maxSpeedMps: 20,
+      },
     ]);
-    expect(recovered).toMatchObject({ startedAt: '2027-01-04T08:00:00.000Z', endedAt: '2027-01-04T08:00:20.000Z' });
+    expect(recovered).toMatchObject({
+      startedAt: '2027-01-04T08:00:00.000Z',
+      endedAt: '2027-01-04T08:00:20.000Z',
+    });
     const children = [...(await rowsOf(rig, trackPoints)), ...(await rowsOf(rig, snapshots))];
     expect(children.map((row) => row.clipId)).toEqual(Array(21).fill(recovered.id));
-    expect(noticesOf(rig)).toEqual([expect.stringContaining('the footage is safe: 1 clip recovered')]);
+    expect(noticesOf(rig)).toEqual([
+      expect.stringContaining('the footage is safe: 1 clip recovered'),
+    ]);
 
     const again = await rig.relaunch();
     expect([await rowsOf(again, clips), noticesOf(again)]).toEqual([all, []]);
@@ -53,7 +69,10 @@ describe('recovery at launch', () => {
       first.disk.entries.get(first.camera.running.path).footageSec = 0;
     });
     const [clip, ...others] = await rowsOf(rig, clips);
-    expect([clip, others]).toMatchObject([{ state: 'corrupt', sizeBytes: 5 * MB, endedAt: '2027-01-04T08:00:05.000Z' }, []]);
+    expect([clip, others]).toMatchObject([
+      { state: 'corrupt', sizeBytes: 5 * MB, endedAt: '2027-01-04T08:00:05.000Z' },
+      [],
+    ]);
     await rig.core.library.remove(clip.id);
     expect(rig.disk.entries.size).toBe(0);
   });
@@ -70,7 +89,10 @@ describe('recovery at launch', () => {
   });
 
   test('a deletion cut short is finished, and does not come back as recovered', async () => {
-    const rig = await killAfter((first) => addClip(first, 'doomed', { deleting: true, state: 'corrupt' }), startRig);
+    const rig = await killAfter(
+      (first) => addClip(first, 'doomed', { deleting: true, state: 'corrupt' }),
+      startRig,
+    );
     expect([await rowsOf(rig, clips), rig.disk.entries.size]).toEqual([[], 0]);
   });
 });
@@ -83,11 +105,14 @@ describe('deletion', () => {
     await rig.recording.stop();
     const [{ id }] = await clipsOf(rig);
     await rig.core.database.db.insert(gSamples).values({ clipId: id, tSec: 0, longG: 0, latG: 0 });
-    await rig.core.database.db.insert(exportJobs).values({ clipId: id, mode: 'plain', state: 'done' });
+    await rig.core.database.db
+      .insert(exportJobs)
+      .values({ clipId: id, mode: 'plain', state: 'done' });
 
     expect(await rig.core.library.remove(id)).toBe('deleted');
     expect(rig.disk.entries.size).toBe(0);
-    for (const table of [clips, trackPoints, gSamples, snapshots, exportJobs]) expect(await rowsOf(rig, table)).toEqual([]);
+    for (const table of [clips, trackPoints, gSamples, snapshots, exportJobs])
+      expect(await rowsOf(rig, table)).toEqual([]);
   });
 
   test('refuses a clip that is protected, open or being exported', async () => {
@@ -96,14 +121,21 @@ describe('deletion', () => {
     await addClip(rig, 'exporting', { hoursAgo: 1 });
     rig.core.library.hold('exporting', 'export');
     const before = await clipsOf(rig);
-    expect(await Promise.all(before.map(({ id }) => rig.core.library.remove(id)))).toEqual(['protected', 'busy', 'busy']);
+    expect(await Promise.all(before.map(({ id }) => rig.core.library.remove(id)))).toEqual([
+      'protected',
+      'busy',
+      'busy',
+    ]);
     expect(await clipsOf(rig)).toEqual(before);
   });
 
   test('loses the race with protection that was asked for first', async () => {
     const rig = await startRig();
     await addClip(rig, 'just-now', { hoursAgo: 0.02 });
-    const [, outcome] = await Promise.all([rig.recording.protect(), rig.core.library.remove('just-now')]);
+    const [, outcome] = await Promise.all([
+      rig.recording.protect(),
+      rig.core.library.remove('just-now'),
+    ]);
     expect(outcome).toBe('protected');
   });
 });
