@@ -6,17 +6,12 @@ import {
   updateExportJob,
 } from '@/db/export-jobs';
 import type { Clip } from '@/db/schema';
+import { WORK_FOLDER } from '@/features/storage/media-paths';
 import { messageOf } from '@/utils/errors';
 import { type Cancel, createObservable } from '@/utils/observable';
 
 import { type ExportEnd, type ExportQueue, type ExportStatus, isEnd } from './export-queue.types';
-import {
-  addToAlbum,
-  type ExportDeps,
-  prepareFile,
-  saveSnapshot,
-  WORK_FOLDER,
-} from './export-steps';
+import { addToAlbum, type ExportDeps, prepareFile, saveSnapshot } from './export-steps';
 
 const CUT_SHORT = 'The app closed before the export was finished';
 const STORED_PROGRESS_STEP = 0.05;

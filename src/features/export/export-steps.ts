@@ -6,15 +6,13 @@ import type { OverlayKit } from '@/device/overlay-kit.types';
 import type { Core } from '@/features/core';
 import { loadTimeline } from '@/features/playback/timeline';
 import type { Recording } from '@/features/recording/recording.types';
+import { WORK_FOLDER } from '@/features/storage/media-paths';
 import { LEAST_FREE_BYTES } from '@/features/storage/recycler';
 import { bytesText, wallTime } from '@/utils/format';
 import { BYTES_PER_GB, BYTES_PER_MB } from '@/utils/units';
 
 import { bitRateFor } from './encoding';
 import { type OverlayOrder, renderOverlay } from './render-overlay';
-
-/** Holds the running job's temporary files, and nothing between jobs. */
-export const WORK_FOLDER = 'exports';
 
 export const NEEDS_PHONE = 'Export with overlay needs the phone app';
 

@@ -11,7 +11,7 @@ import type { Clip } from '@/db/schema';
 import type { Core } from '@/features/core';
 
 import type { ClipLibrary } from './library.types';
-import { snapshotFolder, thumbnailPath } from './media-paths';
+import { snapshotFolder, thumbnailPath, WORK_FOLDER } from './media-paths';
 
 type Needs = Pick<Core, 'database' | 'files'>;
 
@@ -28,6 +28,15 @@ export async function finishDeletion({ database, files }: Needs, clip: Clip): Pr
   ]);
   for (const path of paths) if (path) await files.remove(path);
   await deleteClipRow(database, clip.id);
+}
+
+/** An export's temporary files count as free: a recording stops the export, which removes them. */
+async function usableBytes({ files }: Needs): Promise<number | null> {
+  let bytes = await files.freeBytes();
+  if (bytes === null) return null;
+  for (const name of await files.list(WORK_FOLDER))
+    bytes += (await files.size(`${WORK_FOLDER}/${name}`)) ?? 0;
+  return bytes;
 }
 
 export function createLibrary(needs: Needs): ClipLibrary {
@@ -64,6 +73,6 @@ export function createLibrary(needs: Needs): ClipLibrary {
 
     heldIds: () => [...holds].map((hold) => hold.clipId),
 
-    summary: async () => ({ ...(await clipTotals(database)), freeBytes: await files.freeBytes() }),
+    summary: async () => ({ ...(await clipTotals(database)), freeBytes: await usableBytes(needs) }),
   };
 }

@@ -173,3 +173,14 @@ test('clips are kept when deleting them all would still not make room', async ()
   );
   expect([await rig.left(), noticesOf(rig)]).toEqual([['a', 'b'], [FULL]]);
 });
+
+test('no clip is recycled for the temporary file of an export', async () => {
+  const rig = await recordWith(
+    { a: {}, b: {} },
+    {
+      diskMB: 2000,
+      before: ({ disk }) => disk.entries.set('exports/half.mp4', { size: 800 * MB }),
+    },
+  );
+  expect([await rig.left(), rig.recording.status.get().kind]).toEqual([['a', 'b'], 'recording']);
+});
