@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { TabBar } from '@/features/dashboard/tab-bar';
 
@@ -20,5 +20,6 @@ export function AppTabs(): ReactElement {
 
 /** The browser leaves the other tabs drawn, and Record, which is transparent, would show them. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
-  return <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>{children}</View>;
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>{children}</View>;
 }
