@@ -30,8 +30,8 @@ class Board:
         self.sign_height = 1.0
         self._image = Image.new("RGBA", (BOARD_PIXELS, BOARD_PIXELS))
         self._draw = ImageDraw.Draw(self._image)
-        self._stroke = rng.choice((0, 0, 0, 1, 1, 2))
-        self._tracking = rng.choice((-2, 0, 3, 6))
+        self._stroke = rng.choice((-1, 0, 0, 0, 1, 1, 2))
+        self._tracking = rng.choice((-2, 0, 3, 6, 9))
 
     def shade(self, colour: Colour, spread: int = 18) -> Colour:
         """A nearby colour, as paints and their fading differ."""

@@ -7,4 +7,4 @@ dependencies:
   - keras=3.15.1
   - opencv=4.13.0
   - pillow=12.3.0
-  - ruff
+  - ruff=0.16.9

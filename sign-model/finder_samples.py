@@ -11,13 +11,14 @@ from dataset import OTHER_SIGN, UNREADABLE, Photo, RealData
 from limit_signs import draw_limit
 from look_alikes import draw_look_alike
 from networks import halve
-from scenes import place_board, place_real, random_photo, random_window
-from scenes import background as empty_background
+from scenes import background, place_board, place_real, random_photo, random_window
 
 PATCH = 256
 CELLS = PATCH // CELL
 SMALLEST_SIGN = 15
-SMALLEST_PLATE = 21
+SMALLEST_PLATE = 24
+SMALLEST_TOLD_APART = 32
+LEAST_CONTRAST = 0.1
 
 # Channels of a target: the cell's share of one sign's weight, its box, and 1 where no sign is near.
 CENTRE, BOX, EMPTY = 0, slice(1, 5), 5
@@ -28,42 +29,68 @@ def finder_sample(
 ) -> tuple[np.ndarray, np.ndarray]:
     """A halved patch and its target."""
     image, limits, ignored = _base(rng, data, mistakes)
-    for _ in range(rng.choice((0, 0, 2, 3, 4, 5))):
-        width = log_uniform(rng, 16, 70) if rng.random() < 0.87 else log_uniform(rng, 70, 210)
+    for index in range(rng.choice((0, 2, 3, 4, 5, 6))):
+        # A near sign only finds room if it is placed first.
+        near = index == 0 and rng.random() < 0.5
+        width = log_uniform(rng, 50, 210) if near else log_uniform(rng, 16, 56)
         x, y = (rng.uniform(width * 0.45, PATCH - width * 0.45) for _ in range(2))
         at = Box(x, y, width, width * 1.3)
-        if any(at.grown(1.7).touches(other) for other in limits + ignored):
+        if any(at.grown(1.4).touches(other) for other in limits + ignored):
             continue
         choice = rng.random()
-        if choice < 0.45:
+        if choice < (0.75 if near else 0.35):
             board, _ = draw_limit(rng)
             box = place_board(rng, image, board, at)
             legible = board.sign_height == 1 or width >= SMALLEST_PLATE
             (limits if legible else ignored).append(box)
-        elif choice < 0.62:
+        elif near or choice < 0.47:
             board, close = draw_look_alike(rng)
             box = place_board(rng, image, board, at)
             if close:
                 ignored.append(box)
-        elif width < 100:
+        else:
             sign = rng.choice(data.tile_signs if rng.random() < 0.75 else data.scene_signs)
             box = place_real(rng, image, sign, at)
             if sign.label.limit != OTHER_SIGN:
                 limits.append(box)
-    image = photograph(rng, image, 1.3)
+                _add_neighbour(rng, image, data, box, limits, ignored)
+            elif width < SMALLEST_TOLD_APART:
+                ignored.append(box)
+    image = photograph(rng, image, 1.1)
+    # Asking for a sign that the degradation has wiped out teaches the finder to answer noise.
+    ignored += [box for box in limits if not _is_visible(image, box)]
+    limits = [box for box in limits if box not in ignored]
     if rng.random() < 0.08:
         _letterbox(rng, image, limits)
     return halve(image), _target(limits, ignored)
+
+
+def _add_neighbour(
+    rng: Random, image: np.ndarray, data: RealData, box: Box, limits: list[Box], ignored: list[Box]
+) -> None:
+    """Limits often share a post with another sign, just above or below."""
+    at = box._replace(y=box.y + rng.choice((-1, 1)) * box.height * rng.uniform(1.05, 1.2))
+    free = not any(at.touches(other) for other in limits + ignored)
+    if free and 0 < at.y < PATCH and rng.random() < 0.6:
+        sign = rng.choice(data.tile_signs if rng.random() < 0.5 else data.scene_signs)
+        (ignored if sign.label.limit == OTHER_SIGN else limits).append(
+            place_real(rng, image, sign, at)
+        )
+
+
+def _is_visible(image: np.ndarray, box: Box) -> bool:
+    face = cut(image, box.grown(0.9), 10)
+    return bool(face.std((0, 1)).max() > LEAST_CONTRAST * (face.mean() + 12))
 
 
 def _base(
     rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
 ) -> tuple[np.ndarray, list[Box], list[Box]]:
     choice = rng.random()
-    if choice < 0.25:
-        return empty_background(rng, data, PATCH), [], []
+    if choice < 0.2:
+        return background(rng, data, PATCH), [], []
     side = PATCH * log_uniform(rng, 0.7, 1.5)
-    if choice < 0.55:
+    if choice < 0.5:
         sign = rng.choice(data.scene_signs)
         if rng.random() < 0.4:  # Far signs are the hardest, and the photographs have few
             side = PATCH * min(2.5, sign.label.box.height / rng.uniform(SMALLEST_SIGN, 26))
@@ -79,12 +106,16 @@ def _base(
     scale = PATCH / window.width
     limits, ignored = [], []
     for label in photo.labels:
-        if label.limit == OTHER_SIGN or not label.box.touches(window):
+        if not label.box.touches(window):
             continue
         box = label.box.scaled(scale)
         box = box._replace(
             x=box.x - window.x * scale + PATCH / 2, y=box.y - window.y * scale + PATCH / 2
         )
+        if label.limit == OTHER_SIGN:
+            if box.height < SMALLEST_TOLD_APART:
+                ignored.append(box)
+            continue
         whole = all(box.width * 0.3 < centre < PATCH - box.width * 0.3 for centre in box[:2])
         readable = label.limit != UNREADABLE and box.height >= SMALLEST_SIGN
         (limits if whole and readable else ignored).append(box)
@@ -115,11 +146,12 @@ def _target(limits: list[Box], ignored: list[Box]) -> np.ndarray:
     for box in limits:
         x, y, width, height = box.scaled(1 / CELL)
         dx, dy = x - columns, y - rows
-        spread = max(0.45, (width * height) ** 0.5 / 7)
+        spread = max(0.4, (width * height) ** 0.5 / 7)
         heat = np.exp(-(dx**2 + dy**2) / (2 * spread**2))
-        own = heat > 0.25 * heat.max()
+        # Any cell that may answer must know the box, however little it is pushed to answer.
+        own = (abs(dx) < max(1, width * 0.4)) & (abs(dy) < max(1, height * 0.4))
+        heat = heat + 0.1 * heat.max()
         sizes = np.broadcast_to(np.log([width, height]), (CELLS, CELLS, 2))
         target[own, BOX] = np.dstack([dx, dy, sizes])[own]
         target[own, CENTRE] = heat[own] / heat[own].sum()
-        target[own, EMPTY] = 0
     return target

@@ -19,7 +19,7 @@ MOSAIC_SIDE = 4
 
 
 def finder_loss(model: keras.Model, patches: tf.Tensor, targets: tf.Tensor) -> tf.Tensor:
-    """Log loss, eased on plain background, and L1 on the boxes. Half of all batches are mirrored."""
+    """Log loss, eased on plain background, and L1 on the boxes."""
     if tf.random.uniform(()) < 0.5:
         patches = tf.reverse(patches, [2])
         targets = tf.reverse(targets, [2]) * [1, -1, 1, 1, 1, 1]
@@ -32,8 +32,8 @@ def finder_loss(model: keras.Model, patches: tf.Tensor, targets: tf.Tensor) -> t
     truth = targets[..., BOX]
     error = tf.abs(cells[..., 1:] - truth)
     # A centre's error counts as a share of the sign's size.
-    box_error = tf.reduce_sum(error[..., :2] * 1.5 / tf.exp(truth[..., 2:]) + error[..., 2:], -1)
-    total = (missed + box_error) * centre + invented
+    box_error = tf.reduce_sum(error[..., :2] * 2 / tf.exp(truth[..., 2:]) + error[..., 2:], -1)
+    total = (missed + 0.8 * box_error) * centre + invented
     return tf.reduce_sum(total) / tf.maximum(tf.reduce_sum(centre), 1)
 
 

@@ -3,7 +3,7 @@
 from functools import cache, lru_cache
 from pathlib import Path
 
-from PIL import Image, ImageDraw, ImageFont
+from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
 FONT_FOLDER = Path("/usr/share/fonts")
 RENDER_SIZE = 64
@@ -41,12 +41,14 @@ def _font(name: str) -> ImageFont.FreeTypeFont:
 
 @lru_cache(maxsize=30_000)
 def ink_mask(text: str, font_name: str, stroke: int, tracking: int) -> Image.Image:
-    """The text as a mask, trimmed to its ink."""
+    """The text as a mask, trimmed to its ink. A negative stroke thins it."""
     font = _font(font_name)
     mask = Image.new("L", (RENDER_SIZE * (2 * len(text) + 1), RENDER_SIZE * 2))
     draw = ImageDraw.Draw(mask)
     left = RENDER_SIZE / 4
     for character in text:
-        draw.text((left, RENDER_SIZE / 4), character, 255, font, stroke_width=stroke)
+        draw.text((left, RENDER_SIZE / 4), character, 255, font, stroke_width=max(0, stroke))
         left += font.getlength(character) + tracking + 2 * stroke
+    if stroke < 0:
+        mask = Image.blend(mask, mask.filter(ImageFilter.MinFilter(3)), 0.8)
     return mask.crop(mask.getbbox())

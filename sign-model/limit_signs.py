@@ -17,7 +17,7 @@ PLATE_WORDS = ("ZONE", "AREA", "RAPPEL", "300 m", "7-17h", "AHEAD", "ROAD WORK",
 def draw_limit(rng: Random) -> tuple[Board, int]:
     """A limit sign and its class."""
     board = Board(rng)
-    if rng.random() < 0.62:
+    if rng.random() < 0.58:
         value = rng.choices(ROUND_VALUES, ROUND_WEIGHTS)[0]
         _round_limit(board, value)
         return board, round_class(value)
@@ -88,7 +88,7 @@ def _round_limit(board: Board, value: int) -> None:
 def upright_plate(board: Board, ground: Colour, ink: Colour) -> None:
     """An empty US regulatory plate, often with another above or below it."""
     rng = board.rng
-    board.sign_height = rng.uniform(1.2, 1.36)
+    board.sign_height = rng.uniform(1.18, 1.38)
     post(board)
     if rng.random() < 0.25:
         y = rng.choice((-1, 1)) * (board.sign_height / 2 + 0.23)
@@ -104,12 +104,12 @@ def words_over_number(board: Board, words: tuple[str, ...], number: str, ink: Co
     rng = board.rng
     tall = board.sign_height
     font = rng.choice(HIGHWAY if rng.random() < 0.8 else ANY_SANS)
-    word_height = tall * rng.uniform(0.115, 0.155)
+    word_height = tall * rng.uniform(0.105, 0.155)
     rows = (-0.31, -0.105) if len(words) == 2 else (-0.25,)
     for word, row in zip(words, rows, strict=True):
         y = tall * (row + rng.uniform(-0.015, 0.015))
         board.text(word, font, ink, word_height, rng.uniform(0.72, 0.84), y=y)
-    height = tall * (rng.uniform(0.27, 0.39) if len(words) == 2 else rng.uniform(0.36, 0.48))
+    height = tall * (rng.uniform(0.25, 0.39) if len(words) == 2 else rng.uniform(0.36, 0.48))
     y = tall * (rng.uniform(0.19, 0.245) if len(words) == 2 else 0.16)
     board.text(number, font, ink, height, rng.uniform(0.68, 0.84), y=y)
 

@@ -1,5 +1,6 @@
 """Training crops for the reader, with their classes."""
 
+import math
 from random import Random
 
 import cv2
@@ -19,15 +20,15 @@ def reader_sample(
     rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
 ) -> tuple[np.ndarray, int]:
     choice = rng.random()
-    if choice < 0.42:
+    if choice < 0.45:
         board, label = draw_limit(rng)
         return _crop(rng, *_staged(rng, data, board)), label
-    if choice < 0.61:
+    if choice < 0.62:
         return _crop(rng, *_staged(rng, data, draw_look_alike(rng)[0])), NO_LIMIT
-    if choice < 0.63:
+    if choice < 0.645:
         return _partly_seen(rng, data), NO_LIMIT
-    if choice < 0.92:
-        return _real(rng, rng.choice(data.tile_signs if choice < 0.85 else data.scene_signs))
+    if choice < 0.93:
+        return _real(rng, rng.choice(data.tile_signs if choice < 0.86 else data.scene_signs))
     if choice < 0.99 and mistakes:
         photo, box = rng.choice(mistakes)
         return _crop(rng, *_rephotographed(rng, photo, box)), NO_LIMIT
@@ -36,23 +37,29 @@ def reader_sample(
 
 def _staged(rng: Random, data: RealData, board: Board) -> tuple[np.ndarray, Box]:
     # Upright plates carry smaller figures, so they need more pixels to be legible.
-    width = log_uniform(rng, 16 if board.sign_height == 1 else 18, 80)
+    width = log_uniform(rng, 16 if board.sign_height == 1 else 20, 80)
+    if rng.random() < 0.1:  # Near signs, which the crop thins out
+        width = rng.uniform(80, 130)
     side = round(width * 2)
     image = background(rng, data, side)
     x, y = (side / 2 + rng.uniform(-0.5, 0.5) for _ in range(2))
     box = place_board(rng, image, board, Box(x, y, width, width))
-    return photograph(rng, image, width / 24), box
+    return photograph(rng, image, min(width / 24, 2.2)), box
 
 
 def _partly_seen(rng: Random, data: RealData) -> np.ndarray:
     """A limit with one side hidden or outside the box: what is left of 120 looks like 20."""
     image, box = _staged(rng, data, draw_limit(rng)[0])
     side = rng.choice((-1, 1))
-    if rng.random() < 0.4:
-        return _crop(rng, image, box._replace(x=box.x + side * box.width * rng.uniform(0.45, 0.7)))
-    edge = round(box.x + side * box.width * rng.uniform(-0.05, 0.12))
+    if rng.random() < 0.25:
+        return _crop(rng, image, box._replace(x=box.x + side * box.width * rng.uniform(0.5, 0.7)))
+    edge = round(box.x + side * box.width * rng.uniform(-0.03, 0.17))
     hidden = slice(edge, None) if side > 0 else slice(0, edge)
-    image[:, hidden] = 0 if rng.random() < 0.5 else background(rng, data, len(image))[:, hidden]
+    black_bar, picture_edge = 0, image[:, edge, None].copy()
+    obstacle = background(rng, data, len(image))[:, hidden]
+    image[:, hidden] = rng.choice((black_bar, picture_edge, obstacle))
+    if rng.random() < 0.5:
+        box = box._replace(x=box.x - side * box.width * 0.12, width=box.width * 0.85)
     return _crop(rng, image, box)
 
 
@@ -74,11 +81,12 @@ def _rephotographed(rng: Random, photo: Photo, box: Box) -> tuple[np.ndarray, Bo
 
 def _crop(rng: Random, image: np.ndarray, box: Box, degrees: float = 0) -> np.ndarray:
     """Cuts the box with the errors that the finder makes."""
-    zoom = CROP_MARGIN * log_uniform(rng, 0.88, 1.16)
+    error = 0.075 if rng.random() < 0.35 else 0.04
+    zoom = CROP_MARGIN * math.exp(rng.gauss(0.01, 1.6 * error))
     found = Box(
-        box.x + box.width * rng.gauss(0, 0.045),
-        box.y + box.height * rng.gauss(0, 0.045),
-        box.width * zoom * rng.uniform(0.92, 1.09),
-        box.height * zoom * rng.uniform(0.92, 1.09),
+        box.x + box.width * rng.gauss(0, error),
+        box.y + box.height * rng.gauss(0, error),
+        box.width * zoom * math.exp(rng.gauss(0, 1.2 * error)),
+        box.height * zoom * math.exp(rng.gauss(0, 1.2 * error)),
     )
     return cut(image, found, CROP_SIZE, degrees)

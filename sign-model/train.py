@@ -34,7 +34,9 @@ class Round(NamedTuple):
 ROUNDS = (
     Round("finder", 16_000, 2_500, 8e-3),
     Round("reader", 60_000, 2_000, 4e-3),
-    Round("finder", 36_000, 10_000, 8e-3),
+    Round("finder", 36_000, 11_000, 8e-3),
+    Round("reader", 140_000, 6_500, 3e-3),
+    Round("finder", 24_000, 6_000, 6e-3),
 )
 BATCH = {"finder": 32, "reader": 96}
 

@@ -17,6 +17,17 @@ function isSameSign(one: SignBox, other: SignBox): boolean {
   );
 }
 
+/** Several cells see each sign, and their mean frames it better than the surest one alone. */
+function averaged(best: SignBox, proposed: SignBox[]): SignBox {
+  'worklet';
+  const views = proposed.filter((box) => isSameSign(best, box));
+  const weights = views.map((box) => 1 / (1 + Math.exp(-box.logit)));
+  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  const mean = (key: keyof SignBox) =>
+    views.reduce((sum, box, index) => sum + box[key] * weights[index], 0) / total;
+  return { ...best, x: mean('x'), y: mean('y'), width: mean('width'), height: mean('height') };
+}
+
 /** The finder's likeliest boxes, best first and one for each sign. */
 export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
   'worklet';
@@ -41,5 +52,5 @@ export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
     if (kept.length === MAX_SIGNS) break;
     if (!kept.some((better) => isSameSign(better, box))) kept.push(box);
   }
-  return kept;
+  return kept.map((best) => averaged(best, proposed));
 }

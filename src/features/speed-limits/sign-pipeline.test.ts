@@ -84,9 +84,12 @@ test('the crop is the box with an even margin', () => {
   expect([...crops[0]]).toEqual(expected);
 });
 
-test('neighbouring cells that see one sign give one reading', () => {
-  const { models } = standIns([near, { ...near, x: near.x + 12, logit: 0 }]);
-  expect(readSigns(frameWith([near]), models)).toHaveLength(1);
+test('neighbouring cells that see one sign give one crop, at their mean', () => {
+  const exact = standIns([near]);
+  const split = standIns([-8, 8].map((shift) => ({ ...near, x: near.x + shift })));
+  readSigns(frameWith([near]), exact.models);
+  readSigns(frameWith([near]), split.models);
+  expect(split.crops).toEqual(exact.crops);
 });
 
 test('a crop that is no limit, or a doubtful one, gives no reading', () => {
