@@ -5,6 +5,8 @@ import { autolinking, runTool, syntaxErrors } from './programs';
 import { ROOT } from '../../scripts/lib/paths';
 
 const MODULES = ['ffmpeg-runner', 'phone-state'];
+const PATCHED_MAP =
+  'node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapView.java';
 const PATCHED =
   'node_modules/react-native-vision-camera/ios/Hybrid Objects/Outputs/HybridCameraVideoOutput.swift';
 
@@ -62,9 +64,14 @@ test('the patch has set VisionCamera’s iOS movie fragments to 1 s (npm ci appl
   );
 });
 
+test('the patch has Android’s map insert its children', () => {
+  expect(read(PATCHED_MAP)).toContain('currentFeatures().add(');
+});
+
 describe.each([
   ['swift', '.swift', [PATCHED]],
   ['kotlin', '.kt', []],
+  ['java', '.java', [PATCHED_MAP]],
 ])('%s syntax', (language, extension, patched) => {
   const files = [...MODULES.flatMap((name) => sourcesOf(name, extension)), ...patched];
 
