@@ -57,7 +57,7 @@ export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
         style={StyleSheet.absoluteFill}
       />
       <SafeAreaView pointerEvents="box-none" style={[styles.content, landscape && styles.beside]}>
-        <View pointerEvents="none" style={styles.readouts}>
+        <View pointerEvents="none" style={[styles.readouts, landscape && styles.third]}>
           <NextTurn />
           <SpeedReadout size={SPEED_SIZE} themeColor="textSecondary" />
           <OverlayText
@@ -75,12 +75,13 @@ export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, backgroundColor: Overlay.black },
   content: { flex: 1, alignItems: 'flex-end', padding: Spacing.five },
-  beside: { flexDirection: 'row' },
+  beside: { flexDirection: 'row', justifyContent: 'space-between' },
+  third: { maxWidth: '33%', justifyContent: 'center' },
+  // At the top or the side: the speeding alert takes the middle.
   readouts: {
     flex: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: Spacing.three,
   },
 });

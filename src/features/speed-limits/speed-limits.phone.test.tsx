@@ -8,6 +8,9 @@ import { fakeLocation } from '#test/fakes/expo-location';
 import { fakeModels } from '#test/fakes/react-native-fast-tflite';
 import { fakeResizer } from '#test/fakes/react-native-vision-camera-resizer';
 import { fakeFrames } from '#test/fakes/react-native-vision-camera-worklets';
+import { createFixedRouting, MUSEUM } from '#test/fixed-routing';
+import { mapPoint } from '#test/guided-drive';
+import { replaceRoute } from '@/db/routes';
 import { speedLimitEvents } from '@/db/schema';
 
 import { SIGN_TENSORS } from './sign-tensors';
@@ -27,9 +30,9 @@ async function film(sec, ...signs) {
   });
 }
 
-async function drive(sec, kmh) {
+async function drive(sec, kmh, place = placeAt) {
   for (let second = 0; second < sec; second++) {
-    act(() => fakeLocation.emit({ ...placeAt((second * kmh) / 3.6), speedMps: kmh / 3.6 }));
+    act(() => fakeLocation.emit({ ...place((second * kmh) / 3.6), speedMps: kmh / 3.6 }));
     await pass(1);
   }
 }
@@ -62,14 +65,23 @@ test('acceptance 5: a 50 sign and then 58 km/h for 4 s give one alert and a spee
   ]);
 });
 
-test('the alert shows on a dimmed screen, and goes by itself', async () => {
-  await startRecording();
+test('on a dimmed screen the alert, the next turn and Protect work together', async () => {
+  const first = await renderApp({ settings: SETTINGS });
+  const route = await createFixedRouting(first.core.clock).route(mapPoint(0, 0), MUSEUM);
+  await replaceRoute(first.core.database, route, { progressM: 0, movedAtMs: Date.now() });
+  const app = await startRecording();
   await press('Dim the screen');
   await film(0.4, FIFTY);
-  await drive(4, 58);
+  await drive(4, 58, (northM) => mapPoint(0, northM));
   expect(screen.getByRole('alert', { name: WARNING })).toBeOnTheScreen();
-  await pass(4);
+  expect(screen.getByText('Turn right onto Road 1')).toBeOnTheScreen();
+  expect(fakePhone.brightness).toBe(0.7);
+  await press('Protect this moment');
+  expect(await app.clips()).toMatchObject([{ protected: true, speedingCount: 1 }]);
+
+  await pass(3);
   expect(screen.queryByRole('alert', { name: WARNING })).toBeNull();
+  expect(fakePhone.brightness).toBe(0);
 });
 
 test('a sign in the other unit names it, and a tap clears it', async () => {
