@@ -1,10 +1,10 @@
-import { CELL_COLUMNS, CELL_PX, CELL_VALUES } from './sign-tensors';
+import { CELL_COLUMNS, CELL_PX, CELL_VALUES, CROP_MARGIN, FRAME_WIDTH_PX } from './sign-tensors';
 
 /** A centre and a size in frame pixels, with the finder's logit. */
 export type SignBox = { x: number; y: number; width: number; height: number; logit: number };
 
-/** Low, as the reader has the last word: about 0.18 as a probability. */
-const MIN_LOGIT = -1.5;
+/** Low, as the reader has the last word: about 0.27 as a probability. */
+const MIN_LOGIT = -1;
 
 /** Bounds a frame's work: each box costs a crop in JavaScript and a run of the reader. */
 export const MAX_SIGNS = 6;
@@ -26,6 +26,12 @@ function averaged(best: SignBox, proposed: SignBox[]): SignBox {
   const mean = (key: keyof SignBox) =>
     views.reduce((sum, box, index) => sum + box[key] * weights[index], 0) / total;
   return { ...best, x: mean('x'), y: mean('y'), width: mean('width'), height: mean('height') };
+}
+
+/** A sign that is leaving the picture loses figures, and what is left of 120 reads as 20. */
+function isWhole(box: SignBox): boolean {
+  'worklet';
+  return Math.min(box.x, FRAME_WIDTH_PX - box.x) > (box.width * CROP_MARGIN) / 2;
 }
 
 /** The finder's likeliest boxes, best first and one for each sign. */
@@ -52,5 +58,5 @@ export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
     if (kept.length === MAX_SIGNS) break;
     if (!kept.some((better) => isSameSign(better, box))) kept.push(box);
   }
-  return kept.map((best) => averaged(best, proposed));
+  return kept.map((best) => averaged(best, proposed)).filter(isWhole);
 }

@@ -1,0 +1,73 @@
+import { statSync } from 'node:fs';
+
+import { readSignsAsync } from '@/features/speed-limits/sign-pipeline';
+import type { RgbImage } from '@/features/speed-limits/sign-resample';
+import { SIGN_CLASSES } from '@/features/speed-limits/sign-tensors';
+
+import { drawRoad, SIGNS } from './drawn-road';
+import { toFrame } from './frames';
+import { loadSignModels, modelPath } from './node-models';
+
+async function limitsIn(image: RgbImage): Promise<string[]> {
+  const readings = await readSignsAsync(toFrame(image), await loadSignModels());
+  return readings
+    .filter((reading) => reading.confidence >= 0.8)
+    .map((reading) => `${reading.shape} ${reading.value}`)
+    .sort();
+}
+
+const roadside = (face: string, width = 56) => drawRoad([{ face, x: 1010, y: 290, width }]);
+
+test('the models take at most 1.5 MB together', () => {
+  const bytes = statSync(modelPath('finder')).size + statSync(modelPath('reader')).size;
+  expect(bytes).toBeLessThanOrEqual(1_500_000);
+});
+
+test.each(SIGN_CLASSES.filter((sign) => sign !== null))(
+  'reads a $shape $value',
+  async ({ shape, value }) => {
+    expect(await limitsIn(roadside(SIGNS[shape](value)))).toEqual([`${shape} ${value}`]);
+  },
+);
+
+test.each([26, 40, 120, 200])('reads a sign %i pixels wide, once', async (width) => {
+  expect(await limitsIn(roadside(SIGNS.round(60), width))).toEqual(['round 60']);
+});
+
+test('reads a Nordic sign with a yellow ground', async () => {
+  expect(await limitsIn(roadside(SIGNS.round(90, '#fc0')))).toEqual(['round 90']);
+});
+
+test('reads a sign high in a portrait picture', async () => {
+  const portrait = drawRoad([{ face: SIGNS.round(50), x: 650, y: 200, width: 60 }], 720, 1280);
+  expect(await limitsIn(portrait)).toEqual(['round 50']);
+});
+
+test('gives a reading for each sign, stacked ones too', async () => {
+  const road = drawRoad([
+    { face: SIGNS.round(100), x: 200, y: 300, width: 50 },
+    { face: SIGNS.round(100), x: 1000, y: 246, width: 50 },
+    { face: SIGNS.round(80), x: 1000, y: 300, width: 50 },
+  ]);
+  expect(await limitsIn(road)).toEqual(['round 100', 'round 100', 'round 80']);
+});
+
+test.each([0, 4, 9, 14])(
+  'does not read 20 from a 120 that the edge cuts, centred %i pixels in',
+  async (x) => {
+    const road = drawRoad([{ face: SIGNS.round(120), x, y: 300, width: 70 }]);
+    expect(await limitsIn(road)).not.toContain('round 20');
+  },
+);
+
+test.each([
+  ['an empty roadside', ''],
+  ['a weight limit of 5 t', SIGNS.weightLimit(5)],
+  ['a weight limit of 7.5 t', SIGNS.weightLimit(7.5)],
+  ['a weight limit of 30 t', SIGNS.weightLimit(30)],
+  ['a height limit of 3.5 m', SIGNS.heightLimit(3.5)],
+  ['the end of a 60 limit', SIGNS.endOfLimit(60)],
+  ['the shield of route 50', SIGNS.routeShield(50)],
+])('reads no limit from %s', async (_, face) => {
+  expect(await limitsIn(roadside(face))).toEqual([]);
+});
