@@ -18,7 +18,7 @@ export type GuidanceEntry = {
   estimated: boolean;
 };
 
-export function readRouteFile(file: string): RoutePlan {
+function readRouteFile(file: string): RoutePlan {
   try {
     if (statSync(file).size > MAX_ANSWER_MB * BYTES_PER_MB) {
       throw new Error(`It is over ${MAX_ANSWER_MB} MB.`);

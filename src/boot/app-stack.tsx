@@ -8,7 +8,7 @@ import { Overlay } from '@/constants/theme';
 import { CameraPreview } from '@/device/camera-preview';
 import { SvgStage } from '@/device/svg-stage';
 import type { Core } from '@/features/core';
-import { useRecording } from '@/features/recording/use-recording';
+import { useCapture } from '@/features/recording/use-capture';
 import { useCore } from '@/features/use-core';
 import { FixedScheme, useScheme } from '@/hooks/use-theme';
 
@@ -18,7 +18,7 @@ const launchOptions = new WeakMap<Core, () => void>();
 
 export function AppStack(): ReactElement {
   const core = useCore();
-  const recording = useRecording();
+  const recording = useCapture();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
   // Here, as the launch options navigate; their listeners are added once, however often this mounts.

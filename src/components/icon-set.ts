@@ -2,7 +2,6 @@ import type { SFSymbol } from 'expo-symbols';
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Camera from 'lucide-react-native/icons/camera';
-import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
@@ -74,7 +73,6 @@ export const ICON_SET = {
   voice: ['speaker.wave.2.fill', Volume2],
   voiceOff: ['speaker.slash.fill', VolumeX],
   close: ['xmark', X],
-  check: ['checkmark', Check],
   back: ['chevron.left', ChevronLeft],
   forward: ['chevron.right', ChevronRight],
   plus: ['plus', Plus],

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Overlay, Spacing } from '@/constants/theme';
 import { NextTurn } from '@/features/guidance/next-turn';
-import { useRecording } from '@/features/recording/use-recording';
+import { useCapture } from '@/features/recording/use-capture';
 import { useSpeedWatch } from '@/features/speed-limits/use-speed-watch';
 import { useCore } from '@/features/use-core';
 import { useLandscape } from '@/hooks/use-landscape';
@@ -20,7 +20,7 @@ const SPEED_SIZE = 44;
 /** Brightness is tied to this view's life, so it comes back on every way out. */
 export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
   const { holdAwake, notices, setDimmed, system } = useCore();
-  const { status } = useRecording();
+  const { status } = useCapture();
   const { kind } = useObservable(status);
   const landscape = useLandscape();
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoundControl } from '@/components/round-control';
 import type { PermissionName } from '@/device/permissions.types';
 import { DestinationSheet } from '@/features/guidance/destination-sheet';
-import { useRecording } from '@/features/recording/use-recording';
+import { useCapture } from '@/features/recording/use-capture';
 import { useSettings } from '@/features/settings/use-settings';
 import { SpeedingOverlay } from '@/features/speed-limits/speeding-overlay';
 import { useCore } from '@/features/use-core';
@@ -20,7 +20,7 @@ import { useConditionNotices } from './use-condition-notices';
 
 export function RecordScreen(): ReactElement {
   const { permissions, telemetry } = useCore();
-  const recording = useRecording();
+  const recording = useCapture();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const settings = useSettings();

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useRecording } from '@/features/recording/use-recording';
+import { useCapture } from '@/features/recording/use-capture';
 import { useSettings } from '@/features/settings/use-settings';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
@@ -19,7 +19,7 @@ function useNoticeWhile(holds: boolean, text: string, tone: Tone = 'warning'): v
 export function useConditionNotices(): void {
   const { permissions, system } = useCore();
   const { location, microphone } = useObservable(permissions.status);
-  const setup = useObservable(useRecording().cameraSetup);
+  const setup = useObservable(useCapture().cameraSetup);
   const { audio } = useSettings();
 
   useNoticeWhile(

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { ThemedText } from '@/components/themed-text';
 import { Overlay, OVERLAY_FONT_SCALE, Spacing } from '@/constants/theme';
 import { PlayerView } from '@/device/player-view';
-import { useRecording } from '@/features/recording/use-recording';
+import { useCapture } from '@/features/recording/use-capture';
 import { useObservable } from '@/hooks/use-observable';
 
 import { StoredPicture } from './stored-picture';
@@ -54,7 +54,7 @@ function NoPicture({
   obstacle: Obstacle;
   thumbPath: string;
 }): ReactElement {
-  const recording = useRecording();
+  const recording = useCapture();
   return (
     <>
       {thumbPath !== '' && <StoredPicture path={thumbPath} icon="film" style={styles.fill} />}

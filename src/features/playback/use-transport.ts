@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { Clip } from '@/db/schema';
 import { openPlayer, playerSilencesRecording } from '@/device/player';
-import { useRecording } from '@/features/recording/use-recording';
+import { useCapture } from '@/features/recording/use-capture';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { messageOf } from '@/utils/errors';
@@ -30,7 +30,7 @@ export function useTransport(
   autoplay: boolean,
 ): { transport: Transport; obstacle: Obstacle | null } {
   const { clock, library } = useCore();
-  const { busy } = useRecording();
+  const { busy } = useCapture();
   const [transport] = useState(() => {
     const created = createTransport({
       durationSec: clip.durationSec,

@@ -6,7 +6,7 @@ import { Icon } from '@/components/icon';
 import { Page } from '@/components/page';
 import { Spacing } from '@/constants/theme';
 import { RoutingSettings } from '@/features/guidance/routing-settings';
-import { useRecording } from '@/features/recording/use-recording';
+import { useCapture } from '@/features/recording/use-capture';
 import { useObservable } from '@/hooks/use-observable';
 
 import { DrivingSettings } from './driving-settings';
@@ -19,7 +19,7 @@ const BATTERY_ADVICE =
   'Video and background GPS drain the battery heavily, so keep the phone on external power. Dim the screen and keep the phone out of the sun to hold down heat.';
 
 export function SettingsScreen(): ReactElement {
-  const recording = useObservable(useRecording().busy);
+  const recording = useObservable(useCapture().busy);
   return (
     // iOS moves a field clear of the keyboard by its insets; an edge-to-edge Android window needs this.
     <KeyboardAvoidingView

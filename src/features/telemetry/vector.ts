@@ -13,7 +13,7 @@ export function sizeOf(a: Vector): number {
   return Math.sqrt(dot(a, a));
 }
 
-export function scaled(a: Vector, factor: number): Vector {
+function scaled(a: Vector, factor: number): Vector {
   return { x: a.x * factor, y: a.y * factor, z: a.z * factor };
 }
 

@@ -2,4 +2,4 @@ import { serviceContext } from '@/hooks/service-context';
 
 import type { Recording } from './recording.types';
 
-export const [RecordingContext, useRecording] = serviceContext<Recording>('Recording');
+export const [RecordingContext, useCapture] = serviceContext<Recording>('Recording');
