@@ -12,7 +12,7 @@ import { ROOT } from '../lib/paths';
 /** What LiteRT says on each start in Node, which has neither an NPU nor WebGPU. */
 const ROUTINE_LOG = /^(INFO:|WARNING: \[npu_registry|Failed to create default WebGPU device)/;
 
-function modelPath(name: SignModelName): string {
+export function modelPath(name: SignModelName): string {
   return resolve(ROOT, `assets/models/sign-${name}.tflite`);
 }
 
