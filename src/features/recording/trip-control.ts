@@ -98,10 +98,7 @@ export function createTripControl(needs: Needs): TripControl {
 
   function onEnding(ending: Ending): void {
     if (trip && !pause && ending.reason === 'interruption') beginPause(ending);
-    if (trip && ending.reason === 'storage') {
-      endTrip();
-      soundAlarm();
-    }
+    if (trip && ending.reason === 'storage') void finish('storage');
     advance();
   }
 
@@ -136,13 +133,6 @@ export function createTripControl(needs: Needs): TripControl {
     advance();
   }
 
-  function endTrip(): void {
-    trip = pause = null;
-    faults = 0;
-    cancelTimer?.();
-    notices.withdraw(NOTICE_ID);
-  }
-
   function interrupt(ending: Extract<Ending, { reason: 'interruption' }>): void {
     if (!trip || pause) return;
     beginPause(ending);
@@ -153,6 +143,20 @@ export function createTripControl(needs: Needs): TripControl {
   async function allSaved(): Promise<void> {
     await run?.done;
     await life.settled();
+  }
+
+  async function finish(reason: 'stop' | 'storage'): Promise<void> {
+    if (trip && reason === 'storage') soundAlarm();
+    trip = pause = null;
+    faults = 0;
+    cancelTimer?.();
+    notices.withdraw(NOTICE_ID);
+    tripsSaving++;
+    run?.end({ reason });
+    advance();
+    await allSaved();
+    tripsSaving--;
+    advance();
   }
 
   /** What held the camera is gone, so tries that have run out begin afresh. */
@@ -191,15 +195,6 @@ export function createTripControl(needs: Needs): TripControl {
       notices.withdraw(NOTICE_ID);
       advance();
     },
-    async finish(reason) {
-      if (trip && reason === 'storage') soundAlarm();
-      endTrip();
-      tripsSaving++;
-      run?.end({ reason });
-      advance();
-      await allSaved();
-      tripsSaving--;
-      advance();
-    },
+    finish,
   };
 }
