@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Overlay, Radius, RAISED_SHADOW, Spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
+import { ModalLayer } from './modal-layer';
 import { ThemedText } from './themed-text';
 
 type DialogProps = { title: string; text?: string; onClose(): void; children: ReactNode };
@@ -13,13 +14,11 @@ type DialogProps = { title: string; text?: string; onClose(): void; children: Re
 export function Dialog({ title, text, onClose, children }: DialogProps): ReactElement {
   const theme = useTheme();
   return (
-    <Modal
+    <ModalLayer
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+
       aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+
       onRequestClose={onClose}>
       <View style={styles.backdrop}>
         <ScrollView
@@ -39,7 +38,7 @@ export function Dialog({ title, text, onClose, children }: DialogProps): ReactEl
           {children}
         </ScrollView>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

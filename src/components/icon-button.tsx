@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Opacity, Target, type ThemeColor } from '@/constants/theme';
@@ -6,24 +6,15 @@ import { Opacity, Target, type ThemeColor } from '@/constants/theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-set';
 
-type Props = {
-  icon: IconName;
-  label: string;
-  onPress(): void;
-  size?: number;
-  themeColor?: ThemeColor;
-  disabled?: boolean;
-};
+type TargetProps = { label: string; onPress(): void; disabled?: boolean };
 
-/** A bare icon on a 44-point target. */
-export function IconButton({
-  icon,
+/** A 44-point target with no background of its own. */
+export function BareButton({
   label,
   onPress,
-  size,
-  themeColor,
   disabled,
-}: Props): ReactElement {
+  children,
+}: TargetProps & { children: ReactNode }): ReactElement {
   return (
     <Pressable
       role="button"
@@ -35,8 +26,18 @@ export function IconButton({
         pressed && { opacity: Opacity.pressedCard },
         disabled && { opacity: Opacity.disabled },
       ]}>
-      <Icon name={icon} size={size} themeColor={themeColor} />
+      {children}
     </Pressable>
+  );
+}
+
+type Props = TargetProps & { icon: IconName; size?: number; themeColor?: ThemeColor };
+
+export function IconButton({ icon, size, themeColor, ...target }: Props): ReactElement {
+  return (
+    <BareButton {...target}>
+      <Icon name={icon} size={size} themeColor={themeColor} />
+    </BareButton>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ModalLayer } from '@/components/modal-layer';
 import { Page } from '@/components/page';
 import type { Clip, Snapshot } from '@/db/schema';
 
@@ -15,12 +16,9 @@ type Props = { clip: Clip; snapshot: Snapshot; onClose(): void };
 export function SnapshotViewer({ clip, snapshot, onClose }: Props): ReactElement {
   const title = `Snapshot at ${clockAt(clip, snapshot.tSec).format('HH:mm:ss')}`;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+    <ModalLayer
       aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+
       onRequestClose={onClose}>
       {/* A modal is a window of its own, which the app's roots for gestures and insets do not reach. */}
       <GestureHandlerRootView>
@@ -34,7 +32,7 @@ export function SnapshotViewer({ clip, snapshot, onClose }: Props): ReactElement
           </Page>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

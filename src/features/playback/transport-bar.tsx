@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
-import { IconButton } from '@/components/icon-button';
+import { BareButton, IconButton } from '@/components/icon-button';
 import { ThemedText } from '@/components/themed-text';
-import { Opacity, Radius, Spacing, Target } from '@/constants/theme';
+import { Radius, Spacing, Target } from '@/constants/theme';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -26,7 +26,7 @@ export function TransportBar(props: Props): ReactElement {
   const playing = useObservable(transport.playing);
   return (
     <View style={styles.bar}>
-      <Key
+      <BareButton
         label={`Playback speed ${rate}×`}
         disabled={!canPlay}
         onPress={() => onRate(RATES[(RATES.indexOf(rate) + 1) % RATES.length])}>
@@ -37,7 +37,7 @@ export function TransportBar(props: Props): ReactElement {
           style={styles.rate}>
           {`${rate}×`}
         </ThemedText>
-      </Key>
+      </BareButton>
       <SkipKey transport={transport} sec={-SKIP_SEC} />
       <IconButton
         icon="frameBack"
@@ -45,14 +45,14 @@ export function TransportBar(props: Props): ReactElement {
         disabled={!canPlay}
         onPress={() => transport.step(-1)}
       />
-      <Key
+      <BareButton
         label={playing ? 'Pause' : 'Play'}
         disabled={!canPlay}
         onPress={playing ? transport.pause : transport.play}>
         <View style={[styles.disc, { backgroundColor: accentFill }]}>
           <Icon name={playing ? 'pause' : 'play'} themeColor="onFill" />
         </View>
-      </Key>
+      </BareButton>
       <IconButton
         icon="frameForward"
         label="Forward one frame"
@@ -71,37 +71,16 @@ export function TransportBar(props: Props): ReactElement {
 
 function SkipKey({ transport, sec }: { transport: Transport; sec: number }): ReactElement {
   return (
-    <Key
+    <BareButton
       label={`${sec < 0 ? 'Back' : 'Forward'} ${SKIP_SEC} seconds`}
       onPress={() => transport.skip(sec)}>
       <Icon name={sec < 0 ? 'rewind' : 'skip'} size={28} />
       <ThemedText type="caption2" allowFontScaling={false} style={styles.seconds}>
         {SKIP_SEC}
       </ThemedText>
-    </Key>
+    </BareButton>
   );
 }
-
-type KeyProps = { label: string; disabled?: boolean; onPress(): void; children: ReactNode };
-
-function Key({ label, disabled, onPress, children }: KeyProps): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.key,
-        pressed && { opacity: Opacity.pressedCard },
-        disabled && { opacity: Opacity.disabled },
-      ]}>
-      {children}
-    </Pressable>
-  );
-}
-
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
   bar: {
@@ -113,8 +92,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.one,
     paddingBottom: Spacing.two,
   },
-  key: { width: Target.min, height: Target.min, ...centred },
-  disc: { width: Target.min, height: Target.min, borderRadius: Radius.pill, ...centred },
+
+  disc: {
+    width: Target.min,
+    height: Target.min,
+    borderRadius: Radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   rate: { fontWeight: '600' },
   seconds: { position: 'absolute', fontSize: 10, paddingTop: 1 },
 });
