@@ -8,7 +8,7 @@ import { apartM, toPoint } from '@/dev/town/plane';
 import { LANDMARKS } from '@/dev/town/town';
 import { startRig } from '@/dev/virtual/rig';
 import { createGuidance } from '@/features/guidance/guidance';
-import { createHttpRouting } from '@/features/guidance/http-routing';
+import { createHttpRouting } from '@/features/routing/http-routing';
 import { systemClock } from '@/utils/clock';
 import { createObservable } from '@/utils/observable';
 

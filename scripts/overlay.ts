@@ -3,9 +3,9 @@ import { dirname, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { TrackPoint } from '@/db/schema';
-import { readVideoFacts } from '@/device/ffmpeg-probe';
+import { readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
 import { renderOverlay } from '@/features/export/render-overlay';
-import { createTimeline } from '@/features/playback/timeline';
+import { createTimeline } from '@/features/timeline/timeline';
 
 import { runCommand } from './lib/command';
 import { userPath } from './lib/paths';

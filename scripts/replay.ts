@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { CLIP_MINUTES, type Settings } from '@/features/settings/settings';
+import { CLIP_MINUTES, type Settings } from '@/features/preferences/settings';
 
 import { runCommand } from './lib/command';
 import { userPath } from './lib/paths';

@@ -1,4 +1,4 @@
-"""Tensor layouts and classes. src/features/speed-limits/sign-tensors.ts states the same."""
+"""Tensor layouts and classes. src/device/signs/sign-tensors.ts states the same."""
 
 FRAME_WIDTH = 1280
 FRAME_HEIGHT = 960

@@ -1,7 +1,7 @@
 import axios from 'axios';
 
 import { seededRandom } from '@/dev/seeded-random';
-import { readRouteAnswer } from '@/features/guidance/route-answer';
+import { readRouteAnswer } from '@/features/routing/route-answer';
 
 import { launchRouting } from '../routing-server/launch';
 import { sharedData } from '../scripts/lib/paths';

@@ -1,5 +1,5 @@
-import { readRouteAnswer } from '@/features/guidance/route-answer';
-import { OFFLINE_MESSAGE, RoutingError } from '@/features/guidance/routing-error';
+import { readRouteAnswer } from '@/features/routing/route-answer';
+import { OFFLINE_MESSAGE, RoutingError } from '@/features/routing/routing-error';
 
 import { madeUpAnswer, mapPoint, TWO_TURNS } from './guided-drive';
 

@@ -1,4 +1,4 @@
-import { readRouteAnswer } from '@/features/guidance/route-answer';
+import { readRouteAnswer } from '@/features/routing/route-answer';
 
 import { madeUpAnswer, mapPoint } from '../scripts/bench/guidance/made-up-route';
 import { driveAlong } from '../scripts/bench/guidance/simulated-drive';

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import type { Alarm } from '@/device/sound.types';
+import type { Alarm } from '@/device/sound/sound.types';
 
 import { ROOT } from '../lib/paths';
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-import type { Ffmpeg } from '@/device/ffmpeg.types';
+import type { Ffmpeg } from '@/device/ffmpeg/ffmpeg.types';
 
 import { ffmpegPath, ffprobePath } from '../lib/ffmpeg';
 

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 
-import type { Encoder } from '@/device/overlay-kit.types';
+import type { Encoder } from '@/device/overlay/overlay-kit.types';
 import type { OverlayTools } from '@/features/export/render-overlay';
 
 import { desktopFfmpeg } from './desktop-ffmpeg';

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { RawFix } from '@/device/location.types';
-import type { Acceleration } from '@/device/motion.types';
+import type { RawFix } from '@/device/sensors/location.types';
+import type { Acceleration } from '@/device/sensors/motion.types';
 
 import { type Range, readNumberTable } from './number-table';
 

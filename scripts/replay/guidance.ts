@@ -1,11 +1,11 @@
 import { readFileSync, statSync } from 'node:fs';
 
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import { courseOf } from '@/features/guidance/course';
 import { follow, startFollowing } from '@/features/guidance/follow';
 import type { Status } from '@/features/guidance/progress';
-import { MAX_ANSWER_MB, readRouteAnswer, type RoutePlan } from '@/features/guidance/route-answer';
-import { RoutingError } from '@/features/guidance/routing-error';
+import { MAX_ANSWER_MB, readRouteAnswer, type RoutePlan } from '@/features/routing/route-answer';
+import { RoutingError } from '@/features/routing/routing-error';
 import { messageOf } from '@/utils/errors';
 import { BYTES_PER_MB } from '@/utils/units';
 

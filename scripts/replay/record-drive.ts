@@ -12,7 +12,7 @@ import {
 } from '@/db/schema';
 import { isVisible } from '@/db/visible-clips';
 import { type Rig, startRig } from '@/dev/virtual/rig';
-import type { Settings } from '@/features/settings/settings';
+import type { Settings } from '@/features/preferences/settings';
 
 import type { Drive } from './drive';
 

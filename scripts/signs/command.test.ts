@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import type { RgbImage } from '@/features/speed-limits/sign-resample';
+import type { RgbImage } from '@/device/signs/sign-resample';
 
 import { drawRoad, SIGNS } from './drawn-road';
 import { runSigns } from './run-signs';

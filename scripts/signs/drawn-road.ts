@@ -2,8 +2,8 @@
 // is the same on every machine and is none of the typefaces that the models were trained on.
 import { Resvg } from '@resvg/resvg-js';
 
-import { rgbFromRgba } from '@/features/speed-limits/sign-frame';
-import type { RgbImage } from '@/features/speed-limits/sign-resample';
+import { rgbFromRgba } from '@/device/signs/sign-frame';
+import type { RgbImage } from '@/device/signs/sign-resample';
 
 /** Paths on a grid 10 wide and 20 high. */
 const GLYPHS: Record<string, string> = {

@@ -1,8 +1,8 @@
 import { statSync } from 'node:fs';
 
-import { readSignsAsync } from '@/features/speed-limits/sign-pipeline';
-import type { RgbImage } from '@/features/speed-limits/sign-resample';
-import { SIGN_CLASSES } from '@/features/speed-limits/sign-tensors';
+import { readSignsAsync } from '@/device/signs/sign-pipeline';
+import type { RgbImage } from '@/device/signs/sign-resample';
+import { SIGN_CLASSES } from '@/device/signs/sign-tensors';
 
 import { drawRoad, SIGNS } from './drawn-road';
 import { toFrame } from './frames';

@@ -1,9 +1,9 @@
 import { decode } from 'jpeg-js';
 import { readFileSync } from 'node:fs';
 
-import { placeInFrame } from '@/features/speed-limits/sign-frame';
-import { resample, type RgbImage } from '@/features/speed-limits/sign-resample';
-import { CHANNELS, FRAME_HEIGHT_PX, FRAME_WIDTH_PX } from '@/features/speed-limits/sign-tensors';
+import { placeInFrame } from '@/device/signs/sign-frame';
+import { resample, type RgbImage } from '@/device/signs/sign-resample';
+import { CHANNELS, FRAME_HEIGHT_PX, FRAME_WIDTH_PX } from '@/device/signs/sign-tensors';
 import { messageOf } from '@/utils/errors';
 
 /** Does in Node what the resizer does on the phone's GPU: bilinear, centred between black bars. */

@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, resolve } from 'node:path';
 
-import { compileSignModels } from '@/features/speed-limits/sign-litert';
-import type { AsyncSignModels } from '@/features/speed-limits/sign-pipeline';
-import type { SignModelName } from '@/features/speed-limits/sign-tensors';
+import { compileSignModels } from '@/device/signs/sign-litert';
+import type { AsyncSignModels } from '@/device/signs/sign-pipeline';
+import type { SignModelName } from '@/device/signs/sign-tensors';
 
 import { ROOT } from '../lib/paths';
 

@@ -1,7 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { readSignsAsync, type SignReading } from '@/features/speed-limits/sign-pipeline';
+import { readSignsAsync, type SignReading } from '@/device/signs/sign-pipeline';
 
 import { readJpeg, toFrame } from './frames';
 import { loadSignModels } from './node-models';

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { edition } from '@/boot/edition';
 import { FlashHost } from '@/components/flash-host';
 import { Overlay } from '@/constants/theme';
-import { CameraPreview } from '@/device/camera-preview';
-import { SvgStage } from '@/device/svg-stage';
+import { CameraPreview } from '@/device/camera/camera-preview';
+import { SvgStage } from '@/device/overlay/svg-stage';
 import type { Core } from '@/features/core';
-import { useCapture } from '@/features/recording/use-capture';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useCore } from '@/features/use-core';
 import { FixedScheme, useScheme } from '@/hooks/use-theme';
 
@@ -18,7 +18,7 @@ const launchOptions = new WeakMap<Core, () => void>();
 
 export function AppStack(): ReactElement {
   const core = useCore();
-  const recording = useCapture();
+  const recording = useRecordingService();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
   // Here, as the launch options navigate; their listeners are added once, however often this mounts.

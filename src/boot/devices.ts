@@ -1,10 +1,10 @@
 import type { SqlDriver } from '@/db/database';
-import type { Display } from '@/device/display.types';
-import type { FootageReader } from '@/device/footage.types';
-import type { LocationSource } from '@/device/location.types';
-import type { MotionSource } from '@/device/motion.types';
+import type { Display } from '@/device/display/display.types';
+import type { FootageReader } from '@/device/footage/footage.types';
+import type { LocationSource } from '@/device/sensors/location.types';
+import type { MotionSource } from '@/device/sensors/motion.types';
 import type { Core } from '@/features/core';
-import type { KeyValueStorage } from '@/features/settings/settings';
+import type { KeyValueStorage } from '@/features/preferences/settings';
 import type { Units } from '@/utils/units';
 
 /** The outside world, as the rules see it. */

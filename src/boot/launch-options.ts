@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { offerQuickAction } from '@/device/quick-action';
+import { offerQuickAction } from '@/device/system/quick-action';
 import type { Core } from '@/features/core';
 import type { Recording } from '@/features/recording/recording.types';
 

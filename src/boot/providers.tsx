@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
-import { ExportQueueContext } from '@/features/export/use-job-queue';
+import { ExportQueueContext } from '@/features/export/use-export-queue';
 import { GuidanceContext } from '@/features/guidance/use-guidance';
-import { RecordingContext } from '@/features/recording/use-capture';
+import { RecordingContext } from '@/features/recording/use-recording-service';
 import { SpeedWatchContext } from '@/features/speed-limits/use-speed-watch';
 import { CoreContext } from '@/features/use-core';
 import { NoticesContext } from '@/hooks/use-notices';

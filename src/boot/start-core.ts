@@ -1,9 +1,9 @@
 import { openDatabase } from '@/db/database';
 import { markOpenClipsCorrupt } from '@/db/recovery';
 import type { Core } from '@/features/core';
+import { loadSettings } from '@/features/preferences/settings';
 import { createRecording } from '@/features/recording/recording';
 import type { Recording } from '@/features/recording/recording.types';
-import { loadSettings } from '@/features/settings/settings';
 import { createLibrary } from '@/features/storage/library';
 import { loadProtection } from '@/features/storage/protection';
 import { recoverFootage } from '@/features/storage/recovery';

@@ -1,5 +1,5 @@
-import { album } from '@/device/album';
-import { overlayKit } from '@/device/overlay-kit';
+import { album } from '@/device/album/album';
+import { overlayKit } from '@/device/overlay/overlay-kit';
 import type { Core } from '@/features/core';
 import { openExportQueue } from '@/features/export/export-queue';
 import type { ExportQueue } from '@/features/export/export-queue.types';

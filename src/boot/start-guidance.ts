@@ -1,9 +1,9 @@
-import { watchConnection } from '@/device/network';
-import { createSpeech } from '@/device/speech';
+import { watchConnection } from '@/device/network/network';
+import { createSpeech } from '@/device/sound/speech';
 import type { Core } from '@/features/core';
 import { createGuidance, type Guidance } from '@/features/guidance/guidance';
-import { createHttpRouting } from '@/features/guidance/http-routing';
-import { serversOf } from '@/features/guidance/servers';
+import { createHttpRouting } from '@/features/routing/http-routing';
+import { serversOf } from '@/features/routing/servers';
 
 export function startGuidance(core: Core): Promise<Guidance> {
   return createGuidance({

@@ -1,6 +1,6 @@
+import { readFrames } from '@/device/signs/frame-reader';
 import type { Core } from '@/features/core';
 import type { Recording } from '@/features/recording/recording.types';
-import { readFrames } from '@/features/speed-limits/frame-reader';
 import { createSpeedWatch, type SpeedWatch } from '@/features/speed-limits/speed-watch';
 
 /** Does not wait for the models, so that they never delay a recording. */

@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { claimDatabaseHome } from '@/device/sqlite-home';
+import { claimDatabaseHome } from '@/device/files/sqlite-home';
 
 import type { SqlDriver, SqlValue } from './database';
 import bundle from '../../drizzle/migrations';

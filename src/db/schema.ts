@@ -14,7 +14,9 @@ export const clips = sqliteTable(
   'clips',
   {
     id: text().primaryKey(),
-    /** ISO 8601 in UTC, so that text order is time order. */
+    /** Rises with each clip recorded, whatever the clock says: the only order and the only age. */
+    seq: integer().notNull().default(0),
+    /** ISO 8601 in UTC, by the phone's clock. It only labels. */
     startedAt: text().notNull(),
     endedAt: text(),
     durationSec: real().notNull().default(0),
@@ -42,6 +44,12 @@ export const clips = sqliteTable(
     utcOffsetMin: integer().notNull(),
     /** One press of Record, resumes included. */
     tripId: text().notNull(),
+    /** Where its first frame lies on the trip's timeline, which starts at 0 and includes breaks. */
+    tripSec: real().notNull().default(0),
+    /** GPS time minus the phone's clock; null where no fix told. */
+    clockErrorSec: real(),
+    /** From this `tSec` on, the frames' times were estimated by a repair; null when none are. */
+    estimatedFromSec: real(),
     /** Measured from the end of the trip's clip before; null for its first. */
     gapSec: real(),
     /** This clip holds footage rescued from a corrupt one. */
@@ -55,7 +63,8 @@ export const clips = sqliteTable(
   },
   (table) => [
     index('clips_by_start').on(table.startedAt, table.id),
-    index('clips_by_trip').on(table.tripId, table.startedAt),
+    index('clips_by_seq').on(table.seq),
+    index('clips_by_trip').on(table.tripId, table.seq),
     index('clips_by_state').on(table.state),
   ],
 );
@@ -70,6 +79,8 @@ export const trackPoints = sqliteTable(
     speedMps: real(),
     headingDeg: real(),
     accuracyM: real(),
+    /** No car could have made this fix. It is kept, and counts for nothing. */
+    impossible: flag(),
   },
   (table) => [primaryKey({ columns: [table.clipId, table.tSec] })],
 );
@@ -96,6 +107,13 @@ export const gEvents = sqliteTable(
     peakG: real().notNull(),
   },
   (table) => [index('g_events_by_clip').on(table.clipId)],
+);
+
+/** Each press of Protect. */
+export const protectMarks = sqliteTable(
+  'protect_marks',
+  { id: text().primaryKey(), clipId: clipId(), tSec: real().notNull() },
+  (table) => [index('protect_marks_by_clip').on(table.clipId)],
 );
 
 export const speedLimitEvents = sqliteTable(
@@ -188,10 +206,12 @@ export const recentDestinations = sqliteTable(
 );
 
 export type Clip = typeof clips.$inferSelect;
+export type Interruption = NonNullable<Clip['interruptedBy']>;
 export type NewClip = typeof clips.$inferInsert;
 export type TrackPoint = typeof trackPoints.$inferSelect;
 export type GSample = typeof gSamples.$inferSelect;
 export type GEvent = typeof gEvents.$inferSelect;
+export type ProtectMark = typeof protectMarks.$inferSelect;
 export type SpeedLimitEvent = typeof speedLimitEvents.$inferSelect;
 export type Snapshot = typeof snapshots.$inferSelect;
 export type ExportJob = typeof exportJobs.$inferSelect;

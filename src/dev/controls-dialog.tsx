@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Dialog } from '@/components/dialog';
 import { Spacing } from '@/constants/theme';
+import { useSettings } from '@/features/preferences/use-settings';
 import { type RowText, SwitchRow } from '@/features/settings/settings-row';
-import { useSettings } from '@/features/settings/use-settings';
 import { useObservable } from '@/hooks/use-observable';
 import type { Writable } from '@/utils/observable';
 

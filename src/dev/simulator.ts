@@ -1,8 +1,8 @@
 import type { Devices } from '@/boot/devices';
 import type { Services } from '@/boot/services';
-import type { Permissions } from '@/device/permissions.types';
-import { createStreamCamera } from '@/device/stream-camera';
-import type { Heat } from '@/device/system.types';
+import { createStreamCamera } from '@/device/camera/stream-camera';
+import type { Permissions } from '@/device/permissions/permissions.types';
+import type { Heat } from '@/device/system/system.types';
 import { type Cancel, createObservable, type Observable, type Writable } from '@/utils/observable';
 
 import { cutConnectionWhile } from './cut-connection';

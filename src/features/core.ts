@@ -1,14 +1,14 @@
 import type { Database } from '@/db/database';
-import type { Camera } from '@/device/camera.types';
-import type { MediaFiles } from '@/device/files.types';
-import type { Permissions } from '@/device/permissions.types';
-import type { Sound } from '@/device/sound.types';
-import type { SystemState } from '@/device/system.types';
+import type { Camera } from '@/device/camera/camera.types';
+import type { MediaFiles } from '@/device/files/files.types';
+import type { Permissions } from '@/device/permissions/permissions.types';
+import type { Sound } from '@/device/sound/sound.types';
+import type { SystemState } from '@/device/system/system.types';
 import type { Clock } from '@/utils/clock';
 import type { Notices } from '@/utils/notices';
 import type { Cancel } from '@/utils/observable';
 
-import type { SettingsStore } from './settings/settings';
+import type { SettingsStore } from './preferences/settings';
 import type { ClipLibrary } from './storage/library.types';
 import type { Telemetry } from './telemetry/telemetry.types';
 

@@ -8,7 +8,14 @@ export type Message = { text: string; tone: Tone };
 export type Notice = Message & {
   /** Posting an id again replaces its notice. */
   id: string;
-  action?: { label: string; run(): void };
+  /** `urgent` is heard once, and seen on every screen and while dimmed. `quiet` waits on Record. */
+  urgency?: 'urgent' | 'quiet';
+  /** What ends it, besides `withdraw` and the driver: the next trip's start, or time. */
+  ends?: 'nextTrip' | { afterSec: number };
+  /** The error behind it. Its own words are shown a tap away, and never belong in `text`. */
+  cause?: unknown;
+  /** The quickest way on: something to do, or a screen to open. */
+  action?: { label: string } & ({ run(): void } | { href: string });
 };
 
 /** How every part of the app speaks to the driver. Nothing here blocks. */

@@ -1,5 +1,5 @@
 import { beforeEachTest } from '#test/reset';
-import { CELL_VALUES, SIGN_CLASSES, SIGN_TENSORS } from '@/features/speed-limits/sign-tensors';
+import { CELL_VALUES, SIGN_CLASSES, SIGN_TENSORS } from '@/device/signs/sign-tensors';
 
 const sizeOf = (shape) => shape.reduce((size, length) => size * length);
 

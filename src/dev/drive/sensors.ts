@@ -1,5 +1,5 @@
-import type { LocationSource, RawFix } from '@/device/location.types';
-import type { Acceleration, MotionSource } from '@/device/motion.types';
+import type { LocationSource, RawFix } from '@/device/sensors/location.types';
+import type { Acceleration, MotionSource } from '@/device/sensors/motion.types';
 import { RAD_PER_DEG } from '@/utils/geo';
 import { createEmitter, createObservable, type Writable } from '@/utils/observable';
 import { MPS2_PER_G } from '@/utils/units';

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Devices } from '@/boot/devices';
 import { startCore, type StartedCore } from '@/boot/start-core';
-import type { RawFix } from '@/device/location.types';
-import type { Acceleration } from '@/device/motion.types';
-import type { PermissionName, PermissionStatus } from '@/device/permissions.types';
-import type { Alarm } from '@/device/sound.types';
-import type { Heat } from '@/device/system.types';
-import type { Settings } from '@/features/settings/settings';
+import type { PermissionName, PermissionStatus } from '@/device/permissions/permissions.types';
+import type { RawFix } from '@/device/sensors/location.types';
+import type { Acceleration } from '@/device/sensors/motion.types';
+import type { Alarm } from '@/device/sound/sound.types';
+import type { Heat } from '@/device/system/system.types';
+import type { Settings } from '@/features/preferences/settings';
 import { createNotices, type Message } from '@/utils/notices';
 import { createEmitter, createObservable, type Emitter, type Writable } from '@/utils/observable';
 

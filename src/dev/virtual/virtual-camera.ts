@@ -1,5 +1,5 @@
 import { VIDEO_FORMATS } from '@/constants/video';
-import type { Camera, CameraConfig, TakeEnd } from '@/device/camera.types';
+import type { Camera, CameraConfig, TakeEnd } from '@/device/camera/camera.types';
 import type { Clock } from '@/utils/clock';
 import { createEmitter, type Emitter } from '@/utils/observable';
 

@@ -1,5 +1,5 @@
-import type { MediaFiles } from '@/device/files.types';
-import type { FootageReader } from '@/device/footage.types';
+import type { MediaFiles } from '@/device/files/files.types';
+import type { FootageReader } from '@/device/footage/footage.types';
 import { BYTES_PER_GB } from '@/utils/units';
 
 /** `footageSec` is what of a video plays; a file without it does not. */

@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import type { IconName } from '@/components/icon-set';
-import type { PermissionName } from '@/device/permissions.types';
+import type { PermissionName } from '@/device/permissions/permissions.types';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Overlay, Spacing } from '@/constants/theme';
 import { NextTurn } from '@/features/guidance/next-turn';
-import { useCapture } from '@/features/recording/use-capture';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useSpeedWatch } from '@/features/speed-limits/use-speed-watch';
 import { useCore } from '@/features/use-core';
 import { useLandscape } from '@/hooks/use-landscape';
@@ -20,7 +20,7 @@ const SPEED_SIZE = 44;
 /** Brightness is tied to this view's life, so it comes back on every way out. */
 export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
   const { holdAwake, notices, setDimmed, system } = useCore();
-  const { status } = useCapture();
+  const { status } = useRecordingService();
   const { kind } = useObservable(status);
   const landscape = useLandscape();
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RoundControl } from '@/components/round-control';
-import { useCapture } from '@/features/recording/use-capture';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useObservable } from '@/hooks/use-observable';
 
 import { Shutter } from './shutter';
@@ -9,7 +9,7 @@ import { Shutter } from './shutter';
 const LARGE_SIZE = 68;
 
 export function ProtectControl(): ReactElement {
-  const recording = useCapture();
+  const recording = useRecordingService();
   const idle = useObservable(recording.status).kind === 'idle';
   return (
     <RoundControl
@@ -26,7 +26,7 @@ export function ProtectControl(): ReactElement {
 
 /** Snapshot, Record and Protect, for a row or a column. */
 export function DriveControls(): ReactElement {
-  const recording = useCapture();
+  const recording = useRecordingService();
   const rolling = useObservable(recording.status).kind === 'recording';
   const hasStills = useObservable(recording.cameraSetup)?.photos;
   return (

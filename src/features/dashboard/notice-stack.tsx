@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { MessageCard } from '@/components/message-card';
 import { Spacing } from '@/constants/theme';
-import { useChangeSettings, useSettings } from '@/features/settings/use-settings';
+import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
 import { useNotices } from '@/hooks/use-notices';
 import { useObservable } from '@/hooks/use-observable';
 
@@ -17,7 +18,14 @@ export function NoticeStack(): ReactElement {
     <ScrollView style={styles.stack} contentContainerStyle={styles.content}>
       {standing.map(({ id, text, tone, action }) => (
         <MessageCard key={id} text={text} tone={tone} onClose={() => notices.withdraw(id)}>
-          {action && <Button compact look="secondary" label={action.label} onPress={action.run} />}
+          {action && (
+            <Button
+              compact
+              look="secondary"
+              label={action.label}
+              onPress={'run' in action ? action.run : () => router.navigate(action.href)}
+            />
+          )}
         </MessageCard>
       ))}
       <RecycleQuestion />

@@ -4,10 +4,10 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RoundControl } from '@/components/round-control';
-import type { PermissionName } from '@/device/permissions.types';
-import { DestinationSheet } from '@/features/guidance/destination-sheet';
-import { useCapture } from '@/features/recording/use-capture';
-import { useSettings } from '@/features/settings/use-settings';
+import type { PermissionName } from '@/device/permissions/permissions.types';
+import { DestinationSheet } from '@/features/destinations/destination-sheet';
+import { useSettings } from '@/features/preferences/use-settings';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { SpeedingOverlay } from '@/features/speed-limits/speeding-overlay';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
@@ -20,7 +20,7 @@ import { useConditionNotices } from './use-condition-notices';
 
 export function RecordScreen(): ReactElement {
   const { permissions, telemetry } = useCore();
-  const recording = useCapture();
+  const recording = useRecordingService();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const settings = useSettings();

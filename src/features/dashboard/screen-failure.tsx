@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
-import { useCapture } from '@/features/recording/use-capture';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useObservable } from '@/hooks/use-observable';
 import { messageOf } from '@/utils/errors';
 
 /** Takes the place of a screen that threw. The camera and the recorder live outside the screens. */
 export function ScreenFailure({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const recording = useCapture();
+  const recording = useRecordingService();
   const { kind } = useObservable(recording.status);
   return (
     <Page title="This screen failed" onBack={router.canGoBack() ? router.back : undefined}>

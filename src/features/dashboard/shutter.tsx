@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Opacity, Overlay, Radius, Target } from '@/constants/theme';
-import { useCapture } from '@/features/recording/use-capture';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
@@ -12,7 +12,7 @@ const DOUBLE_TAP_SEC = 0.7;
 
 export function Shutter(): ReactElement {
   const { clock } = useCore();
-  const recording = useCapture();
+  const recording = useRecordingService();
   const { accent } = useTheme();
   const { kind } = useObservable(recording.status);
   const onTrip = kind !== 'idle' && kind !== 'stopping';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ThemeColor } from '@/constants/theme';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { speedDigits, speedText } from '@/utils/format';

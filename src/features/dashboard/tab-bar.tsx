@@ -6,7 +6,7 @@ import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon-set';
 import { ThemedText } from '@/components/themed-text';
 import { Opacity, OVERLAY_FONT_SCALE, Spacing, Target } from '@/constants/theme';
-import { useCapture } from '@/features/recording/use-capture';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useLandscape } from '@/hooks/use-landscape';
 import { useObservable } from '@/hooks/use-observable';
 import { FixedScheme, useTheme } from '@/hooks/use-theme';
@@ -32,7 +32,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
 function Bar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const theme = useTheme();
   const landscape = useLandscape();
-  const rolling = useObservable(useCapture().status).kind === 'recording';
+  const rolling = useObservable(useRecordingService().status).kind === 'recording';
   const asked = descriptors[state.routes[state.index].key].options.tabBarStyle as
     object | undefined;
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Overlay, Radius, Spacing } from '@/constants/theme';
 import type { RecordingStatus } from '@/features/recording/recording.types';
-import { useCapture } from '@/features/recording/use-capture';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
@@ -26,7 +26,7 @@ export const STATUS_WORDS: Record<RecordingStatus['kind'], string> = {
  * the driver shows its button in their place.
  */
 export function TripTimer(): ReactElement {
-  const recording = useCapture();
+  const recording = useRecordingService();
   const status = useObservable(recording.status);
   useAnnouncement(status.kind === 'recording' ? STATUS_WORDS.recording : null);
   if (status.kind === 'interrupted' && !status.resuming) {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useCapture } from '@/features/recording/use-capture';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import type { Tone } from '@/utils/notices';
@@ -19,7 +19,7 @@ function useNoticeWhile(holds: boolean, text: string, tone: Tone = 'warning'): v
 export function useConditionNotices(): void {
   const { permissions, system } = useCore();
   const { location, microphone } = useObservable(permissions.status);
-  const setup = useObservable(useCapture().cameraSetup);
+  const setup = useObservable(useRecordingService().cameraSetup);
   const { audio } = useSettings();
 
   useNoticeWhile(

@@ -1,6 +1,6 @@
 import { FRAMES_PER_SEC } from '@/constants/video';
-import type { VideoFacts } from '@/device/ffmpeg.types';
-import type { Encoder } from '@/device/overlay-kit.types';
+import type { VideoFacts } from '@/device/ffmpeg/ffmpeg.types';
+import type { Encoder } from '@/device/overlay/overlay-kit.types';
 import type { Size } from '@/features/map/viewport';
 
 import { evenPx } from './overlay-shapes';

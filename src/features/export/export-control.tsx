@@ -8,7 +8,7 @@ import { useObservable } from '@/hooks/use-observable';
 import { ExportDialog } from './export-dialog';
 import { percentOf } from './export-progress';
 import { type ExportStatus, isEnd } from './export-queue.types';
-import { useJobQueue } from './use-job-queue';
+import { useExportQueue } from './use-export-queue';
 
 function labelOf(status: ExportStatus | undefined): string {
   if (!status || isEnd(status)) return 'Export';
@@ -18,7 +18,7 @@ function labelOf(status: ExportStatus | undefined): string {
 
 /** The Export button, which also shows a job that runs, and the dialog behind it. */
 export function ExportControl({ clip }: { clip: Clip }): ReactElement {
-  const queue = useJobQueue();
+  const queue = useExportQueue();
   const status = useObservable(queue.statuses)[clip.id];
   const [open, setOpen] = useState(false);
 

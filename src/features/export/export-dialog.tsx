@@ -14,7 +14,7 @@ import { ExportChoice } from './export-choice';
 import { ExportProgress } from './export-progress';
 import type { ExportStatus } from './export-queue.types';
 import { NEEDS_PHONE } from './export-steps';
-import { useJobQueue } from './use-job-queue';
+import { useExportQueue } from './use-export-queue';
 
 const RESULT_ICON_SIZE = 52;
 
@@ -32,7 +32,7 @@ type Props = { clip: Clip; status: ExportStatus | undefined; onClose(): void };
 type Page = { title: string; text?: string; body: ReactNode };
 
 function usePage({ clip, status, onClose }: Props): Page {
-  const queue = useJobQueue();
+  const queue = useExportQueue();
   const theme = useTheme();
   const leave = (label: string): ReactElement => (
     <Button compact look="secondary" label={label} onPress={onClose} />
@@ -128,7 +128,7 @@ function usePage({ clip, status, onClose }: Props): Page {
 /** One dialog from the choice to the result: iOS may drop a second that opens as the first closes. */
 export function ExportDialog(props: Props): ReactElement {
   const { clip, status, onClose } = props;
-  const queue = useJobQueue();
+  const queue = useExportQueue();
   const { title, text, body } = usePage(props);
   useEffect(() => queue.show(clip.id), [queue, clip.id]);
   useAnnouncement(status ? title : null);

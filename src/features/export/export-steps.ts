@@ -1,13 +1,13 @@
 import type { ExportMode } from '@/db/export-jobs';
 import type { Clip, Snapshot } from '@/db/schema';
-import type { Album } from '@/device/album.types';
-import { readVideoFacts } from '@/device/ffmpeg-probe';
-import type { OverlayKit } from '@/device/overlay-kit.types';
+import type { Album } from '@/device/album/album.types';
+import { readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
+import type { OverlayKit } from '@/device/overlay/overlay-kit.types';
 import type { Core } from '@/features/core';
-import { loadTimeline } from '@/features/playback/timeline';
 import type { Recording } from '@/features/recording/recording.types';
 import { WORK_FOLDER } from '@/features/storage/media-paths';
 import { LEAST_FREE_BYTES } from '@/features/storage/recycler';
+import { loadTimeline } from '@/features/timeline/timeline';
 import { bytesText, wallTime } from '@/utils/format';
 import { BYTES_PER_GB, BYTES_PER_MB } from '@/utils/units';
 

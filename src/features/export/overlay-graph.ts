@@ -1,5 +1,5 @@
-import type { VideoFacts } from '@/device/ffmpeg.types';
-import type { SvgPicture } from '@/device/overlay-kit.types';
+import type { VideoFacts } from '@/device/ffmpeg/ffmpeg.types';
+import type { SvgPicture } from '@/device/overlay/overlay-kit.types';
 
 import type { OverlayPlan } from './overlay-plan';
 

@@ -1,7 +1,7 @@
-import type { SvgPicture } from '@/device/overlay-kit.types';
+import type { SvgPicture } from '@/device/overlay/overlay-kit.types';
 import { speedLines, strokesOf } from '@/features/map/track-drawing';
 import { fitView, type Pixel, type Size, toPixel } from '@/features/map/viewport';
-import { NO_GPS } from '@/features/playback/timeline';
+import { NO_GPS } from '@/features/timeline/timeline';
 
 import { evenPx, markerPicture, panelPicture, sharePx } from './overlay-shapes';
 import { type Piece, piecewise } from './piecewise';

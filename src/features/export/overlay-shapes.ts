@@ -1,5 +1,5 @@
 import { Colors, Overlay } from '@/constants/theme';
-import type { SvgPicture } from '@/device/overlay-kit.types';
+import type { SvgPicture } from '@/device/overlay/overlay-kit.types';
 import type { Stroke } from '@/features/map/track-drawing';
 import type { Size } from '@/features/map/viewport';
 

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
 import { eastwardTrack } from '#test/tracks';
-import { overlayKit } from '@/device/overlay-kit';
-import { createTimeline } from '@/features/playback/timeline';
+import { overlayKit } from '@/device/overlay/overlay-kit';
+import { createTimeline } from '@/features/timeline/timeline';
 
 import { renderOverlay } from './render-overlay';
 

@@ -15,8 +15,8 @@ import {
   readStamp,
   stamp,
 } from '#test/video';
-import { readVideoFacts } from '@/device/ffmpeg-probe';
-import { createTimeline } from '@/features/playback/timeline';
+import { readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
+import { createTimeline } from '@/features/timeline/timeline';
 
 import { renderOverlay } from './render-overlay';
 import { desktopTools } from '../../../scripts/overlay/desktop-tools';

@@ -1,7 +1,7 @@
-import { countFrames, readVideoFacts } from '@/device/ffmpeg-probe';
-import type { VideoFacts } from '@/device/ffmpeg.types';
-import type { MediaFiles } from '@/device/files.types';
-import type { OverlayKit } from '@/device/overlay-kit.types';
+import { countFrames, readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
+import type { VideoFacts } from '@/device/ffmpeg/ffmpeg.types';
+import type { MediaFiles } from '@/device/files/files.types';
+import type { OverlayKit } from '@/device/overlay/overlay-kit.types';
 import type { Size } from '@/features/map/viewport';
 import { messageOf } from '@/utils/errors';
 import { timerText } from '@/utils/format';

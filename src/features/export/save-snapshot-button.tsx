@@ -6,10 +6,10 @@ import { useNotices } from '@/hooks/use-notices';
 import { timerText } from '@/utils/format';
 
 import { AlbumDeniedDialog } from './album-denied-dialog';
-import { useJobQueue } from './use-job-queue';
+import { useExportQueue } from './use-export-queue';
 
 export function SaveSnapshotButton({ snapshot }: { snapshot: Snapshot }): ReactElement {
-  const queue = useJobQueue();
+  const queue = useExportQueue();
   const notices = useNotices();
   const [saving, setSaving] = useState(false);
   const [denied, setDenied] = useState(false);

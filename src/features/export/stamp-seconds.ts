@@ -1,5 +1,5 @@
 import type { Clip } from '@/db/schema';
-import { NO_GPS, type Timeline } from '@/features/playback/timeline';
+import { NO_GPS, type Timeline } from '@/features/timeline/timeline';
 import { speedText, utcOffsetText, wallTime } from '@/utils/format';
 import type { Units } from '@/utils/units';
 

@@ -1,6 +1,7 @@
-import type { RoutePlan } from './route-answer';
+import type { RoutePlan } from '@/features/routing/route-answer';
+import type { RouteInstruction } from '@/features/routing/routing.types';
+
 import { indexAt, measureLine, type RouteLine } from './route-line';
-import type { RouteInstruction } from './routing.types';
 
 /** A turn this soon after another is announced with it. */
 const CLOSE_SEC = 12;

@@ -1,4 +1,4 @@
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import type { Units } from '@/utils/units';
 
 import type { Course } from './course';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE, Radius, Spacing } from '@/constants/theme';
-import { useChangeSettings, useSettings } from '@/features/settings/use-settings';
+import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';

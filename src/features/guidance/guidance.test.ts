@@ -5,8 +5,7 @@ import { listDestinations } from '@/db/destinations';
 import { loadRoute } from '@/db/routes';
 import { clips, trackPoints } from '@/db/schema';
 import { isVisible } from '@/db/visible-clips';
-
-import { RoutingError } from './routing-error';
+import { RoutingError } from '@/features/routing/routing-error';
 
 const northFrom = (from) => planOf([{ through: [[0, 3000]] }], from);
 

@@ -1,6 +1,8 @@
 import { rememberDestination } from '@/db/destinations';
 import { clearRoute, loadRoute } from '@/db/routes';
 import type { Core } from '@/features/core';
+import { RoutingError } from '@/features/routing/routing-error';
+import type { Place, Route } from '@/features/routing/routing.types';
 import type { Fix } from '@/features/telemetry/telemetry.types';
 import { within } from '@/utils/clock';
 import { distanceText } from '@/utils/format';
@@ -9,8 +11,6 @@ import { type Cancel, createObservable, type Observable, watch } from '@/utils/o
 import { IDLE_END_MS, type JourneyNeeds, startJourney } from './journey';
 import type { Outlook } from './outlook';
 import { originOf, planRoute, shortfallM } from './plan-route';
-import { RoutingError } from './routing-error';
-import type { Place, Route } from './routing.types';
 
 const POSITION_WAIT_SEC = 8;
 /** A route that ends further than this from its place needs the driver's consent. */

@@ -1,7 +1,7 @@
+import { OFFLINE_MESSAGE } from '@/features/routing/routing-error';
 import type { Units } from '@/utils/units';
 
 import type { Outlook, Rerouting } from './outlook';
-import { OFFLINE_MESSAGE } from './routing-error';
 import { shownDistance } from './turn-distance';
 
 /** The large words and the line under them, for the banner and the dimmed screen alike. */

@@ -1,6 +1,7 @@
 import { clearRoute, replaceRoute, type SavedProgress, saveRouteProgress } from '@/db/routes';
-import type { Speech } from '@/device/speech.types';
+import type { Speech } from '@/device/sound/speech.types';
 import type { Core } from '@/features/core';
+import type { Origin, Route, RoutingService } from '@/features/routing/routing.types';
 import type { Fix } from '@/features/telemetry/telemetry.types';
 import type { Cancel, Observable } from '@/utils/observable';
 
@@ -9,7 +10,6 @@ import { follow, followBlind, type Following, startFollowing } from './follow';
 import { type Outlook, outlookOf } from './outlook';
 import { originOf, planRoute } from './plan-route';
 import { createRerouter } from './rerouter';
-import type { Origin, Route, RoutingService } from './routing.types';
 
 export const IDLE_END_MS = 30 * 60_000;
 /** Less than this is the drift of a parked car. */

@@ -5,10 +5,10 @@ import Svg, { G, Path } from 'react-native-svg';
 import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Opacity, type ThemeColor } from '@/constants/theme';
+import type { RouteInstruction } from '@/features/routing/routing.types';
 import { useTheme } from '@/hooks/use-theme';
 
 import { ARROW_VIEW_BOX, arrowShape, isRoundabout } from './arrow-shape';
-import type { RouteInstruction } from './routing.types';
 
 /** In a smaller arrow the exit's number cannot be read. */
 const NUMBERED_SIZE = 40;

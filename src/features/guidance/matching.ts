@@ -1,4 +1,4 @@
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import { RAD_PER_DEG } from '@/utils/geo';
 
 import { clamp, type Edge, edgesNear, type RouteLine } from './route-line';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE, Spacing } from '@/constants/theme';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
 import { useObservable } from '@/hooks/use-observable';
 
 import { headlineOf } from './headline';

@@ -1,6 +1,7 @@
+import type { RouteInstruction } from '@/features/routing/routing.types';
+
 import { closeFollower, type Course, secondsLeft, upcomingIndex } from './course';
 import type { Progress, Status } from './progress';
-import type { RouteInstruction } from './routing.types';
 
 /** Where the search for a new route stands, while the car is off the old one. */
 export type Rerouting = 'asking' | 'pausing' | 'offline' | 'refused';

@@ -1,9 +1,9 @@
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
+import { RoutingError } from '@/features/routing/routing-error';
+import type { Origin, Place, Route, RoutingService } from '@/features/routing/routing.types';
 import { haversineM } from '@/utils/geo';
 
 import { MOVING_MPS } from './matching';
-import { RoutingError } from './routing-error';
-import type { Origin, Place, Route, RoutingService } from './routing.types';
 
 /** The engine starts at its nearest road, however far away that is. */
 const FAR_START_M = 2000;

@@ -1,4 +1,4 @@
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import { haversineM, isTrusted, type LatLon } from '@/utils/geo';
 
 import { CORRIDOR_M, type Guess, guessAt, likelyOffsetM, match, MOVING_MPS } from './matching';

@@ -1,8 +1,8 @@
+import type { RouteInstruction } from '@/features/routing/routing.types';
 import type { Units } from '@/utils/units';
 
 import { closeFollower, type Course, upcomingIndex } from './course';
 import type { Progress } from './progress';
-import type { RouteInstruction } from './routing.types';
 import { spokenDistance } from './turn-distance';
 
 /** A prompt is due this long before its maneuver, and no nearer than the floor. */

@@ -4,12 +4,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { departure, faultsOnDrive, promptFaults, RECEIVERS } from '#test/drive-score';
 import { launchMap, MAPS, randomRoutes } from '#test/engine-routes';
 import { describeWithSharedData, sharedData } from '#test/shared-data';
+import { testConnection } from '@/features/routing/connection-test';
+import { createHttpRouting } from '@/features/routing/http-routing';
+import { readPlaceAnswer } from '@/features/routing/place-answer';
+import { readRouteAnswer } from '@/features/routing/route-answer';
 import { systemClock } from '@/utils/clock';
-
-import { testConnection } from './connection-test';
-import { createHttpRouting } from './http-routing';
-import { readPlaceAnswer } from './place-answer';
-import { readRouteAnswer } from './route-answer';
 
 const ROUTES_A_MAP = 100;
 

@@ -1,10 +1,10 @@
+import { hasFault } from '@/features/routing/routing-error';
+import type { Origin } from '@/features/routing/routing.types';
 import type { Clock } from '@/utils/clock';
 import { haversineM } from '@/utils/geo';
 import { createObservable, type Observable } from '@/utils/observable';
 
 import type { Rerouting } from './outlook';
-import { hasFault } from './routing-error';
-import type { Origin } from './routing.types';
 
 /** The pause doubles with each try that leaves the car off the route, up to the longest. */
 const FIRST_PAUSE_SEC = 10;

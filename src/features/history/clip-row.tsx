@@ -7,10 +7,10 @@ import { ThemedText } from '@/components/themed-text';
 import { Spacing, type ThemeColor } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
 import { clipSummary } from '@/features/playback/clip-summary';
-import { clockAt } from '@/features/playback/clip-time';
 import { StoredPicture } from '@/features/playback/stored-picture';
 import { type ClipActions, isBeingRecorded } from '@/features/playback/use-clip-actions';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
+import { clockAt } from '@/features/timeline/clip-time';
 import type { Units } from '@/utils/units';
 
 import { GestureCard } from './gesture-card';

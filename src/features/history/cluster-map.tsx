@@ -8,7 +8,7 @@ import { IconFace } from '@/features/map/map-faces';
 import type { MapPin } from '@/features/map/map-surface.types';
 import { MovableMap } from '@/features/map/movable-map';
 import { fitBesideButtons, useMapCamera } from '@/features/map/use-map-camera';
-import { clockAt, DAY_FORMAT } from '@/features/playback/clip-time';
+import { clockAt, DAY_FORMAT } from '@/features/timeline/clip-time';
 import { useTheme } from '@/hooks/use-theme';
 import { countText } from '@/utils/format';
 

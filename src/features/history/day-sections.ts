@@ -1,5 +1,5 @@
 import type { Clip } from '@/db/schema';
-import { clockAt, DAY_FORMAT } from '@/features/playback/clip-time';
+import { clockAt, DAY_FORMAT } from '@/features/timeline/clip-time';
 
 type DaySection = { key: string; title: string; data: Clip[] };
 

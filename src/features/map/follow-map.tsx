@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE, Overlay, Spacing } from '@/constants/theme';
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import { useTheme } from '@/hooks/use-theme';
 import type { LatLon } from '@/utils/geo';
 import { createObservable } from '@/utils/observable';

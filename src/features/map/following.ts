@@ -1,5 +1,5 @@
-import type { RawFix } from '@/device/location.types';
-import { MAX_BRIDGE_SEC, MOVED_M, MOVING_MPS } from '@/features/playback/timeline';
+import type { RawFix } from '@/device/sensors/location.types';
+import { MAX_BRIDGE_SEC, MOVED_M, MOVING_MPS } from '@/features/timeline/timeline';
 import { bearingDeg, haversineM, type LatLon } from '@/utils/geo';
 
 const TRAIL_POINTS = 60;

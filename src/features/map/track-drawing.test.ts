@@ -1,5 +1,5 @@
 import { eastwardTrack, withHole } from '#test/tracks';
-import { createTimeline } from '@/features/playback/timeline';
+import { createTimeline } from '@/features/timeline/timeline';
 
 import { bandOf } from './speed-bands';
 import { speedLines, strokesOf } from './track-drawing';

@@ -2,7 +2,7 @@ import simplify from 'simplify-js';
 
 import type { ThemeColor } from '@/constants/theme';
 import type { TrackPoint } from '@/db/schema';
-import { between } from '@/features/playback/timeline';
+import { between } from '@/features/timeline/timeline';
 import type { LatLon } from '@/utils/geo';
 import type { Units } from '@/utils/units';
 

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/themed-text';
 import { Radius, Spacing } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
+import type { TripPlace } from '@/features/timeline/trip';
 import { useTheme } from '@/hooks/use-theme';
 import { bytesText } from '@/utils/format';
 
 import { clipSummary } from './clip-summary';
-import type { TripPlace } from './trip';
 
 const RESOLUTION_NAMES = { low: 'Low', medium: 'Medium', high: 'High' };
 

@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { MessageCard } from '@/components/message-card';
 import { Radius, Spacing } from '@/constants/theme';
 import type { ClipDetail } from '@/db/clip-detail';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
+import type { TripPlace } from '@/features/timeline/trip';
 import { useLandscape } from '@/hooks/use-landscape';
 import { messageOf } from '@/utils/errors';
 
@@ -17,7 +18,6 @@ import { Readout } from './readout';
 import { Scrubber } from './scrubber';
 import { TrackMap } from './track-map';
 import { TransportBar } from './transport-bar';
-import type { TripPlace } from './trip';
 import type { ClipActions } from './use-clip-actions';
 import { useSamples } from './use-samples';
 import { useTransport } from './use-transport';

@@ -11,14 +11,14 @@ import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE } from '@/constants/theme';
 import { readClipDetail } from '@/db/clip-detail';
 import type { Clip } from '@/db/schema';
+import { clockAt, DAY_FORMAT } from '@/features/timeline/clip-time';
+import { placeInTrip, type TripPlace } from '@/features/timeline/trip';
 import { useCore } from '@/features/use-core';
 import { STORED_QUERY } from '@/features/use-stored';
 import { messageOf } from '@/utils/errors';
 
 import { ActionRow } from './action-row';
 import { ClipPlayer, type Viewing } from './clip-player';
-import { clockAt, DAY_FORMAT } from './clip-time';
-import { placeInTrip, type TripPlace } from './trip';
 import { type ClipActions, useClipActions } from './use-clip-actions';
 
 /** From iOS 26 a swipe anywhere goes back, which would take the scrubber's drag. */

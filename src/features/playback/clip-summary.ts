@@ -1,9 +1,8 @@
 import type { Clip } from '@/db/schema';
+import { lengthText } from '@/features/timeline/clip-time';
+import { NO_GPS } from '@/features/timeline/timeline';
 import { distanceText, speedText } from '@/utils/format';
 import type { Units } from '@/utils/units';
-
-import { lengthText } from './clip-time';
-import { NO_GPS } from './timeline';
 
 /** Length, distance and top speed, leaving out what is not known. */
 export function clipSummary(clip: Clip, units: Units): string[] {

@@ -4,8 +4,8 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 import { Button } from '@/components/button';
 import { ThemedText } from '@/components/themed-text';
 import { Overlay, OVERLAY_FONT_SCALE, Spacing } from '@/constants/theme';
-import { PlayerView } from '@/device/player-view';
-import { useCapture } from '@/features/recording/use-capture';
+import { PlayerView } from '@/device/player/player-view';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useObservable } from '@/hooks/use-observable';
 
 import { StoredPicture } from './stored-picture';
@@ -54,7 +54,7 @@ function NoPicture({
   obstacle: Obstacle;
   thumbPath: string;
 }): ReactElement {
-  const recording = useCapture();
+  const recording = useRecordingService();
   return (
     <>
       {thumbPath !== '' && <StoredPicture path={thumbPath} icon="film" style={styles.fill} />}

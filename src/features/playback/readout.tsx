@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE, Spacing } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
+import type { Samples } from '@/features/timeline/samples';
+import { nearestG, NO_GPS } from '@/features/timeline/timeline';
 import { gText, speedDigits, utcOffsetText, wallTime } from '@/utils/format';
 import { SPEED_LABELS } from '@/utils/units';
 
-import type { Samples } from './samples';
-import { nearestG, NO_GPS } from './timeline';
 import type { Transport } from './transport';
 import { usePlayhead } from './use-playhead';
 

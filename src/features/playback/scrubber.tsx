@@ -8,14 +8,14 @@ import { OVERLAY_FONT_SCALE, Radius, Spacing, Target } from '@/constants/theme';
 import { IconFace } from '@/features/map/map-faces';
 import { OWN_LAYER } from '@/features/map/own-layer';
 import { useSize } from '@/features/map/use-size';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
+import { frameTimeText, lengthText } from '@/features/timeline/clip-time';
+import type { Timeline } from '@/features/timeline/timeline';
 import { useTheme } from '@/hooks/use-theme';
 import { timerText } from '@/utils/format';
 
-import { frameTimeText, lengthText } from './clip-time';
 import type { Moment } from './moments';
 import { speedCurve } from './speed-curve';
-import type { Timeline } from './timeline';
 import { SKIP_SEC, type Transport } from './transport';
 import { usePlayhead } from './use-playhead';
 

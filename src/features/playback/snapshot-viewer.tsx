@@ -6,8 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ModalLayer } from '@/components/modal-layer';
 import { Page } from '@/components/page';
 import type { Clip, Snapshot } from '@/db/schema';
+import { clockAt } from '@/features/timeline/clip-time';
 
-import { clockAt } from './clip-time';
 import { StoredPicture } from './stored-picture';
 import { Zoomable } from './zoomable';
 

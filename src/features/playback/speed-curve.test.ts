@@ -1,7 +1,7 @@
 import { eastwardTrack, withHole } from '#test/tracks';
+import { createTimeline } from '@/features/timeline/timeline';
 
 import { speedCurve } from './speed-curve';
-import { createTimeline } from './timeline';
 
 const SIZE = { width: 100, height: 32 };
 const pointsOf = ({ line }) =>

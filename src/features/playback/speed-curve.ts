@@ -2,9 +2,8 @@ import type { ThemeColor } from '@/constants/theme';
 import { BAND_COLORS, bandOf } from '@/features/map/speed-bands';
 import { pathData } from '@/features/map/track-drawing';
 import type { Pixel, Size } from '@/features/map/viewport';
+import type { Timeline } from '@/features/timeline/timeline';
 import type { Units } from '@/utils/units';
-
-import type { Timeline } from './timeline';
 
 const COLUMN_PX = 2;
 /** The top of the curve stands for at least this, so that a crawl does not look like a race. */

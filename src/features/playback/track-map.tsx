@@ -11,15 +11,15 @@ import { BAND_COLORS, BAND_LIMITS, type SpeedBand } from '@/features/map/speed-b
 import { speedLines } from '@/features/map/track-drawing';
 import { useMapCamera } from '@/features/map/use-map-camera';
 import { isInView } from '@/features/map/viewport';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
+import type { Samples } from '@/features/timeline/samples';
+import type { Timeline } from '@/features/timeline/timeline';
 import { useTheme } from '@/hooks/use-theme';
 import { type Observable, watch } from '@/utils/observable';
 import { SPEED_LABELS } from '@/utils/units';
 
 import type { Moment } from './moments';
 import { timeAtTap } from './path-tap';
-import type { Samples } from './samples';
-import type { Timeline } from './timeline';
 import type { Transport } from './transport';
 
 const PADDING_PX = 24;

@@ -1,5 +1,5 @@
 import { fakeVideo } from '#test/fakes/expo-video';
-import { openPlayer } from '@/device/player';
+import { openPlayer } from '@/device/player/player';
 import { systemClock } from '@/utils/clock';
 
 import { createTransport } from './transport';

@@ -1,5 +1,6 @@
 import { FRAMES_PER_SEC } from '@/constants/video';
-import type { OpenPlayer, Player, PlayerEvent } from '@/device/player.types';
+import type { OpenPlayer, Player, PlayerEvent } from '@/device/player/player.types';
+import { frameAt } from '@/features/timeline/clip-time';
 import type { Clock } from '@/utils/clock';
 import { createToggle } from '@/utils/holds';
 import {
@@ -9,8 +10,6 @@ import {
   type Listenable,
   type Observable,
 } from '@/utils/observable';
-
-import { frameAt } from './clip-time';
 
 export const RATES = [0.25, 0.5, 1, 2, 4];
 export const SKIP_SEC = 10;

@@ -3,9 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '@/components/dialog';
 import type { Clip } from '@/db/schema';
 import type { Removal } from '@/features/storage/library.types';
+import { clockAt, DAY_FORMAT } from '@/features/timeline/clip-time';
 import { useCore } from '@/features/use-core';
-
-import { clockAt, DAY_FORMAT } from './clip-time';
 
 export const REFUSALS: Record<Exclude<Removal, 'deleted'>, string> = {
   protected: 'This clip is protected. Unprotect it before deleting it.',

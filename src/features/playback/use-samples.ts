@@ -1,9 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
+import { loadAllSamples, loadOpeningSamples, type Samples } from '@/features/timeline/samples';
 import { useCore } from '@/features/use-core';
 import { STORED_QUERY } from '@/features/use-stored';
-
-import { loadAllSamples, loadOpeningSamples, type Samples } from './samples';
 
 /** A saved clip's samples never change, and comparing an hour of them would be wasted. */
 const FIXED = { ...STORED_QUERY, structuralSharing: false };

@@ -2,8 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Clip } from '@/db/schema';
-import { openPlayer, playerSilencesRecording } from '@/device/player';
-import { useCapture } from '@/features/recording/use-capture';
+import { openPlayer, playerSilencesRecording } from '@/device/player/player';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { messageOf } from '@/utils/errors';
@@ -30,7 +30,7 @@ export function useTransport(
   autoplay: boolean,
 ): { transport: Transport; obstacle: Obstacle | null } {
   const { clock, library } = useCore();
-  const { busy } = useCapture();
+  const { busy } = useRecordingService();
   const [transport] = useState(() => {
     const created = createTransport({
       durationSec: clip.durationSec,

@@ -1,4 +1,4 @@
-import type { CameraConfig, CameraSetup } from '@/device/camera.types';
+import type { CameraConfig, CameraSetup } from '@/device/camera/camera.types';
 import type { Core } from '@/features/core';
 import { within } from '@/utils/clock';
 import { createObservable, type Observable } from '@/utils/observable';

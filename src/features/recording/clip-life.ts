@@ -1,6 +1,6 @@
 import type { Resolution } from '@/constants/video';
-import type { Clip } from '@/db/schema';
-import type { CameraSetup } from '@/device/camera.types';
+import type { Clip, Interruption } from '@/db/schema';
+import type { CameraSetup } from '@/device/camera/camera.types';
 import type { Core } from '@/features/core';
 import { type FootageNeeds, inspectFootage } from '@/features/storage/inspect-footage';
 import { videoPath } from '@/features/storage/media-paths';
@@ -9,7 +9,6 @@ import { createSerialQueue } from '@/utils/serial-queue';
 
 import { ClipLog, inThousandths } from './clip-log';
 import type { Journal } from './journal';
-import type { Interruption } from './recording.types';
 
 /** One press of Record, resumes included. */
 export type Trip = { id: string; firstStartSec?: number; lastClip?: ClipLog };

@@ -1,4 +1,4 @@
-import type { CameraConfig, Take, TakeEnd } from '@/device/camera.types';
+import type { CameraConfig, Take, TakeEnd } from '@/device/camera/camera.types';
 import type { Core } from '@/features/core';
 import { within } from '@/utils/clock';
 

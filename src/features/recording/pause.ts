@@ -1,7 +1,6 @@
+import type { Interruption } from '@/db/schema';
 import { messageOf } from '@/utils/errors';
 import type { Message } from '@/utils/notices';
-
-import type { Interruption } from './recording.types';
 
 /** Before each new try after a camera fault. When they run out, the driver must resume. */
 const RETRY_DELAYS_SEC = [0.5, 1, 2, 5, 10, 20, 30];

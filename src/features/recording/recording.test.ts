@@ -1,7 +1,7 @@
 import { clipsOf, drive, fixAt, noticesOf, rolling, rowsOf } from '#test/rig';
 import { snapshots, speedLimitEvents, trackPoints } from '@/db/schema';
 import { startRig } from '@/dev/virtual/rig';
-import { CLIP_MINUTES } from '@/features/settings/settings';
+import { CLIP_MINUTES } from '@/features/preferences/settings';
 
 const lengthsOf = async (rig) => (await clipsOf(rig)).map((clip) => clip.durationSec);
 

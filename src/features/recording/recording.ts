@@ -1,4 +1,4 @@
-import type { FootageReader } from '@/device/footage.types';
+import type { FootageReader } from '@/device/footage/footage.types';
 import type { Core } from '@/features/core';
 import type { Protection } from '@/features/storage/protection';
 import { createRecycler } from '@/features/storage/recycler';

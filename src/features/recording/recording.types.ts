@@ -1,8 +1,6 @@
-import type { Clip, SpeedLimitEvent } from '@/db/schema';
-import type { CameraSetup } from '@/device/camera.types';
+import type { Interruption, SpeedLimitEvent } from '@/db/schema';
+import type { CameraSetup } from '@/device/camera/camera.types';
 import type { Cancel, Observable } from '@/utils/observable';
-
-export type Interruption = NonNullable<Clip['interruptedBy']>;
 
 /** Follows the camera, not the button: `recording` only after a confirmed start. */
 export type RecordingStatus =

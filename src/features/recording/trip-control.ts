@@ -1,4 +1,4 @@
-import type { CameraConfig } from '@/device/camera.types';
+import type { CameraConfig } from '@/device/camera/camera.types';
 import type { Core } from '@/features/core';
 import { type Cancel, createObservable, type Observable } from '@/utils/observable';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { RANGES } from '@/features/preferences/settings';
+import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
 import { kmhIn, SPEED_LABELS } from '@/utils/units';
 
-import { RANGES } from './settings';
 import { SettingsGroup } from './settings-group';
 import { ChoiceRow, SwitchRow } from './settings-row';
 import { StepperRow } from './stepper-row';
-import { useChangeSettings, useSettings } from './use-settings';
 
 const UNIT_CHOICES = [
   { value: 'kmh', label: SPEED_LABELS.kmh },

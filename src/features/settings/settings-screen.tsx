@@ -5,11 +5,11 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 're
 import { Icon } from '@/components/icon';
 import { Page } from '@/components/page';
 import { Spacing } from '@/constants/theme';
-import { RoutingSettings } from '@/features/guidance/routing-settings';
-import { useCapture } from '@/features/recording/use-capture';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useObservable } from '@/hooks/use-observable';
 
 import { DrivingSettings } from './driving-settings';
+import { RoutingSettings } from './routing-settings';
 import { SettingsGroup } from './settings-group';
 import { NoteRow, PressableRow } from './settings-row';
 import { StorageSettings } from './storage-settings';
@@ -19,7 +19,7 @@ const BATTERY_ADVICE =
   'Video and background GPS drain the battery heavily, so keep the phone on external power. Dim the screen and keep the phone out of the sun to hold down heat.';
 
 export function SettingsScreen(): ReactElement {
-  const recording = useObservable(useCapture().busy);
+  const recording = useObservable(useRecordingService().busy);
   return (
     // iOS moves a field clear of the keyboard by its insets; an edge-to-edge Android window needs this.
     <KeyboardAvoidingView

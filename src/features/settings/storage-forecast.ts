@@ -1,8 +1,7 @@
 import { type Resolution, VIDEO_FORMATS } from '@/constants/video';
+import type { Settings } from '@/features/preferences/settings';
 import { bytesText } from '@/utils/format';
 import { BYTES_PER_GB } from '@/utils/units';
-
-import type { Settings } from './settings';
 
 /** With fewer, the run-up to an incident may be recycled before the driver can protect it. */
 const FEWEST_CLIPS = 3;

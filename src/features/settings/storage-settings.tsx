@@ -2,17 +2,17 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 
 import { Button } from '@/components/button';
+import { RANGES } from '@/features/preferences/settings';
+import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
 import { useCore } from '@/features/use-core';
 import { useStored } from '@/features/use-stored';
 import { messageOf } from '@/utils/errors';
 
-import { RANGES } from './settings';
 import { SettingsGroup } from './settings-group';
 import { NoteRow, SwitchRow, WarningRow } from './settings-row';
 import { StepperRow } from './stepper-row';
 import { capDurationText, overCapWarning, smallCapWarning } from './storage-forecast';
 import { StorageMeter } from './storage-meter';
-import { useChangeSettings, useSettings } from './use-settings';
 
 export function StorageSettings(): ReactElement {
   const settings = useSettings();

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { CLIP_MINUTES } from '@/features/preferences/settings';
+import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { countText } from '@/utils/format';
 
-import { CLIP_MINUTES } from './settings';
 import { SettingsGroup } from './settings-group';
 import { ChoiceRow, SwitchRow, WarningRow } from './settings-row';
 import { resolutionText } from './storage-forecast';
-import { useChangeSettings, useSettings } from './use-settings';
 
 const RESOLUTION_CHOICES = [
   { value: 'low', label: 'Low' },

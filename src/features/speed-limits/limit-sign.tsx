@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { Colors, Overlay } from '@/constants/theme';
-import { useSettings } from '@/features/settings/use-settings';
+import { useSettings } from '@/features/preferences/use-settings';
 import { SPEED_LABELS } from '@/utils/units';
 
 import type { SpeedLimit } from './limit-tracker';

@@ -1,8 +1,8 @@
+import type { FrameReadings } from '@/device/signs/frame-reader.types';
+import type { SignReading } from '@/device/signs/sign-pipeline';
 import type { Clock } from '@/utils/clock';
 import { type Cancel, createObservable, type Observable } from '@/utils/observable';
 import { KM_PER_MILE, type Units } from '@/utils/units';
-
-import type { SignReading } from './sign-pipeline';
 
 const MIN_CONFIDENCE = 0.8;
 const CONFIRM_SEC = 1;
@@ -17,9 +17,6 @@ const ROUND_MPH_REGIONS = 'GB GG IM JE AI FK KY MS SH TC VG AG DM GD KN LC VC'.s
 
 /** `value` is as posted, in the sign's own `units`. */
 export type SpeedLimit = SignReading & { units: Units; limitKmh: number };
-
-/** Everything read in one frame. */
-export type FrameReadings = { atSec: number; readings: SignReading[] };
 
 export type LimitTracker = {
   limit: Observable<SpeedLimit | null>;

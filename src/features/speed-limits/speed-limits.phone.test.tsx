@@ -12,8 +12,7 @@ import { createFixedRouting, MUSEUM } from '#test/fixed-routing';
 import { mapPoint } from '#test/guided-drive';
 import { replaceRoute } from '@/db/routes';
 import { speedLimitEvents } from '@/db/schema';
-
-import { SIGN_TENSORS } from './sign-tensors';
+import { SIGN_TENSORS } from '@/device/signs/sign-tensors';
 
 const FIFTY = { value: 50, shape: 'round', confidence: 0.9 };
 const WARNING = 'Slow down. The limit is 50 km/h.';

@@ -1,10 +1,10 @@
+import type { FrameReaderOptions } from '@/device/signs/frame-reader.types';
 import type { Core } from '@/features/core';
 import type { Recording } from '@/features/recording/recording.types';
 import { messageOf } from '@/utils/errors';
 import { type Cancel, createObservable, type Observable, watch } from '@/utils/observable';
 import { KMH_PER_MPS } from '@/utils/units';
 
-import type { FrameReaderOptions } from './frame-reader.types';
 import { createLimitTracker, type SpeedLimit } from './limit-tracker';
 import { createSpeedingRule } from './speeding-rule';
 

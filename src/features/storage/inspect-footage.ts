@@ -1,5 +1,5 @@
 import type { Clip } from '@/db/schema';
-import type { FootageReader } from '@/device/footage.types';
+import type { FootageReader } from '@/device/footage/footage.types';
 import type { Core } from '@/features/core';
 import { within } from '@/utils/clock';
 

@@ -1,4 +1,4 @@
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import { isTrusted } from '@/utils/geo';
 
 import { createOdometer } from './odometer';

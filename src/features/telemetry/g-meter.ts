@@ -1,4 +1,4 @@
-import type { Acceleration } from '@/device/motion.types';
+import type { Acceleration } from '@/device/sensors/motion.types';
 
 import { createExcursionWatch } from './excursions';
 import { motionBetween } from './gps-motion';

@@ -1,4 +1,4 @@
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import { haversineM } from '@/utils/geo';
 
 /** Under this, a reported speed or a change of position is that of a standing car. */

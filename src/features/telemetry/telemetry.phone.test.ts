@@ -1,8 +1,8 @@
 import { placeAt } from '#test/drives/synthetic';
 import { fakeLocation } from '#test/fakes/expo-location';
 import { fakeAccelerometer } from '#test/fakes/expo-sensors';
-import { createLocationSource } from '@/device/location';
-import { createMotionSource } from '@/device/motion';
+import { createLocationSource } from '@/device/sensors/location';
+import { createMotionSource } from '@/device/sensors/motion';
 import { systemClock as clock } from '@/utils/clock';
 import { createNotices } from '@/utils/notices';
 import { createObservable } from '@/utils/observable';

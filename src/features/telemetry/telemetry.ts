@@ -1,5 +1,5 @@
-import type { LocationSource, RawFix } from '@/device/location.types';
-import type { Acceleration, MotionSource } from '@/device/motion.types';
+import type { LocationSource, RawFix } from '@/device/sensors/location.types';
+import type { Acceleration, MotionSource } from '@/device/sensors/motion.types';
 import type { Core } from '@/features/core';
 import { createHolds, createToggle } from '@/utils/holds';
 import { type Cancel, createEmitter, createObservable } from '@/utils/observable';

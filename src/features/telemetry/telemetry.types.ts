@@ -1,5 +1,5 @@
 import type { GEvent } from '@/db/schema';
-import type { RawFix } from '@/device/location.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import type { Cancel, Listenable, Observable } from '@/utils/observable';
 
 /** A fresh fix, at most about one a second, in time order. */

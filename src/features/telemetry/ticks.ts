@@ -1,4 +1,4 @@
-import type { Acceleration } from '@/device/motion.types';
+import type { Acceleration } from '@/device/sensors/motion.types';
 import { MPS2_PER_G } from '@/utils/units';
 
 import type { Vector } from './vector';

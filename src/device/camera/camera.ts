@@ -1,0 +1,164 @@
+import { Platform } from 'react-native';
+import {
+  type CameraOutput,
+  type CameraPhotoOutput,
+  type CameraSession,
+  type CameraVideoOutput,
+  CommonResolutions,
+  VisionCamera,
+} from 'react-native-vision-camera';
+
+import { FRAMES_PER_SEC, VIDEO_FORMATS } from '@/constants/video';
+import { moveIn, nativePath } from '@/device/files/files';
+import type { MediaFiles } from '@/device/files/files.types';
+import { createEmitter, createObservable } from '@/utils/observable';
+
+import { createCameraRotation } from './camera-rotation';
+import type { Camera, CameraConfig, CameraSetup } from './camera.types';
+
+/** Android's word, after a configure that seemed to succeed, that it cannot feed all the outputs. */
+const TOO_MANY_STREAMS = /stream configuration/;
+
+export function createCamera(_files: MediaFiles): Camera {
+  const preview = VisionCamera.createPreviewOutput();
+  const frameOutput = createObservable<CameraOutput | null>(null);
+  const rotation = createCameraRotation();
+  const lost = createEmitter<unknown>();
+  let session: CameraSession | null = null;
+  let live: { video: CameraVideoOutput; photo: CameraPhotoOutput | null; extras: number } | null =
+    null;
+  /** How many outputs this phone can run beside preview and video. */
+  let mostExtras = Infinity;
+
+  async function startSession(): Promise<CameraSession> {
+    const created = await VisionCamera.createCameraSession(false);
+    created.addOnErrorListener((error) => {
+      if (!live) return;
+      if (TOO_MANY_STREAMS.test(error.message)) mostExtras = Math.max(0, live.extras - 1);
+      lost.emit(error);
+    });
+    created.addOnInterruptionStartedListener((reason) => {
+      if (live) lost.emit(new Error(`the system took the camera (${reason.replaceAll('-', ' ')})`));
+    });
+    return created;
+  }
+
+  async function configure(
+    on: CameraSession,
+    video: CameraVideoOutput,
+    extras: CameraOutput[],
+    stabilization: boolean,
+  ): Promise<boolean> {
+    let stabilized = false;
+    await on.configure(
+      [
+        {
+          input: 'back',
+          outputs: [preview, video, ...extras].map((output) => ({ output, mirrorMode: 'off' })),
+          // Earlier constraints weigh more: the video decides the sensor's format.
+          constraints: [
+            { resolutionBias: video },
+            { fps: FRAMES_PER_SEC },
+            { videoStabilizationMode: stabilization ? 'standard' : 'off' },
+            ...extras.map((output) => ({ resolutionBias: output })),
+          ],
+          onSessionConfigSelected({ selectedVideoStabilizationMode: mode }) {
+            stabilized = mode !== undefined && mode !== 'off';
+          },
+        },
+      ],
+      { allowBackgroundAudioPlayback: true, allowHapticsAndSystemSoundsPlayback: true },
+    );
+    return stabilized;
+  }
+
+  async function open({ resolution, audio, stabilization }: CameraConfig): Promise<CameraSetup> {
+    live = null;
+    session ??= await startSession();
+    const { longPx, shortPx, bitsPerSec } = VIDEO_FORMATS[resolution];
+    const video = VisionCamera.createVideoOutput({
+      targetResolution: { width: shortPx, height: longPx },
+      targetBitRate: bitsPerSec,
+      enableAudio: audio,
+      // iOS writes silent audio into a longer MP4. Android ignores this and writes MP4.
+      fileType: 'mov',
+    });
+    const photo = VisionCamera.createPhotoOutput({
+      targetResolution: CommonResolutions.HIGHEST_16_9,
+      containerFormat: 'jpeg',
+      quality: 0.9,
+      qualityPrioritization: 'balanced',
+    });
+    const frames = frameOutput.get();
+
+    // The library never drops an output itself. Frames go first, then stills; video stays.
+    const extras = (frames ? [photo, frames] : [photo]).slice(0, mostExtras);
+    rotation.follow([...extras]);
+    let stabilized: boolean | undefined;
+    while (stabilized === undefined) {
+      try {
+        stabilized = await configure(session, video, extras, stabilization);
+      } catch (error) {
+        if (!extras.pop()) throw error;
+      }
+    }
+    // Without this iOS records HEVC, which many insurers' computers cannot play.
+    if (video.getSupportedVideoCodecs().includes('h264'))
+      await video.setOutputSettings({ codec: 'h264' });
+    live = { video, photo: extras.includes(photo) ? photo : null, extras: extras.length };
+    await session.start();
+    return {
+      hasAudio: audio,
+      stabilized,
+      photos: extras.includes(photo),
+      frames: !frames || extras.includes(frames),
+    };
+  }
+
+  return {
+    feed: { kind: 'native', preview, frameOutput },
+    extension: Platform.OS === 'ios' ? 'mov' : 'mp4',
+    lost,
+    open,
+    lockRotation: rotation.lock,
+
+    async close() {
+      live = null;
+      rotation.stop();
+      await session?.stop();
+      if (Platform.OS !== 'android') return;
+      // An Android session dies for good with its activity, which the system may rebuild at any pause.
+      session?.dispose();
+      session = null;
+    },
+
+    async prepare(path, maxSec) {
+      if (!live) throw new Error('the camera is closed');
+      const { video } = live;
+      // The take keeps the recorder referenced: CameraX ends one that is garbage collected.
+      const recorder = await video.createRecorder({
+        filePath: nativePath(path),
+        maxDuration: maxSec,
+      });
+      return {
+        async start(onEnd) {
+          rotation.turnVideo(video);
+          await recorder.startRecording(
+            (_path, reason) => onEnd({ kind: reason === 'stopped' ? 'stopped' : 'length' }),
+            (error) => onEnd({ kind: 'failed', error }),
+          );
+        },
+        stop: async () => recorder.stopRecording(),
+      };
+    },
+
+    async takePhoto(path) {
+      if (!live?.photo) throw new Error('this phone cannot take stills while it records');
+      const { filePath } = await live.photo.capturePhotoToFile(
+        { flashMode: 'off', enableShutterSound: false },
+        {},
+      );
+      await moveIn(`file://${encodeURI(filePath)}`, path);
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import type { Clock } from '@/utils/clock';
+import type { Observable } from '@/utils/observable';
+
+import type { SignReading } from './sign-pipeline';
+
+/** Everything read in one frame. */
+export type FrameReadings = { atSec: number; readings: SignReading[] };
+
+/** What the phone's and the browser's reader are given. Each reads whenever the camera runs. */
+export type FrameReaderOptions = {
+  clock: Clock;
+  /** From the start of one frame that is read to the next. */
+  intervalSec: Observable<number>;
+  onFrame(frame: FrameReadings): void;
+  /** Reading could not begin, or a frame failed. */
+  onError(error: unknown): void;
+};

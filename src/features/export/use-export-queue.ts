@@ -1,0 +1,5 @@
+import { serviceContext } from '@/hooks/service-context';
+
+import type { ExportQueue } from './export-queue.types';
+
+export const [ExportQueueContext, useExportQueue] = serviceContext<ExportQueue>('ExportQueue');

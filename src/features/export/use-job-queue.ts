@@ -1,5 +1,0 @@
-import { serviceContext } from '@/hooks/service-context';
-
-import type { ExportQueue } from './export-queue.types';
-
-export const [ExportQueueContext, useJobQueue] = serviceContext<ExportQueue>('ExportQueue');

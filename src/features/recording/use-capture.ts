@@ -1,5 +1,0 @@
-import { serviceContext } from '@/hooks/service-context';
-
-import type { Recording } from './recording.types';
-
-export const [RecordingContext, useCapture] = serviceContext<Recording>('Recording');
