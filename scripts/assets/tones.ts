@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import type { Alarm } from '@/device/sound/sound.types';
+import { clamp } from '@/utils/numbers';
 
 import { ROOT } from '../lib/paths';
 
@@ -26,7 +27,7 @@ const TUNES: Record<Alarm, Note[]> = {
 function samplesOf({ hz, sec, restSec }: Note): number[] {
   return Array.from({ length: Math.round((sec + restSec) * RATE_HZ) }, (_, index) => {
     const tSec = index / RATE_HZ;
-    const loudness = Math.max(0, Math.min(1, tSec / FADE_SEC, (sec - tSec) / (4 * FADE_SEC)));
+    const loudness = clamp(Math.min(tSec / FADE_SEC, (sec - tSec) / (4 * FADE_SEC)), 0, 1);
     const phase = 2 * Math.PI * hz * tSec;
     return loudness * (0.75 * Math.sin(phase) + 0.2 * Math.sin(2 * phase));
   });

@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_M, RAD_PER_DEG } from '@/utils/geo';
+import { clamp } from '@/utils/numbers';
 
 import { G } from './measure';
 
@@ -22,7 +23,7 @@ export function placeAt(northM, eastM = 0) {
 
 /** `sizeG` from `fromSec` for `forSec`, with edges of 0.2 s. */
 export const during = (fromSec, forSec, sizeG) => (sec) =>
-  sizeG * Math.max(0, Math.min(1, (sec - fromSec) / 0.2, (fromSec + forSec - sec) / 0.2));
+  sizeG * clamp(Math.min(sec - fromSec, fromSec + forSec - sec) / 0.2, 0, 1);
 
 function turn([a, b], deg) {
   const [cos, sin] = [Math.cos(deg * RAD_PER_DEG), Math.sin(deg * RAD_PER_DEG)];

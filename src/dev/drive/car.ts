@@ -1,3 +1,4 @@
+import { clamp } from '@/utils/numbers';
 import { KMH_PER_MPS, MPS2_PER_G } from '@/utils/units';
 
 import type { Itinerary } from './itinerary';
@@ -137,7 +138,7 @@ export function createCar(itinerary: Itinerary, start: { atM: number; speedMps: 
         }
         if (steps % STEPS_PER_LOOK === 0) aimMps = wantedMps();
         const wanted = (aimMps - speedMps) / (REACTION_SEC - PEDAL_SEC);
-        return Math.max(-MOST_BRAKE_MPS2, Math.min(MOST_PULL_MPS2, wanted));
+        return clamp(wanted, -MOST_BRAKE_MPS2, MOST_PULL_MPS2);
       }
     }
   }

@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/numbers';
+
 import type { Point, Pose } from '../town/plane';
 
 export type Rgb = readonly [number, number, number];
@@ -108,7 +110,7 @@ export function createView(context: Context, light: Light, pose: Pose, pitchRad:
       ahead < SIGHT_M &&
       Math.abs(right) - radiusM < ((ahead + radiusM) * width) / 2 / focalPx,
     paint(color, aheadM, brightness = 1) {
-      const haze = 0.75 * Math.min(1, Math.max(0, aheadM) / SIGHT_M);
+      const haze = 0.75 * clamp(aheadM / SIGHT_M, 0, 1);
       const [r, g, b] = color.map((value, channel) =>
         Math.round(
           value * brightness * light.tint[channel] * (1 - haze) + light.haze[channel] * haze,

@@ -1,7 +1,6 @@
 import type { RouteInstruction } from '@/features/routing/routing.types';
 import { RAD_PER_DEG } from '@/utils/geo';
-
-import { clamp } from './route-line';
+import { clamp } from '@/utils/numbers';
 
 export const ARROW_VIEW_BOX = '-1 -1 50 50';
 const MIDDLE = 24;

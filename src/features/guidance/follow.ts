@@ -2,7 +2,7 @@ import type { RawFix } from '@/device/sensors/location.types';
 import type { Units } from '@/utils/units';
 
 import type { Course } from './course';
-import { HOLE_SEC } from './matching';
+import { LOST_AFTER_SEC } from './matching';
 import { advance, estimate, type Progress, startProgress } from './progress';
 import { prompt, SILENT_VOICE, type Voice } from './prompts';
 
@@ -17,7 +17,7 @@ export function startFollowing(...start: Parameters<typeof startProgress>): Foll
 export function follow(course: Course, state: Following, fix: RawFix, units: Units): Following {
   const progress = advance(course, state.progress, fix);
   // The first fix after a hole may be placed wrongly; the second settles it.
-  const afterHole = fix.atSec - (state.progress.fixSec ?? fix.atSec) > HOLE_SEC;
+  const afterHole = fix.atSec - (state.progress.fixSec ?? fix.atSec) > LOST_AFTER_SEC;
   const unsure = progress.basis === 'estimate' || (afterHole && progress.status === 'onRoute');
   if (unsure) return { progress, voice: state.voice, spoken: null };
   const { voice, spoken } = prompt(course, progress, state.voice, units, fix.atSec);

@@ -1,14 +1,15 @@
 import type { RawFix } from '@/device/sensors/location.types';
 import { RAD_PER_DEG } from '@/utils/geo';
+import { clamp } from '@/utils/numbers';
 
-import { clamp, type Edge, edgesNear, type RouteLine } from './route-line';
+import { type Edge, edgesNear, type RouteLine } from './route-line';
 
 /** A fix further than this from the line is not on it. */
 export const CORRIDOR_M = 50;
 /** Below this a receiver's heading is noise. */
 export const MOVING_MPS = 2;
 /** After a longer hole in the fixes, the car's place is in real doubt. */
-export const HOLE_SEC = 15;
+export const LOST_AFTER_SEC = 15;
 
 const FIX_SIGMA_M = 6;
 const SPEED_SIGMA_MPS = 1;
@@ -259,7 +260,7 @@ export function match(
   const branches: Guess[] = [];
   for (const guess of guesses) branch(line, guess, predict(guess, sec, fix), fix, branches);
   const [leader] = guesses;
-  if (sec > HOLE_SEC && leader.cruiseVariance < STEADY_MPS ** 2) {
+  if (sec > LOST_AFTER_SEC && leader.cruiseVariance < STEADY_MPS ** 2) {
     branch(line, leader, cruising(leader, sec, fix), fix, branches);
   }
   let kept = prune(branches);

@@ -1,8 +1,9 @@
 import type { RawFix } from '@/device/sensors/location.types';
 import { haversineM, isTrusted, type LatLon } from '@/utils/geo';
+import { clamp } from '@/utils/numbers';
 
 import { CORRIDOR_M, type Guess, guessAt, likelyOffsetM, match, MOVING_MPS } from './matching';
-import { clamp, edgesNear, type RouteLine } from './route-line';
+import { edgesNear, type RouteLine } from './route-line';
 
 const OFF_ROUTE_SEC = 5;
 /** Two strays with a hole between them are no departure. */

@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_M, haversineM, type LatLon, RAD_PER_DEG, turnDeg } from '@/utils/geo';
+import { clamp, countUpTo } from '@/utils/numbers';
 
 const M_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
 
@@ -26,20 +27,9 @@ export function measureLine(points: LatLon[]): RouteLine {
   return { points, offsetsM, totalM };
 }
 
-export function clamp(value: number, low: number, high: number): number {
-  return Math.max(low, Math.min(high, value));
-}
-
 /** The last index whose offset is at most `offsetM`, or 0. */
 export function indexAt(offsetsM: number[], offsetM: number): number {
-  let low = 0;
-  let high = offsetsM.length - 1;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (offsetsM[middle] <= offsetM) low = middle;
-    else high = middle - 1;
-  }
-  return low;
+  return Math.max(0, countUpTo(offsetsM, offsetM) - 1);
 }
 
 /** The edges between two offsets that pass within `radiusM` of a position, in order. */

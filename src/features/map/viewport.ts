@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_M, type LatLon, RAD_PER_DEG, turnDeg } from '@/utils/geo';
+import { clamp } from '@/utils/numbers';
 
 export type Size = { width: number; height: number };
 export type Pixel = { x: number; y: number };
@@ -18,7 +19,7 @@ const MIN_M_PER_PX = 0.15;
 
 /** Mercator's northing, in the same degrees as longitude. */
 function northing(lat: number): number {
-  const bounded = Math.max(-MAX_LAT_DEG, Math.min(MAX_LAT_DEG, lat));
+  const bounded = clamp(lat, -MAX_LAT_DEG, MAX_LAT_DEG);
   return Math.asinh(Math.tan(bounded * RAD_PER_DEG)) / RAD_PER_DEG;
 }
 
@@ -93,7 +94,7 @@ export function panned(viewport: Viewport, dx: number, dy: number): Viewport {
 export function zoomed(viewport: Viewport, factor: number, focus?: Pixel): Viewport {
   const { width, height, center } = viewport;
   const closest = metresPerDeg(center.lat) / MIN_M_PER_PX;
-  const scale = Math.max(width / 360, Math.min(closest, viewport.scale * factor));
+  const scale = clamp(viewport.scale * factor, width / 360, closest);
   if (!focus) return { ...viewport, scale };
   const shift = 1 - scale / viewport.scale;
   return panned(

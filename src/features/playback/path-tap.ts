@@ -1,6 +1,7 @@
 import type { TrackPoint } from '@/db/schema';
 import { toPixel, type Viewport } from '@/features/map/viewport';
 import type { LatLon } from '@/utils/geo';
+import { clamp } from '@/utils/numbers';
 
 const REACH_PX = 28;
 
@@ -18,8 +19,7 @@ export function timeAtTap(
       const next = Math.min(index + 1, stretch.length - 1);
       const [x, y] = [tap.x - pixels[index].x, tap.y - pixels[index].y];
       const [dx, dy] = [pixels[next].x - pixels[index].x, pixels[next].y - pixels[index].y];
-      const share =
-        dx || dy ? Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy))) : 0;
+      const share = dx || dy ? clamp((x * dx + y * dy) / (dx * dx + dy * dy), 0, 1) : 0;
       const offPx = Math.hypot(x - dx * share, y - dy * share);
       if (offPx >= best.offPx) continue;
       const fromSec = stretch[index].tSec;

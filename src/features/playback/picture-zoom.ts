@@ -1,4 +1,5 @@
 import type { Pixel, Size } from '@/features/map/viewport';
+import { clamp } from '@/utils/numbers';
 
 const MAX_SCALE = 8;
 
@@ -11,14 +12,14 @@ export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
 export function dragZoom({ scale, x, y }: Zoom, size: Size, dx: number, dy: number): Zoom {
   const limited = (offset: number, sidePx: number): number => {
     const limit = (sidePx * (scale - 1)) / 2;
-    return Math.max(-limit, Math.min(limit, offset));
+    return clamp(offset, -limit, limit);
   };
   return { scale, x: limited(x + dx, size.width), y: limited(y + dy, size.height) };
 }
 
 /** What lies under `focus` stays there. */
 export function pinchZoom(zoom: Zoom, size: Size, factor: number, focus: Pixel): Zoom {
-  const scale = Math.max(1, Math.min(MAX_SCALE, zoom.scale * factor));
+  const scale = clamp(zoom.scale * factor, 1, MAX_SCALE);
   const growth = scale / zoom.scale - 1;
   const dx = (zoom.x - (focus.x - size.width / 2)) * growth;
   const dy = (zoom.y - (focus.y - size.height / 2)) * growth;

@@ -3,6 +3,7 @@ import type { OpenPlayer, Player, PlayerEvent } from '@/device/player/player.typ
 import { frameAt } from '@/features/timeline/clip-time';
 import type { Clock } from '@/utils/clock';
 import { createToggle } from '@/utils/holds';
+import { clamp } from '@/utils/numbers';
 import {
   type Cancel,
   createEmitter,
@@ -72,7 +73,7 @@ export function createTransport(needs: TransportNeeds): Transport {
   let cancelHaltCheck: Cancel | null = null;
   let soughtSec = 0;
 
-  const clamped = (tSec: number): number => Math.max(0, Math.min(durationSec, tSec));
+  const clamped = (tSec: number): number => clamp(tSec, 0, durationSec);
   const isAtEnd = (): boolean => timeSec.get() >= durationSec - 1 / FRAMES_PER_SEC;
   const isRunning = (): boolean => loaded !== null && playing.get() && !stopScrubSeeks;
 

@@ -5,6 +5,7 @@ import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Opacity, Radius, Target } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { clamp } from '@/utils/numbers';
 
 import { Row, type RowText } from './settings-row';
 
@@ -54,7 +55,7 @@ export function StepperRow({ value, unit, range, onChange, ...text }: Props): Re
   const name = text.label.toLowerCase();
 
   function step(by: number): void {
-    const next = Math.min(range.max, Math.max(range.min, Math.round(value) + by));
+    const next = clamp(Math.round(value) + by, range.min, range.max);
     onChange(next);
     AccessibilityInfo.announceForAccessibility(`${next} ${unit}`);
   }

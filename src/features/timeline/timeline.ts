@@ -2,6 +2,7 @@ import type { Database } from '@/db/database';
 import type { TrackPoint } from '@/db/schema';
 import { type PackedG, readTrack } from '@/db/timeline';
 import { bearingDeg, haversineM, isTrusted, type LatLon, turnDeg } from '@/utils/geo';
+import { countUpTo } from '@/utils/numbers';
 
 /** Fixes further apart than this have a hole between them, and nothing is made up inside it. */
 export const MAX_BRIDGE_SEC = 3;
@@ -31,18 +32,6 @@ export type Timeline = {
   /** Null where there is no GPS. */
   at(tSec: number): Motion | null;
 };
-
-/** How many of the ordered items lie at or before `tSec`. */
-function countUntil<T>(items: T[], secOf: (item: T) => number, tSec: number): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (secOf(items[middle]) <= tSec) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 const bridged = (from: TrackPoint, to: TrackPoint): boolean =>
   to.tSec - from.tSec <= MAX_BRIDGE_SEC;
@@ -87,7 +76,7 @@ export function createTimeline(track: TrackPoint[]): Timeline {
   }
 
   function at(tSec: number): Motion | null {
-    const after = countUntil(fixes, (fix) => fix.tSec, tSec);
+    const after = countUpTo(fixes, tSec, (fix) => fix.tSec);
     const from = fixes[after - 1];
     const to = fixes[after];
     if (!from || !to || !bridged(from, to)) {
@@ -120,7 +109,7 @@ export async function loadTimeline(database: Database, clipId: string): Promise<
 
 /** Null where the accelerometer was silent. */
 export function nearestG(samples: PackedG[], tSec: number): PackedG | null {
-  const after = countUntil(samples, (sample) => sample[0], tSec);
+  const after = countUpTo(samples, tSec, (sample) => sample[0]);
   const offSec = (index: number): number => Math.abs((samples[index]?.[0] ?? Infinity) - tSec);
   const nearest = offSec(after - 1) <= offSec(after) ? after - 1 : after;
   return offSec(nearest) <= G_REACH_SEC ? samples[nearest] : null;
