@@ -1,5 +1,5 @@
 // The parser ships the format's generated encoders, but no types for them.
-type ProtoMessage = { write(value: object, pbf: import('pbf')): void };
+type ProtoMessage = { write(value: object, pbf: import('pbf').PbfWriter): void };
 
 declare module 'osm-pbf-parser-node/proto/fileformat.js' {
   export const Blob: ProtoMessage;

@@ -1,7 +1,7 @@
 import { deflateSync } from 'node:zlib';
 import { Blob, BlobHeader } from 'osm-pbf-parser-node/proto/fileformat.js';
 import { HeaderBlock, PrimitiveBlock } from 'osm-pbf-parser-node/proto/osmformat.js';
-import Pbf from 'pbf';
+import { PbfWriter } from 'pbf';
 
 import type { OsmObject } from './osm.types';
 
@@ -9,7 +9,7 @@ const UNITS_PER_DEG = 1e7;
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 
 function encode(message: ProtoMessage, value: object): Uint8Array {
-  const pbf = new Pbf();
+  const pbf = new PbfWriter();
   message.write(value, pbf);
   return pbf.finish();
 }
