@@ -58,7 +58,7 @@ async function setUp() {
     for (let sec = 0; sec < 600 && !car.state().parked; sec++) await driveSecond();
     await driveSecond();
     await driveSecond();
-    expect(guidance.outlook.get().status, name).toBe('arrived');
+    expect(guidance.directions.get().status, name).toBe('arrived');
     expect(apartM(car.scene().pose, toPoint(place)), name).toBeLessThan(20);
     return requests.length - before;
   }

@@ -81,7 +81,9 @@ test('search needs the connection, and the car drives to the place chosen and pa
   await page.getByRole('button', { name: /^Café Lärche/ }).click();
   await expect(page.getByRole('region', { name: 'Guidance' })).toBeVisible();
   await expect(page.getByText('Parked')).toBeVisible({ timeout: 240_000 });
-  expect(await page.evaluate(() => window.dashcam.guidance.outlook.get().status)).toBe('arrived');
+  expect(await page.evaluate(() => window.dashcam.guidance.directions.get().status)).toBe(
+    'arrived',
+  );
 
   await cause(page, 'Drive on');
   await expect(page.getByText('Parked')).toBeHidden();

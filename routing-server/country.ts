@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 import type { LatLon } from '@/utils/geo';
 
 import type { Box, OsmObject } from './osm.types';
-import { wordsOf } from './words';
+import { wordsOf } from '../src/features/routing/words';
 
 export type Country = { code: string; name: string; drivesOnRight: boolean };
 

@@ -7,7 +7,7 @@ afterEach(() => app.close());
 
 async function setUp(route = async () => ({ code: 'Ok' })) {
   const engine = { route: jest.fn(route) };
-  app = createHttpApi(engine, { find: () => [] }, ['maps.example.org']);
+  app = createHttpApi(engine, async () => ({ features: [] }), ['maps.example.org']);
   const baseURL = await app.listen({ host: '127.0.0.1', port: 0 });
   const http = axios.create({ baseURL, adapter: 'http', proxy: false, validateStatus: null });
   const post = (headers = {}, body = { format: 'osrm' }) => http.post('/route', body, { headers });

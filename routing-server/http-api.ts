@@ -1,11 +1,12 @@
 import cors from '@fastify/cors';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 
+import { osrmCode } from '@/features/routing/route-refusal';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import type { PlaceSearch } from './search-places';
-import { type Engine, NO_ROAD_THERE } from './valhalla';
+import type { Engine } from './valhalla';
 import { refusalOf } from './web-guard';
+import type { PlaceSearch } from '../src/features/routing/place-search';
 
 const MAX_BODY_BYTES = 16_384;
 const MAX_SEARCH_CHARS = 200;
@@ -26,14 +27,6 @@ const SEARCH_QUERY = {
 type SearchQuery = { q: string; limit: number; lat?: number; lon?: number };
 
 const ROUTE_BODY = { type: 'object', properties: { format: { enum: ['json', 'osrm'] } } };
-
-/** The codes that Valhalla's own HTTP service gives to its errors in the OSRM format. */
-function osrmCode(engineCode: number): string {
-  if (engineCode === NO_ROAD_THERE) return 'NoSegment';
-  if (engineCode === 154) return 'DistanceExceeded';
-  if ([170, 441, 442].includes(engineCode)) return 'NoRoute';
-  return engineCode < 130 ? 'InvalidOptions' : 'InvalidValue';
-}
 
 /** Valhalla's `POST /route` and Photon's `GET /api`. No request is ever logged. */
 export function createHttpApi(
@@ -69,10 +62,8 @@ export function createHttpApi(
   app.get<{ Querystring: SearchQuery }>(
     '/api',
     { schema: { querystring: SEARCH_QUERY } },
-    async ({ query: { q, limit, lat, lon } }) => ({
-      type: 'FeatureCollection',
-      features: search.find(q, limit, lat === undefined ? undefined : { lat, lon: lon! }),
-    }),
+    ({ query: { q, limit, lat, lon } }) =>
+      search(q, { limit, near: lat === undefined ? undefined : { lat, lon: lon! } }),
   );
 
   // One engine object serves one request at a time.

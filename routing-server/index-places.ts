@@ -1,10 +1,11 @@
 import Database from 'better-sqlite3';
 
+import type { PlaceProperties } from '@/features/routing/photon.types';
 import { haversineM, type LatLon } from '@/utils/geo';
 
 import type { Box, OsmObject } from './osm.types';
-import { isCarRoad, namesOf, type Place, placeOf } from './place-kinds';
-import { spellingsOf } from './words';
+import { isCarRoad, namesOf, placeOf } from './place-kinds';
+import { spellingsOf } from '../src/features/routing/words';
 
 /** `roads` is an even sample, a point a road. */
 export type MapSurvey = { places: number; roads: LatLon[]; box: Box };
@@ -120,7 +121,7 @@ function indexWords(db: Database.Database): void {
 
   for (let rows = page.all(0); rows.length > 0; rows = page.all(rows[rows.length - 1].id)) {
     for (const { id, lat, lon, names, properties } of rows) {
-      const place: Place = JSON.parse(properties);
+      const place: PlaceProperties = JSON.parse(properties);
       if (!place.city && place.type !== 'city') {
         place.city = townsNear
           .all({ lat, lon })

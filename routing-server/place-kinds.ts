@@ -1,16 +1,6 @@
-import type { Tags } from './osm.types';
+import type { PlaceProperties } from '@/features/routing/photon.types';
 
-/** What search knows of one object. The fields are Photon's. */
-export type Place = {
-  type: 'city' | 'locality' | 'street' | 'house';
-  osm_key: string;
-  osm_value: string;
-  name?: string;
-  housenumber?: string;
-  street?: string;
-  postcode?: string;
-  city?: string;
-};
+import type { Tags } from './osm.types';
 
 const TOWNS = new Set(['city', 'town', 'village']);
 const CAR_ROADS =
@@ -45,7 +35,7 @@ export function namesOf(tags: Tags): string {
 }
 
 /** Null for an object that nobody would drive to. */
-export function placeOf(tags: Tags): Place | null {
+export function placeOf(tags: Tags): PlaceProperties | null {
   const { name, place, highway } = tags;
   const street = tags['addr:street'] ?? tags['addr:place'];
   const address = {

@@ -1,11 +1,14 @@
+import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { nodeSqlDriver } from '@/dev/virtual/node-database';
+
 import { countryNames, parseCountry } from './country';
 import { indexPlaces } from './index-places';
-import { openPlaceSearch } from './search-places';
+import { createPlaceSearch } from '../src/features/routing/place-search';
 
 let nextId = 1;
 const node = (lat, lon, tags) => ({ type: 'node', id: nextId++, lat, lon, tags });
@@ -40,21 +43,24 @@ const MAP = [
 
 const folder = mkdtempSync(join(tmpdir(), 'places-'));
 let search;
+let file;
 beforeAll(async () => {
   await indexPlaces([MAP], join(folder, 'places.sqlite'));
-  search = openPlaceSearch(join(folder, 'places.sqlite'), countryNames(parseCountry('AT')));
+  file = new Sqlite(join(folder, 'places.sqlite'));
+  search = createPlaceSearch(nodeSqlDriver(file), countryNames(parseCountry('AT')));
 });
 afterAll(() => {
-  search.close();
+  file.close();
   rmSync(folder, { recursive: true });
 });
 
-const find = (text, near) => search.find(text, 10, near).map((feature) => feature.properties);
+const find = async (text, near) =>
+  (await search(text, { limit: 10, near })).features.map((feature) => feature.properties);
 
 test.each(['Mühlstraße 30', '  MUHLSTRASSE,30 ', 'muehlstr. 30 westheim', '30 Mühlstraße'])(
   'finds the house however it is typed: %s',
-  (text) => {
-    expect(find(text)).toMatchObject([{ housenumber: '30', city: 'Westheim' }]);
+  async (text) => {
+    expect(await find(text)).toMatchObject([{ housenumber: '30', city: 'Westheim' }]);
   },
 );
 
@@ -63,46 +69,51 @@ test.each([
   'Mühlstraße 30 Westheim Österreich',
   'Mühlstraße 30, 6800 Westheim',
   'Mühlstraße 30, A-6800 Westheim, AT',
-])('finds the house in a whole postal address: %s', (text) => {
-  expect(find(text)).toMatchObject([{ housenumber: '30', city: 'Westheim' }]);
+])('finds the house in a whole postal address: %s', async (text) => {
+  expect(await find(text)).toMatchObject([{ housenumber: '30', city: 'Westheim' }]);
 });
 
-test('another town or country is not passed over', () => {
-  expect([find('Mühlstraße 30, Paris'), find('Mühlstraße 30, Westheim, France')]).toEqual([[], []]);
+test('another town or country is not passed over', async () => {
+  expect([
+    await find('Mühlstraße 30, Paris'),
+    await find('Mühlstraße 30, Westheim, France'),
+  ]).toEqual([[], []]);
 });
 
-test('a house number is matched whole, with or without a space before its letter', () => {
-  expect(find('muhl 3')).toMatchObject([{ housenumber: '3' }]);
-  expect(find('muhl 7 A')).toMatchObject([{ housenumber: '7a' }]);
+test('a house number is matched whole, with or without a space before its letter', async () => {
+  expect(await find('muhl 3')).toMatchObject([{ housenumber: '3' }]);
+  expect(await find('muhl 7 A')).toMatchObject([{ housenumber: '7a' }]);
 });
 
-test('an unknown house number leads to the street, listed once', () => {
-  expect(find('Mühlstraße 99')).toMatchObject([{ type: 'street', name: 'Mühlstraße' }]);
+test('an unknown house number leads to the street, listed once', async () => {
+  expect(await find('Mühlstraße 99')).toMatchObject([{ type: 'street', name: 'Mühlstraße' }]);
 });
 
-test('a shop is listed once, and its nearest branch first', () => {
-  const towns = (near) => find('lous bre', near).map((place) => place.city);
-  expect(towns({ lat: 47, lon: 9 })).toEqual(['Westheim', 'Østby']);
-  expect(towns({ lat: 47, lon: 9.1 })).toEqual(['Østby', 'Westheim']);
+test('a shop is listed once, and its nearest branch first', async () => {
+  const towns = async (near) => (await find('lous bre', near)).map((place) => place.city);
+  expect(await towns({ lat: 47, lon: 9 })).toEqual(['Westheim', 'Østby']);
+  expect(await towns({ lat: 47, lon: 9.1 })).toEqual(['Østby', 'Westheim']);
 });
 
-test('a town comes before the places in it', () => {
-  expect(find('ostby').map((place) => place.name)).toEqual(['Østby', "Lou's Bread"]);
+test('a town comes before the places in it', async () => {
+  expect((await find('ostby')).map((place) => place.name)).toEqual(['Østby', "Lou's Bread"]);
 });
 
-test('an area lies at its middle, and a signpost is not the place', () => {
-  expect(search.find('old fort', 10)).toMatchObject([
+test('an area lies at its middle, and a signpost is not the place', async () => {
+  expect((await search('old fort', { limit: 10 })).features).toMatchObject([
     { geometry: { coordinates: [expect.closeTo(9.001, 6), expect.closeTo(47.011, 6)] } },
   ]);
 });
 
-test('quotes and search operators are only text', () => {
-  expect(find('"old" -fort*')).toEqual(find('old fort'));
-  expect(find('fort OR bread')).toEqual([]);
-  expect(find('names: NEAR(fort)')).toEqual([]);
-  expect(find('"')).toEqual([]);
-  fc.assert(
-    fc.property(fc.string({ unit: 'binary' }), (text) => Array.isArray(find(text))),
+test('quotes and search operators are only text', async () => {
+  expect(await find('"old" -fort*')).toEqual(await find('old fort'));
+  expect(await find('fort OR bread')).toEqual([]);
+  expect(await find('names: NEAR(fort)')).toEqual([]);
+  expect(await find('"')).toEqual([]);
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary' }), async (text) =>
+      Array.isArray(await find(text)),
+    ),
     { seed: 5, numRuns: 500 },
   );
 });

@@ -1,12 +1,15 @@
+import Sqlite from 'better-sqlite3';
 import type { AddressInfo } from 'node:net';
 
+import { nodeSqlDriver } from '@/dev/virtual/node-database';
+import { NO_ROAD_THERE } from '@/features/routing/route-refusal';
 import type { LatLon } from '@/utils/geo';
 
 import { type BuildOptions, buildRegion, type Region } from './build-region';
 import { countryNames, holds } from './country';
 import { createHttpApi } from './http-api';
-import { openPlaceSearch } from './search-places';
-import { configFor, type Engine, loadValhalla, NO_ROAD_THERE } from './valhalla';
+import { configFor, type Engine, loadValhalla } from './valhalla';
+import { createPlaceSearch } from '../src/features/routing/place-search';
 
 export type ServerOptions = BuildOptions & {
   host: string;
@@ -31,9 +34,10 @@ export async function startRoutingServer(options: ServerOptions): Promise<Routin
       throw Object.assign(new Error(message), { code: NO_ROAD_THERE });
     },
   };
-  const search = openPlaceSearch(region.placesFile, region.countries.flatMap(countryNames));
+  const places = new Sqlite(region.placesFile, { readonly: true });
+  const search = createPlaceSearch(nodeSqlDriver(places), region.countries.flatMap(countryNames));
   const app = createHttpApi(engineWithinBorders, search, allowedNames);
-  app.addHook('onClose', async () => search.close());
+  app.addHook('onClose', async () => void places.close());
 
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     throw new Error(

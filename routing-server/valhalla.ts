@@ -9,9 +9,6 @@ import { messageOf } from '@/utils/errors';
 
 const PACKAGE = '@valhallajs/valhallajs';
 
-/** The engine's error code. */
-export const NO_ROAD_THERE = 171;
-
 export type EngineConfig = { logging: object; mjolnir: object };
 
 /** `route` rejects with the engine's own `code` when the request is at fault. */

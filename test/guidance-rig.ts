@@ -60,6 +60,6 @@ export async function launch({ sql = nodeSqlDriver(), epochMs, settings } = {}) 
     drive,
     stand,
     go,
-    outlook: guidance.outlook.get,
+    directions: guidance.directions.get,
   };
 }

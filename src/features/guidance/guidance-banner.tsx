@@ -10,19 +10,19 @@ import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
 import { wallTime } from '@/utils/format';
 
+import { DirectionMark } from './direction-mark';
+import type { Directions } from './directions';
 import { durationText, headlineOf } from './headline';
 import { ManeuverArrow } from './maneuver-arrow';
-import type { Outlook } from './outlook';
-import { OutlookMark } from './outlook-mark';
 import { shownDistance } from './turn-distance';
 import { useGuidance } from './use-guidance';
 
 const capped = { maxFontSizeMultiplier: OVERLAY_FONT_SCALE, numberOfLines: 1 } as const;
 
 function Aside({
-  outlook: { status, estimated, then },
+  directions: { status, estimated, then },
 }: {
-  outlook: Outlook;
+  directions: Directions;
 }): ReactElement | null {
   const { backgroundElement } = useTheme();
   if (status !== 'onRoute' || (!then && !estimated)) return null;
@@ -41,10 +41,10 @@ function Aside({
   );
 }
 
-function Summary({ outlook }: { outlook: Outlook }): ReactElement {
+function Summary({ directions }: { directions: Directions }): ReactElement {
   const { clock } = useCore();
   const { units } = useSettings();
-  const { status, arrivalMs, remainingSec, remainingM, destName } = outlook;
+  const { status, arrivalMs, remainingSec, remainingM, destName } = directions;
   if (status !== 'onRoute') {
     return (
       <ThemedText {...capped} type="subheadline" themeColor="textSecondary" style={styles.fill}>
@@ -68,27 +68,27 @@ function Summary({ outlook }: { outlook: Outlook }): ReactElement {
 
 export function GuidanceBanner(): ReactElement | null {
   const guidance = useGuidance();
-  const outlook = useObservable(guidance.outlook);
+  const directions = useObservable(guidance.directions);
   const { units, voiceMuted } = useSettings();
   const changeSettings = useChangeSettings();
   const theme = useTheme();
-  if (!outlook) return null;
+  if (!directions) return null;
 
-  const { lead, detail } = headlineOf(outlook, units);
-  const fill = outlook.status === 'offRoute' ? theme.backgroundSelected : theme.blueFill;
+  const { lead, detail } = headlineOf(directions, units);
+  const fill = directions.status === 'offRoute' ? theme.backgroundSelected : theme.blueFill;
   return (
     <View
       role="region"
       aria-label="Guidance"
       style={[styles.banner, { backgroundColor: theme.backgroundElement }]}>
       <View style={[styles.turn, { backgroundColor: fill }]}>
-        <OutlookMark outlook={outlook} size={60} />
+        <DirectionMark directions={directions} size={60} />
         <View style={styles.fill}>
           <View style={styles.row}>
             <ThemedText {...capped} tabular type="title1" themeColor="onFill" style={styles.lead}>
               {lead}
             </ThemedText>
-            <Aside outlook={outlook} />
+            <Aside directions={directions} />
           </View>
           <ThemedText
             {...capped}
@@ -102,7 +102,7 @@ export function GuidanceBanner(): ReactElement | null {
         </View>
       </View>
       <View style={[styles.row, styles.summary]}>
-        <Summary outlook={outlook} />
+        <Summary directions={directions} />
         <IconButton
           icon={voiceMuted ? 'voiceOff' : 'voice'}
           label={voiceMuted ? 'Unmute directions' : 'Mute directions'}

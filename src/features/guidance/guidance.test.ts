@@ -19,9 +19,9 @@ test('a drive is spoken, shown and ended, and holds the screen awake only until 
   const app = await guided();
   expect(app.awake.held.get()).toBe(true);
   await app.drive([0, 0], [0, 300]);
-  expect(app.outlook()).toMatchObject({ status: 'onRoute', title: 'Turn right onto Road 1' });
-  expect(app.outlook().distanceM).toBeCloseTo(300, -1);
-  expect(app.outlook().remainingSec).toBeCloseTo(1500 / 12, -1);
+  expect(app.directions()).toMatchObject({ status: 'onRoute', title: 'Turn right onto Road 1' });
+  expect(app.directions().distanceM).toBeCloseTo(300, -1);
+  expect(app.directions().remainingSec).toBeCloseTo(1500 / 12, -1);
 
   await app.drive([0, 300], [0, 600], [600, 600], [600, 1200]);
   expect(app.speech.said).toEqual([
@@ -33,11 +33,11 @@ test('a drive is spoken, shown and ended, and holds the screen awake only until 
     'In 250 meters, you will arrive at your destination.',
     'You have arrived at your destination.',
   ]);
-  expect(app.outlook().status).toBe('arrived');
+  expect(app.directions().status).toBe('arrived');
   expect(app.awake.held.get()).toBe(false);
   expect(await loadRoute(app.core.database)).toBeUndefined();
   await app.clock.advance(20);
-  expect([app.outlook(), app.guidance.route.get(), app.flashes]).toEqual([null, null, []]);
+  expect([app.directions(), app.guidance.route.get(), app.flashes]).toEqual([null, null, []]);
 });
 
 describe('choosing a place', () => {
@@ -68,9 +68,9 @@ describe('choosing a place', () => {
     const app = await launch();
     const hut = { ...MUSEUM, name: 'Hut', ...mapPoint(600, 8200) };
     await expect(app.go(hut)).rejects.toThrow('The route ends 7.0 km short of Hut.');
-    expect(app.outlook()).toBeNull();
+    expect(app.directions()).toBeNull();
     await app.go(hut, { acceptShort: true });
-    expect(app.outlook().destName).toBe('Hut');
+    expect(app.directions().destName).toBe('Hut');
   });
 
   test('refuses a route that starts far from the car', async () => {
@@ -107,7 +107,7 @@ describe('rerouting', () => {
     expect(reroutes(app)).toEqual([]);
     await app.drive([0, 690], [0, 730]);
     expect(reroutes(app)).toMatchObject([{ from: { headingDeg: 0 } }]);
-    expect(app.outlook()).toMatchObject({ status: 'onRoute', destName: 'Museum' });
+    expect(app.directions()).toMatchObject({ status: 'onRoute', destName: 'Museum' });
     expect((await loadRoute(app.core.database)).route.id).toBe('route-2');
   });
 
@@ -115,11 +115,11 @@ describe('rerouting', () => {
     const app = await guided();
     Object.assign(app.routing, { plan: northFrom, delaySec: 40 });
     await app.drive([0, 0], [0, 750], [100, 750]);
-    expect(app.outlook()).toMatchObject({ status: 'offRoute', rerouting: 'asking' });
+    expect(app.directions()).toMatchObject({ status: 'offRoute', rerouting: 'asking' });
     await app.drive([100, 750], [100, 600], [500, 600]);
     expect(reroutes(app)).toHaveLength(1);
     expect(app.guidance.route.get().id).toBe('route-1');
-    expect(app.outlook().status).toBe('onRoute');
+    expect(app.directions().status).toBe('onRoute');
   });
 
   test('drops an answer that comes after the route was ended', async () => {
@@ -129,7 +129,7 @@ describe('rerouting', () => {
     app.guidance.end();
     await app.stand(10, 0, 730);
     expect(reroutes(app)).toHaveLength(1);
-    expect([app.outlook(), await loadRoute(app.core.database)]).toEqual([null, undefined]);
+    expect([app.directions(), await loadRoute(app.core.database)]).toEqual([null, undefined]);
   });
 
   test('asks once for a car that stands off the road, and about once a minute for one that circles', async () => {
@@ -150,12 +150,12 @@ describe('rerouting', () => {
     app.online.set(false);
     await app.drive([0, 0], [0, 1100]);
     expect(app.speech.said).toContain('Turn right onto Road 1.');
-    expect(app.outlook()).toMatchObject({ status: 'offRoute', rerouting: 'offline' });
+    expect(app.directions()).toMatchObject({ status: 'offRoute', rerouting: 'offline' });
     expect(reroutes(app)).toEqual([]);
     expect(app.speech.said.filter((text) => text.startsWith('Off route'))).toHaveLength(1);
     app.online.set(true);
     await app.drive([0, 1100], [0, 1110]);
-    expect(app.outlook().status).toBe('onRoute');
+    expect(app.directions().status).toBe('onRoute');
   });
 
   test('tries a silent server again after growing pauses', async () => {
@@ -181,11 +181,11 @@ describe('rerouting', () => {
     const app = await guided();
     app.online.set(false);
     await app.drive([0, 0], [0, 100], [150, 100], [150, 200], [0, 200], [0, 400]);
-    expect(app.outlook().status).toBe('onRoute');
+    expect(app.directions().status).toBe('onRoute');
     app.online.set(true);
     app.foreground.set(false);
     await app.drive([0, 400], [0, 900]);
-    expect(app.outlook()).toMatchObject({ status: 'offRoute', rerouting: 'pausing' });
+    expect(app.directions()).toMatchObject({ status: 'offRoute', rerouting: 'pausing' });
     expect(app.speech.said.filter((text) => text.includes('connection'))).toHaveLength(1);
   });
 
@@ -205,8 +205,8 @@ test('a tunnel is guided by an estimate, of which no track point is stored', asy
   await app.recording.start();
   await app.drive([0, 0], [0, 200]);
   await app.clock.advance(20);
-  expect(app.outlook().estimated).toBe(true);
-  expect(Math.abs(app.outlook().distanceM - 200)).toBeLessThan(10);
+  expect(app.directions().estimated).toBe(true);
+  expect(Math.abs(app.directions().distanceM - 200)).toBeLessThan(10);
   expect(app.speech.said.at(-1)).toBe('In 250 meters, turn right onto Road 1.');
   await app.recording.stop();
   const stored = await app.core.database.db.select().from(trackPoints);
@@ -223,7 +223,7 @@ test('the route goes on through clip splits and an interruption, and disturbs no
   app.foreground.set(true);
   await app.drive([200, 600], [600, 600], [600, 900]);
   await app.recording.stop();
-  expect(app.outlook().remainingM).toBeCloseTo(300, -1);
+  expect(app.directions().remainingM).toBeCloseTo(300, -1);
   const saved = await app.core.database.db
     .select()
     .from(clips)
@@ -241,15 +241,15 @@ describe('after a relaunch', () => {
 
   test('the route is taken up where the car now is, with no server', async () => {
     const app = await relaunch(40);
-    expect(app.outlook().title).toBe('Turn left onto Road 2');
+    expect(app.directions().title).toBe('Turn left onto Road 2');
     await app.drive([600, 700], [600, 710]);
-    expect(app.outlook().remainingM).toBeCloseTo(490, -1);
+    expect(app.directions().remainingM).toBeCloseTo(490, -1);
     expect(app.routing.requests).toEqual([]);
   });
 
   test('a route left for 30 minutes is gone', async () => {
     const app = await relaunch(30 * 60);
-    expect([app.outlook(), await loadRoute(app.core.database)]).toEqual([null, undefined]);
+    expect([app.directions(), await loadRoute(app.core.database)]).toEqual([null, undefined]);
   });
 });
 
@@ -261,9 +261,9 @@ test.each([
   const app = await guided();
   await app.drive([0, 0], [0, 300]);
   await wait(app, 29 * 60);
-  expect(app.outlook()).not.toBeNull();
+  expect(app.directions()).not.toBeNull();
   await wait(app, 70);
-  expect([app.outlook(), app.awake.held.get()]).toEqual([null, false]);
+  expect([app.directions(), app.awake.held.get()]).toEqual([null, false]);
   expect(app.flashes.at(-1).text).toBe('The route ended after 30 minutes without progress.');
 });
 

@@ -8,8 +8,8 @@ import { within } from '@/utils/clock';
 import { distanceText } from '@/utils/format';
 import { type Cancel, createObservable, type Observable, watch } from '@/utils/observable';
 
+import type { Directions } from './directions';
 import { IDLE_END_MS, type JourneyNeeds, startJourney } from './journey';
-import type { Outlook } from './outlook';
 import { originOf, planRoute, shortfallM } from './plan-route';
 
 const POSITION_WAIT_SEC = 8;
@@ -21,7 +21,7 @@ export type Guidance = {
   /** A reroute replaces it. It stays for a moment after the arrival. */
   route: Observable<Route | null>;
   /** Changes about once a second. */
-  outlook: Observable<Outlook | null>;
+  directions: Observable<Directions | null>;
   search(text: string, signal?: AbortSignal): Promise<Place[]>;
   /** Routes from where the car is and starts guiding. A failure leaves the present route alone. */
   goTo(place: Place, options?: { acceptShort?: boolean; signal?: AbortSignal }): Promise<void>;
@@ -34,7 +34,7 @@ export async function createGuidance(
 ): Promise<Guidance> {
   const { clock, notices, settings, database, telemetry, system, routing, speech } = needs;
   const route = createObservable<Route | null>(null);
-  const outlook = createObservable<Outlook | null>(null);
+  const directions = createObservable<Directions | null>(null);
   let stopJourney: Cancel | undefined;
   let cancelArrival: Cancel | undefined;
 
@@ -49,7 +49,7 @@ export async function createGuidance(
   function end(): void {
     stop();
     route.set(null);
-    outlook.set(null);
+    directions.set(null);
   }
 
   function begin(first: Parameters<typeof startJourney>[1]): void {
@@ -57,7 +57,7 @@ export async function createGuidance(
     stopJourney = startJourney(needs, first, {
       show(current, ahead) {
         route.set(current);
-        outlook.set(ahead);
+        directions.set(ahead);
       },
       finished(reason) {
         if (reason === 'arrived') cancelArrival = clock.after(ARRIVAL_SHOWN_SEC, end);
@@ -96,7 +96,7 @@ export async function createGuidance(
 
   return {
     route,
-    outlook,
+    directions,
     end,
     search: (text, signal) =>
       routing.search(text, { near: telemetry.position.get() ?? undefined, signal }),

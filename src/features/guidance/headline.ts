@@ -1,7 +1,7 @@
 import { OFFLINE_MESSAGE } from '@/features/routing/routing-error';
 import type { Units } from '@/utils/units';
 
-import type { Outlook, Rerouting } from './outlook';
+import type { Directions, Rerouting } from './directions';
 import { shownDistance } from './turn-distance';
 
 /** The large words and the line under them, for the banner and the dimmed screen alike. */
@@ -14,8 +14,8 @@ const OFF_ROUTE: Record<Rerouting, Headline> = {
   refused: { lead: 'Off route', detail: 'No new route from here. Return to the route.' },
 };
 
-export function headlineOf(outlook: Outlook, units: Units): Headline {
-  const { status, rerouting, estimated, destName, distanceM, title } = outlook;
+export function headlineOf(directions: Directions, units: Units): Headline {
+  const { status, rerouting, estimated, destName, distanceM, title } = directions;
   if (status === 'arrived') return { lead: 'Arrived', detail: destName };
   if (status === 'offRoute') return OFF_ROUTE[rerouting];
   const distance = shownDistance(units, distanceM);

@@ -6,8 +6,8 @@ import type { Fix } from '@/features/telemetry/telemetry.types';
 import type { Cancel, Observable } from '@/utils/observable';
 
 import { courseOf } from './course';
+import { type Directions, directionsOf } from './directions';
 import { follow, followBlind, type Following, startFollowing } from './follow';
-import { type Outlook, outlookOf } from './outlook';
 import { originOf, planRoute } from './plan-route';
 import { createRerouter } from './rerouter';
 
@@ -24,7 +24,7 @@ export type JourneyNeeds = Pick<
 > & { routing: RoutingService; speech: Speech; online: Observable<boolean> };
 
 type Listener = {
-  show(route: Route, outlook: Outlook): void;
+  show(route: Route, directions: Directions): void;
   /** The journey has stopped by itself. */
   finished(reason: 'arrived' | 'idle'): void;
 };
@@ -65,7 +65,7 @@ export function startJourney(
       rerouting: rerouter.state.get(),
       epochMs: clock.epochMs(),
     };
-    listener.show(route, outlookOf(course, following.progress, context));
+    listener.show(route, directionsOf(course, following.progress, context));
   }
 
   function say(text: string): void {

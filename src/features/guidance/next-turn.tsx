@@ -6,20 +6,20 @@ import { OVERLAY_FONT_SCALE, Spacing } from '@/constants/theme';
 import { useSettings } from '@/features/preferences/use-settings';
 import { useObservable } from '@/hooks/use-observable';
 
+import { DirectionMark } from './direction-mark';
 import { headlineOf } from './headline';
-import { OutlookMark } from './outlook-mark';
 import { useGuidance } from './use-guidance';
 
 /** For the dimmed screen. It is white because the backlight is at its lowest. */
 export function NextTurn(): ReactElement | null {
-  const outlook = useObservable(useGuidance().outlook);
+  const directions = useObservable(useGuidance().directions);
   const { units } = useSettings();
-  if (!outlook) return null;
-  const { lead, detail } = headlineOf(outlook, units);
+  if (!directions) return null;
+  const { lead, detail } = headlineOf(directions, units);
   return (
     <View style={styles.turn}>
       <View style={styles.row}>
-        <OutlookMark outlook={outlook} size={56} />
+        <DirectionMark directions={directions} size={56} />
         <ThemedText tabular type="largeTitle" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
           {lead}
         </ThemedText>

@@ -2,7 +2,14 @@ import type { RawFix } from '@/device/sensors/location.types';
 import { haversineM, isTrusted, type LatLon } from '@/utils/geo';
 import { clamp } from '@/utils/numbers';
 
-import { CORRIDOR_M, type Guess, guessAt, likelyOffsetM, match, MOVING_MPS } from './matching';
+import {
+  CORRIDOR_M,
+  type MatchHypothesis,
+  hypothesisAt,
+  likelyOffsetM,
+  match,
+  MOVING_MPS,
+} from './matching';
 import { edgesNear, type RouteLine } from './route-line';
 
 const OFF_ROUTE_SEC = 5;
@@ -34,7 +41,7 @@ export type Progress = {
   speedMps: number;
   /** `estimate` is carried on by the last speed. `astray` is where the car was last seen on course. */
   basis: 'fix' | 'estimate' | 'astray';
-  guesses: Guess[];
+  hypotheses: MatchHypothesis[];
   /** The time of the last trusted fix. */
   fixSec: number | null;
   /** The last fix that lay on the route and followed it. */
@@ -61,7 +68,7 @@ export function startProgress(
     progressM,
     speedMps: 0,
     basis: 'astray',
-    guesses: [guessAt(progressM, START_SIGMA_M)],
+    hypotheses: [hypothesisAt(progressM, START_SIGMA_M)],
     fixSec: resumed?.atSec ?? null,
     anchor: null,
     turnedAtM: null,
@@ -83,7 +90,12 @@ export function estimate(line: RouteLine, state: Progress, atSec: number): Progr
 }
 
 /** How long the car has been out of the corridor, or driving back along it. */
-function awayAfter(line: RouteLine, state: Progress, best: Guess, fix: RawFix): Progress['away'] {
+function awayAfter(
+  line: RouteLine,
+  state: Progress,
+  best: MatchHypothesis,
+  fix: RawFix,
+): Progress['away'] {
   const backM = best.sense < 0 && state.turnedAtM !== null ? state.turnedAtM - best.offsetM : 0;
   const wrongWay =
     best.gapM !== null && backM > (best.gapM > BESIDE_M ? WRONG_WAY_BESIDE_M : CORRIDOR_M);
@@ -112,14 +124,14 @@ export function advance(line: RouteLine, state: Progress, fix: RawFix): Progress
   if (!isTrusted(fix.accuracyM)) return estimate(line, state, fix.atSec);
 
   const sec = fix.atSec - (state.fixSec ?? fix.atSec);
-  const guesses = match(line, state.guesses, sec, fix, state.progressM);
-  const [best] = guesses;
+  const hypotheses = match(line, state.hypotheses, sec, fix, state.progressM);
+  const [best] = hypotheses;
   const away = awayAfter(line, state, best, fix);
   const fixSec = fix.atSec;
 
   if (best.gapM !== null && best.sense > 0) {
     const start = startAfter(state, fix);
-    const offsetM = likelyOffsetM(guesses);
+    const offsetM = likelyOffsetM(hypotheses);
     const fallM = state.progressM - offsetM;
     const progressM = fallM > 0 && fallM < JITTER_M ? state.progressM : offsetM;
     const speedMps = fix.speedMps ?? Math.max(0, best.speedMps);
@@ -134,7 +146,7 @@ export function advance(line: RouteLine, state: Progress, fix: RawFix): Progress
       progressM,
       speedMps,
       basis: 'fix',
-      guesses,
+      hypotheses,
       fixSec,
       anchor,
       turnedAtM: null,
@@ -147,7 +159,7 @@ export function advance(line: RouteLine, state: Progress, fix: RawFix): Progress
   const next: Progress = {
     ...state,
     status: fired ? 'offRoute' : state.status,
-    guesses,
+    hypotheses,
     fixSec,
     away,
   };

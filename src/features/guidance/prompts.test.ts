@@ -1,9 +1,9 @@
 import { driveThrough, guideAlong, planOf, TWO_TURNS } from '#test/guided-drive';
 
 import { courseOf } from './course';
+import { directionsOf } from './directions';
 import { follow, startFollowing } from './follow';
 import { durationText, headlineOf } from './headline';
-import { outlookOf } from './outlook';
 import { shownDistance, spokenDistance } from './turn-distance';
 import { driveAlong } from '../../../scripts/bench/guidance/simulated-drive';
 
@@ -13,12 +13,12 @@ function tour(steps, speedMps = 10, units = 'kmh') {
   let state = startFollowing(course);
   return driveAlong(course.points, { speedMps, noiseM: 0 }).map((fix) => {
     state = follow(course, state, fix, units);
-    const outlook = outlookOf(course, state.progress, {
+    const directions = directionsOf(course, state.progress, {
       destName: 'Home',
       rerouting: 'pausing',
       epochMs: 0,
     });
-    return { atM: fix.trueM, spoken: state.spoken, outlook };
+    return { atM: fix.trueM, spoken: state.spoken, directions };
   });
 }
 
@@ -63,8 +63,8 @@ test('a close turn is named with the one before, and shown as "then"', () => {
     'Turn right onto Road 1. Then turn left onto Road 2.',
     'Turn left onto Road 2.',
   ]);
-  expect(entries[50].outlook.then.text).toBe('Turn left onto Road 2.');
-  expect(entries[63].outlook.then).toBeNull();
+  expect(entries[50].directions.then.text).toBe('Turn left onto Road 2.');
+  expect(entries[63].directions.then).toBeNull();
 });
 
 test('a run of like turns never sounds like a repeat', () => {
@@ -83,17 +83,17 @@ test('a run of like turns never sounds like a repeat', () => {
 
 test('a roundabout keeps its exit number and its picture until it is left', () => {
   const entries = tour(ROUNDABOUT);
-  const before = entries.filter((entry) => entry.atM < 680).map(({ outlook }) => outlook);
+  const before = entries.filter((entry) => entry.atM < 680).map(({ directions }) => directions);
   expect(
     new Set(before.map(({ title, next, then }) => [title, next.exit, next.bendDeg, then].join())),
   ).toEqual(new Set(['Take the 3rd exit onto Lake Road,3,-90,']));
-  expect(entries[70].outlook.title).toBe('Arrive at Home');
+  expect(entries[70].directions.title).toBe('Arrive at Home');
   expect(said(entries).slice(2, 4)).toEqual([ROUNDABOUT[1].instruction, ROUNDABOUT[2].instruction]);
 });
 
 test('a destination on a roundabout is announced once the car is on it', () => {
-  const { outlook } = tour(ROUNDABOUT.slice(0, 2))[62];
-  expect(outlook.title).toBe('Arrive at Home');
+  const { directions } = tour(ROUNDABOUT.slice(0, 2))[62];
+  expect(directions.title).toBe('Arrive at Home');
 });
 
 test('a turn that was passed in a hole is not announced afterwards', () => {
@@ -118,10 +118,13 @@ test('nothing is said off the route, and a missed turn is said again on coming b
 });
 
 test('the headline marks an estimate, and says "Now" at the turn', () => {
-  const { outlook } = tour(TWO_TURNS)[30];
-  expect(headlineOf(outlook, 'kmh')).toEqual({ lead: '300 m', detail: 'Turn right onto Road 1' });
-  expect(headlineOf({ ...outlook, estimated: true }, 'mph').lead).toBe('≈ 0.2 mi');
-  expect(headlineOf({ ...outlook, distanceM: 3 }, 'kmh').lead).toBe('Now');
+  const { directions } = tour(TWO_TURNS)[30];
+  expect(headlineOf(directions, 'kmh')).toEqual({
+    lead: '300 m',
+    detail: 'Turn right onto Road 1',
+  });
+  expect(headlineOf({ ...directions, estimated: true }, 'mph').lead).toBe('≈ 0.2 mi');
+  expect(headlineOf({ ...directions, distanceM: 3 }, 'kmh').lead).toBe('Now');
 });
 
 test.each([

@@ -4,7 +4,7 @@ import type { Clock } from '@/utils/clock';
 import { haversineM } from '@/utils/geo';
 import { createObservable, type Observable } from '@/utils/observable';
 
-import type { Rerouting } from './outlook';
+import type { Rerouting } from './directions';
 
 /** The pause doubles with each try that leaves the car off the route, up to the longest. */
 const FIRST_PAUSE_SEC = 10;

@@ -5,11 +5,12 @@ import { messageOf } from '@/utils/errors';
 
 import { guardedFetch } from './guarded-fetch';
 import { readPlaceAnswer } from './place-answer';
-import { readRouteAnswer, routeRefusal } from './route-answer';
+import { routeRefusal } from './route-refusal';
 import { noServer, RoutingError, unreachable } from './routing-error';
 import type { RoutingService } from './routing.types';
 import { readServerAddress } from './server-address';
 import type { Servers } from './servers';
+import { createValhallaRouter } from './valhalla-router';
 
 const TIMEOUT_SEC = 8;
 const MAX_RESULTS = 12;
@@ -62,26 +63,16 @@ export function createHttpRouting(
       return readPlaceAnswer(await ask({ url, params }, signal));
     },
 
-    async route(from, to) {
-      const heading = from.headingDeg === undefined ? undefined : Math.round(from.headingDeg) % 360;
-      const answer = await ask({
-        method: 'POST',
-        url: `${baseUrl(servers().routingUrl)}/route`,
-        // Valhalla reads any body as JSON, and a browser sends plain text without a preflight.
-        headers: { 'Content-Type': 'text/plain' },
-        data: JSON.stringify({
-          locations: [
-            { lat: from.lat, lon: from.lon, heading },
-            { lat: to.lat, lon: to.lon },
-          ],
-          costing: 'auto',
-          format: 'osrm',
-          shape_format: 'polyline6',
-          language: 'en-US',
+    route: createValhallaRouter({ newId }, async (data) =>
+      JSON.stringify(
+        await ask({
+          method: 'POST',
+          url: `${baseUrl(servers().routingUrl)}/route`,
+          // Valhalla reads any body as JSON, and a browser sends plain text without a preflight.
+          headers: { 'Content-Type': 'text/plain' },
+          data,
         }),
-      });
-      const plan = readRouteAnswer(answer);
-      return { ...plan, id: newId(), destName: to.name, destLat: to.lat, destLon: to.lon };
-    },
+      ),
+    ),
   };
 }

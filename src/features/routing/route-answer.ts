@@ -4,6 +4,7 @@ import { z } from 'zod/mini';
 import { haversineM, type LatLon, turnDeg } from '@/utils/geo';
 
 import { badAnswer, checkedAnswer } from './checked-answer';
+import { routeRefusal } from './route-refusal';
 import { RoutingError } from './routing-error';
 import type { Route, RouteInstruction } from './routing.types';
 
@@ -34,14 +35,6 @@ const some = <T>(item: z.ZodMiniType<T>) => z.array(item).check(z.minLength(1));
 const answerSchema = z.object({
   routes: some(z.object({ legs: some(z.object({ steps: some(stepSchema) })) })),
 });
-
-const refusalSchema = z.object({ code: z.string() });
-
-const REFUSALS = new Map([
-  ['NoRoute', 'No road leads there.'],
-  ['NoSegment', 'The server’s map has no road at that place, or none where you are.'],
-  ['DistanceExceeded', 'That place is too far away for the server.'],
-]);
 
 const BENDS_DEG = new Map([
   ['slight right', 45],
@@ -91,12 +84,6 @@ function instructionAt(steps: Step[], index: number, offsetM: number): RouteInst
     exit: entry.maneuver.exit,
     bendDeg: turnDeg(entry.maneuver.bearing_before ?? 0, leaving.maneuver.bearing_after ?? 0),
   };
-}
-
-/** The engine's own reason for giving no route, where the answer holds one. */
-export function routeRefusal(answer: unknown): RoutingError | null {
-  const message = REFUSALS.get(refusalSchema.safeParse(answer).data?.code ?? '');
-  return message ? new RoutingError('noRoad', message) : null;
 }
 
 const tooManyPoints = (): RoutingError =>

@@ -20,4 +20,6 @@ export type Origin = LatLon & { headingDeg?: number };
 export type RoutingService = {
   search(text: string, options?: { near?: LatLon; signal?: AbortSignal }): Promise<Place[]>;
   route(from: Origin, to: Place): Promise<Route>;
+  /** The phone itself routes between these: no connection is needed, and no position leaves it. */
+  answersOffline?(from: LatLon, to: LatLon): boolean;
 };

@@ -1,22 +1,14 @@
-import Database from 'better-sqlite3';
-
+import type { SqlDriver } from '@/db/database';
 import { haversineM, type LatLon, RAD_PER_DEG } from '@/utils/geo';
 
-import type { Place } from './place-kinds';
+import type { PlaceAnswer, PlaceProperties as Place } from './photon.types';
 import { spellingsOf, wordsOf } from './words';
 
-export type PlaceFeature = {
-  type: 'Feature';
-  geometry: { type: 'Point'; coordinates: [lon: number, lat: number] };
-  properties: Place;
-};
+export type PlaceSearch = (
+  text: string,
+  options: { limit: number; near?: LatLon },
+) => Promise<PlaceAnswer>;
 
-export type PlaceSearch = {
-  find(text: string, limit: number, near?: LatLon): PlaceFeature[];
-  close(): void;
-};
-
-type Row = LatLon & { names: string; properties: string };
 type Candidate = LatLon & { names: string[]; place: Place };
 
 const CANDIDATES = 300;
@@ -74,57 +66,56 @@ function* readingsOf(text: string, countries: string[]): Generator<string[]> {
   if (longest.length >= POSTCODE_DIGITS) yield words.filter((word) => word !== longest);
 }
 
-export function openPlaceSearch(file: string, countryNames: string[]): PlaceSearch {
+export function createPlaceSearch(index: SqlDriver, countryNames: string[]): PlaceSearch {
   const countries = countryNames.map((name) => wordsOf(name).join(' '));
-  const db = new Database(file, { readonly: true });
   const matches = `SELECT lat, lon, places.names, properties
-    FROM words JOIN places ON places.id = words.rowid WHERE words MATCH @match`;
-  const best = db.prepare<object, Row>(`${matches} ORDER BY bm25(words, 5, 1) LIMIT ${CANDIDATES}`);
-  const nearest = db.prepare<object, Row>(
-    `${matches} ORDER BY abs(lat - @lat) + abs(lon - @lon) * @lonScale LIMIT ${CANDIDATES}`,
-  );
+    FROM words JOIN places ON places.id = words.rowid WHERE words MATCH ?`;
+  const best = `${matches} ORDER BY bm25(words, 5, 1) LIMIT ${CANDIDATES}`;
+  const nearest = `${matches} ORDER BY abs(lat - ?) + abs(lon - ?) * ? LIMIT ${CANDIDATES}`;
 
-  function ranked(typed: string[], near?: LatLon): Candidate[] {
+  async function ranked(typed: string[], near?: LatLon): Promise<Candidate[]> {
     if (typed.length === 0) return [];
     // Words hold only letters and digits, so no typed text is ever read as an operator.
     const match = typed.map((word) => `"${word}"${isNumber(word) ? '' : '*'}`).join(' ');
     const rows = [
-      ...best.all({ match }),
-      ...(near ? nearest.all({ match, ...near, lonScale: Math.cos(near.lat * RAD_PER_DEG) }) : []),
-    ];
+      ...(await index.query(best, [match])),
+      ...(near
+        ? await index.query(nearest, [match, near.lat, near.lon, Math.cos(near.lat * RAD_PER_DEG)])
+        : []),
+    ] as [number, number, string, string][];
     return rows
-      .map(({ lat, lon, names, properties }) => {
+      .map(([lat, lon, names, properties]) => {
         const candidate = { lat, lon, names: names.split(' '), place: JSON.parse(properties) };
         return { ...candidate, score: score(typed, candidate, near) };
       })
       .sort((a, b) => b.score - a.score);
   }
 
-  return {
-    find(text, limit, near) {
-      let typed: string[] = [];
-      let candidates: Candidate[] = [];
-      for (const words of readingsOf(text, countries)) {
-        typed = [...new Set(words)];
-        candidates = ranked(typed, near);
-        if (candidates.length > 0) break;
-      }
-      if (candidates.length === 0 && typed.some(isNumber)) {
-        // A house number or postcode that the map lacks still leads to its street.
-        const words = typed.filter((word) => !isNumber(word) && word.length > 1);
-        candidates = ranked(words, near).filter(({ place }) => place.name);
-      }
-      const distinct: Candidate[] = [];
-      for (const candidate of candidates) {
-        if (distinct.length === limit) break;
-        if (!distinct.some((kept) => isSame(kept, candidate))) distinct.push(candidate);
-      }
-      return distinct.map(({ lat, lon, place }) => ({
+  return async (text, { limit, near }) => {
+    let typed: string[] = [];
+    let candidates: Candidate[] = [];
+    for (const words of readingsOf(text, countries)) {
+      typed = [...new Set(words)];
+      candidates = await ranked(typed, near);
+      if (candidates.length > 0) break;
+    }
+    if (candidates.length === 0 && typed.some(isNumber)) {
+      // A house number or postcode that the map lacks still leads to its street.
+      const words = typed.filter((word) => !isNumber(word) && word.length > 1);
+      candidates = (await ranked(words, near)).filter(({ place }) => place.name);
+    }
+    const distinct: Candidate[] = [];
+    for (const candidate of candidates) {
+      if (distinct.length === limit) break;
+      if (!distinct.some((kept) => isSame(kept, candidate))) distinct.push(candidate);
+    }
+    return {
+      type: 'FeatureCollection',
+      features: distinct.map(({ lat, lon, place }) => ({
         type: 'Feature',
         geometry: { type: 'Point', coordinates: [lon, lat] },
         properties: place,
-      }));
-    },
-    close: () => db.close(),
+      })),
+    };
   };
 }

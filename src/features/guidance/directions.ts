@@ -7,7 +7,7 @@ import type { Progress, Status } from './progress';
 export type Rerouting = 'asking' | 'pausing' | 'offline' | 'refused';
 
 /** What the banner shows. */
-export type Outlook = {
+export type Directions = {
   status: Status;
   rerouting: Rerouting;
   /** There is no GPS, and the distances are carried on by the last speed. */
@@ -43,11 +43,11 @@ function titleOf({ text, maneuver, exit }: RouteInstruction, destName: string): 
     : title;
 }
 
-export function outlookOf(
+export function directionsOf(
   course: Course,
   { status, basis, progressM, speedMps }: Progress,
   { destName, rerouting, epochMs }: { destName: string; rerouting: Rerouting; epochMs: number },
-): Outlook {
+): Directions {
   const reachedM = status === 'arrived' ? course.totalM : progressM;
   const index = upcomingIndex(course, reachedM);
   const next = course.instructions[index];
