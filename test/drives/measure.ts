@@ -15,7 +15,10 @@ export function measure({ fixes: rawFixes = [], samples = [] }) {
   const readings = [];
   const events = new Map();
   let ids = 0;
-  const clean = createFixCleaner();
+  const cleaner = createFixCleaner({
+    onFix: (fix) => fix.trusted && meter.addFix(fix),
+    onTrackFix: (fix) => fixes.push(fix),
+  });
   const meter = createGMeter({
     newId: () => `event-${ids++}`,
     onReading: (reading) => readings.push(reading),
@@ -24,17 +27,15 @@ export function measure({ fixes: rawFixes = [], samples = [] }) {
 
   let next = 0;
   function addFixesUntil(sec) {
-    for (; next < rawFixes.length && rawFixes[next].atSec <= sec; next++) {
-      const fix = clean(rawFixes[next], rawFixes[next].atSec);
-      if (fix) fixes.push(fix);
-      if (fix?.trusted) meter.addFix(fix);
-    }
+    for (; next < rawFixes.length && rawFixes[next].atSec <= sec; next++)
+      cleaner.add(rawFixes[next], rawFixes[next].atSec);
   }
   for (const sample of samples) {
     addFixesUntil(sample.atSec);
     meter.addSample(sample);
   }
   addFixesUntil(Infinity);
+  cleaner.flush();
   meter.flush();
   const distanceM = sum(fixes.map((fix) => fix.stepM));
   return { fixes, readings, events: [...events.values()], distanceM };

@@ -15,17 +15,26 @@ const fixAt = (atSec, northM, more) => ({
 const line = (count, more) => Array.from({ length: count }, (_, sec) => fixAt(sec, sec * 10, more));
 const distanceOf = (fixes) => measure({ fixes }).distanceM;
 
+/** What comes out when each fix arrives at its `nowSec`. */
+function cleaned(arrivals) {
+  const fixes = [];
+  const cleaner = createFixCleaner({ onFix: (fix) => fixes.push(fix), onTrackFix() {} });
+  for (const [fix, nowSec] of arrivals) cleaner.add(fix, nowSec);
+  return fixes;
+}
+const timesOf = (fixes) => fixes.map(({ atSec }) => atSec);
+
 describe('which fixes are kept', () => {
   test('a cached fix from before is dropped, however often it comes', () => {
-    const clean = createFixCleaner();
-    for (const nowSec of [100, 100, 101, 102]) expect(clean(fixAt(40, 0), nowSec)).toBeNull();
-    expect(clean(fixAt(102.8, 0), 103)).toMatchObject({ atSec: 102.8, trusted: true, stepM: 0 });
+    const cached = [100, 100, 101, 102].map((nowSec) => [fixAt(40, 0), nowSec]);
+    expect(cleaned([...cached, [fixAt(102.8, 0), 103]])).toMatchObject([
+      { atSec: 102.8, trusted: true, stepM: 0, clockErrorSec: 0 },
+    ]);
   });
 
   test('repeated and late fixes are dropped', () => {
-    const clean = createFixCleaner();
-    const kept = [0, 0, 1, 1.002, 0.7, 2].map((atSec) => clean(fixAt(atSec, 0), 2)?.atSec);
-    expect(kept).toEqual([0, undefined, 1, undefined, undefined, 2]);
+    const arrivals = [0, 0, 1, 1.002, 0.7, 2].map((atSec) => [fixAt(atSec, 0), 2]);
+    expect(timesOf(cleaned(arrivals))).toEqual([0, 1, 2]);
   });
 
   test('a 10 Hz receiver is thinned to about 1 Hz, and a jittery 1 Hz one loses nothing', () => {
@@ -39,28 +48,45 @@ describe('which fixes are kept', () => {
     expect(measure({ fixes: jittery }).fixes).toHaveLength(100);
   });
 
-  test.each([40, -3600])(
-    'a phone whose clock is %d s off gets its fixes from the third on',
-    (off) => {
-      const clean = createFixCleaner();
-      const times = line(5).map(
-        (fix) => clean({ ...fix, atSec: fix.atSec - off }, fix.atSec)?.atSec,
-      );
-      expect(times).toEqual([undefined, undefined, 2, 3, 4]);
+  const ahead = (errorSec) => (fix) => [{ ...fix, atSec: fix.atSec + errorSec }, fix.atSec];
+
+  test.each([-40, 3600, 7 * 365 * 86_400])(
+    'with GPS %d s ahead of the phone, every fix is kept and tells the error',
+    (errorSec) => {
+      const cached = [fixAt(errorSec - 500, -3000), 0];
+      const fixes = cleaned([cached, ...line(5).map(ahead(errorSec))]);
+      expect(timesOf(fixes)).toEqual([0, 1, 2, 3, 4]);
+      expect(fixes.map((fix) => fix.clockErrorSec)).toEqual(Array(5).fill(errorSec));
     },
   );
 
+  test('uneven deliveries to a wrong clock cost no fix', () => {
+    const delays = [0.9, 0.1, 0.8, 0, 0.7, 0.1, 0.1, 0.1, 0.6];
+    const arrivals = line(9).map((fix, sec) => [{ ...fix, atSec: sec + 9e7 }, sec + delays[sec]]);
+    const fixes = cleaned(arrivals);
+    expect(fixes).toHaveLength(9);
+    expect(fixes[0].clockErrorSec).toBeCloseTo(9e7, 0);
+  });
+
+  test('a clock that steps and is put right costs no fix', () => {
+    const errors = [0, 0, 90, 90, 90, 90, 0, 0, 0, 0];
+    const fixes = cleaned(line(10).map((fix, sec) => ahead(errors[sec])(fix)));
+    expect(timesOf(fixes)).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9]);
+    expect(fixes.map((fix) => fix.clockErrorSec)).toEqual([0, 0, 90, 90, 90, 90, 90, 90, 0, 0]);
+  });
+
+  test("one fix stamped by the phone's own wrong clock does not hide the error", () => {
+    const fixes = cleaned(line(8).map((fix, sec) => ahead(sec === 4 ? 0 : 9e7)(fix)));
+    expect(fixes.map((fix) => fix.clockErrorSec)).toEqual(Array(8).fill(9e7));
+  });
+
   test('a backlog of old fixes is not mistaken for a wrong clock', () => {
-    const clean = createFixCleaner();
-    const times = line(10).flatMap((fix) => clean(fix, 9)?.atSec ?? []);
-    expect(times).toEqual([6, 7, 8, 9]);
+    expect(timesOf(cleaned(line(10).map((fix) => [fix, 9])))).toEqual([6, 7, 8, 9]);
   });
 
   test('a fix is never in the future, or off the earth', () => {
-    const clean = createFixCleaner();
-    expect(clean(fixAt(5, 0, { lat: NaN }), 5)).toBeNull();
-    expect(clean(fixAt(5, 0, { lon: 181 }), 5)).toBeNull();
-    expect(clean(fixAt(6, 0), 5).atSec).toBe(5);
+    const fixes = [fixAt(5, 0, { lat: NaN }), fixAt(5, 0, { lon: 181 }), fixAt(6, 0)];
+    expect(timesOf(cleaned(fixes.map((fix) => [fix, 5])))).toEqual([5]);
   });
 
   test('a fix worse than 50 m is kept, but left out of the distance', () => {

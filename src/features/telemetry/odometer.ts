@@ -1,22 +1,17 @@
 import type { RawFix } from '@/device/sensors/location.types';
 import { haversineM } from '@/utils/geo';
 
-/** Under this, a reported speed or a change of position is that of a standing car. */
-const STANDING_MPS = 0.5;
-/** A step is a leap when it is longer than speed × time × `LEAP_FACTOR` + `LEAP_MARGIN_M`. */
-const LEAP_FACTOR = 1.5;
-const LEAP_MARGIN_M = 30;
-/** Between two fixes the car may have sped up and slowed down again at this rate. */
-const UNSEEN_MPS2 = 4;
-const HARDEST_BRAKE_MPS2 = 10;
-const TOP_SPEED_MPS = 90;
+import { HARDEST_MPS2, longestStepM, STANDING_MPS, TOP_SPEED_MPS } from './car-limits';
+
 /** Without a speed, a car is moving once it has come this far in this time, in several steps. */
 const DEPARTURE_M = 12;
 const DEPARTURE_SEC = 10;
 const MAX_STEP_SHARE = 0.7;
-const HOLE_SEC = 3;
+/** A step this long, after this long without a fix, was driven. */
+const UNSEEN_STEP_M = 30;
+const UNSEEN_STEP_SEC = 3;
 
-export type Step = {
+type OdometerStep = {
   stepM: number;
   /** The position really moves, whatever the reported speed says. */
   moving: boolean;
@@ -24,13 +19,8 @@ export type Step = {
 
 type Pending = { from: RawFix; stepM: number };
 
-function longestStepM(speedMps: number, spanSec: number): number {
-  const reachM = speedMps * spanSec * LEAP_FACTOR + (UNSEEN_MPS2 * spanSec ** 2) / 4;
-  return Math.min(reachM, TOP_SPEED_MPS * spanSec) + LEAP_MARGIN_M;
-}
-
 /** The haversine step from each trusted fix to the next, less standing drift and impossible leaps. */
-export function createOdometer(): (fix: RawFix) => Step {
+export function createOdometer(): (fix: RawFix) => OdometerStep {
   let last: RawFix | null = null;
   let moving = false;
   let paceMps = 0;
@@ -48,7 +38,7 @@ export function createOdometer(): (fix: RawFix) => Step {
     const speedMps = Math.max(from.speedMps ?? 0, to.speedMps ?? 0);
 
     if (speedMps >= STANDING_MPS) {
-      moving = (to.speedMps ?? speedMps) >= STANDING_MPS || speedMps > HARDEST_BRAKE_MPS2 * spanSec;
+      moving = (to.speedMps ?? speedMps) >= STANDING_MPS || speedMps > HARDEST_MPS2 * spanSec;
       pending = [];
       if (lineM <= longestStepM(speedMps, spanSec)) return lineM;
       return (((from.speedMps ?? speedMps) + (to.speedMps ?? speedMps)) / 2) * spanSec;
@@ -60,7 +50,7 @@ export function createOdometer(): (fix: RawFix) => Step {
     }
     // A crawl that the receiver reports outweighs the positions. Only 0 may mean unknown.
     if (to.speedMps || lineM < STANDING_MPS * spanSec) moving = false;
-    if (moving || (spanSec > HOLE_SEC && lineM > LEAP_MARGIN_M)) {
+    if (moving || (spanSec > UNSEEN_STEP_SEC && lineM > UNSEEN_STEP_M)) {
       pending = [];
       return lineM;
     }

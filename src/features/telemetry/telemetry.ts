@@ -4,8 +4,10 @@ import type { Core } from '@/features/core';
 import { createHolds, createToggle } from '@/utils/holds';
 import { type Cancel, createEmitter, createObservable } from '@/utils/observable';
 
-import { createFixCleaner, STALE_SEC } from './fix-cleaner';
+import { createFixCleaner } from './fix-cleaner';
+import { STALE_SEC } from './fix-timer';
 import { createGMeter } from './g-meter';
+import { MEMORY_SEC } from './plausibility';
 import { keepWatching } from './sensor-watch';
 import type { Fix, GExcursion, GReading, Telemetry } from './telemetry.types';
 
@@ -21,26 +23,35 @@ export function createTelemetry(needs: Needs): Telemetry {
   const { clock, newId, permissions, system, location, motion } = needs;
   const holds = { display: createHolds(), drive: createHolds() };
   const fixes = createEmitter<Fix>();
+  const trackFixes = createEmitter<Fix>();
   const gReadings = createEmitter<GReading>();
   const gEvents = createEmitter<GExcursion>();
   const position = createObservable<Fix | null>(null);
   const gForce = createObservable<GReading | null>(null);
 
-  const clean = createFixCleaner();
+  const cleaner = createFixCleaner({ onFix, onTrackFix: trackFixes.emit });
   const meter = createGMeter({
     newId,
-    onExcursion: gEvents.emit,
+    onExcursion(excursion) {
+      // The phone may not outlive a crash, so nothing waits in memory.
+      if (excursion.kind === 'impact') cleaner.flush();
+      gEvents.emit(excursion);
+    },
     onReading(reading) {
       gReadings.emit(reading);
       gForce.set(reading);
     },
   });
   let cancelExpiry: Cancel | undefined;
+  let cancelVerdict: Cancel | undefined;
 
-  function onFix(raw: RawFix) {
-    const nowSec = clock.nowSec();
-    const fix = clean(raw, nowSec);
-    if (!fix) return;
+  function onRawFix(raw: RawFix) {
+    cleaner.add(raw, clock.nowSec());
+    cancelVerdict?.();
+    cancelVerdict = clock.after(MEMORY_SEC, cleaner.flush);
+  }
+
+  function onFix(fix: Fix) {
     if (fix.trusted) {
       meter.addFix(fix);
       cancelExpiry?.();
@@ -64,7 +75,7 @@ export function createTelemetry(needs: Needs): Telemetry {
         failureText: 'GPS problem',
         watch: (...callbacks) => location.watch({ background }, ...callbacks),
       },
-      onFix,
+      onRawFix,
     );
   }
 
@@ -102,6 +113,8 @@ export function createTelemetry(needs: Needs): Telemetry {
     const cancel = watchFixes(false);
     return () => {
       cancel();
+      cancelVerdict?.();
+      cleaner.flush();
       forgetPosition();
     };
   });
@@ -132,10 +145,14 @@ export function createTelemetry(needs: Needs): Telemetry {
   return {
     hold: (purpose) => holds[purpose].take(),
     fixes,
+    trackFixes,
     gReadings,
     gEvents,
     position,
     gForce,
-    flush: meter.flush,
+    flush() {
+      cleaner.flush();
+      meter.flush();
+    },
   };
 }

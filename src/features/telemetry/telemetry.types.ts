@@ -1,10 +1,15 @@
 import type { GEvent } from '@/db/schema';
-import type { RawFix } from '@/device/sensors/location.types';
 import type { Cancel, Listenable, Observable } from '@/utils/observable';
 
+import type { TimedFix } from './fix-timer';
+
 /** A fresh fix, at most about one a second, in time order. */
-export type Fix = RawFix & {
-  /** Accurate to 50 m. Any other fix is stored, and counts for nothing else. */
+export type Fix = TimedFix & {
+  /** No car could have made it; see `plausibility.ts`. */
+  impossible: boolean;
+  /** False for the first fixes, which may be cached, until later ones have borne them out. */
+  confirmed: boolean;
+  /** Possible, and accurate to 50 m. Any other fix is stored, and counts for nothing else. */
   trusted: boolean;
   /** The distance driven since the trusted fix before; 0 on an untrusted one. */
   stepM: number;
@@ -19,7 +24,10 @@ export type GExcursion = Pick<GEvent, 'id' | 'kind' | 'peakG'> & { atSec: number
 export type Telemetry = {
   /** The sensors run while any hold is kept. A `drive` hold adds background location. */
   hold(purpose: 'display' | 'drive'): Cancel;
+  /** For whatever acts now. Only a fix in doubt is late, by up to 5 s. */
   fixes: Listenable<Fix>;
+  /** For storing: the same fixes with their final verdict, so the first ones are late too. */
+  trackFixes: Listenable<Fix>;
   /** Ten a second. Smoothing delays them, so `atSec` may lie up to a second in the past. */
   gReadings: Listenable<GReading>;
   gEvents: Listenable<GExcursion>;
@@ -27,6 +35,6 @@ export type Telemetry = {
   position: Observable<Fix | null>;
   /** The latest reading, or null while the accelerometer is silent. */
   gForce: Observable<GReading | null>;
-  /** Emits at once whatever smoothing still holds back. */
+  /** Emits at once whatever smoothing or a pending verdict still holds back. */
   flush(): void;
 };
