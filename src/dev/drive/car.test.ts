@@ -28,12 +28,15 @@ function setUp() {
     onReading: (reading) => readings.push(reading),
     onExcursion: (event) => events.set(event.id, event),
   });
-  const clean = createFixCleaner();
-  sensors.motion.watch(meter.addSample);
-  sensors.location.watch({ background: false }, (raw) => {
-    fixes.push(clean(raw, raw.atSec));
-    meter.addFix(fixes.at(-1));
+  const cleaner = createFixCleaner({
+    onFix(fix) {
+      fixes.push(fix);
+      meter.addFix(fix);
+    },
+    onTrackFix() {},
   });
+  sensors.motion.watch(meter.addSample);
+  sensors.location.watch({ background: false }, (raw) => cleaner.add(raw, raw.atSec));
   return {
     car,
     sensors,

@@ -49,27 +49,22 @@ export function driveTrip(script: TripScript): DrivenClip[] {
     onExcursion: ({ atSec, ...event }) =>
       inClip(atSec, ({ id, rows }, tSec) => rows.gEvents.push({ ...event, clipId: id, tSec })),
   });
-  const clean = createFixCleaner();
-  const neverFails = (error: unknown): never => {
-    throw error;
-  };
-  sensors.motion.watch(meter.addSample, neverFails);
-  sensors.location.watch(
-    { background: false },
-    (raw) => {
-      const fix = clean(raw, raw.atSec);
-      if (!fix) return;
-      meter.addFix(fix);
+  const cleaner = createFixCleaner({
+    onFix: meter.addFix,
+    onTrackFix: (fix) =>
       inClip(fix.atSec, ({ rows, facts }, tSec) => {
         rows.track.push([tSec, fix.lat, fix.lon, fix.speedMps, fix.headingDeg, fix.accuracyM]);
         facts.distanceM += fix.stepM;
         facts.maxSpeedMps = Math.max(facts.maxSpeedMps, fix.speedMps ?? 0);
         facts.startLat ??= fix.lat;
         facts.startLon ??= fix.lon;
-      });
-    },
-    neverFails,
-  );
+      }),
+  });
+  const neverFails = (error: unknown): never => {
+    throw error;
+  };
+  sensors.motion.watch(meter.addSample, neverFails);
+  sensors.location.watch({ background: false }, (raw) => cleaner.add(raw, raw.atSec), neverFails);
 
   const noteLimit = (atSec: number, limitKmh: number, exceeded: boolean): void =>
     inClip(atSec, ({ id: clipId, rows, facts }, tSec) => {
@@ -103,6 +98,7 @@ export function driveTrip(script: TripScript): DrivenClip[] {
       scenes.push(car.scene(Math.max(0, frameSec - tSec)));
     });
   }
+  cleaner.flush();
   meter.flush();
   return clips;
 }
