@@ -3,6 +3,7 @@ import path from 'node:path';
 import { Platform, View } from 'react-native';
 
 import { beforeEachTest } from '#test/reset';
+import { reservedSec } from '@/dev/virtual/muxer-growth';
 
 import { fakeDisk } from './expo-file-system';
 import { fakeFfmpeg } from './ffmpeg-runner';
@@ -10,6 +11,9 @@ import { fakeFfmpeg } from './ffmpeg-runner';
 const ios = Platform.OS === 'ios';
 const START_MS = 120;
 const FINISH_MS = 80;
+const FRAMES_PER_SEC = 30;
+/** Far less than a camera writes, which keeps an hour's file small. */
+const BYTES_PER_SEC = 8;
 
 export const fakeCamera = {};
 
@@ -25,12 +29,14 @@ beforeEachTest(() => {
     /** The most outputs that the phone can run at once. */
     mostOutputs: 4,
     canStabilize: true,
-    /** While true, the file being recorded does not grow. */
+    /** From the start event to the first frame. Android waits for a key frame, and for sound. */
+    firstFrameMs: ios ? 0 : 200,
+    /** While true, no frame reaches the recorder. */
     frozen: false,
     session: null,
     /** The recorder that is running. */
     recorder: null,
-    /** Every recording that began: path, orientation, codec and the video output's options. */
+    /** Every recording that began: path, time of the first frame, orientation, codec and the video output's options. */
     takes: [],
     /** Seconds that play, by path. */
     lengths,
@@ -64,18 +70,38 @@ function createRecorder(output, { filePath, maxDuration }) {
   let callbacks;
   let finishing = false;
 
-  function grow() {
-    if (fakeCamera.frozen || startedMs === null) return;
-    fs.appendFileSync(filePath, 'fragment');
-    fakeCamera.lengths.set(filePath, (performance.now() - startedMs) / 1000);
+  let footageSec = 0;
+  let stopAsked = false;
+
+  function recorded() {
+    if (!fakeCamera.frozen && !finishing && startedMs !== null) {
+      const sinceMs = Math.max(0, performance.now() - startedMs - fakeCamera.firstFrameMs);
+      footageSec = Math.floor((sinceMs * FRAMES_PER_SEC) / 1000) / FRAMES_PER_SEC;
+    }
+    return footageSec;
+  }
+
+  function grow(closing) {
+    if (startedMs === null || !fs.existsSync(filePath)) return;
+    const sec = recorded();
+    const roomSec = ios || closing ? sec : reservedSec(sec, output.options.enableAudio);
+    fs.truncateSync(filePath, Math.ceil(roomSec * BYTES_PER_SEC));
+    fakeCamera.lengths.set(filePath, sec);
   }
 
   const recorder = {
+    recorded,
+    /** On iOS that of whichever recording runs, or NaN. On Android a stop zeroes it. */
+    get recordedDuration() {
+      if (ios) return fakeCamera.recorder?.recorded() || NaN;
+      return stopAsked ? 0 : recorded();
+    },
+
     /** Ends with a reason or an error. The file is complete only at the callback. */
     finish(outcome) {
       if (finishing) return;
+      grow(true);
       finishing = true;
-      grow();
       for (const timer of timers) clearTimeout(timer);
       setTimeout(() => {
         fakeCamera.recorder = null;
@@ -105,13 +131,18 @@ function createRecorder(output, { filePath, maxDuration }) {
             fakeCamera.lengths.set(filePath, 0);
             fakeCamera.takes.push({
               filePath,
+              firstFrameMs: startedMs + fakeCamera.firstFrameMs,
               orientation: output.outputOrientation,
               codec: output.codec,
               ...output.options,
             });
             timers = [
               setInterval(grow, 1000),
-              setTimeout(recorder.finish, maxDuration * 1000, 'max-duration-reached'),
+              setTimeout(
+                recorder.finish,
+                fakeCamera.firstFrameMs + maxDuration * 1000,
+                'max-duration-reached',
+              ),
             ];
             resolve();
           }, START_MS),
@@ -125,6 +156,7 @@ function createRecorder(output, { filePath, maxDuration }) {
       if (ios) return fakeCamera.recorder?.finish('stopped');
       if (fakeCamera.recorder !== recorder || finishing)
         throw new Error('Not currently recording!');
+      stopAsked = true;
       recorder.finish('stopped');
     },
   };

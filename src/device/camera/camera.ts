@@ -15,6 +15,7 @@ import { createEmitter, createObservable } from '@/utils/observable';
 
 import { createCameraRotation } from './camera-rotation';
 import type { Camera, CameraConfig, CameraSetup } from './camera.types';
+import { takeOf } from './recorder-take';
 
 /** Android's word, after a configure that seemed to succeed, that it cannot feed all the outputs. */
 const TOO_MANY_STREAMS = /stream configuration/;
@@ -135,21 +136,11 @@ export function createCamera(_files: MediaFiles): Camera {
     async prepare(path, maxSec) {
       if (!live) throw new Error('the camera is closed');
       const { video } = live;
-      // The take keeps the recorder referenced: CameraX ends one that is garbage collected.
       const recorder = await video.createRecorder({
         filePath: nativePath(path),
         maxDuration: maxSec,
       });
-      return {
-        async start(onEnd) {
-          rotation.turnVideo(video);
-          await recorder.startRecording(
-            (_path, reason) => onEnd({ kind: reason === 'stopped' ? 'stopped' : 'length' }),
-            (error) => onEnd({ kind: 'failed', error }),
-          );
-        },
-        stop: async () => recorder.stopRecording(),
-      };
+      return takeOf(recorder, () => rotation.turnVideo(video));
     },
 
     async takePhoto(path) {

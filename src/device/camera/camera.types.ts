@@ -23,8 +23,16 @@ export type TakeEnd = { kind: 'length' } | { kind: 'stopped' } | { kind: 'failed
 
 /** One file's recorder, good for one start. */
 export type Take = {
-  /** Resolves when capture has begun. `onEnd` follows when the next take may start. */
+  /**
+   * Resolves once the first frame is recorded, which was `recordedSec()` ago; never, for a take
+   * that ends without one. `onEnd` follows when the next take may start.
+   */
   start(onEnd: (end: TakeEnd) => void): Promise<void>;
+  /**
+   * The footage so far by the recorder's own count, from the start until a stop or the end.
+   * The file's size is no measure of it: Android's stays flat for minutes at a time.
+   */
+  recordedSec(): number;
   /** Asks for the end. Only for the take that is running: on iOS any take stops the current one. */
   stop(): Promise<void>;
 };

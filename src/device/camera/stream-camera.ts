@@ -20,10 +20,13 @@ function createTake(stream: MediaStream, config: CameraConfig, path: string, max
     videoBitsPerSecond: VIDEO_FORMATS[config.resolution].bitsPerSec,
     videoKeyFrameIntervalDuration: KEY_FRAME_MS,
   } as MediaRecorderOptions);
+  let writtenSec = 0;
 
   return {
+    recordedSec: () => writtenSec,
     async start(onEnd) {
       recorder.start(CHUNK_MS);
+      const startMs = performance.now();
       const file = growFile(path);
       let end: TakeEnd = { kind: 'stopped' };
       const fail = (error: unknown): void => {
@@ -35,7 +38,10 @@ function createTake(stream: MediaStream, config: CameraConfig, path: string, max
         setTimeout(() => recorder.stop(), OVERLAP_MS);
       }, maxSec * 1000);
 
-      recorder.ondataavailable = ({ data }) => data.size > 0 && file.append(data).catch(fail);
+      recorder.ondataavailable = ({ data, timeStamp }) => {
+        if (data.size > 0)
+          file.append(data).then(() => (writtenSec = (timeStamp - startMs) / 1000), fail);
+      };
       recorder.onerror = (event) => fail(event.error);
       recorder.onstop = async () => {
         clearTimeout(limit);

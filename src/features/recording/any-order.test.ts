@@ -24,6 +24,7 @@ function unruly(camera, clock, world) {
       const take = await camera.prepare(path, maxSec);
       let began = false;
       return {
+        ...take,
         async start(onEnd) {
           if (camera.running || world.starting) world.misuses.push('two takes at once');
           mayFail('start');

@@ -25,7 +25,8 @@ export type ClipLife = {
     format: CameraSetup & { resolution: Resolution },
     startsInSec: number,
   ): Promise<ClipLog>;
-  begin(trip: Trip, log: ClipLog): void;
+  /** `startSec` is the moment of the clip's first frame. */
+  begin(trip: Trip, log: ClipLog, startSec: number): void;
   /** Saving goes on in the background. A clip that never began is kept only if it has footage. */
   end(log: ClipLog, ending: Ending, atSec: number): void;
   /** Resolves when every clip that has ended is saved or corrupt. */
@@ -102,13 +103,12 @@ export function createClipLife(needs: Needs): ClipLife {
       return log;
     },
 
-    begin(trip, log) {
-      const nowSec = clock.nowSec();
+    begin(trip, log, startSec) {
       const before = trip.lastClip;
-      log.unbrokenSinceSec = before?.reaches(nowSec) ? before.unbrokenSinceSec : nowSec;
-      trip.firstStartSec ??= nowSec;
+      log.unbrokenSinceSec = before?.reaches(startSec) ? before.unbrokenSinceSec : startSec;
+      trip.firstStartSec ??= startSec;
       trip.lastClip = log;
-      journal.begin(log, nowSec);
+      journal.begin(log, startSec);
       if (!before) return;
       before.follower = log;
       measureGap(before);

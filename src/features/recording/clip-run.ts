@@ -5,14 +5,11 @@ import { within } from '@/utils/clock';
 import { type CameraKeeper, isSameConfig } from './camera-keeper';
 import type { ClipLife, Ending, Trip } from './clip-life';
 import type { ClipLog } from './clip-log';
-import { watchGrowth } from './watchdog';
+import { watchProgress } from './watchdog';
 
 const ANSWER_TIMEOUT_SEC = 10;
 
-export type RunNeeds = Pick<
-  Core,
-  'camera' | 'clock' | 'files' | 'notices' | 'settings' | 'telemetry'
-> & {
+export type RunNeeds = Pick<Core, 'camera' | 'clock' | 'notices' | 'settings' | 'telemetry'> & {
   keeper: CameraKeeper;
   life: ClipLife;
   wantedConfig(): CameraConfig;
@@ -152,12 +149,12 @@ export class ClipRun {
     const { clock, hasRoom, keeper, life, onClip, telemetry } = this.needs;
     let result: Awaited<Rolling['ended']> | null = null;
     try {
-      // A stop must wait for the start, or the camera can hang. Android may end without either.
+      // A stop must wait for the start, or the camera can hang. A take may end without one.
       const began = await this.inTime(
         Promise.race([rolling.started.then(() => true), rolling.ended.then(() => false)]),
       );
       if (began) {
-        life.begin(this.trip, rolling.log);
+        life.begin(this.trip, rolling.log, clock.nowSec() - rolling.take.recordedSec());
         this.clip = rolling;
         onClip();
         this.prepareNext();
@@ -180,8 +177,8 @@ export class ClipRun {
     life.end(rolling.log, ending ?? { reason: 'length' }, result?.atSec ?? clock.nowSec());
   }
 
-  private async untilEnded({ log, take, ended }: Rolling): Rolling['ended'] {
-    const stopWatching = watchGrowth(this.needs, log.row.filePath, (cause) =>
+  private async untilEnded({ take, ended }: Rolling): Rolling['ended'] {
+    const stopWatching = watchProgress(this.needs.clock, take, (cause) =>
       this.end({ reason: 'interruption', by: 'stall', cause }),
     );
     const asked = new Promise<null>((resolve) => {

@@ -131,7 +131,7 @@ export function createJournal({
       log.set({
         state: 'recording',
         pending: false,
-        startedAt: new Date(clock.epochMs()).toISOString(),
+        startedAt: new Date(clock.epochMs() - (clock.nowSec() - atSec) * 1000).toISOString(),
         utcOffsetMin: clock.utcOffsetMin(),
         ...(protection.isActive() && { protected: true }),
       });
