@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Queries } from './database';
@@ -63,9 +63,11 @@ async function addSamples(
   samples: Known[][],
 ): Promise<void> {
   if (samples.length === 0) return;
+  const filled = Object.values(getTableColumns(table)).slice(0, samples[0].length + 1);
+  const names = filled.map(({ name }) => sql.identifier(name));
   const columns = sql.raw(samples[0].map((_, index) => `value ->> ${index}`).join(', '));
   await tx.run(
-    sql`insert or replace into ${table} select ${clipId}, ${columns} from json_each(${JSON.stringify(samples)})`,
+    sql`insert or replace into ${table} ${names} select ${clipId}, ${columns} from json_each(${JSON.stringify(samples)})`,
   );
 }
 
