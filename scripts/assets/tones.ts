@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import type { Alarm } from '@/device/sound/sound.types';
+import type { Alarm } from '@/utils/notices';
 import { clamp } from '@/utils/numbers';
 
 import { ROOT } from '../lib/paths';
@@ -21,6 +21,15 @@ const TUNES: Record<Alarm, Note[]> = {
   speeding: [
     { hz: 1760, sec: 0.13, restSec: 0.08 },
     { hz: 1760, sec: 0.13, restSec: 0.02 },
+  ],
+  impact: [1568, 1175, 1568, 1175, 1568, 1175].map((hz) => ({ hz, sec: 0.15, restSec: 0.02 })),
+  protected: [
+    { hz: 1047, sec: 0.1, restSec: 0.01 },
+    { hz: 1568, sec: 0.26, restSec: 0.02 },
+  ],
+  warning: [
+    { hz: 988, sec: 0.3, restSec: 0.14 },
+    { hz: 988, sec: 0.3, restSec: 0.02 },
   ],
 };
 

@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
+import { Failure } from '@/components/failure';
 import { useTheme } from '@/hooks/use-theme';
-import { messageOf } from '@/utils/errors';
 
 import { AppStack } from './app-stack';
 import { Providers } from './providers';
@@ -36,9 +35,9 @@ export function AppRoot(): ReactElement {
         </Providers>
       )}
       {launch.kind === 'failed' && (
-        <EmptyState icon="warning" title="Dash Cam cannot start" hint={messageOf(launch.error)}>
+        <Failure fill what="Dash Cam cannot start" error={launch.error}>
           <Button label="Try again" onPress={() => setLaunch({ kind: 'waiting' })} />
-        </EmptyState>
+        </Failure>
       )}
     </GestureHandlerRootView>
   );

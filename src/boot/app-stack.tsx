@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { edition } from '@/boot/edition';
-import { FlashHost } from '@/components/flash-host';
+import { FloatingNotice } from '@/components/notice-slot';
 import { Overlay } from '@/constants/theme';
 import { CameraPreview } from '@/device/camera/camera-preview';
 import { SvgStage } from '@/device/overlay/svg-stage';
@@ -35,19 +35,19 @@ export function AppStack(): ReactElement {
         {/* Behind the navigator, which detaches hidden screens: Android's camera restarts when its preview is detached. Record shows it through; every other screen is opaque. */}
         <CameraPreview feed={core.camera.feed} />
         <Stack screenOptions={{ headerShown: false }} />
-        <Flashes />
+        <AboveEveryScreen />
       </View>
       <SvgStage />
     </ThemeProvider>
   );
 }
 
-/** Over Record, a white card would dazzle at night, and one at the top would hide the next turn. */
-function Flashes(): ReactElement {
+/** Over Record, a white card would dazzle at night. */
+function AboveEveryScreen(): ReactElement {
   const onRecord = usePathname() === '/';
   return (
     <FixedScheme value={onRecord ? 'dark' : null}>
-      <FlashHost lowered={onRecord} />
+      <FloatingNotice />
     </FixedScheme>
   );
 }

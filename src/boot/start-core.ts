@@ -12,6 +12,7 @@ import { messageOf } from '@/utils/errors';
 import { createHolds } from '@/utils/holds';
 import type { Notices } from '@/utils/notices';
 
+import { endNoticesAtTripStart, soundAlarms } from './attend-notices';
 import type { Devices } from './devices';
 
 export type StartedCore = {
@@ -25,6 +26,7 @@ export type StartedCore = {
 export async function startCore(devices: Devices, notices: Notices): Promise<StartedCore> {
   const { camera, clock, display, files, footage, newId, permissions, region, sound, system } =
     devices;
+  soundAlarms(notices, sound);
   const database = await openDatabase(devices.sql, devices.migrations);
   // On a full disk this write can fail, and the driver must still reach History to make room.
   await markOpenClipsCorrupt(database).catch((error) =>
@@ -66,9 +68,8 @@ export async function startCore(devices: Devices, notices: Notices): Promise<Sta
     library: createLibrary({ database, files }),
     telemetry: createTelemetry({ ...devices, notices }),
   };
-  return {
-    core,
-    recovered: recoverFootage({ ...core, footage }),
-    recording: createRecording({ ...core, footage, protection }),
-  };
+  const recovered = recoverFootage({ ...core, footage });
+  const recording = createRecording({ ...core, footage, protection });
+  endNoticesAtTripStart(notices, recording.status);
+  return { core, recovered, recording };
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Opacity, Radius, Spacing, Target, type ThemeColor } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { Control, type ControlProps } from './control';
 import { Icon } from './icon';
 import type { IconName } from './icon-set';
 import { ThemedText } from './themed-text';
@@ -12,52 +13,41 @@ const LOOKS = {
   primary: { fill: 'accentFill', ink: 'onFill' },
   secondary: { fill: 'backgroundSelected', ink: 'text' },
   destructive: { fill: 'backgroundSelected', ink: 'accentText' },
-} satisfies Record<string, { fill: ThemeColor; ink: ThemeColor }>;
+  plain: { fill: null, ink: 'textSecondary' },
+} satisfies Record<string, { fill: ThemeColor | null; ink: ThemeColor }>;
 
-type Props = {
-  label: string;
-  onPress(): void;
+type Props = ControlProps & {
   look?: keyof typeof LOOKS;
   icon?: IconName;
   /** 44 high in place of 52. */
   compact?: boolean;
-  disabled?: boolean;
-  /** Read by screen readers, such as why the button is disabled. */
-  hint?: string;
   style?: StyleProp<ViewStyle>;
 };
 
 export function Button({
-  label,
-  onPress,
   look = 'primary',
   icon,
   compact,
-  disabled,
-  hint,
   style,
+  ...control
 }: Props): ReactElement {
   const { fill, ink } = LOOKS[look];
-  const backgroundColor = useTheme()[fill];
+  const theme = useTheme();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      accessibilityHint={hint}
-      disabled={disabled}
-      onPress={onPress}
-      style={({ pressed }) => [
+    <Control
+      {...control}
+      pressedOpacity={fill ? Opacity.pressedFill : Opacity.pressedCard}
+      style={[
         styles.button,
-        { backgroundColor, minHeight: compact ? Target.min : Target.main },
-        pressed && { opacity: Opacity.pressedFill },
-        disabled && { opacity: Opacity.disabled },
+        { minHeight: compact ? Target.min : Target.main },
+        fill ? { backgroundColor: theme[fill] } : styles.plain,
         style,
       ]}>
       {icon && <Icon name={icon} size={18} themeColor={ink} />}
-      <ThemedText type="headline" themeColor={ink} style={styles.label}>
-        {label}
+      <ThemedText type={fill ? 'headline' : 'subheadline'} themeColor={ink} style={styles.label}>
+        {control.label}
       </ThemedText>
-    </Pressable>
+    </Control>
   );
 }
 
@@ -71,5 +61,6 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.one,
     borderRadius: Radius.button,
   },
+  plain: { paddingHorizontal: Spacing.two },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,37 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Opacity, Target, type ThemeColor } from '@/constants/theme';
 
+import { Control, type ControlProps } from './control';
 import { Icon } from './icon';
 import type { IconName } from './icon-set';
 
-type TargetProps = { label: string; onPress(): void; disabled?: boolean };
-
 /** A 44-point target with no background of its own. */
-export function BareButton({
-  label,
-  onPress,
-  disabled,
-  children,
-}: TargetProps & { children: ReactNode }): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.target,
-        pressed && { opacity: Opacity.pressedCard },
-        disabled && { opacity: Opacity.disabled },
-      ]}>
-      {children}
-    </Pressable>
-  );
+export function BareButton(props: ControlProps & { children: ReactNode }): ReactElement {
+  return <Control {...props} pressedOpacity={Opacity.pressedCard} style={styles.target} />;
 }
 
-type Props = TargetProps & { icon: IconName; size?: number; themeColor?: ThemeColor };
+type Props = ControlProps & { icon: IconName; size?: number; themeColor?: ThemeColor };
 
 export function IconButton({ icon, size, themeColor, ...target }: Props): ReactElement {
   return (

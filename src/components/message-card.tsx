@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import type { Message, Tone } from '@/utils/notices';
 
+import { DetailsButton, hasDetails } from './error-details';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { ThemedText } from './themed-text';
@@ -17,10 +18,15 @@ const TONE_COLORS: Record<Tone, ThemeColor> = {
   error: 'accentText',
 };
 
-type Props = Message & { onClose?(): void; children?: ReactNode };
+type Props = Message & {
+  /** Bold and outlined, to be taken in at a glance from the wheel. */
+  loud?: boolean;
+  onClose?(): void;
+  children?: ReactNode;
+};
 
 /** A message that is also announced. The children are its buttons. */
-export function MessageCard({ text, tone, onClose, children }: Props): ReactElement {
+export function MessageCard({ text, tone, cause, loud, onClose, children }: Props): ReactElement {
   const theme = useTheme();
   useAnnouncement(text);
   return (
@@ -28,12 +34,13 @@ export function MessageCard({ text, tone, onClose, children }: Props): ReactElem
       style={[
         styles.card,
         { backgroundColor: theme.backgroundElement, borderColor: theme.border },
+        loud && [styles.loud, { borderColor: theme[TONE_COLORS[tone]] }],
       ]}>
       <View style={styles.line}>
-        <Icon name={tone} size={18} themeColor={TONE_COLORS[tone]} />
+        <Icon name={tone} size={loud ? 24 : 18} themeColor={TONE_COLORS[tone]} />
         <ThemedText
           role="alert"
-          type="subheadline"
+          type={loud ? 'headline' : 'subheadline'}
           maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
           style={[styles.text, !onClose && styles.last]}>
           {text}
@@ -48,13 +55,19 @@ export function MessageCard({ text, tone, onClose, children }: Props): ReactElem
           />
         )}
       </View>
-      {children && <View style={styles.buttons}>{children}</View>}
+      {(children || hasDetails(cause)) && (
+        <View style={styles.buttons}>
+          <DetailsButton cause={cause} />
+          {children}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: Radius.button, borderWidth: StyleSheet.hairlineWidth },
+  loud: { borderWidth: 2 },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

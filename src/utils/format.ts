@@ -40,6 +40,9 @@ export function timerText(sec: number): string {
   return whole < 3600 ? rest : `${Math.floor(whole / 3600)}:${rest}`;
 }
 
+/** The G axes as a driver reads them: "Long" and "Lat" pass for coordinates. */
+export const G_LABELS = { longG: 'Forward', latG: 'Side' } as const;
+
 /** Signed, without the unit. */
 export function gText(g: number | null): string {
   if (g === null) return UNKNOWN;

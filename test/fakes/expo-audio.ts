@@ -5,6 +5,9 @@ import { failIfTold, fakePhone } from '#test/fake-phone';
 // Jest turns every asset into the number 1, which would not tell the tones apart.
 jest.mock('@/assets/sounds/stopped.wav', () => 'stopped');
 jest.mock('@/assets/sounds/speeding.wav', () => 'speeding');
+jest.mock('@/assets/sounds/impact.wav', () => 'impact');
+jest.mock('@/assets/sounds/protected.wav', () => 'protected');
+jest.mock('@/assets/sounds/warning.wav', () => 'warning');
 
 /** A mode replaces the one before it; nothing is merged. */
 export async function setAudioModeAsync(mode) {

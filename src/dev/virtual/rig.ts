@@ -5,10 +5,9 @@ import { startCore, type StartedCore } from '@/boot/start-core';
 import type { PermissionName, PermissionStatus } from '@/device/permissions/permissions.types';
 import type { RawFix } from '@/device/sensors/location.types';
 import type { Acceleration } from '@/device/sensors/motion.types';
-import type { Alarm } from '@/device/sound/sound.types';
 import type { Heat } from '@/device/system/system.types';
 import type { Settings } from '@/features/preferences/settings';
-import { createNotices, type Message } from '@/utils/notices';
+import { type Alarm, createNotices, type Message } from '@/utils/notices';
 import { createEmitter, createObservable, type Emitter, type Writable } from '@/utils/observable';
 
 import { createManualClock, type ManualClock } from './manual-clock';
@@ -85,7 +84,7 @@ export async function startRig(options: RigOptions = {}): Promise<Rig> {
     region: null,
     units: 'kmh',
   };
-  const notices = createNotices();
-  notices.flashes.subscribe((message) => world.flashes.push(message));
+  const notices = createNotices(clock);
+  notices.flashed.subscribe((message) => message && world.flashes.push(message));
   return { ...world, ...(await startCore({ ...devices, ...options.devices?.(devices) }, notices)) };
 }

@@ -2,13 +2,18 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-import type { Alarm, Sound } from './sound.types';
+import type { Alarm } from '@/utils/notices';
+
+import type { Sound } from './sound.types';
 import { TONES } from './tones';
 import { PhoneState } from '../../../modules/phone-state';
 
 const HAPTICS: Record<Alarm, NotificationFeedbackType> = {
   stopped: NotificationFeedbackType.Error,
   speeding: NotificationFeedbackType.Warning,
+  impact: NotificationFeedbackType.Error,
+  protected: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
 };
 
 // Without this option, iOS ends the audio session after a tone, and the camera's microphone with it.
@@ -16,7 +21,9 @@ const playerFor = (alarm: Alarm) =>
   createAudioPlayer(TONES[alarm], { keepAudioSessionActive: true });
 
 export function createSound(): Sound {
-  const players = { stopped: playerFor('stopped'), speeding: playerFor('speeding') };
+  const players = Object.fromEntries(
+    (Object.keys(TONES) as Alarm[]).map((alarm) => [alarm, playerFor(alarm)]),
+  );
   let androidModeSet = false;
 
   /** Setting it also resets the system's audio route, which would disturb a call. It then lasts. */

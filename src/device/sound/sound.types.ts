@@ -1,4 +1,4 @@
-export type Alarm = 'stopped' | 'speeding';
+import type { Alarm } from '@/utils/notices';
 
 export type Sound = {
   /**

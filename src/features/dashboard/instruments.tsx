@@ -5,7 +5,7 @@ import { Overlay, Radius, Spacing } from '@/constants/theme';
 import { LimitBadge } from '@/features/speed-limits/limit-badge';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
-import { gText, wallTime } from '@/utils/format';
+import { G_LABELS, gText, wallTime } from '@/utils/format';
 
 import { OverlayText } from './overlay-text';
 import { SpeedReadout } from './speed-readout';
@@ -44,8 +44,8 @@ function GForce(): ReactElement {
   const reading = useObservable(useCore().telemetry.gForce);
   return (
     <View>
-      <Axis name="Long" spokenName="Longitudinal" g={reading?.longG ?? null} />
-      <Axis name="Lat" spokenName="Lateral" g={reading?.latG ?? null} />
+      <Axis name={G_LABELS.longG} spokenName="Longitudinal" g={reading?.longG ?? null} />
+      <Axis name={G_LABELS.latG} spokenName="Lateral" g={reading?.latG ?? null} />
     </View>
   );
 }

@@ -1,35 +1,19 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { MessageCard } from '@/components/message-card';
-import { Spacing } from '@/constants/theme';
+import { NoticeSlot } from '@/components/notice-slot';
 import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
 import { useNotices } from '@/hooks/use-notices';
 import { useObservable } from '@/hooks/use-observable';
 
-/** Most urgent first. It scrolls rather than push a control off the screen. */
 export function NoticeStack(): ReactElement {
-  const notices = useNotices();
-  const standing = useObservable(notices.standing);
-
+  const waiting = useObservable(useNotices().standing).length > 0;
   return (
-    <ScrollView style={styles.stack} contentContainerStyle={styles.content}>
-      {standing.map(({ id, text, tone, action }) => (
-        <MessageCard key={id} text={text} tone={tone} onClose={() => notices.withdraw(id)}>
-          {action && (
-            <Button
-              compact
-              look="secondary"
-              label={action.label}
-              onPress={'run' in action ? action.run : () => router.navigate(action.href)}
-            />
-          )}
-        </MessageCard>
-      ))}
-      <RecycleQuestion />
-    </ScrollView>
+    <>
+      <NoticeSlot />
+      {!waiting && <RecycleQuestion />}
+    </>
   );
 }
 
@@ -55,8 +39,3 @@ function RecycleQuestion(): ReactElement | null {
     </MessageCard>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: Spacing.two },
-});

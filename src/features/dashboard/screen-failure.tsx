@@ -2,11 +2,10 @@ import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
+import { Failure } from '@/components/failure';
 import { Page } from '@/components/page';
 import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useObservable } from '@/hooks/use-observable';
-import { messageOf } from '@/utils/errors';
 
 /** Takes the place of a screen that threw. The camera and the recorder live outside the screens. */
 export function ScreenFailure({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -14,10 +13,10 @@ export function ScreenFailure({ error, retry }: ErrorBoundaryProps): ReactElemen
   const { kind } = useObservable(recording.status);
   return (
     <Page title="This screen failed" onBack={router.canGoBack() ? router.back : undefined}>
-      <EmptyState
-        icon="warning"
-        title={kind === 'recording' ? 'Recording goes on' : 'Nothing is being recorded'}
-        hint={messageOf(error)}>
+      <Failure
+        fill
+        what={kind === 'recording' ? 'Recording goes on' : 'Nothing is being recorded'}
+        error={error}>
         <Button label="Try again" onPress={retry} />
         {kind === 'recording' && (
           <Button look="secondary" label="Protect this moment" onPress={recording.protect} />
@@ -25,7 +24,7 @@ export function ScreenFailure({ error, retry }: ErrorBoundaryProps): ReactElemen
         {kind !== 'idle' && (
           <Button look="destructive" label="Stop recording" onPress={recording.stop} />
         )}
-      </EmptyState>
+      </Failure>
     </Page>
   );
 }

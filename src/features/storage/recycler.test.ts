@@ -132,7 +132,9 @@ test('a failed delete leaves that clip whole, and skips to the next', async () =
     },
   );
   expect(await rig.left()).toEqual(['stuck', 'c']);
-  expect(rig.flashes).toEqual([{ tone: 'error', text: 'An old clip could not be recycled: busy' }]);
+  expect(rig.flashes).toEqual([
+    { tone: 'error', text: 'An old clip could not be recycled.', cause: new Error('busy') },
+  ]);
 });
 
 test('a system that reports freed space late does not lose every clip', async () => {

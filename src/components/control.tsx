@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Opacity } from '@/constants/theme';
+
+export type ControlProps = {
+  label: string;
+  onPress(): void;
+  disabled?: boolean;
+  /** Read by screen readers, such as why the control is disabled. */
+  hint?: string;
+};
+
+type Props = ControlProps & {
+  pressedOpacity: number;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+/** What every button shares: its role and label, and how it looks pressed and disabled. */
+export function Control({ label, hint, pressedOpacity, style, ...pressable }: Props): ReactElement {
+  return (
+    <Pressable
+      {...pressable}
+      role="button"
+      aria-label={label}
+      accessibilityHint={hint}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: pressedOpacity },
+        pressable.disabled && { opacity: Opacity.disabled },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Radius, RAISED_SHADOW, Spacing } from '@/constants/theme';
+import { useNotices } from '@/hooks/use-notices';
+import { useObservable } from '@/hooks/use-observable';
+import { createHolds } from '@/utils/holds';
+import { type Action, isUrgent, type Notice } from '@/utils/notices';
+
+import { Button } from './button';
+import { DetailsDialog, hasDetails } from './error-details';
+import { MessageCard } from './message-card';
+
+/** Held while a screen has a place of its own for notices. */
+const placed = createHolds();
+
+/** A screen's own place for notices. It scrolls rather than push a control off the screen. */
+export function NoticeSlot({ urgentOnly = false }: { urgentOnly?: boolean }): ReactElement {
+  useLayoutEffect(() => placed.take(), []);
+  return <CurrentNotice urgentOnly={urgentOnly} />;
+}
+
+/** Flashes and urgent notices, above any screen that has no slot. */
+export function FloatingNotice(): ReactElement | null {
+  const { top, left, right } = useSafeAreaInsets();
+  if (useObservable(placed.held)) return null;
+  return (
+    <View style={[styles.layer, { top, left, right }]}>
+      <View style={styles.raised}>
+        <CurrentNotice urgentOnly />
+      </View>
+    </View>
+  );
+}
+
+/** One thing at a time: a flash, or else the first notice, from which the driver can page on. */
+function CurrentNotice({ urgentOnly }: { urgentOnly: boolean }): ReactElement {
+  const notices = useNotices();
+  const flashed = useObservable(notices.flashed);
+  const waiting = useObservable(notices.standing).filter((each) => !urgentOnly || isUrgent(each));
+  /** A new first notice ends the paging. */
+  const [paged, setPaged] = useState<{ fromId: string; toId: string } | null>(null);
+  /** Kept here, so that it outlasts the message that it came from. */
+  const [details, setDetails] = useState<unknown>(null);
+
+  if (paged && paged.fromId !== waiting[0]?.id) setPaged(null);
+  const index = Math.max(
+    0,
+    waiting.findIndex(({ id }) => id === paged?.toId),
+  );
+  const notice: Notice | undefined = flashed ? undefined : waiting[index];
+  const message = flashed ?? notice;
+  const buttons = [
+    notice && waiting.length > 1 && (
+      <Button
+        key="more"
+        compact
+        look="plain"
+        label={`${waiting.length - 1} more`}
+        onPress={() =>
+          setPaged({ fromId: waiting[0].id, toId: waiting[(index + 1) % waiting.length].id })
+        }
+      />
+    ),
+    hasDetails(message?.cause) && (
+      <Button
+        key="details"
+        compact
+        look="plain"
+        label="Details"
+        onPress={() => setDetails(message?.cause)}
+      />
+    ),
+    notice?.decline && <ActionButton key="decline" action={notice.decline} />,
+    notice?.action && (
+      <ActionButton key="action" action={notice.action} leading={Boolean(notice.decline)} />
+    ),
+  ].filter(Boolean);
+
+  return (
+    <>
+      {message && (
+        <ScrollView
+          pointerEvents={notice || buttons.length > 0 ? 'auto' : 'none'}
+          style={styles.slot}>
+          <MessageCard
+            text={message.text}
+            tone={message.tone}
+            loud={notice && isUrgent(notice)}
+            onClose={notice && !notice.decline ? () => notices.withdraw(notice.id) : undefined}>
+            {buttons.length > 0 && buttons}
+          </MessageCard>
+        </ScrollView>
+      )}
+      {details !== null && <DetailsDialog cause={details} onClose={() => setDetails(null)} />}
+    </>
+  );
+}
+
+function ActionButton({ action, leading }: { action: Action; leading?: boolean }): ReactElement {
+  return (
+    <Button
+      compact
+      look={leading ? 'primary' : 'secondary'}
+      label={action.label}
+      onPress={() => ('run' in action ? action.run() : router.navigate(action.href))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { flexGrow: 0, flexShrink: 1, borderRadius: Radius.button, boxShadow: RAISED_SHADOW },
+  layer: {
+    position: 'absolute',
+    alignItems: 'center',
+    paddingTop: Spacing.two,
+    paddingHorizontal: Spacing.three,
+    pointerEvents: 'box-none',
+  },
+  raised: { width: '100%', maxWidth: 480, pointerEvents: 'box-none' },
+});
