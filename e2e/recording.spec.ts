@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 
 import { button, expect, openApp, query, startRecording, stopRecording, test } from './app';
 import { attachSensors } from './sensors';
-import { copyRecordedVideos } from '../scripts/lib/browser-files';
+import { copyMedia, copyRecordedVideos } from '../scripts/lib/browser-files';
 import { chromiumOptions } from '../scripts/lib/chromium';
 import { sharedData } from '../scripts/lib/paths';
 import { readDrive } from '../scripts/replay/drive';
@@ -66,7 +66,7 @@ test('acceptance 2: 2.5 minutes in real time give files of 60, 60 and 30 s', asy
   await browser.close();
 });
 
-test('the release build records with sound, and the clip is there after a reload', async ({
+test('the release build records with sound, and the clip and its pictures are there after a reload', async ({
   page,
   profile,
   releaseUrl,
@@ -89,6 +89,23 @@ test('the release build records with sound, and the clip is there after a reload
       .streams.map((stream) => stream.codec_type)
       .sort(),
   ).toEqual(['audio', 'video']);
+
+  // Chromium's test pattern is mostly green.
+  for (const folder of ['snapshots', 'thumbnails']) {
+    const [picture] = await copyMedia(page, folder, profile);
+    const [red, green] = ffmpeg(
+      '-i',
+      picture,
+      '-s',
+      '1x1',
+      '-pix_fmt',
+      'rgb24',
+      '-f',
+      'rawvideo',
+      '-',
+    );
+    expect(green - red, folder).toBeGreaterThan(60);
+  }
 });
 
 test('a second tab says that the app is open elsewhere, and starts once it is not', async ({

@@ -2,21 +2,37 @@ import type { Page } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-/** Copies the videos that a page has recorded into `folder`. Returns their paths, oldest first. */
-export async function copyRecordedVideos(page: Page, folder: string): Promise<string[]> {
-  const videos = await page.evaluate(async () => {
+/** Copies every file below one of a page's media folders into `folder`. Returns their paths, sorted. */
+export async function copyMedia(
+  page: Page,
+  mediaFolder: string,
+  folder: string,
+): Promise<string[]> {
+  const files = await page.evaluate(async (name) => {
     const media = await (await navigator.storage.getDirectory()).getDirectoryHandle('media');
     const found: [name: string, dataUrl: string][] = [];
-    for await (const handle of (await media.getDirectoryHandle('clips')).values()) {
-      const reader = new FileReader();
-      reader.readAsDataURL(await (handle as FileSystemFileHandle).getFile());
-      await new Promise((resolve) => reader.addEventListener('loadend', resolve));
-      found.push([handle.name, String(reader.result)]);
+    const folders = [await media.getDirectoryHandle(name)];
+    for (const each of folders) {
+      for await (const handle of each.values()) {
+        if (handle.kind === 'directory') {
+          folders.push(handle as FileSystemDirectoryHandle);
+          continue;
+        }
+        const reader = new FileReader();
+        reader.readAsDataURL(await (handle as FileSystemFileHandle).getFile());
+        await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+        found.push([handle.name, String(reader.result)]);
+      }
     }
     return found;
-  });
-  for (const [name, dataUrl] of videos) {
+  }, mediaFolder);
+  for (const [name, dataUrl] of files) {
     writeFileSync(join(folder, name), dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
   }
-  return videos.map(([name]) => join(folder, name)).sort();
+  return files.map(([name]) => join(folder, name)).sort();
+}
+
+/** The videos that a page has recorded, oldest first. */
+export async function copyRecordedVideos(page: Page, folder: string): Promise<string[]> {
+  return (await copyMedia(page, 'clips', folder)).filter((path) => path.endsWith('.mp4'));
 }

@@ -19,13 +19,24 @@ export function chromiumPath(): string {
   return found;
 }
 
+/** Playwright adds these, and each hides something that a user would meet. */
+const KINDER_THAN_A_BROWSER = [
+  '--disable-background-timer-throttling',
+  '--disable-backgrounding-occluded-windows',
+  '--disable-renderer-backgrounding',
+  '--disable-back-forward-cache',
+  '--disable-ipc-flooding-protection',
+  '--disable-popup-blocking',
+  '--hide-scrollbars',
+];
+
 /** The webcam is a test pattern, or the Y4M or MJPEG file given. */
 export function chromiumOptions(webcamFile?: string): LaunchOptions & { args: string[] } {
   return {
     executablePath: chromiumPath(),
+    ignoreDefaultArgs: KINDER_THAN_A_BROWSER,
     args: [
       '--disable-quic',
-      '--autoplay-policy=no-user-gesture-required',
       '--use-fake-device-for-media-stream',
       ...(webcamFile ? [`--use-file-for-fake-video-capture=${webcamFile}`] : []),
     ],

@@ -7,18 +7,22 @@ export async function jpegOf(video: HTMLVideoElement, widthPx = Infinity): Promi
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 
-/** Lends `work` a silent video element that has decoded its first picture. */
+/** Lends `work` a silent video element that shows its first picture. */
 export async function withVideo<T>(
   source: string | MediaStream,
   work: (video: HTMLVideoElement) => T | Promise<T>,
 ): Promise<T> {
-  const video = Object.assign(document.createElement('video'), { muted: true, preload: 'auto' });
+  const video = Object.assign(document.createElement('video'), {
+    muted: true,
+    playsInline: true,
+    preload: 'auto',
+  });
   try {
     await new Promise((resolve, reject) => {
-      video.onloadeddata = resolve;
       video.onerror = () => reject(new Error(video.error?.message || 'the file does not play'));
-      if (typeof source === 'string') video.src = source;
-      else Object.assign(video, { srcObject: source, autoplay: true });
+      if (typeof source === 'string') Object.assign(video, { onloadeddata: resolve, src: source });
+      // A stream draws as black until it plays, and `autoplay` waits for the element to be seen.
+      else Object.assign(video, { srcObject: source }).play().then(resolve, reject);
     });
     return await work(video);
   } finally {
