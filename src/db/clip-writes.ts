@@ -37,8 +37,14 @@ export function noRows(): ClipRows {
   return { track: [], g: [], gEvents: [], speedLimits: [], snapshots: [] };
 }
 
+const NEXT_SEQ = sql`(select coalesce(max(${clips.seq}), 0) + 1 from ${clips})`;
+
+/** A new clip that names no `seq` comes after every other. */
 export async function putClip(tx: Queries, clip: NewClip): Promise<void> {
-  await tx.insert(clips).values(clip).onConflictDoUpdate({ target: clips.id, set: clip });
+  await tx
+    .insert(clips)
+    .values({ ...clip, seq: clip.seq ?? NEXT_SEQ })
+    .onConflictDoUpdate({ target: clips.id, set: clip });
 }
 
 /** False when the clip has been deleted. */

@@ -6,6 +6,8 @@ import type { Cancel } from '@/utils/observable';
 export type ManualClock = Clock & {
   /** Runs the timers that fall due, in order, and lets each one's promises settle. */
   advance(sec: number): Promise<void>;
+  /** As a sleeping phone does: the uptime and the wall clock go on; `nowSec` and timers do not. */
+  sleep(sec: number): void;
   /** Sets the wall clock and zone, as a user or the network may; `nowSec` is untouched. */
   setWallClock(epochMs: number, utcOffsetMin?: number): void;
 };
@@ -16,6 +18,7 @@ export function createManualClock(startEpochMs = Date.UTC(2027, 0, 4, 8)): Manua
   const timers = new Set<Timer>();
   let nowSec = 0;
   let zeroEpochMs = startEpochMs;
+  let zeroUptimeSec = startEpochMs / 1000;
   let offsetMin = 0;
 
   function add(timer: Timer): Cancel {
@@ -33,10 +36,15 @@ export function createManualClock(startEpochMs = Date.UTC(2027, 0, 4, 8)): Manua
 
   return {
     nowSec: () => nowSec,
+    uptimeSec: () => zeroUptimeSec + nowSec,
     epochMs: () => Math.round(zeroEpochMs + nowSec * 1000),
     utcOffsetMin: () => offsetMin,
     after: (sec, run) => add({ dueSec: nowSec + Math.max(0, sec), everySec: null, run }),
     every: (sec, run) => add({ dueSec: nowSec + sec, everySec: sec, run }),
+    sleep(sec) {
+      zeroUptimeSec += sec;
+      zeroEpochMs += sec * 1000;
+    },
     setWallClock(epochMs, utcOffsetMin = offsetMin) {
       zeroEpochMs = epochMs - nowSec * 1000;
       offsetMin = utcOffsetMin;

@@ -44,12 +44,13 @@ export function TripTimer(): ReactElement {
 }
 
 function Running({
-  tripStartSec,
+  recordedSec,
+  clipStartSec,
   clipEndSec,
 }: Extract<RecordingStatus, { kind: 'recording' }>): ReactElement {
   const { accent } = useTheme();
   const { nowSec } = useMoment();
-  const elapsed = timerText(nowSec - tripStartSec);
+  const elapsed = timerText(recordedSec + nowSec - clipStartSec);
   return (
     <>
       <View accessible role="timer" aria-label={`Recording, ${elapsed}`} style={styles.elapsed}>

@@ -4,6 +4,7 @@ import type { CameraSetup } from '@/device/camera/camera.types';
 import type { Core } from '@/features/core';
 import { type FootageNeeds, inspectFootage } from '@/features/storage/inspect-footage';
 import { videoPath } from '@/features/storage/media-paths';
+import { instantAt } from '@/utils/clock';
 import { messageOf } from '@/utils/errors';
 import { createSerialQueue } from '@/utils/serial-queue';
 
@@ -11,7 +12,7 @@ import { ClipLog, inThousandths } from './clip-log';
 import type { Journal } from './journal';
 
 /** One press of Record, resumes included. */
-export type Trip = { id: string; firstStartSec?: number; lastClip?: ClipLog };
+export type Trip = { id: string; zeroUptimeSec?: number; recordedSec: number; lastClip?: ClipLog };
 
 export type Ending =
   | { reason: Exclude<Clip['endReason'], 'interruption'> }
@@ -106,7 +107,10 @@ export function createClipLife(needs: Needs): ClipLife {
     begin(trip, log, startSec) {
       const before = trip.lastClip;
       log.unbrokenSinceSec = before?.reaches(startSec) ? before.unbrokenSinceSec : startSec;
-      trip.firstStartSec ??= startSec;
+      const { uptimeSec } = instantAt(clock, startSec);
+      trip.zeroUptimeSec ??= uptimeSec;
+      trip.recordedSec += before?.row.durationSec ?? 0;
+      log.set({ tripSec: inThousandths(uptimeSec - trip.zeroUptimeSec) });
       trip.lastClip = log;
       journal.begin(log, startSec);
       if (!before) return;

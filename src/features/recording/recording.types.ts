@@ -4,12 +4,20 @@ import type { Cancel, Observable } from '@/utils/observable';
 
 /** Follows the camera, not the button: `recording` only after a confirmed start. */
 export type RecordingStatus =
-  | { kind: 'idle' }
+  /** `stoppedAtSec` is when the driver ended the last trip; null if anything else ended it. */
+  | { kind: 'idle'; stoppedAtSec: number | null }
   | { kind: 'starting' }
-  | { kind: 'recording'; tripStartSec: number; clipId: string; clipEndSec: number }
+  /** `recordedSec` is the trip's footage before this clip, without its breaks. */
+  | {
+      kind: 'recording';
+      clipId: string;
+      clipStartSec: number;
+      clipEndSec: number;
+      recordedSec: number;
+    }
   | { kind: 'stopping' }
   /** The trip waits. With `resuming` it goes on by itself; otherwise the driver must resume it. */
-  | { kind: 'interrupted'; by: Interruption; resuming: boolean };
+  | { kind: 'interrupted'; by: Interruption; resuming: boolean; recordedSec: number };
 
 /** Commands never reject: a failure becomes a status and a notice. */
 export type Recording = {

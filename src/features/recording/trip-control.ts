@@ -43,13 +43,14 @@ export function createTripControl(needs: Needs): TripControl {
     sound,
     system,
   } = needs;
-  const status = createObservable<RecordingStatus>({ kind: 'idle' });
+  const status = createObservable<RecordingStatus>({ kind: 'idle', stoppedAtSec: null });
   const overheated = watchOverheating(needs);
 
   let trip: Trip | null = null;
   let run: ClipRun | null = null;
   let pause: Pause | null = null;
   let faults = 0;
+  let stoppedAtSec: number | null = null;
   let tripsSaving = 0;
   let cancelTimer: Cancel | undefined;
 
@@ -67,13 +68,21 @@ export function createTripControl(needs: Needs): TripControl {
   }
 
   function currentStatus(): RecordingStatus {
-    if (!trip) return { kind: run || tripsSaving > 0 ? 'stopping' : 'idle' };
-    if (pause) return { kind: 'interrupted', by: pause.by, resuming: pause.resuming };
+    if (!trip)
+      return run || tripsSaving > 0 ? { kind: 'stopping' } : { kind: 'idle', stoppedAtSec };
+    if (pause)
+      return {
+        kind: 'interrupted',
+        by: pause.by,
+        resuming: pause.resuming,
+        recordedSec: trip.recordedSec + (trip.lastClip?.row.durationSec ?? 0),
+      };
     if (!run?.clip || run.ending) return { kind: 'starting' };
     const { log, maxSec } = run.clip;
     return {
       kind: 'recording',
-      tripStartSec: trip.firstStartSec ?? log.startSec,
+      recordedSec: trip.recordedSec,
+      clipStartSec: log.startSec,
       clipId: log.row.id,
       clipEndSec: log.startSec + maxSec,
     };
@@ -147,6 +156,7 @@ export function createTripControl(needs: Needs): TripControl {
 
   async function finish(reason: 'stop' | 'storage'): Promise<void> {
     if (trip && reason === 'storage') soundAlarm();
+    if (trip) stoppedAtSec = reason === 'stop' ? clock.nowSec() : null;
     trip = pause = null;
     faults = 0;
     cancelTimer?.();
@@ -186,7 +196,7 @@ export function createTripControl(needs: Needs): TripControl {
     run: () => run,
     start() {
       if (trip && !pause) return;
-      trip ??= { id: newId() };
+      trip ??= { id: newId(), recordedSec: 0 };
       pause = system.foreground.get()
         ? null
         : { by: 'background', resuming: true, resumeInSec: null };
