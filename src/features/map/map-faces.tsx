@@ -9,11 +9,11 @@ import { useTheme } from '@/hooks/use-theme';
 
 export const CAR_PX = 32;
 
-/** Points north. Without a heading it is a dot. */
-export function CarFace({ pointed }: { pointed: boolean }): ReactElement {
+/** Points up. Without a heading it is a dot. */
+export function CarFace({ pointed, size }: { pointed: boolean; size: number }): ReactElement {
   const { blue, blueFill, onFill } = useTheme();
   return (
-    <Svg width={CAR_PX} height={CAR_PX} viewBox="-16 -16 32 32">
+    <Svg width={size} height={size} viewBox="-16 -16 32 32">
       <Circle r={16} fill={blue} fillOpacity={0.22} />
       <Circle r={pointed ? 11 : 7} fill={blueFill} stroke={onFill} strokeWidth={2} />
       {pointed && <Path d="M0 -7L5 5.5L0 2.8L-5 5.5Z" fill={onFill} />}

@@ -1,6 +1,7 @@
 import { KM_PER_MILE, M_PER_FOOT, type Units } from '@/utils/units';
 
-import { metresPerPx, toPixel, type Viewport } from './viewport';
+import { pathData } from './track-drawing';
+import { metresPerPx, type Pixel, rotated, toPixel, type Viewport } from './viewport';
 
 const LONGEST_BAR_PX = 88;
 const LONGEST_BAR_SHARE = 0.45;
@@ -29,11 +30,20 @@ export function scaleBar(viewport: Viewport, units: Units): { px: number; text: 
 
 /** Squares that are fixed to the ground, so that they show the map's movement. */
 export function gridPath(viewport: Viewport): string {
-  const { width, height, scale } = viewport;
+  const { width, height, scale, bearingDeg = 0 } = viewport;
   const stepPx = (360 * scale) / 2 ** Math.round(Math.log2((360 * scale) / 48));
-  const origin = toPixel(viewport, { lat: 0, lon: 0 });
+  const origin = toPixel({ ...viewport, width: 0, height: 0, bearingDeg: 0 }, { lat: 0, lon: 0 });
+  const reachPx = Math.hypot(width, height) / 2;
+  const onScreen = (x: number, y: number): Pixel => {
+    const offset = rotated({ x, y }, -bearingDeg);
+    return { x: width / 2 + offset.x, y: height / 2 + offset.y };
+  };
   let path = '';
-  for (let x = origin.x % stepPx; x < width; x += stepPx) path += `M${x.toFixed(1)} 0V${height}`;
-  for (let y = origin.y % stepPx; y < height; y += stepPx) path += `M0 ${y.toFixed(1)}H${width}`;
+  const steps = Math.ceil(reachPx / stepPx);
+  for (let step = -steps; step <= steps; step++) {
+    const [x, y] = [origin.x, origin.y].map((px) => (px % stepPx) + step * stepPx);
+    path += pathData([onScreen(x, -reachPx), onScreen(x, reachPx)]);
+    path += pathData([onScreen(-reachPx, y), onScreen(reachPx, y)]);
+  }
   return path;
 }

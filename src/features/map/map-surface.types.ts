@@ -28,3 +28,15 @@ export type SurfaceProps = {
   onMove?(change: (viewport: Viewport) => Viewport): void;
   onTap?(place: LatLon): void;
 };
+
+/** The map that moves with the car. It takes no gestures. */
+export type DrivingSurfaceProps = {
+  /** Changes many times a second, and moves the map without drawing it anew. */
+  viewport: Observable<Viewport>;
+  /** Its heading counts from the top of the view. Null hides it. */
+  car: Observable<Pose | null>;
+  lines: MapLine[];
+  pins: MapPin[];
+  linePx: number;
+  carPx: number;
+};

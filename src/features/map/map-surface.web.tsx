@@ -1,1 +1,2 @@
+export { DrivingPlainMap as DrivingSurface } from './driving-plain-map';
 export { PlainMap as MapSurface } from './plain-map';

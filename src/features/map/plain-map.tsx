@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Path } from 'react-native-svg';
 
 import { ThemedText } from '@/components/themed-text';
-import { Opacity, Spacing, Target } from '@/constants/theme';
+import { Spacing } from '@/constants/theme';
 import { useSettings } from '@/features/preferences/use-settings';
-import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
-import type { Observable } from '@/utils/observable';
 
-import { CAR_PX, CarFace } from './map-faces';
-import { gridPath, scaleBar } from './map-scale';
-import type { MapPin, Pose, SurfaceProps } from './map-surface.types';
-import { OWN_LAYER } from './own-layer';
-import { LINE_PX, strokesOf } from './track-drawing';
-import { TrackStrokes } from './track-strokes';
-import { isInView, panned, toPixel, toPlace, type Viewport, zoomed } from './viewport';
+import { MapDrawing } from './map-drawing';
+import { scaleBar } from './map-scale';
+import type { SurfaceProps } from './map-surface.types';
+import { PlainMarkers } from './plain-markers';
+import { panned, toPlace, zoomed } from './viewport';
 
 /** A map without tiles: the browser's, and Android's when the build has no Maps key. */
 export function PlainMap({
@@ -51,17 +46,7 @@ export function PlainMap({
     <View testID="plain-map" style={[styles.map, { backgroundColor: theme.backgroundElement }]}>
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
         <View aria-hidden collapsable={false} style={styles.map}>
-          <Svg width={viewport.width} height={viewport.height}>
-            <Path d={gridPath(viewport)} stroke={theme.border} strokeOpacity={0.4} />
-            {lines && (
-              <TrackStrokes
-                strokes={strokesOf(lines, viewport)}
-                theme={theme}
-                width={LINE_PX}
-                casing={theme.background}
-              />
-            )}
-          </Svg>
+          <MapDrawing viewport={viewport} lines={lines} />
         </View>
       </GestureDetector>
       <View aria-hidden style={styles.scale}>
@@ -74,50 +59,7 @@ export function PlainMap({
         </ThemedText>
         <View style={[styles.bar, { width: bar.px, borderColor: theme.textSecondary }]} />
       </View>
-      {pins
-        ?.filter(({ place }) => isInView(viewport, place, -Target.min / 2))
-        .map((pin) => (
-          <PlacedPin key={pin.key} pin={pin} viewport={viewport} />
-        ))}
-      {car && <Car car={car} viewport={viewport} />}
-    </View>
-  );
-}
-
-function PlacedPin({ pin, viewport }: { pin: MapPin; viewport: Viewport }): ReactElement {
-  const { x, y } = toPixel(viewport, pin.place);
-  const spot = [styles.pin, { left: x - Target.min / 2, top: y - Target.min / 2 }];
-  if (!pin.press)
-    return (
-      <View testID={`pin ${pin.key}`} style={[spot, styles.inert]}>
-        {pin.face}
-      </View>
-    );
-  return (
-    <Pressable
-      role="button"
-      aria-label={pin.press.label}
-      onPress={pin.press.run}
-      style={({ pressed }) => [spot, pressed && { opacity: Opacity.pressedControl }]}>
-      {pin.face}
-    </Pressable>
-  );
-}
-
-type CarProps = { car: Observable<Pose | null>; viewport: Viewport };
-
-function Car({ car, viewport }: CarProps): ReactElement | null {
-  const pose = useObservable(car);
-  if (!pose) return null;
-  const { x, y } = toPixel(viewport, pose);
-  const transform = [
-    { translateX: x },
-    { translateY: y },
-    { rotate: `${pose.headingDeg ?? 0}deg` },
-  ];
-  return (
-    <View testID="car-marker" style={[styles.car, { transform }]}>
-      <CarFace pointed={pose.headingDeg !== null} />
+      <PlainMarkers viewport={viewport} pins={pins} car={car} />
     </View>
   );
 }
@@ -127,19 +69,4 @@ const styles = StyleSheet.create({
   scale: { position: 'absolute', left: Spacing.two, bottom: Spacing.two, pointerEvents: 'none' },
   length: { alignSelf: 'flex-start' },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
-  pin: {
-    position: 'absolute',
-    width: Target.min,
-    height: Target.min,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  inert: { pointerEvents: 'none' },
-  car: {
-    position: 'absolute',
-    left: -CAR_PX / 2,
-    top: -CAR_PX / 2,
-    pointerEvents: 'none',
-    ...OWN_LAYER,
-  },
 });

@@ -4,11 +4,13 @@ import { clamp } from '@/utils/numbers';
 export type Size = { width: number; height: number };
 export type Pixel = { x: number; y: number };
 
-/** A north-up Web Mercator view, as the phones' own maps are. */
+/** A Web Mercator view, as the phones' own maps are. */
 export type Viewport = Size & {
   center: LatLon;
   /** Pixels to a degree of longitude. */
   scale: number;
+  /** The compass direction that points up. Without it, north does. */
+  bearingDeg?: number;
 };
 
 const MAX_LAT_DEG = 85;
@@ -35,18 +37,34 @@ export function metresPerPx({ center, scale }: Viewport): number {
   return metresPerDeg(center.lat) / scale;
 }
 
-export function toPixel({ center, scale, width, height }: Viewport, place: LatLon): Pixel {
-  return {
-    x: width / 2 + turnDeg(center.lon, place.lon) * scale,
-    y: height / 2 - (northing(place.lat) - northing(center.lat)) * scale,
-  };
+/** An offset on the screen, turned clockwise. */
+export function rotated({ x, y }: Pixel, deg = 0): Pixel {
+  if (deg === 0) return { x, y };
+  const [cos, sin] = [Math.cos(deg * RAD_PER_DEG), Math.sin(deg * RAD_PER_DEG)];
+  return { x: x * cos - y * sin, y: x * sin + y * cos };
 }
 
-export function toPlace({ center, scale, width, height }: Viewport, { x, y }: Pixel): LatLon {
-  return {
-    lat: latOf(northing(center.lat) - (y - height / 2) / scale),
-    lon: turnDeg(0, center.lon + (x - width / 2) / scale),
+export function toPixel(viewport: Viewport, place: LatLon): Pixel {
+  const { center, scale, width, height, bearingDeg = 0 } = viewport;
+  const northUp = {
+    x: turnDeg(center.lon, place.lon) * scale,
+    y: (northing(center.lat) - northing(place.lat)) * scale,
   };
+  const { x, y } = rotated(northUp, -bearingDeg);
+  return { x: width / 2 + x, y: height / 2 + y };
+}
+
+export function toPlace(viewport: Viewport, pixel: Pixel): LatLon {
+  const { center, scale, width, height, bearingDeg } = viewport;
+  const { x, y } = rotated({ x: pixel.x - width / 2, y: pixel.y - height / 2 }, bearingDeg);
+  return { lat: latOf(northing(center.lat) - y / scale), lon: turnDeg(0, center.lon + x / scale) };
+}
+
+/** The places at the view's corners. */
+export function cornersOf(viewport: Viewport): LatLon[] {
+  return [0, viewport.width].flatMap((x) =>
+    [0, viewport.height].map((y) => toPlace(viewport, { x, y })),
+  );
 }
 
 export function isInView(viewport: Viewport, place: LatLon, insetPx = 0): boolean {
