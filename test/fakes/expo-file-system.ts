@@ -52,6 +52,8 @@ class Entry {
 
 const statOf = (at) => fs.statSync(at, { throwIfNoEntry: false });
 
+export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r' };
+
 export class File extends Entry {
   get uri() {
     return pathToFileURL(this.path).href;
@@ -64,6 +66,25 @@ export class File extends Entry {
   }
   write(content) {
     fs.writeFileSync(this.path, content);
+  }
+  async text() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+  /** As on both platforms, a handle has a position, and opens for writing unless told not to. */
+  open(mode = FileMode.ReadWrite) {
+    const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
+    return {
+      offset: 0,
+      size: this.size,
+      readBytes(length) {
+        if (!(this.offset >= 0 && length >= 0)) throw new Error('Negative position or length');
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return bytes.slice(0, count);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
@@ -81,12 +102,6 @@ export class Directory extends Entry {
     if (this.exists && !idempotent) throw new Error('It already exists');
     if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
   }
-  listAsRecords() {
-    return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
-      isDirectory: entry.isDirectory(),
-      uri: new (entry.isDirectory() ? Directory : File)(this, entry.name).uri,
-    }));
-  }
 }
 
 const inRoot = (name) => new Directory(pathToFileURL(fakeDisk.root).href, name);
@@ -98,8 +113,6 @@ export const Paths = {
   get cache() {
     return inRoot('Caches');
   },
-
-  basename: (uri) => path.basename(fileURLToPath(uri)),
   info(uri) {
     const stat = statOf(fileURLToPath(uri));
     return { exists: Boolean(stat), isDirectory: stat?.isDirectory() ?? null };

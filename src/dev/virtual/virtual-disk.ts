@@ -3,7 +3,7 @@ import type { FootageReader } from '@/device/footage/footage.types';
 import { BYTES_PER_GB } from '@/utils/units';
 
 /** `footageSec` is what of a video plays; a file without it does not. */
-export type VirtualFile = { size: number; footageSec?: number };
+export type VirtualFile = { size: number; footageSec?: number; text?: string };
 
 export type VirtualDisk = MediaFiles &
   FootageReader & { entries: Map<string, VirtualFile>; capacityBytes: number };
@@ -24,7 +24,17 @@ export function createVirtualDisk(capacityBytes = 256 * BYTES_PER_GB): VirtualDi
       return `virtual:${path}`;
     },
     size: async (path) => entries.get(path)?.size ?? null,
-    write: async (path, bytes) => void entries.set(path, { size: bytes.length }),
+    async write(path, content) {
+      const size = content.length;
+      entries.set(path, typeof content === 'string' ? { size, text: content } : { size });
+    },
+    readText: async (path) => entries.get(path)?.text ?? null,
+    async move(from, to) {
+      const file = entries.get(from);
+      if (!file) throw new Error(`${from} is missing`);
+      entries.delete(from);
+      entries.set(to, file);
+    },
     async remove(path) {
       for (const each of [path, ...inside(path)]) entries.delete(each);
     },

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { excludeFromBackup } from './backup';
 import type { MediaFiles } from './files.types';
@@ -42,7 +42,12 @@ export async function openMediaFiles(onError: (error: unknown) => void): Promise
       const file = fileAt(path);
       return file.exists ? (file.size ?? 0) : null;
     },
-    write: async (path, bytes) => withParent(path).write(bytes),
+    write: async (path, content) => withParent(path).write(content),
+    async readText(path) {
+      const file = fileAt(path);
+      return file.exists ? file.text() : null;
+    },
+    move: (from, to) => moveIn(fileAt(from).uri, to),
     async remove(path) {
       const { uri } = fileAt(path);
       const { exists, isDirectory } = Paths.info(uri);
@@ -50,10 +55,8 @@ export async function openMediaFiles(onError: (error: unknown) => void): Promise
     },
     async list(folder) {
       const directory = new Directory(mediaFolder(), folder);
-      // `list` builds a native object for each entry, which is slow on 10,000 clips.
-      return directory.exists
-        ? directory.listAsRecords().map(({ uri }) => Paths.basename(uri))
-        : [];
+      // `Directory.list` holds the JS thread, which is too long on 10,000 clips.
+      return directory.exists ? readDirectoryAsync(directory.uri) : [];
     },
     // Unlike `Paths.availableDiskSpace`, this counts what iOS would purge to make room.
     freeBytes: getFreeDiskStorageAsync,

@@ -5,7 +5,11 @@ export type MediaFiles = {
   /** Null when the file is missing. */
   size(path: string): Promise<number | null>;
   /** Creates the folders on the way. */
-  write(path: string, bytes: Uint8Array): Promise<void>;
+  write(path: string, content: Uint8Array | string): Promise<void>;
+  /** For small files. Null when the file is missing. */
+  readText(path: string): Promise<string | null>;
+  /** Replaces what is at `to`, in two steps, and creates the folders on the way. */
+  move(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all in it. What is missing counts as removed. */
   remove(path: string): Promise<void>;
   /** The names in a folder; none when it is missing. */

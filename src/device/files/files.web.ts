@@ -1,6 +1,11 @@
 import type { MediaFiles } from './files.types';
 import { fileHandle, folderHandle } from './opfs';
 
+// TypeScript's DOM library does not declare this yet.
+type MovableFile = FileSystemFileHandle & {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
 function ifMissing<T>(value: T): (error: unknown) => T {
   return (error) => {
     if (error instanceof DOMException && error.name === 'NotFoundError') return value;
@@ -38,10 +43,17 @@ export async function openMediaFiles(onError: (error: unknown) => void): Promise
       return url;
     },
     size: async (path) => (await read(path))?.size ?? null,
-    async write(path, bytes) {
+    async write(path, content) {
       const stream = await (await fileHandle(path, true)).createWritable();
-      await stream.write(bytes as Uint8Array<ArrayBuffer>);
+      await stream.write(content as Uint8Array<ArrayBuffer> | string);
       await stream.close();
+    },
+    readText: async (path) => (await read(path))?.text() ?? null,
+    async move(from, to) {
+      const names = to.split('/');
+      const file = (await fileHandle(from)) as MovableFile;
+      await file.move(await folderHandle(names.slice(0, -1), true), names[names.length - 1]);
+      forget(from);
     },
     async remove(path) {
       const names = path.split('/');

@@ -3,6 +3,9 @@ export const VIDEO_FOLDER = 'clips';
 /** Holds the running export's temporary files, and nothing between exports. */
 export const WORK_FOLDER = 'exports';
 
+/** Holds a running repair's result, and for a minute afterwards the file that it replaced. */
+export const REPAIR_FOLDER = 'repairs';
+
 /** The name carries the expected start, so a file that has lost its row can still be dated. */
 export function videoPath(clipId: string, startMs: number, extension: string): string {
   return `${VIDEO_FOLDER}/${Math.round(startMs)}_${clipId}.${extension}`;
