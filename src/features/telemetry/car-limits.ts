@@ -18,7 +18,7 @@ export const HARDEST_MPS2 = 10;
 /** A gain of speed up to this needs no support from the positions. */
 const EVERYDAY_GAIN_MPS2 = 3;
 /** Positions support a speed that is this close to their pace. */
-const PACE_MARGIN_MPS = 3;
+const PACE_MARGIN_MPS = 4;
 /** A step may be as long as speed × time × `STEP_FACTOR`, plus the fixes' own error. */
 const STEP_FACTOR = 1.25;
 const MIN_ERROR_M = 25;
@@ -69,7 +69,9 @@ export function speedFollows(before: Paced, first: Paced, { fix, paceMps }: Pace
   const { speedMps } = fix;
   if (!speedMps) return true;
   const gainMps = speedMps - believedMps(before);
-  if (gainMps <= EVERYDAY_GAIN_MPS2 && gainMps >= -HARDEST_MPS2) return true;
+  // A reported speed lags the positions, so it may still be climbing to the pace before.
+  const recentMps = Math.max(believedMps(before), before.paceMps ?? 0);
+  if (speedMps <= recentMps + EVERYDAY_GAIN_MPS2 && gainMps >= -HARDEST_MPS2) return true;
   const suddenMps = (before.fix.speedMps || Infinity) + HARDEST_MPS2;
   const isSudden = Math.min(speedMps, first.fix.speedMps ?? 0) > suddenMps;
   return !isSudden && paceMps !== null && Math.abs(speedMps - paceMps) <= PACE_MARGIN_MPS;
