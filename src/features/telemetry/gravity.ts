@@ -1,8 +1,8 @@
 import type { GpsMotion } from './gps-motion';
-import { createLean } from './lean';
+import { createTiltFilter } from './tilt-filter';
 import { type Mount, mountOf } from './mount';
 import { type Tick, TICK_HZ } from './ticks';
-import { isClearlyTurned, isLikelyTurned } from './turned';
+import { isClearlyReseated, isLikelyReseated } from './reseating';
 import { dot, meanOf, plus, sizeOf, type Vector } from './vector';
 
 /** A road's slope changes faster than its bank. */
@@ -20,8 +20,8 @@ const MAX_SCALE_ERROR_G = 0.1;
 /** Less than this is a fall, and has no direction worth following. */
 const MIN_GRAVITY_G = 0.5;
 /** A clear turn of the phone is followed before smoothing lets it out as a brake. */
-const CLEAR_TURN_TICKS = 8;
-const LIKELY_TURN_SEC = 5;
+const CLEAR_RESEAT_TICKS = 8;
+const LIKELY_RESEAT_SEC = 5;
 
 export type Gravity = {
   /** Null until a tick has shown where up is. */
@@ -39,8 +39,8 @@ export type Gravity = {
  * GPS saw. That takes road slope out too. Without GPS it is a slow mean of the calm moments.
  */
 export function createGravity(): Gravity {
-  const pitch = createLean(SLOPE_WANDER_G);
-  const roll = createLean(BANK_WANDER_G);
+  const pitch = createTiltFilter(SLOPE_WANDER_G);
+  const roll = createTiltFilter(BANK_WANDER_G);
   let mount: Mount | null = null;
   let mountBefore: Mount | null = null;
   let gravityG = 1;
@@ -54,9 +54,9 @@ export function createGravity(): Gravity {
     if (sizeOf(gravity) > MIN_GRAVITY_G) mount = mountOf(gravity);
   }
 
-  function doubt() {
-    pitch.doubt();
-    roll.doubt();
+  function forgetTilt() {
+    pitch.reset();
+    roll.reset();
     history = [];
     clearTicks = likelySec = 0;
   }
@@ -68,10 +68,10 @@ export function createGravity(): Gravity {
     const reading = meanOf(ticks);
     const unexplained = plus(plus(reading, forward, -(longG ?? 0)), right, -(latG ?? 0));
 
-    likelySec = isLikelyTurned(unexplained, up, gravityG) ? likelySec + 1 : 0;
-    if (likelySec >= LIKELY_TURN_SEC) {
+    likelySec = isLikelyReseated(unexplained, up, gravityG) ? likelySec + 1 : 0;
+    if (likelySec >= LIKELY_RESEAT_SEC) {
       seat(unexplained);
-      return doubt();
+      return forgetTilt();
     }
     const pitched = plus(up, forward, pitch.correction(dot(reading, forward), longG));
     seat(plus(pitched, right, roll.correction(dot(reading, right), latG)));
@@ -83,7 +83,7 @@ export function createGravity(): Gravity {
   /** The first second's mean is gravity, unless it fits the mount from before the silence. */
   function settle() {
     const reading = meanOf(history);
-    if (mountBefore && !isLikelyTurned(reading, mountBefore.up, gravityG)) mount = mountBefore;
+    if (mountBefore && !isLikelyReseated(reading, mountBefore.up, gravityG)) mount = mountBefore;
     else seat(reading);
   }
 
@@ -97,10 +97,10 @@ export function createGravity(): Gravity {
         settle();
         return true;
       }
-      clearTicks = isClearlyTurned(tick, mount.up, gravityG) ? clearTicks + 1 : 0;
-      if (clearTicks >= CLEAR_TURN_TICKS) {
-        seat(meanOf(history.slice(-CLEAR_TURN_TICKS / 2)));
-        doubt();
+      clearTicks = isClearlyReseated(tick, mount.up, gravityG) ? clearTicks + 1 : 0;
+      if (clearTicks >= CLEAR_RESEAT_TICKS) {
+        seat(meanOf(history.slice(-CLEAR_RESEAT_TICKS / 2)));
+        forgetTilt();
         return true;
       }
       if (tickCount % TICK_HZ === 0 && tick.atSec - lastGpsSec > GPS_SILENCE_SEC) {
@@ -115,7 +115,7 @@ export function createGravity(): Gravity {
     restart() {
       mountBefore = mount;
       tickCount = 0;
-      doubt();
+      forgetTilt();
     },
   };
 }

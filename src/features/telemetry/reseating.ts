@@ -20,13 +20,13 @@ function compare(reading: Vector, up: Vector, gravityG: number) {
 }
 
 /** More like a turned phone than a moving car. For means over a second or so. */
-export function isLikelyTurned(reading: Vector, up: Vector, gravityG: number): boolean {
+export function isLikelyReseated(reading: Vector, up: Vector, gravityG: number): boolean {
   const { swing, excess } = compare(reading, up, gravityG);
   return swing > SLIGHT_SWING && excess < swing / 2;
 }
 
 /** Strict enough for single ticks, as mistaking a brake for a turn would lose the brake. */
-export function isClearlyTurned(reading: Vector, up: Vector, gravityG: number): boolean {
+export function isClearlyReseated(reading: Vector, up: Vector, gravityG: number): boolean {
   const { swing, excess } = compare(reading, up, gravityG);
   const tolerance = LENGTH_TOLERANCE + TOLERANCE_PER_CUBED_SWING * swing ** 3;
   return swing > WIDE_SWING && Math.abs(excess) < tolerance;

@@ -8,17 +8,17 @@ const BLIND_ERROR_G = 0.3;
 /** A disagreement well beyond this is a manoeuvre that GPS missed, and teaches almost nothing. */
 const GATE_G = 0.1;
 
-export type Lean = {
-  /** How far to lean gravity, given one second's reading and what GPS saw of it. */
+export type TiltFilter = {
+  /** How far to tilt gravity, given one second's reading and what GPS saw of it. */
   correction(readG: number, gpsG: number | null): number;
-  doubt(): void;
+  reset(): void;
 };
 
 /**
- * A Kalman filter of one variable: how far gravity leans along one of the car's axes.
+ * A Kalman filter of one variable: how far gravity is tilted along one of the car's axes.
  * `wanderG` is how much the road changes that in a second.
  */
-export function createLean(wanderG: number): Lean {
+export function createTiltFilter(wanderG: number): TiltFilter {
   let variance = FRESH_ERROR_G ** 2;
   return {
     correction(readG, gpsG) {
@@ -33,7 +33,7 @@ export function createLean(wanderG: number): Lean {
       variance *= 1 - gain;
       return gain * residualG;
     },
-    doubt() {
+    reset() {
       variance = FRESH_ERROR_G ** 2;
     },
   };
