@@ -167,6 +167,28 @@ describe('hard brakes and accelerations', () => {
     expect(kinds(pull(longG))).toEqual(['hardBrake', 'hardBrake']);
   });
 
+  /** The phone nods by `degPerG` under a pull, as the car pitches and the mount gives. */
+  function inLooseMount(longG, degPerG, seed) {
+    const mount = (sec) => ({ tiltDeg: degPerG * longG(sec) });
+    return simulate({ seconds: 30, startMps: 25, longG, mount, shakeG: 0.05, gpsLagSec: 0.8, seed });
+  }
+  const easedIn = (sizeG) => (sec) => sizeG * Math.max(0, Math.min(1, (sec - 15) / 2, 21 - sec));
+
+  test.each([0.24, -0.24])('%d g that a nodding mount doubles raises no event', (sizeG) => {
+    for (let seed = 1; seed <= 10; seed++) {
+      const drive = inLooseMount(easedIn(sizeG), -58, seed);
+      expect(kinds(withoutGps(drive))).toHaveLength(1);
+      const { events, readings } = measure(drive);
+      expect(events).toEqual([]);
+      expect(Math.abs(meanOf(readings, 'longG', 18.5, 19.5))).toBeLessThan(0.35);
+    }
+  });
+
+  test('a real brake in a nodding mount is caught', () => {
+    for (let seed = 1; seed <= 10; seed++)
+      expect(kinds(inLooseMount(during(15, 2, -0.5), -30, seed))).toEqual(['hardBrake']);
+  });
+
   test('an hour in a shaking mount raises no event, and 95% of added brakes are caught', () => {
     const drive = simulate({ seconds: 3600, hz: 5, shakeG: 0.25 });
     expect(kinds(drive)).toEqual([]);
@@ -212,6 +234,19 @@ describe('impacts', () => {
           : 0;
       expect(kinds({ samples: withAdded(samples, [0, 0, 1], pulse) })).toEqual(['impact']);
     }
+  });
+
+  test('a rattle is cut into events, and a harder blow in it has its own time and peak', () => {
+    const { samples } = simulate({ seconds: 200, shakeG: 0 });
+    const crash = { 9107: 3.5, 9108: 5, 9109: 7, 9110: 12, 9111: 6 };
+    const sizeG = (index) => crash[index] ?? (index >= 100 && index % 15 === 0 ? 2.7 : 0);
+    const { events } = measure({
+      samples: withAdded(samples, [1, 0, 0], (sec) => sizeG(Math.round(sec * 50))),
+    });
+    expect(events.filter(({ peakG }) => peakG > 4)).toMatchObject([{ atSec: 182.16, peakG: 12 }]);
+    const apartSecs = events.slice(1).map(({ atSec }, index) => atSec - events[index].atSec);
+    expect(Math.max(...apartSecs)).toBeLessThan(5.4);
+    expect(events.length).toBeLessThan(42);
   });
 
   test('a crash that rings is one impact with its peak, and a second blow is another', () => {

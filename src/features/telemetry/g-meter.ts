@@ -1,9 +1,10 @@
 import type { Acceleration } from '@/device/sensors/motion.types';
 
 import { createExcursionWatch } from './excursions';
-import { motionBetween } from './gps-motion';
+import { type GpsMotion, motionBetween } from './gps-motion';
 import { createGravity } from './gravity';
 import { createImpactWatch } from './impacts';
+import { createSagFilter } from './mount-sag';
 import { createSmoother, type Smoother } from './smoother';
 import type { Fix, GExcursion, GReading } from './telemetry.types';
 import { createTicker, type Tick } from './ticks';
@@ -36,14 +37,18 @@ export function createGMeter({ newId, onReading, onExcursion }: Outputs): GMeter
   let run: { add(sample: Acceleration): void; smoother: Smoother } | null = null;
   let lastSampleSec = -Infinity;
   const recent: Fix[] = [];
+  let latestMotion: GpsMotion | null = null;
 
   function startRun(first: Acceleration) {
     run?.smoother.flush();
     gravity.restart();
-    const smoother = createSmoother((reading) => {
-      onReading(reading);
-      watchBrake(reading.atSec, -reading.longG);
-      watchAccel(reading.atSec, reading.longG);
+    const withoutSag = createSagFilter();
+    const smoother = createSmoother((pull) => {
+      const { atSec, latG } = pull;
+      const longG = withoutSag(pull, gravity.sizeG(), latestMotion);
+      onReading({ atSec, longG, latG });
+      watchBrake(atSec, -longG);
+      watchAccel(atSec, longG);
     });
     function onTick(tick: Tick) {
       const moved = gravity.addTick(tick);
@@ -67,6 +72,7 @@ export function createGMeter({ newId, onReading, onExcursion }: Outputs): GMeter
     addFix(fix) {
       const motion = recent.length && motionBetween(recent[0], fix);
       if (motion) gravity.addMotion(motion);
+      latestMotion = recent.length ? motionBetween(recent[recent.length - 1], fix) : null;
       recent.push(fix);
       if (recent.length > MOTION_FIXES) recent.shift();
     },

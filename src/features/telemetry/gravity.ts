@@ -26,6 +26,8 @@ const LIKELY_RESEAT_SEC = 5;
 export type Gravity = {
   /** Null until a tick has shown where up is. */
   mount(): Mount | null;
+  /** How strong this sensor reads gravity: near 1. */
+  sizeG(): number;
   /** True when this tick has put the mount somewhere new. */
   addTick(tick: Tick): boolean;
   /** About once a second. */
@@ -89,6 +91,7 @@ export function createGravity(): Gravity {
 
   return {
     mount: () => mount,
+    sizeG: () => gravityG,
     addTick(tick) {
       history.push(tick);
       if (history.length > HISTORY_TICKS) history.shift();

@@ -1,7 +1,7 @@
 import type { Mount } from './mount';
 import type { GReading } from './telemetry.types';
 import type { Tick } from './ticks';
-import { dot, plus, sizeOf } from './vector';
+import { distanceBetween, dot } from './vector';
 
 /** Ticks on each side of a reading: a mean over 0.5 s in a firm mount, 1.5 s in a shaking one. */
 const MIN_REACH_TICKS = 2;
@@ -9,7 +9,10 @@ const MAX_REACH_TICKS = 7;
 /** The reach grows by one tick for each such mean change between ticks. */
 const SHAKE_PER_TICK_G = 0.035;
 
-type Entry = GReading & { tick: Tick; changeG: number };
+/** In the car's frame. `upG` includes gravity. */
+export type SmoothedPull = GReading & { upG: number };
+
+type Entry = SmoothedPull & { tick: Tick; changeG: number };
 
 export type Smoother = {
   add(tick: Tick, mount: Mount): void;
@@ -18,39 +21,53 @@ export type Smoother = {
   flush(): void;
 };
 
-function project(tick: Tick, changeG: number, { forward, right }: Mount): Entry {
-  return { tick, changeG, atSec: tick.atSec, longG: dot(tick, forward), latG: dot(tick, right) };
+function project(tick: Tick, changeG: number, { forward, right, up }: Mount): Entry {
+  return {
+    tick,
+    changeG,
+    atSec: tick.atSec,
+    longG: dot(tick, forward),
+    latG: dot(tick, right),
+    upG: dot(tick, up),
+  };
 }
 
-function meanAround(entries: Entry[], index: number): GReading {
-  let shakeG = 0;
-  for (const entry of entries) shakeG += entry.changeG / entries.length;
+function meanAround(entries: Entry[], index: number, shakeG: number): SmoothedPull {
   const reach = Math.max(MIN_REACH_TICKS, Math.round(shakeG / SHAKE_PER_TICK_G));
-  const near = entries.slice(Math.max(0, index - reach), index + reach + 1);
-  const reading = { atSec: entries[index].atSec, longG: 0, latG: 0 };
-  for (const { longG, latG } of near) {
-    reading.longG += longG / near.length;
-    reading.latG += latG / near.length;
+  const from = Math.max(0, index - reach);
+  const to = Math.min(entries.length, index + reach + 1);
+  let longG = 0;
+  let latG = 0;
+  let upG = 0;
+  for (let at = from; at < to; at++) {
+    const entry = entries[at];
+    longG += entry.longG;
+    latG += entry.latG;
+    upG += entry.upG;
   }
-  return reading;
+  const count = to - from;
+  const { atSec } = entries[index];
+  return { atSec, longG: longG / count, latG: latG / count, upG: upG / count };
 }
 
 /** Smooths an unbroken run of ticks. The window is centred: a reading comes late, but keeps its time. */
-export function createSmoother(onReading: (reading: GReading) => void): Smoother {
+export function createSmoother(onPull: (pull: SmoothedPull) => void): Smoother {
   let entries: Entry[] = [];
   let next = 0;
+  let changeSumG = 0;
 
   function emitNext() {
-    const reading = meanAround(entries, next);
+    const pull = meanAround(entries, next, changeSumG / entries.length);
     if (next < MAX_REACH_TICKS) next += 1;
-    else entries.shift();
-    onReading(reading);
+    else changeSumG -= entries.shift()!.changeG;
+    onPull(pull);
   }
 
   return {
     add(tick, mount) {
-      const before = entries.at(-1)?.tick ?? tick;
-      entries.push(project(tick, sizeOf(plus(tick, before, -1)), mount));
+      const changeG = entries.length && distanceBetween(tick, entries[entries.length - 1].tick);
+      changeSumG += changeG;
+      entries.push(project(tick, changeG, mount));
       if (entries.length > next + MAX_REACH_TICKS) emitNext();
     },
     remount(mount) {

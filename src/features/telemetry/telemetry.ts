@@ -4,6 +4,7 @@ import type { Core } from '@/features/core';
 import { createHolds, createToggle } from '@/utils/holds';
 import { type Cancel, createEmitter, createObservable } from '@/utils/observable';
 
+import { warnOfWrongClock } from './clock-notice';
 import { createFixCleaner } from './fix-cleaner';
 import { STALE_SEC } from './fix-timer';
 import { createGMeter } from './g-meter';
@@ -42,6 +43,7 @@ export function createTelemetry(needs: Needs): Telemetry {
       gForce.set(reading);
     },
   });
+  warnOfWrongClock(needs.notices, fixes);
   let cancelExpiry: Cancel | undefined;
   let cancelVerdict: Cancel | undefined;
 

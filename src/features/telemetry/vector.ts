@@ -13,6 +13,13 @@ export function sizeOf(a: Vector): number {
   return Math.sqrt(dot(a, a));
 }
 
+export function distanceBetween(a: Vector, b: Vector): number {
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  const z = a.z - b.z;
+  return Math.sqrt(x * x + y * y + z * z);
+}
+
 function scaled(a: Vector, factor: number): Vector {
   return { x: a.x * factor, y: a.y * factor, z: a.z * factor };
 }
