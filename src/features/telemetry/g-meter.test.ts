@@ -170,7 +170,15 @@ describe('hard brakes and accelerations', () => {
   /** The phone nods by `degPerG` under a pull, as the car pitches and the mount gives. */
   function inLooseMount(longG, degPerG, seed) {
     const mount = (sec) => ({ tiltDeg: degPerG * longG(sec) });
-    return simulate({ seconds: 30, startMps: 25, longG, mount, shakeG: 0.05, gpsLagSec: 0.8, seed });
+    return simulate({
+      seconds: 30,
+      startMps: 25,
+      longG,
+      mount,
+      shakeG: 0.05,
+      gpsLagSec: 0.8,
+      seed,
+    });
   }
   const easedIn = (sizeG) => (sec) => sizeG * Math.max(0, Math.min(1, (sec - 15) / 2, 21 - sec));
 

@@ -1,8 +1,8 @@
 import type { GpsMotion } from './gps-motion';
-import { createTiltFilter } from './tilt-filter';
 import { type Mount, mountOf } from './mount';
-import { type Tick, TICK_HZ } from './ticks';
 import { isClearlyReseated, isLikelyReseated } from './reseating';
+import { type Tick, TICK_HZ } from './ticks';
+import { createTiltFilter } from './tilt-filter';
 import { dot, meanOf, plus, sizeOf, type Vector } from './vector';
 
 /** A road's slope changes faster than its bank. */

@@ -11,7 +11,11 @@ const PEAK_PER_MEAN = 1.3;
 const EASING = 0.3;
 
 /** The share of the pull that is real. */
-function realShare({ atSec, longG, latG, upG }: SmoothedPull, gravityG: number, gps: GpsMotion | null): number {
+function realShare(
+  { atSec, longG, latG, upG }: SmoothedPull,
+  gravityG: number,
+  gps: GpsMotion | null,
+): number {
   if (!gps?.longG || gps.longG * longG <= 0 || upG >= gravityG) return 1;
   if (atSec - gps.toSec > STALE_SEC) return 1;
   const gpsG = Math.abs(gps.longG);
@@ -32,7 +36,10 @@ export function createSagFilter(): (
   gps: GpsMotion | null,
 ) => number {
   let share = 1;
+  let lastG = 0;
   return (pull, gravityG, gps) => {
+    if (pull.longG * lastG < 0) share = 1;
+    lastG = pull.longG;
     share += EASING * (realShare(pull, gravityG, gps) - share);
     return pull.longG * share;
   };
