@@ -22,6 +22,7 @@ const config: ExpoConfig = {
       NSCameraUsageDescription: 'The camera records the road ahead.',
       NSLocalNetworkUsageDescription:
         'Navigation reaches your own routing server, if it is on this network.',
+      UIBackgroundModes: ['audio'],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -43,6 +44,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'ACCESS_WIFI_STATE',
       'ACTIVITY_RECOGNITION',
+      // With it, expo-audio switches the speakerphone on, which takes sound off the car's Bluetooth.
+      'MODIFY_AUDIO_SETTINGS',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_VISUAL_USER_SELECTED',
       'SYSTEM_ALERT_WINDOW',
@@ -52,7 +55,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
     'expo-router',
-    './plugins/with-location-mode-only',
+    './plugins/with-no-background-fetch',
     './plugins/with-no-device-transfer',
     './plugins/with-every-mount',
     './plugins/with-current-shortcut',

@@ -5,6 +5,7 @@ import { createEmitter } from '@/utils/observable';
 import { beforeEachTest } from './reset';
 
 const failures = new Map();
+const uptime = { baseSec: 86_400, lastSec: 0 };
 
 /**
  * The operating system around the app. This file stands in for AppState and the local PhoneState
@@ -63,6 +64,7 @@ beforeEachTest(() => {
     haptics: [],
     /** Every mode that was set, in order. */
     audioModes: [],
+    speakerphone: false,
     hasBackgroundTime: false,
     excludedFromBackup: [],
     settingsOpened: 0,
@@ -105,6 +107,13 @@ Linking.openURL = jest.fn(async () => true);
 globalThis.expo.modules.PhoneState = {
   addListener: listenTo,
   readConditions: async () => fakePhone.conditions,
+  uptimeSec() {
+    // The fake timers count from zero again at a relaunch, and a phone's uptime goes on.
+    const nowSec = performance.now() / 1000;
+    if (nowSec < uptime.lastSec) uptime.baseSec += uptime.lastSec;
+    uptime.lastSec = nowSec;
+    return uptime.baseSec + nowSec;
+  },
   async takeShortcut() {
     const id = fakePhone.launchShortcut;
     fakePhone.launchShortcut = null;

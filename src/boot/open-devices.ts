@@ -10,9 +10,9 @@ import { loadPermissions } from '@/device/permissions/permissions';
 import { createLocationSource } from '@/device/sensors/location';
 import { createMotionSource } from '@/device/sensors/motion';
 import { createSound } from '@/device/sound/sound';
+import { deviceClock } from '@/device/system/clock';
 import { readRegion } from '@/device/system/region';
 import { createSystemState } from '@/device/system/system';
-import { systemClock } from '@/utils/clock';
 import { messageOf } from '@/utils/errors';
 import type { Notices } from '@/utils/notices';
 
@@ -25,10 +25,13 @@ export async function openDevices(notices: Notices): Promise<Devices> {
   const onBackupError = warn('Your trips may be included in cloud backups');
 
   const system = createSystemState(warn('Calls, heat or power cannot be followed'));
+  const sound = createSound();
   const [sql, files, permissions] = await Promise.all([
     connect(onBackupError),
     openMediaFiles(onBackupError),
     loadPermissions(system.foreground, warn('Permissions could not be read')),
+    // Until a mode is set, iOS stops the driver's music for any sound, and is mute when locked.
+    sound.prepare({ microphone: false }).catch(warn('Sound could not be set up')),
   ]);
   return {
     ...readRegion(),
@@ -36,15 +39,15 @@ export async function openDevices(notices: Notices): Promise<Devices> {
     files,
     system,
     permissions,
-    clock: systemClock,
+    clock: deviceClock,
     newId: randomUUID,
     migrations: bundledMigrations,
     storage: AsyncStorage,
     camera: createCamera(files),
     footage: createFootageReader(files),
-    location: createLocationSource(systemClock),
-    motion: createMotionSource(systemClock),
+    location: createLocationSource(deviceClock),
+    motion: createMotionSource(deviceClock),
     display: createDisplay(),
-    sound: createSound(),
+    sound,
   };
 }

@@ -4,6 +4,7 @@ import type { Core } from '@/features/core';
 import { loadSettings } from '@/features/preferences/settings';
 import { createRecording } from '@/features/recording/recording';
 import type { Recording } from '@/features/recording/recording.types';
+import { keepFocusOnRoad } from '@/features/recording/road-focus';
 import { createLibrary } from '@/features/storage/library';
 import { loadProtection } from '@/features/storage/protection';
 import { recoverFootage } from '@/features/storage/recovery';
@@ -70,6 +71,7 @@ export async function startCore(devices: Devices, notices: Notices): Promise<Sta
   };
   const recovered = recoverFootage({ ...core, footage });
   const recording = createRecording({ ...core, footage, protection });
+  keepFocusOnRoad(core, recording.cameraSetup);
   endNoticesAtTripStart(notices, recording.status);
   return { core, recovered, recording };
 }

@@ -20,6 +20,10 @@ export const fakeAccelerometer = {
   /** Takes m/s² with gravity, lying face up being z = +9.81; each platform gets its own form. */
   emit({ x, y, z, ageSec = 0 }) {
     if (!this.observing) return;
+    // Android drops samples by the wall clock. Only its leaps back count here, so tests may emit in bursts.
+    if (Platform.OS === 'android' && Date.now() - this.lastMs < Math.min(0, this.intervalMs))
+      return;
+    this.lastMs = Date.now();
     const scale = (Platform.OS === 'ios' ? -1 : 1) / STANDARD_GRAVITY_MPS2;
     const timestamp = UPTIME_SEC + performance.now() / 1000 - ageSec;
     for (const listener of [...this.listeners]) {
@@ -34,7 +38,12 @@ export const fakeAccelerometer = {
 };
 
 beforeEachTest(() => {
-  Object.assign(fakeAccelerometer, { available: true, intervalMs: 100, observing: false });
+  Object.assign(fakeAccelerometer, {
+    available: true,
+    intervalMs: 100,
+    observing: false,
+    lastMs: 0,
+  });
   fakeAccelerometer.listeners.clear();
 });
 

@@ -15,6 +15,7 @@ export const fakeFrames = {
     if (!output?.onFrame) return;
     const frame = {
       isValid: true,
+      buffer: `of configure ${fakeCamera.configures}`,
       pixelFormat: output.options.pixelFormat,
       timestamp: (performance.now() / 1000 + 5000) * (Platform.OS === 'android' ? 1e9 : 1),
       dispose: () => void (frame.isValid = false),

@@ -2,18 +2,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { Platform, View } from 'react-native';
 
+import { createRecorder } from '#test/fake-recorder';
 import { beforeEachTest } from '#test/reset';
-import { reservedSec } from '@/dev/virtual/muxer-growth';
 
 import { fakeDisk } from './expo-file-system';
 import { fakeFfmpeg } from './ffmpeg-runner';
 
 const ios = Platform.OS === 'ios';
-const START_MS = 120;
-const FINISH_MS = 80;
-const FRAMES_PER_SEC = 30;
-/** Far less than a camera writes, which keeps an hour's file small. */
-const BYTES_PER_SEC = 8;
 
 export const fakeCamera = {};
 
@@ -28,7 +23,17 @@ beforeEachTest(() => {
     asked: [],
     /** The most outputs that the phone can run at once. */
     mostOutputs: 4,
+    /** The pixel formats in which it gives no frames beside the other outputs. */
+    refusedFormats: [],
+    /** Whether the phone stabilizes with these outputs. If not, it answers `auto`. */
     canStabilize: true,
+    canFocus: true,
+    /** Where autofocus would stop, on iOS's scale: the road is at 0.78, rain on the glass at 0.2. */
+    subjectPosition: 0.78,
+    /** `focus` and `exposure` are 'continuous' or 'locked'. A configure resets it. */
+    lens: null,
+    /** How many times a session has been configured. Each brings new frame buffers. */
+    configures: 0,
     /** From the start event to the first frame. Android waits for a key frame, and for sound. */
     firstFrameMs: ios ? 0 : 200,
     /** While true, no frame reaches the recorder. */
@@ -64,103 +69,27 @@ beforeEachTest(() => {
 
 const isConnected = (output) => fakeCamera.session?.outputs.includes(output);
 
-function createRecorder(output, { filePath, maxDuration }) {
-  let timers = [];
-  let startedMs = null;
-  let callbacks;
-  let finishing = false;
-
-  let footageSec = 0;
-  let stopAsked = false;
-
-  function recorded() {
-    if (!fakeCamera.frozen && !finishing && startedMs !== null) {
-      const sinceMs = Math.max(0, performance.now() - startedMs - fakeCamera.firstFrameMs);
-      footageSec = Math.floor((sinceMs * FRAMES_PER_SEC) / 1000) / FRAMES_PER_SEC;
-    }
-    return footageSec;
-  }
-
-  function grow(closing) {
-    if (startedMs === null || !fs.existsSync(filePath)) return;
-    const sec = recorded();
-    const roomSec = ios || closing ? sec : reservedSec(sec, output.options.enableAudio);
-    fs.truncateSync(filePath, Math.ceil(roomSec * BYTES_PER_SEC));
-    fakeCamera.lengths.set(filePath, sec);
-  }
-
-  const recorder = {
-    recorded,
-    /** On iOS that of whichever recording runs, or NaN. On Android a stop zeroes it. */
-    get recordedDuration() {
-      if (ios) return fakeCamera.recorder?.recorded() || NaN;
-      return stopAsked ? 0 : recorded();
+function createController() {
+  const lens = (fakeCamera.lens = { focus: 'continuous', exposure: 'continuous', position: 0 });
+  return {
+    device: {
+      supportsFocusMetering: fakeCamera.canFocus,
+      supportsFocusLocking: ios && fakeCamera.canFocus,
     },
-
-    /** Ends with a reason or an error. The file is complete only at the callback. */
-    finish(outcome) {
-      if (finishing) return;
-      grow(true);
-      finishing = true;
-      for (const timer of timers) clearTimeout(timer);
-      setTimeout(() => {
-        fakeCamera.recorder = null;
-        if (typeof outcome === 'string') callbacks.onFinished(filePath, outcome);
-        else (startedMs === null ? callbacks.reject : callbacks.onError)(outcome);
-      }, FINISH_MS);
+    get lensPosition() {
+      return ios ? lens.position : 0;
     },
-    /** On Android, one that is cut off before its start leaves the start promise unsettled. */
-    cutOff: () => recorder.finish(ios ? new Error('Recording Stopped') : 'stopped'),
-
-    startRecording: (onFinished, onError) =>
-      new Promise((resolve, reject) => {
-        if (fakeCamera.recorder) {
-          if (!ios) fakeCamera.misuses.push('started while another records');
-          throw new Error('Active recording already in progress!');
-        }
-        if (callbacks) fakeCamera.misuses.push('a recorder was used twice');
-        if (!isConnected(output) || !fakeCamera.session.isRunning) {
-          throw new Error('VideoOutput is not yet connected to the CameraSession!');
-        }
-        fakeCamera.recorder = recorder;
-        callbacks = { onFinished, onError, reject };
-        timers = [
-          setTimeout(() => {
-            startedMs = performance.now();
-            fs.writeFileSync(filePath, '');
-            fakeCamera.lengths.set(filePath, 0);
-            fakeCamera.takes.push({
-              filePath,
-              firstFrameMs: startedMs + fakeCamera.firstFrameMs,
-              orientation: output.outputOrientation,
-              codec: output.codec,
-              ...output.options,
-            });
-            timers = [
-              setInterval(grow, 1000),
-              setTimeout(
-                recorder.finish,
-                fakeCamera.firstFrameMs + maxDuration * 1000,
-                'max-duration-reached',
-              ),
-            ];
-            resolve();
-          }, START_MS),
-        ];
-      }),
-
-    async stopRecording() {
-      if (fakeCamera.recorder === recorder && startedMs === null)
-        fakeCamera.misuses.push('stopped before the start');
-      // On iOS all recorders share one movie output.
-      if (ios) return fakeCamera.recorder?.finish('stopped');
-      if (fakeCamera.recorder !== recorder || finishing)
-        throw new Error('Not currently recording!');
-      stopAsked = true;
-      recorder.finish('stopped');
+    async focusTo(_point, { modes = ['AE', 'AF'], adaptiveness, autoResetAfter = 5 }) {
+      if (!fakeCamera.canFocus) throw new Error('Metering Mode `AF` is not supported');
+      const mode = adaptiveness === 'locked' && autoResetAfter === null ? 'locked' : 'continuous';
+      Object.assign(lens, { focus: mode, position: fakeCamera.subjectPosition });
+      if (modes.includes('AE')) lens.exposure = mode;
+    },
+    async setFocusLocked(position) {
+      if (!ios) throw new Error('Setting Focus Lens Position is not yet supported on Android!');
+      Object.assign(lens, { focus: 'locked', position });
     },
   };
-  return recorder;
 }
 
 function createSession() {
@@ -182,19 +111,24 @@ function createSession() {
         throw new Error('Camera Permission not yet granted!');
       if (ios && outputs.some(({ output }) => lacksMicrophone(output)))
         throw new Error('Microphone Permission not yet granted!');
-      if (outputs.length > fakeCamera.mostOutputs)
+      const refused = ({ output }) =>
+        fakeCamera.refusedFormats.includes(output.options?.pixelFormat);
+      if (outputs.length > fakeCamera.mostOutputs || outputs.some(refused))
         throw new Error('No supported surface combination is found');
       const wish = constraints.find(
         (each) => 'videoStabilizationMode' in each,
       )?.videoStabilizationMode;
       onSessionConfigSelected({
-        selectedVideoStabilizationMode: fakeCamera.canStabilize ? (wish ?? 'auto') : undefined,
+        selectedVideoStabilizationMode:
+          wish === 'standard' && !fakeCamera.canStabilize ? 'auto' : wish,
       });
       Object.assign(session, {
         outputs: outputs.map(({ output }) => output),
         constraints,
         options,
       });
+      fakeCamera.configures++;
+      return [createController()];
     },
     /** On Android, a session whose activity was destroyed never runs again. */
     destroyed: false,
@@ -237,6 +171,7 @@ export const VisionCamera = {
   requestMicrophonePermission: () => ask('microphone'),
 
   createCameraSession: async () => (fakeCamera.session = createSession()),
+  createNormalizedMeteringPoint: (x, y) => ({ x, y }),
   createPreviewOutput: () => createOutput('preview'),
 
   createVideoOutput(options) {
@@ -256,7 +191,7 @@ export const VisionCamera = {
         if (!settings.filePath.startsWith(fakeDisk.root))
           throw new Error(`Not a bare path: ${settings.filePath}`);
         fs.mkdirSync(path.dirname(settings.filePath), { recursive: true });
-        return createRecorder(output, settings);
+        return createRecorder(fakeCamera, output, settings);
       },
     });
     return output;

@@ -7,6 +7,8 @@ import { ROOT } from '../../scripts/lib/paths';
 const MODULES = ['ffmpeg-runner', 'phone-state'];
 const PATCHED_MAP =
   'node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapView.java';
+const PATCHED_SPEECH =
+  'node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt';
 const PATCHED =
   'node_modules/react-native-vision-camera/ios/Hybrid Objects/Outputs/HybridCameraVideoOutput.swift';
 
@@ -42,6 +44,11 @@ describe('autolinking', () => {
     expect(kotlin).toContain(`class ${type} : Module()`);
   });
 
+  test('has Android build the patched expo-speech, in place of its ready-made binary', () => {
+    const { configuration } = autolinking('resolve', '--platform', 'android');
+    expect(configuration.buildFromSource).toEqual(['expo-speech']);
+  });
+
   test('links no native package twice', () => {
     expect(runTool('expo-modules-autolinking', ['verify'])).toContain('Everything is fine');
   });
@@ -70,7 +77,7 @@ test('the patch has Android’s map insert its children', () => {
 
 describe.each([
   ['swift', '.swift', [PATCHED]],
-  ['kotlin', '.kt', []],
+  ['kotlin', '.kt', [PATCHED_SPEECH]],
   ['java', '.java', [PATCHED_MAP]],
 ])('%s syntax', (language, extension, patched) => {
   const files = [...MODULES.flatMap((name) => sourcesOf(name, extension)), ...patched];

@@ -58,8 +58,8 @@ describe('iOS', () => {
     });
   });
 
-  test('runs in the background for location alone, and claims no entitlement', () => {
-    expect(info.UIBackgroundModes).toEqual(['location']);
+  test('runs in the background for location and the voice alone, and claims no entitlement', () => {
+    expect(info.UIBackgroundModes.toSorted()).toEqual(['audio', 'location']);
     expect(plist.readFileSync(IOSConfig.Entitlements.getEntitlementsPath(build.cwd))).toEqual({});
   });
 
@@ -112,7 +112,6 @@ describe('Android', () => {
       'FOREGROUND_SERVICE_LOCATION',
       'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
-      'MODIFY_AUDIO_SETTINGS',
       'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'VIBRATE',

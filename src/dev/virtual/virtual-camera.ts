@@ -56,6 +56,7 @@ export function createVirtualCamera(clock: Clock, disk: VirtualDisk): VirtualCam
     frozen: false,
     running: null,
     lockRotation() {},
+    async holdFocus() {},
     async open(config) {
       if (camera.running) throw new Error('The camera was reconfigured during a take');
       camera.config = config;

@@ -174,3 +174,20 @@ test('it records again after the system has rebuilt the screen', async () => {
   await roll();
   expect(fakeCamera.takes).toHaveLength(1);
 });
+
+test.each([
+  ['the road', 0.78, 0.78],
+  // Android neither tells where its lens is nor lets it be moved.
+  ['rain on the glass', 0.2, ios ? 0.8 : 0.2],
+])('a focus that finds %s is held, and the exposure is not', async (_, found, position) => {
+  await camera.open(PLAIN);
+  fakeCamera.subjectPosition = found;
+  await camera.holdFocus();
+  expect(fakeCamera.lens).toEqual({ focus: 'locked', exposure: 'continuous', position });
+});
+
+test('a lens with a fixed focus is left alone', async () => {
+  fakeCamera.canFocus = false;
+  await camera.open(PLAIN);
+  await expect(camera.holdFocus()).resolves.toBeUndefined();
+});

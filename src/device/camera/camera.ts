@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  type CameraController,
   type CameraOutput,
   type CameraPhotoOutput,
   type CameraSession,
@@ -15,19 +16,27 @@ import { createEmitter, createObservable } from '@/utils/observable';
 
 import { createCameraRotation } from './camera-rotation';
 import type { Camera, CameraConfig, CameraSetup } from './camera.types';
+import { lockFocus } from './lock-focus';
 import { takeOf } from './recorder-take';
 
 /** Android's word, after a configure that seemed to succeed, that it cannot feed all the outputs. */
 const TOO_MANY_STREAMS = /stream configuration/;
+
+type Configured = { controller: CameraController; stabilized: boolean };
+type Live = Configured & {
+  video: CameraVideoOutput;
+  photo: CameraPhotoOutput | null;
+  extras: number;
+};
 
 export function createCamera(_files: MediaFiles): Camera {
   const preview = VisionCamera.createPreviewOutput();
   const frameOutput = createObservable<CameraOutput | null>(null);
   const rotation = createCameraRotation();
   const lost = createEmitter<unknown>();
+  const opened = createEmitter<CameraSetup>();
   let session: CameraSession | null = null;
-  let live: { video: CameraVideoOutput; photo: CameraPhotoOutput | null; extras: number } | null =
-    null;
+  let live: Live | null = null;
   /** How many outputs this phone can run beside preview and video. */
   let mostExtras = Infinity;
 
@@ -49,9 +58,9 @@ export function createCamera(_files: MediaFiles): Camera {
     video: CameraVideoOutput,
     extras: CameraOutput[],
     stabilization: boolean,
-  ): Promise<boolean> {
+  ): Promise<Configured> {
     let stabilized = false;
-    await on.configure(
+    const [controller] = await on.configure(
       [
         {
           input: 'back',
@@ -64,13 +73,14 @@ export function createCamera(_files: MediaFiles): Camera {
             ...extras.map((output) => ({ resolutionBias: output })),
           ],
           onSessionConfigSelected({ selectedVideoStabilizationMode: mode }) {
-            stabilized = mode !== undefined && mode !== 'off';
+            // Both platforms answer `auto` where they have refused `standard`.
+            stabilized = mode === 'standard';
           },
         },
       ],
       { allowBackgroundAudioPlayback: true, allowHapticsAndSystemSoundsPlayback: true },
     );
-    return stabilized;
+    return { controller, stabilized };
   }
 
   async function open({ resolution, audio, stabilization }: CameraConfig): Promise<CameraSetup> {
@@ -95,10 +105,10 @@ export function createCamera(_files: MediaFiles): Camera {
     // The library never drops an output itself. Frames go first, then stills; video stays.
     const extras = (frames ? [photo, frames] : [photo]).slice(0, mostExtras);
     rotation.follow([...extras]);
-    let stabilized: boolean | undefined;
-    while (stabilized === undefined) {
+    let configured: Configured | undefined;
+    while (!configured) {
       try {
-        stabilized = await configure(session, video, extras, stabilization);
+        configured = await configure(session, video, extras, stabilization);
       } catch (error) {
         if (!extras.pop()) throw error;
       }
@@ -106,22 +116,34 @@ export function createCamera(_files: MediaFiles): Camera {
     // Without this iOS records HEVC, which many insurers' computers cannot play.
     if (video.getSupportedVideoCodecs().includes('h264'))
       await video.setOutputSettings({ codec: 'h264' });
-    live = { video, photo: extras.includes(photo) ? photo : null, extras: extras.length };
-    await session.start();
-    return {
+    live = {
+      ...configured,
+      video,
+      photo: extras.includes(photo) ? photo : null,
+      extras: extras.length,
+    };
+    const setup = {
       hasAudio: audio,
-      stabilized,
+      stabilized: configured.stabilized,
       photos: extras.includes(photo),
       frames: !frames || extras.includes(frames),
     };
+    opened.emit(setup);
+    await session.start();
+    return setup;
   }
 
   return {
-    feed: { kind: 'native', preview, frameOutput },
+    feed: { kind: 'native', preview, frameOutput, opened },
     extension: Platform.OS === 'ios' ? 'mov' : 'mp4',
     lost,
     open,
     lockRotation: rotation.lock,
+
+    async holdFocus() {
+      if (!live) throw new Error('the camera is closed');
+      await lockFocus(live.controller);
+    },
 
     async close() {
       live = null;

@@ -44,6 +44,8 @@ export type CameraFeed =
       preview: CameraPreviewOutput;
       /** An output set here joins the session at its next `open`. */
       frameOutput: Writable<CameraOutput | null>;
+      /** At each `open`, before the first frame. */
+      opened: Listenable<CameraSetup>;
     }
   | { kind: 'stream'; stream: Observable<MediaStream | null> }
   | { kind: 'none' };
@@ -58,6 +60,8 @@ export type Camera = {
   close(): Promise<void>;
   /** While locked, every take keeps the rotation of the first. */
   lockRotation(locked: boolean): void;
+  /** Focuses on what the camera sees now, and keeps that until the next `open`. */
+  holdFocus(): Promise<void>;
   /** May be called while another take runs. It creates no file yet. */
   prepare(path: string, maxSec: number): Promise<Take>;
   /** The largest still on offer, as a JPEG, without disturbing the video. */

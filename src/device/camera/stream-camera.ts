@@ -79,8 +79,9 @@ export function createStreamCamera(
     extension: 'mp4',
     lost,
     close,
-    // A browser turns the picture itself and has no say in it.
+    // A browser turns and focuses the picture itself.
     lockRotation() {},
+    async holdFocus() {},
     async open(wanted) {
       await close();
       const opened = await openStream(wanted);

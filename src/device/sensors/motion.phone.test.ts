@@ -66,7 +66,7 @@ test.each([600, -600])(
   'times follow the app’s clock after a sleep parts the two by %d s',
   (sec) => {
     let sleptSec = 0;
-    const clock = { nowSec: () => systemClock.nowSec() + sleptSec };
+    const clock = { ...systemClock, nowSec: () => systemClock.nowSec() + sleptSec };
     const { samples } = watch(clock);
     fakeAccelerometer.emitG();
     jest.advanceTimersByTime(700_000);
@@ -75,3 +75,15 @@ test.each([600, -600])(
     expect(samples[1].atSec).toBeCloseTo(clock.nowSec());
   },
 );
+
+test('samples go on within a second when the wall clock is set back an hour', () => {
+  const { samples } = watch();
+  fakeAccelerometer.emitG();
+  jest.setSystemTime(Date.now() - 3_600_000);
+  for (let sample = 0; sample < 100; sample++) {
+    jest.advanceTimersByTime(20);
+    fakeAccelerometer.emitG();
+  }
+  expect(samples.length).toBeGreaterThan(50);
+  expect(fakeAccelerometer.intervalMs).toBe(10);
+});

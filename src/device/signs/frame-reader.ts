@@ -1,103 +1,45 @@
-import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
-import { loadTensorflowModel, type Tensor, type TfliteModel } from 'react-native-fast-tflite';
-import { CommonResolutions, type Frame, VisionCamera } from 'react-native-vision-camera';
 import {
-  createResizer,
-  isResizerAvailable,
-  type Resizer,
-} from 'react-native-vision-camera-resizer';
+  type CameraFrameOutput,
+  CommonResolutions,
+  type Frame,
+  type TargetVideoPixelFormat,
+  VisionCamera,
+} from 'react-native-vision-camera';
+import { isResizerAvailable, type Resizer } from 'react-native-vision-camera-resizer';
 import { provider } from 'react-native-vision-camera-worklets';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import type { CameraFeed } from '@/device/camera/camera.types';
 import { createSensorTime } from '@/device/sensors/sensor-time';
-import { watch } from '@/utils/observable';
+import { PlainError } from '@/utils/errors';
 
+import { frameWorklet, loadModel, makeResizer, type Reports } from './frame-engine';
 import type { FrameReaderOptions } from './frame-reader.types';
-import { MODEL_FILES } from './model-files';
-import { readSigns, type SignReading } from './sign-pipeline';
-import {
-  FRAME_HEIGHT_PX,
-  FRAME_SCALE_MODE,
-  FRAME_WIDTH_PX,
-  SIGN_TENSORS,
-  type SignModelName,
-} from './sign-tensors';
 
-type Engine = Record<SignModelName, TfliteModel> & { resizer: Resizer };
+/**
+ * The best first. The resizer takes only `yuv` on iOS. Android's `yuv` buffers are made for the
+ * processor, and some GPUs refuse them; a few cameras refuse `native` beside the other outputs.
+ */
+const PIXEL_FORMATS: TargetVideoPixelFormat[] =
+  Platform.OS === 'android' ? ['native', 'yuv'] : ['yuv'];
 
-type Reports = {
-  onReadings(stampSec: number, readings: SignReading[]): void;
-  onFailure(message: string): void;
-};
+/** After this many failed frames in a row, reading rests until the camera opens again. */
+const MOST_FAILURES = 10;
 
-async function loadModel(name: SignModelName): Promise<TfliteModel> {
-  // Given a bundled asset, the library fails in Android release builds. A file works.
-  const [{ localUri }] = await Asset.loadAsync(MODEL_FILES[name]);
-  if (!localUri) throw new Error(`The ${name} model is missing`);
-  const model = await loadTensorflowModel({ url: localUri }, []);
+type Tap = { output: CameraFrameOutput; run(worklet?: (frame: Frame) => void): void };
 
-  // The runtime takes an input of the wrong size in silence.
-  const describe = (tensors: Pick<Tensor, 'dataType' | 'shape'>[]) =>
-    tensors.map(({ dataType, shape }) => `${dataType} ${shape.join('×')}`).join(', ');
-  const found = describe([...model.inputs, ...model.outputs]);
-  const wanted = describe([
-    { dataType: 'uint8', shape: SIGN_TENSORS[name].input },
-    { dataType: 'float32', shape: SIGN_TENSORS[name].output },
-  ]);
-  if (found !== wanted) throw new Error(`The ${name} model has ${found}, not ${wanted}`);
-  return model;
-}
-
-async function loadEngine(): Promise<Engine> {
-  const [finder, reader, resizer] = await Promise.all([
-    loadModel('finder'),
-    loadModel('reader'),
-    createResizer({
-      width: FRAME_WIDTH_PX,
-      height: FRAME_HEIGHT_PX,
-      scaleMode: FRAME_SCALE_MODE,
-      channelOrder: 'rgb',
-      dataType: 'uint8',
-      pixelLayout: 'interleaved',
-    }),
-  ]);
-  return { finder, reader, resizer };
-}
-
-function readFrame(frame: Frame, { finder, reader, resizer }: Engine): SignReading[] {
-  'worklet';
-  const resized = resizer.resize(frame);
-  try {
-    return readSigns(resized.getPixelBuffer(), {
-      finder: (input) => finder.runSync([input]),
-      reader: (input) => reader.runSync([input]),
-    });
-  } finally {
-    resized.dispose();
-  }
-}
-
-function frameWorklet(engine: Engine, intervalSec: number, { onReadings, onFailure }: Reports) {
-  const stampsPerSec = Platform.OS === 'android' ? 1e9 : 1;
-  // The frame thread gets its own copy of this, and keeps it from frame to frame.
-  const last = { stampSec: -Infinity };
-  return (frame: Frame) => {
-    'worklet';
-    try {
-      const stampSec = frame.timestamp / stampsPerSec;
-      // A camera that is opened again may count from zero.
-      if (Math.abs(stampSec - last.stampSec) < intervalSec) return;
-      last.stampSec = stampSec;
-      scheduleOnRN(onReadings, stampSec, readFrame(frame, engine));
-    } catch (error) {
-      scheduleOnRN(onFailure, error instanceof Error ? error.message : String(error));
-    } finally {
-      // One frame left undisposed stalls the camera's pipeline.
-      frame.dispose();
-    }
-  };
+function createTap(pixelFormat: TargetVideoPixelFormat): Tap {
+  const output = VisionCamera.createFrameOutput({
+    targetResolution: CommonResolutions.HD_16_9,
+    pixelFormat,
+    dropFramesWhileBusy: true,
+    allowDeferredStart: true,
+    enablePhysicalBufferRotation: false,
+    enableCameraMatrixDelivery: false,
+    enablePreviewSizedOutputBuffers: false,
+  });
+  const thread = provider.createRuntimeForThread(output.thread);
+  return { output, run: (worklet) => thread.setOnFrameCallback(output, worklet) };
 }
 
 /** Reads signs in a worklet on the camera's frame thread. Rejects when the phone cannot. */
@@ -106,32 +48,76 @@ export async function readFrames(
   { clock, intervalSec, onFrame, onError }: FrameReaderOptions,
 ): Promise<void> {
   if (feed.kind !== 'native') return;
-  if (!isResizerAvailable()) throw new Error('This phone’s graphics cannot prepare the frames');
+  if (!isResizerAvailable())
+    throw new PlainError('This phone’s graphics cannot prepare the frames.');
+  const { frameOutput, opened } = feed;
 
-  const output = VisionCamera.createFrameOutput({
-    targetResolution: CommonResolutions.HD_16_9,
-    // The only format that the resizer takes on iOS.
-    pixelFormat: 'yuv',
-    dropFramesWhileBusy: true,
-    allowDeferredStart: true,
-    enablePhysicalBufferRotation: false,
-    enableCameraMatrixDelivery: false,
-    enablePreviewSizedOutputBuffers: false,
-  });
-  const thread = provider.createRuntimeForThread(output.thread);
+  const taps = [createTap(PIXEL_FORMATS[0])];
+  let [tap] = taps;
   // Handed over before the models have loaded: joining later would mean reopening the camera.
-  feed.frameOutput.set(output);
-  const engine = await loadEngine().catch((error) => {
-    feed.frameOutput.set(null);
+  frameOutput.set(tap.output);
+  const [finder, reader, first] = await Promise.all([
+    loadModel('finder'),
+    loadModel('reader'),
+    makeResizer(),
+  ]).catch((error) => {
+    frameOutput.set(null);
     throw error;
   });
 
   const timeOf = createSensorTime(clock);
-  const reports: Reports = {
-    onReadings: (stampSec, readings) => onFrame({ atSec: timeOf(stampSec), readings }),
-    onFailure: (message) => onError(new Error(message)),
-  };
-  watch(intervalSec, (sec) =>
-    thread.setOnFrameCallback(output, frameWorklet(engine, sec, reports)),
-  );
+  let resizer = first;
+  let resizerUsed = false;
+  let retired: Resizer | null = null;
+  let failures = 0;
+
+  function read(): void {
+    if (failures >= MOST_FAILURES) return;
+    const own = resizer;
+    function noteUse(): void {
+      if (own !== resizer) return;
+      resizerUsed = true;
+      // The frame thread has taken up the new resizer, so it has finished with the old one.
+      retired?.dispose();
+      retired = null;
+    }
+    const reports: Reports = {
+      onReadings(stampSec, readings, tookMs) {
+        noteUse();
+        if (failures < MOST_FAILURES) failures = 0;
+        onFrame({ atSec: timeOf(stampSec), readings }, tookMs);
+      },
+      onFailure(message) {
+        noteUse();
+        onError(new Error(message));
+        if (++failures === MOST_FAILURES) changeFormat();
+      },
+    };
+    tap.run(frameWorklet({ finder, reader, resizer }, intervalSec.get(), reports));
+  }
+
+  /** Takes effect when the camera next opens, as changing an output would cut the clip. */
+  function changeFormat(): void {
+    tap.run();
+    const next = (taps.indexOf(tap) + 1) % PIXEL_FORMATS.length;
+    tap = taps[next] ??= createTap(PIXEL_FORMATS[next]);
+    frameOutput.set(tap.output);
+  }
+
+  /** Android's resizer keeps every buffer that it has seen, and each opening brings new ones. */
+  async function renewResizer(): Promise<void> {
+    if (!resizerUsed) return;
+    resizerUsed = false;
+    const fresh = await makeResizer();
+    if (retired) return fresh.dispose();
+    [retired, resizer, resizerUsed] = [resizer, fresh, false];
+  }
+
+  opened.subscribe(({ frames }) => {
+    failures = 0;
+    if (frames) renewResizer().catch(onError).then(read);
+    else changeFormat();
+  });
+  intervalSec.subscribe(read);
+  read();
 }

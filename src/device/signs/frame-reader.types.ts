@@ -11,7 +11,7 @@ export type FrameReaderOptions = {
   clock: Clock;
   /** From the start of one frame that is read to the next. */
   intervalSec: Observable<number>;
-  onFrame(frame: FrameReadings): void;
+  onFrame(frame: FrameReadings, tookMs: number): void;
   /** Reading could not begin, or a frame failed. */
   onError(error: unknown): void;
 };

@@ -49,7 +49,8 @@ export async function readFrames(
   async function readPicture(atSec: number) {
     read ??= startWorker();
     const picture = await createImageBitmap(video);
-    onFrame({ atSec, readings: await read(picture).finally(() => picture.close()) });
+    const readings = await read(picture).finally(() => picture.close());
+    onFrame({ atSec, readings }, (clock.nowSec() - atSec) * 1000);
   }
 
   // Called once for each new frame, so a frozen picture cannot confirm its own reading.

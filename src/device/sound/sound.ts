@@ -6,7 +6,6 @@ import type { Alarm } from '@/utils/notices';
 
 import type { Sound } from './sound.types';
 import { TONES } from './tones';
-import { PhoneState } from '../../../modules/phone-state';
 
 const HAPTICS: Record<Alarm, NotificationFeedbackType> = {
   stopped: NotificationFeedbackType.Error,
@@ -24,31 +23,22 @@ export function createSound(): Sound {
   const players = Object.fromEntries(
     (Object.keys(TONES) as Alarm[]).map((alarm) => [alarm, playerFor(alarm)]),
   );
-  let androidModeSet = false;
-
-  /** Setting it also resets the system's audio route, which would disturb a call. It then lasts. */
-  async function setAndroidMode(): Promise<void> {
-    if (androidModeSet || (await PhoneState.readConditions()).inCall) return;
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-    androidModeSet = true;
-  }
 
   async function playTone(alarm: Alarm): Promise<void> {
-    if (Platform.OS === 'android') await setAndroidMode();
     await players[alarm].seekTo(0);
     players[alarm].play();
   }
 
   return {
     prepare: ({ microphone }) =>
-      Platform.OS === 'android'
-        ? setAndroidMode()
-        : // Ducking on iOS would keep the music low for the whole recording.
-          setAudioModeAsync({
-            allowsRecording: microphone,
-            playsInSilentMode: true,
-            interruptionMode: 'mixWithOthers',
-          }),
+      setAudioModeAsync({
+        allowsRecording: microphone,
+        playsInSilentMode: true,
+        // The tone that says that recording has stopped often begins as the app leaves the screen.
+        shouldPlayInBackground: true,
+        // Ducking on iOS would keep the music low for the whole recording.
+        interruptionMode: Platform.OS === 'ios' ? 'mixWithOthers' : 'duckOthers',
+      }),
     async play(alarm) {
       await Promise.all([playTone(alarm), notificationAsync(HAPTICS[alarm])]);
     },

@@ -1,7 +1,9 @@
 import { Platform } from 'react-native';
 
+import { fakePhone } from '#test/fake-phone';
 import { fakeSpeech } from '#test/fakes/expo-speech';
 
+import { createSound } from './sound';
 import { createSpeech } from './speech';
 
 const settle = () => new Promise((resolve) => setTimeout(resolve));
@@ -37,4 +39,34 @@ test('a failure is given a reason', async () => {
   await settle();
   fakeSpeech.fail();
   await expect(saying).rejects.toThrow('no voice is working');
+});
+
+test('it is heard with the screen locked', async () => {
+  await createSound().prepare({ microphone: false });
+  fakePhone.leave();
+  void createSpeech().say('Turn left.');
+  await settle();
+  expect(fakeSpeech.spoken).toHaveLength(1);
+});
+
+test('it is heard after the system has rebuilt the screen', async () => {
+  fakeSpeech.destroyActivity();
+  void createSpeech().say('Turn left.');
+  await settle();
+  expect(fakeSpeech.spoken).toHaveLength(1);
+});
+
+test('an engine that never answers is a failure, and a long prompt is none', async () => {
+  jest.useFakeTimers();
+  const speech = createSpeech();
+  const long = speech.say('A long prompt.');
+  await jest.advanceTimersByTimeAsync(30_000);
+  fakeSpeech.finish();
+  await long;
+
+  fakeSpeech.dead = true;
+  await Promise.all([
+    expect(speech.say('Turn left.')).rejects.toThrow('no voice is working'),
+    jest.advanceTimersByTimeAsync(10_001),
+  ]);
 });

@@ -1,0 +1,5 @@
+import { type Clock, systemClock } from '@/utils/clock';
+
+import { PhoneState } from '../../../modules/phone-state';
+
+export const deviceClock: Clock = { ...systemClock, uptimeSec: () => PhoneState.uptimeSec() };
