@@ -47,7 +47,7 @@ describe.each(['ios', 'android'])('the %s release bundle', (platform) => {
   test('holds the phone’s own camera, and both local modules', () => {
     expect(own).toEqual(
       expect.arrayContaining([
-        expect.stringMatching(/\/src\/device\/camera\.tsx?$/),
+        expect.stringMatching(/\/src\/device\/camera\/camera\.tsx?$/),
         expect.stringMatching(/\/src\/boot\/edition\.ts$/),
         expect.stringMatching(/\/modules\/phone-state\//),
         expect.stringMatching(/\/modules\/ffmpeg-runner\//),

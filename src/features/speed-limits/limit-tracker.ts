@@ -12,9 +12,6 @@ const SAME_SIGN_SEC = 5;
 /** Keeps rounding from deciding two frames that are exactly a second apart. */
 const ROUNDING_SEC = 1e-6;
 
-/** The United Kingdom, and the territories and countries that post its kind of sign. */
-const ROUND_MPH_REGIONS = 'GB GG IM JE AI FK KY MS SH TC VG AG DM GD KN LC VC'.split(' ');
-
 /** `value` is as posted, in the sign's own `units`. */
 export type SpeedLimit = SignReading & { units: Units; limitKmh: number };
 
@@ -30,15 +27,14 @@ export type LimitTracker = {
 
 const agree = (a: SignReading, b: SignReading) => a.value === b.value && a.shape === b.shape;
 
-export function createLimitTracker(clock: Clock, region: string | null): LimitTracker {
+export function createLimitTracker(clock: Clock, postedUnits: () => Units | null): LimitTracker {
   const limit = createObservable<SpeedLimit | null>(null);
-  const roundUnits = region && ROUND_MPH_REGIONS.includes(region) ? 'mph' : 'kmh';
   let recent: (SignReading & { atSec: number })[] = [];
   let inView: { sign: SignReading; atSec: number; epochMs: number } | null = null;
   let cancelExpiry: Cancel | undefined;
 
   function toLimit(reading: SignReading): SpeedLimit {
-    const units = reading.shape === 'round' ? roundUnits : 'mph';
+    const units = postedUnits() ?? (reading.shape === 'round' ? 'kmh' : 'mph');
     return { ...reading, units, limitKmh: reading.value * (units === 'mph' ? KM_PER_MILE : 1) };
   }
 

@@ -96,15 +96,50 @@ describe('accepting a sign', () => {
   test.each([
     ['DE', round(30), 30],
     [null, round(30), 30],
-    ['US', round(30), 30],
+    [null, rectangular(30), 30 * KM_PER_MILE],
+    ['US', rectangular(30), 30 * KM_PER_MILE],
     ['GB', round(30), 30 * KM_PER_MILE],
-    ['DE', rectangular(30), 30 * KM_PER_MILE],
-  ])('in %s, %j is stored as %d km/h', async (region, sign, limitKmh) => {
-    const { passSign, stored } = await setUp({}, region);
+    ['CA', rectangular(30), 30],
+  ])(
+    'before a fix, on a phone from %s, %j is stored as %d km/h',
+    async (region, sign, limitKmh) => {
+      const { passSign, stored } = await setUp({}, region);
+      await passSign(sign);
+      expect((await stored()).events).toMatchObject([
+        { limitKmh, confidence: 0.9, exceeded: false, tSec: 0.25 },
+      ]);
+    },
+  );
+
+  test.each([
+    ['GB', 'Paris', { lat: 48.86, lon: 2.35 }, round(50), 'kmh'],
+    ['FR', 'London', { lat: 51.5, lon: -0.12 }, round(50), 'mph'],
+    ['IE', 'Derry', { lat: 55, lon: -7.31 }, round(50), 'mph'],
+    ['GB', 'Gibraltar', { lat: 36.14, lon: -5.35 }, round(50), 'kmh'],
+    ['US', 'Windsor, Ontario', { lat: 42.3, lon: -83.01 }, rectangular(50), 'kmh'],
+    ['CA', 'Detroit', { lat: 42.35, lon: -83.06 }, rectangular(50), 'mph'],
+    ['GB', 'no country', { lat: 30, lon: -40 }, round(50), 'mph'],
+  ])('a phone from %s in %s', async (region, _, place, sign, units) => {
+    const { passSign, drive, clock, watch } = await setUp({}, region);
+    await drive(5, 0, place);
+    // The country outlasts the signal, as in a tunnel.
+    await clock.advance(60);
     await passSign(sign);
-    expect((await stored()).events).toMatchObject([
-      { limitKmh, confidence: 0.9, exceeded: false, tSec: 0.25 },
-    ]);
+    expect(watch.limit.get()).toMatchObject({ value: 50, units });
+  });
+
+  test('fewer frames are read while the car stands, but not while its speed is unknown', async () => {
+    const { drive, clock, reader } = await setUp();
+    const here = { lat: 47, lon: 9 };
+    const moving = reader.intervalSec.get();
+    await drive(5, 0, here);
+    expect(reader.intervalSec.get()).toBeGreaterThan(4 * moving);
+    expect(reader.intervalSec.get()).toBeLessThan(0.95);
+    await drive(1, 5, here);
+    expect(reader.intervalSec.get()).toBe(moving);
+    await drive(3, 0, here);
+    await clock.advance(10);
+    expect(reader.intervalSec.get()).toBe(moving);
   });
 
   test('a limit lasts 10 minutes from its last sighting, or until the next sign', async () => {
@@ -169,7 +204,8 @@ describe('speeding', () => {
   ])(
     '%j with a tolerance of %d at %d km/h gives %d alerts',
     async (sign, toleranceKmh, kmh, count) => {
-      const { passSign, drive, alarms } = await setUp({ toleranceKmh });
+      const region = sign.shape === 'round' ? 'DE' : 'US';
+      const { passSign, drive, alarms } = await setUp({ toleranceKmh }, region);
       await passSign(sign);
       await drive(10, kmh);
       expect(alarms).toHaveLength(count);
@@ -186,6 +222,16 @@ describe('speeding', () => {
     await drive(1, 60);
     expect([alarms, watch.alert.get().value]).toEqual([['speeding'], 50]);
     await drive(4, 60);
+    expect(watch.alert.get()).toBeNull();
+  });
+
+  test('the alert ends as soon as the driver has slowed', async () => {
+    const { passSign, drive, watch } = await setUp();
+    await passSign(round(50));
+    await drive(4, 60);
+    await drive(1, 56);
+    expect(watch.alert.get().value).toBe(50);
+    await drive(1, 54);
     expect(watch.alert.get()).toBeNull();
   });
 

@@ -6,17 +6,21 @@ import { type Cancel, createObservable, type Observable, watch } from '@/utils/o
 import { KMH_PER_MPS } from '@/utils/units';
 
 import { createLimitTracker, type SpeedLimit } from './limit-tracker';
+import { followPostedUnits } from './posted-units';
 import { createSpeedingRule } from './speeding-rule';
 
 /** Just under 6 and 12 frames at 30 fps. The slower pace still sees a sign thrice in a second. */
 const READ_INTERVAL_SEC = 0.19;
 const HOT_READ_INTERVAL_SEC = 0.39;
+/** A standing car passes no sign, but two frames must still fall within a second. */
+const STANDING_READ_INTERVAL_SEC = 0.89;
+const STANDING_BELOW_MPS = 0.5;
 const OVERLAY_SEC = 4;
 const NOTICE_ID = 'sign-reading-failed';
 
 export type SpeedWatch = {
   limit: Observable<SpeedLimit | null>;
-  /** The limit that is being exceeded, for the few seconds of an alert. */
+  /** The limit that is being exceeded, for a few seconds from an alert or until the car slows. */
   alert: Observable<SpeedLimit | null>;
   clearLimit(): void;
 };
@@ -31,7 +35,7 @@ export function createSpeedWatch(
   recording: Pick<Recording, 'noteSpeedLimit'>,
   startReading: (options: FrameReaderOptions) => void,
 ): SpeedWatch {
-  const tracker = createLimitTracker(clock, region);
+  const tracker = createLimitTracker(clock, followPostedUnits(telemetry, region));
   const judge = createSpeedingRule();
   const alert = createObservable<SpeedLimit | null>(null);
   const intervalSec = createObservable(READ_INTERVAL_SEC);
@@ -54,6 +58,7 @@ export function createSpeedWatch(
     const allowedKmh = limit && speedAlert ? limit.limitKmh + toleranceKmh : Infinity;
     const verdict = judge(atSec, speedMps * KMH_PER_MPS, allowedKmh);
     if (limit && verdict.newEpisode) note(limit, atSec, true);
+    if (verdict.withinLimit) endAlert();
     if (!verdict.alert) return;
     alert.set(limit);
     cancelOverlay = clock.after(OVERLAY_SEC, endAlert);
@@ -62,10 +67,14 @@ export function createSpeedWatch(
 
   system.foreground.subscribe((inFront) => inFront && tracker.wake());
 
-  watch(system.heat, (heat) => {
-    const hot = heat === 'serious' || heat === 'critical';
-    intervalSec.set(hot ? HOT_READ_INTERVAL_SEC : READ_INTERVAL_SEC);
-  });
+  function setPace() {
+    const standing = (telemetry.position.get()?.speedMps ?? Infinity) < STANDING_BELOW_MPS;
+    const hot = ['serious', 'critical'].includes(system.heat.get());
+    const movingSec = hot ? HOT_READ_INTERVAL_SEC : READ_INTERVAL_SEC;
+    intervalSec.set(standing ? STANDING_READ_INTERVAL_SEC : movingSec);
+  }
+  watch(system.heat, setPace);
+  telemetry.position.subscribe(setPace);
 
   startReading({
     clock,

@@ -10,6 +10,7 @@ export type Verdict = {
   /** A stretch of speeding has just lasted long enough to count. */
   newEpisode: boolean;
   alert: boolean;
+  withinLimit: boolean;
 };
 
 /** Judges each known speed. `allowedKmh` includes the tolerance, and is infinite without a limit. */
@@ -24,7 +25,8 @@ export function createSpeedingRule(): (
   let alertSec = -Infinity;
 
   return (atSec, speedKmh, allowedKmh) => {
-    if (speedKmh <= allowedKmh + ROUNDING_KMH) {
+    const withinLimit = speedKmh <= allowedKmh + ROUNDING_KMH;
+    if (withinLimit) {
       overSinceSec = null;
       inEpisode = false;
     } else if (overSinceSec === null || atSec - lastSec > MAX_HOLE_SEC) overSinceSec = atSec;
@@ -35,6 +37,6 @@ export function createSpeedingRule(): (
     const alert = speeding && atSec - alertSec >= REPEAT_SEC - ROUNDING_SEC;
     inEpisode ||= speeding;
     if (alert) alertSec = atSec;
-    return { newEpisode, alert };
+    return { newEpisode, alert, withinLimit };
   };
 }
