@@ -28,14 +28,23 @@ const paths = {
   '^#test/(.*)$': '<rootDir>/test/$1',
 };
 
+const compiledFor = (caller) => {
+  const transform = ['<rootDir>/test/transform.js', { caller: { name: 'metro', ...caller } }];
+  return { '\\.[jt]sx?$': transform, '\\.mjs$': transform };
+};
+
 const phone = (platform, testMatch) => ({
   ...shared,
+  id: `dashcam-${platform}`,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/phone-setup.ts'],
-  transform: { '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transform: {
+    ...compiledFor({ bundler: 'jest', platform }),
+    '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
   moduleNameMapper: {
     ...fakes,
     ...paths,
@@ -50,15 +59,11 @@ module.exports = {
   projects: [
     {
       ...shared,
+      id: 'dashcam-rules',
       displayName: 'rules',
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
       // Compiled for Node rather than Hermes, which keeps native async functions and runs far faster.
-      transform: {
-        '\\.[jt]sx?$': [
-          'babel-jest',
-          { caller: { name: 'metro', platform: 'web', isServer: true } },
-        ],
-      },
+      transform: compiledFor({ platform: 'web', isServer: true }),
       moduleNameMapper: paths,
     },
     phone('ios', ['**/*.test.tsx', '**/*.phone.test.ts']),
