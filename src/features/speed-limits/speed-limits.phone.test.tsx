@@ -16,7 +16,7 @@ import { SIGN_TENSORS } from '@/device/signs/sign-tensors';
 
 const FIFTY = { value: 50, shape: 'round', confidence: 0.9 };
 const WARNING = 'Slow down. The limit is 50 km/h.';
-const SETTINGS = { speedAlert: true, toleranceKmh: 5, recycleAnswered: true };
+const SETTINGS = { units: 'kmh', speedAlert: true, toleranceKmh: 5, recycleAnswered: true };
 
 /** Runs the camera at 30 fps with these signs in view. */
 async function film(sec, ...signs) {
@@ -84,6 +84,7 @@ test('on a dimmed screen the alert, the next turn and Protect work together', as
 });
 
 test('a sign in the other unit names it, and a tap clears it', async () => {
+  fakePhone.region = 'US';
   await startRecording();
   await film(0.4, { value: 30, shape: 'rectangular', confidence: 0.8 });
   expect(screen.getByText('mph', { includeHiddenElements: true })).toBeOnTheScreen();
