@@ -1,14 +1,18 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
 import journal from './meta/_journal.json';
 import m0000 from './0000_first_release.sql';
 import m0001 from './0001_trip_timeline.sql';
 import m0002 from './0002_place_first_release_clips.sql';
+import m0003 from './0003_find_clips_fast.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
 m0001,
-m0002
+m0002,
+m0003
     }
   }
   

@@ -1,7 +1,9 @@
 import type { SFSymbol } from 'expo-symbols';
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
@@ -95,6 +97,8 @@ export const ICON_SET = {
   export: ['square.and.arrow.up', Share],
   save: ['square.and.arrow.down', Download],
   delete: ['trash.fill', Trash2],
+  calendar: ['calendar', CalendarSearch],
+  check: ['checkmark', Check],
   film: ['film', Film],
   speeding: ['speedometer', Gauge],
   recovered: ['lifepreserver', LifeBuoy],

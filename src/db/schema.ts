@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { RESOLUTIONS } from '../constants/video';
@@ -66,6 +67,16 @@ export const clips = sqliteTable(
     index('clips_by_seq').on(table.seq),
     index('clips_by_trip').on(table.tripId, table.seq),
     index('clips_by_state').on(table.state),
+    index('clips_by_place').on(table.startLat, table.startLon),
+    index('clips_protected')
+      .on(table.seq)
+      .where(sql`protected = 1`),
+    index('clips_by_recovered_as')
+      .on(table.recoveredAs)
+      .where(sql`recoveredAs is not null`),
+    index('clips_by_gps_start')
+      .on(sql`unixepoch(startedAt) + clockErrorSec`)
+      .where(sql`clockErrorSec <> 0`),
   ],
 );
 
@@ -84,6 +95,9 @@ export const trackPoints = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.clipId, table.tSec] })],
 );
+
+/** Clips whose tracks were stored without `impossible` marks, until they have been judged. */
+export const unjudgedTracks = sqliteTable('unjudged_tracks', { clipId: clipId().primaryKey() });
 
 export const gSamples = sqliteTable(
   'g_samples',
@@ -106,7 +120,12 @@ export const gEvents = sqliteTable(
     /** A size: never negative. */
     peakG: real().notNull(),
   },
-  (table) => [index('g_events_by_clip').on(table.clipId)],
+  (table) => [
+    index('g_events_by_clip').on(table.clipId),
+    index('g_events_impacts')
+      .on(table.clipId)
+      .where(sql`kind = 'impact'`),
+  ],
 );
 
 /** Each press of Protect. */
