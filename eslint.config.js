@@ -2,6 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier');
 const globals = require('globals');
+const { readdirSync } = require('node:fs');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
@@ -16,10 +17,37 @@ const LAYERS = [
   ['utils', 'constants'],
 ];
 
-const upwardImports = LAYERS.slice(1).map((layer, index) => ({
-  target: layer.map((folder) => `src/${folder}`),
-  from: LAYERS.slice(0, index + 1).flatMap((row) => row.map((folder) => `src/${folder}`)),
-}));
+// The same among the features, so that they form no circle.
+const FEATURES = [
+  'dashboard',
+  'settings',
+  'camera-check',
+  'history',
+  'playback',
+  'export',
+  'destinations',
+  'map',
+  'guidance',
+  'regions',
+  'routing',
+  'speed-limits',
+  'recording',
+  'storage',
+  'timeline',
+  'telemetry',
+  'preferences',
+];
+
+const unplaced = readdirSync(`${__dirname}/src/features`, { withFileTypes: true }).find(
+  (entry) => entry.isDirectory() && !FEATURES.includes(entry.name),
+);
+if (unplaced) throw new Error(`Give src/features/${unplaced.name} its place in FEATURES`);
+
+const upwardImports = (rows) =>
+  rows.slice(1).map((row, index) => ({
+    target: row.map((folder) => `src/${folder}`),
+    from: rows.slice(0, index + 1).flatMap((above) => above.map((folder) => `src/${folder}`)),
+  }));
 
 const apart = (one, other) => [
   { target: one, from: other },
@@ -69,7 +97,13 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...upwardImports, ...apart('src/features/recording', 'src/features/guidance')] },
+        {
+          zones: [
+            ...upwardImports(LAYERS),
+            ...upwardImports(FEATURES.map((name) => [`features/${name}`])),
+            ...apart('src/features/recording', 'src/features/guidance'),
+          ],
+        },
       ],
       'no-restricted-properties': [
         'error',
