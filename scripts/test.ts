@@ -1,73 +1,61 @@
-import { spawnSync } from 'node:child_process';
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
-
 import { runCommand } from './lib/command';
-import { cachePath, ROOT } from './lib/paths';
-import {
-  jestTally,
-  NOTHING,
-  playwrightTally,
-  sumOf,
-  type Tally,
-  tallyText,
-  withExit,
-} from './test/tally';
+import { type Programs, programsFor } from './test/programs';
+import { jestTally, NOTHING, playwrightTally, sumOf, type Tally, tallyText } from './test/tally';
 import { provideChromium, provideFfmpeg, provideRuff, RUFF_COMMAND } from './test/tools';
 
-const REPORT = cachePath('test-report.json');
+type Step = {
+  needs: (() => void)[];
+  /** It records in real time, so the other steps give way to it. */
+  realTime?: true;
+  run(programs: Programs): Promise<Tally>;
+};
 
-function succeeds(command: string, args: string[]): boolean {
-  const env = { ...process.env, EXPO_NO_TELEMETRY: '1', PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT };
-  const { status, error } = spawnSync(command, args, { cwd: ROOT, stdio: 'inherit', env });
-  if (error) throw new Error(`${command} did not run: ${error.message}`);
-  return status === 0;
-}
-
-/** A check is no test: it adds to the count only by failing. */
-const check = (command: string, ...args: string[]): Tally =>
-  withExit(NOTHING, succeeds(command, args));
-
-function runTests(tallyOf: (report: unknown) => Tally, command: string, args: string[]): Tally {
-  mkdirSync(cachePath(), { recursive: true });
-  rmSync(REPORT, { force: true });
-  const succeeded = succeeds(command, args);
-  if (!existsSync(REPORT)) return withExit(NOTHING, false);
-  return withExit(tallyOf(JSON.parse(readFileSync(REPORT, 'utf8'))), succeeded);
-}
-
-const runJest = (...args: string[]): Tally =>
-  runTests(jestTally, 'jest', ['--ci', '--json', '--outputFile', REPORT, ...args]);
+const runJest = ({ test, reportPath }: Programs, ...args: string[]): Promise<Tally> =>
+  test(jestTally, 'jest', '--ci', '--json', '--outputFile', reportPath, ...args);
 
 /** Only the model's training recipe is Python, so a developer without ruff is not held up. */
-function lintPython(): Tally {
+async function lintPython({ check }: Programs): Promise<Tally> {
   const ruff = provideRuff();
   if (ruff)
     return sumOf([
-      check(ruff, 'check', 'sign-model'),
-      check(ruff, 'format', '--check', 'sign-model'),
+      await check(ruff, 'check', 'sign-model'),
+      await check(ruff, 'format', '--check', 'sign-model'),
     ]);
   console.error(`sign-model/ was not linted, as ruff is missing. Install it with: ${RUFF_COMMAND}`);
   return { ...NOTHING, [process.env.CI ? 'failed' : 'skipped']: 1 };
 }
 
-const STEPS: Record<string, { needs: (() => void)[]; run(): Tally }> = {
+const STEPS: Record<string, Step> = {
   lint: {
-    needs: [],
-    run: () =>
+    needs: [provideRuff],
+    run: async (programs) =>
       sumOf([
-        check('eslint', '.', '--max-warnings', '0'),
-        check('prettier', '--check', '.'),
-        lintPython(),
+        await programs.check('eslint', '.', '--max-warnings', '0'),
+        await programs.check('prettier', '--check', '.'),
+        await lintPython(programs),
       ]),
   },
-  types: { needs: [], run: () => check('tsc', '--noEmit') },
-  jest: { needs: [provideFfmpeg], run: () => runJest() },
+  types: { needs: [], run: ({ check }) => check('tsc', '--noEmit') },
+  jest: { needs: [provideFfmpeg], run: (programs) => runJest(programs) },
   browser: {
     needs: [provideFfmpeg, provideChromium],
-    run: () => runTests(playwrightTally, 'playwright', ['test', '--reporter=list,json']),
+    realTime: true,
+    run: ({ test }) => test(playwrightTally, 'playwright', 'test', '--reporter=list,json'),
   },
-  phone: { needs: [], run: () => runJest('--config', 'test/phone-build/jest.config.js') },
+  phone: {
+    needs: [],
+    run: (programs) => runJest(programs, '--config', 'test/phone-build/jest.config.js'),
+  },
 };
+
+async function runStep(name: string): Promise<{ tally: Tally; verdict: string }> {
+  const programs = programsFor(name, !STEPS[name].realTime);
+  const startMs = performance.now();
+  const tally = await STEPS[name].run(programs);
+  const sec = Math.round((performance.now() - startMs) / 1000);
+  console.log(`\n== ${name}\n${programs.output()}`);
+  return { tally, verdict: `${name.padEnd(8)} ${tally.failed > 0 ? 'FAILED' : 'ok'} in ${sec} s` };
+}
 
 runCommand('test', async (args) => {
   const all = Object.keys(STEPS);
@@ -78,16 +66,10 @@ runCommand('test', async (args) => {
 
   for (const provide of new Set(chosen.flatMap((name) => STEPS[name].needs))) provide();
 
-  const results = chosen.map((name) => {
-    console.log(`\n== ${name}`);
-    const startMs = performance.now();
-    return { name, tally: STEPS[name].run(), sec: (performance.now() - startMs) / 1000 };
-  });
+  console.log(`Running ${chosen.join(', ')}. Each step prints when it ends.`);
+  const results = await Promise.all(chosen.map(runStep));
 
-  console.log();
-  for (const { name, tally, sec } of results) {
-    console.log(`${name.padEnd(8)} ${tally.failed > 0 ? 'FAILED' : 'ok'} in ${Math.round(sec)} s`);
-  }
+  for (const { verdict } of results) console.log(verdict);
   const total = sumOf(results.map(({ tally }) => tally));
   console.log(tallyText(total));
   if (total.failed > 0) process.exitCode = 1;
