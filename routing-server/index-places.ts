@@ -1,30 +1,27 @@
 import Database from 'better-sqlite3';
 
-import type { PlaceProperties } from '@/features/routing/photon.types';
-import { haversineM, type LatLon } from '@/utils/geo';
+import { PLACE_INDEX_SCHEMA } from '@/features/routing/place-index';
+import type { LatLon } from '@/utils/geo';
 
+import { indexWords } from './index-words';
 import type { Box, OsmObject } from './osm.types';
-import { isCarRoad, namesOf, placeOf } from './place-kinds';
-import { spellingsOf } from '../src/features/routing/words';
+import { isCarRoad, namesOf, placeOf, rankOf, stateNamesOf } from './place-kinds';
+import { tidyPlaces } from './tidy-places';
 
 /** `roads` is an even sample, a point a road. */
 export type MapSurvey = { places: number; roads: LatLon[]; box: Box };
 
-const TOWN_REACH_DEG = 0.15;
 const ROAD_SAMPLE_SIZE = 2000;
-const PAGE_ROWS = 10_000;
 
 // Temporary tables spill to disk, so a country's nodes need not fit in memory.
 const SCHEMA = `
   PRAGMA journal_mode = OFF;
-  CREATE TABLE places (id INTEGER PRIMARY KEY, lat REAL, lon REAL, names TEXT, properties TEXT);
-  CREATE VIRTUAL TABLE words USING fts5(names, address, content='', prefix='2 3');
+  ${PLACE_INDEX_SCHEMA}
+  CREATE TEMP TABLE found (id INTEGER PRIMARY KEY, lat REAL, lon REAL, rank REAL, names TEXT, properties TEXT);
+  CREATE TEMP TABLE states (name TEXT PRIMARY KEY);
   CREATE TEMP TABLE node (id INTEGER PRIMARY KEY, lat REAL, lon REAL);
   CREATE TEMP TABLE way (id INTEGER PRIMARY KEY, lat REAL, lon REAL);
-  CREATE VIRTUAL TABLE temp.towns USING rtree(id, south, north, west, east, +name);
 `;
-
-type Row = LatLon & { id: number; names: string; properties: string };
 
 /** Writes the map's towns, streets, addresses and named places to a new search index. */
 export async function indexPlaces(
@@ -35,8 +32,9 @@ export async function indexPlaces(
   try {
     db.exec(`${SCHEMA} BEGIN`);
     const survey = await collect(db, blocks);
+    tidyPlaces(db);
     indexWords(db);
-    db.exec('COMMIT');
+    db.exec('COMMIT; VACUUM');
     return survey;
   } finally {
     db.close();
@@ -51,8 +49,8 @@ async function collect(
   const addWay = db.prepare('INSERT OR REPLACE INTO way VALUES (?, ?, ?)');
   const node = db.prepare<[number], LatLon>('SELECT lat, lon FROM node WHERE id = ?');
   const way = db.prepare<[number], LatLon>('SELECT lat, lon FROM way WHERE id = ?');
-  const addPlace = db.prepare('INSERT INTO places VALUES (NULL, ?, ?, ?, ?)');
-  const addTown = db.prepare('INSERT INTO towns VALUES (NULL, @lat, @lat, @lon, @lon, @name)');
+  const addPlace = db.prepare('INSERT INTO found VALUES (NULL, ?, ?, ?, ?, ?)');
+  const addState = db.prepare('INSERT OR IGNORE INTO states VALUES (?)');
 
   /** The middle of a line; halfway across an outline. */
   function positionOf(object: OsmObject): LatLon | undefined {
@@ -76,6 +74,8 @@ async function collect(
   let places = 0;
   for await (const block of blocks) {
     for (const object of block) {
+      // An extract names its state even where it cuts the border.
+      if (object.tags) for (const name of stateNamesOf(object.tags)) addState.run(name);
       const at = positionOf(object);
       if (!at) continue;
       if (object.type === 'node') addNode.run(object.id, at.lat, at.lon);
@@ -97,40 +97,10 @@ async function collect(
       const place = placeOf(object.tags);
       if (!place) continue;
       const properties = { ...place, osm_type: object.type[0].toUpperCase(), osm_id: object.id };
-      const names = spellingsOf(namesOf(place.name ? object.tags : {})).join(' ');
-      addPlace.run(at.lat, at.lon, names, JSON.stringify(properties));
-      if (place.type === 'city') addTown.run({ lat: at.lat, lon: at.lon, name: place.name });
+      const names = JSON.stringify(place.name ? namesOf(object.tags) : []);
+      addPlace.run(at.lat, at.lon, rankOf(place), names, JSON.stringify(properties));
       places++;
     }
   }
   return { places, roads, box };
-}
-
-/** Gives the nearest town to each place that names none, and makes it searchable. */
-function indexWords(db: Database.Database): void {
-  const page = db.prepare<[number], Row>(
-    `SELECT * FROM places WHERE id > ? ORDER BY id LIMIT ${PAGE_ROWS}`,
-  );
-  const townsNear = db.prepare<LatLon, LatLon & { name: string }>(
-    `SELECT south AS lat, west AS lon, name FROM towns
-     WHERE south BETWEEN @lat - ${TOWN_REACH_DEG} AND @lat + ${TOWN_REACH_DEG}
-       AND west BETWEEN @lon - ${TOWN_REACH_DEG} AND @lon + ${TOWN_REACH_DEG}`,
-  );
-  const update = db.prepare('UPDATE places SET properties = ? WHERE id = ?');
-  const addWords = db.prepare('INSERT INTO words (rowid, names, address) VALUES (?, ?, ?)');
-
-  for (let rows = page.all(0); rows.length > 0; rows = page.all(rows[rows.length - 1].id)) {
-    for (const { id, lat, lon, names, properties } of rows) {
-      const place: PlaceProperties = JSON.parse(properties);
-      if (!place.city && place.type !== 'city') {
-        place.city = townsNear
-          .all({ lat, lon })
-          .map((town) => ({ name: town.name, awayM: haversineM(town, { lat, lon }) }))
-          .sort((a, b) => a.awayM - b.awayM)[0]?.name;
-        update.run(JSON.stringify(place), id);
-      }
-      const address = [place.street, place.housenumber, place.postcode, place.city].join(' ');
-      addWords.run(id, names, spellingsOf(address).join(' '));
-    }
-  }
 }

@@ -3,6 +3,7 @@ import { z } from 'zod/mini';
 import { haversineM } from '@/utils/geo';
 
 import { checkedAnswer } from './checked-answer';
+import { kindOfTag } from './place-kinds';
 import type { Place } from './routing.types';
 
 /** Photon lists a street once for each piece of it. */
@@ -22,12 +23,21 @@ const featureSchema = z.object({
     state: words,
     country: words,
     countrycode: words,
+    osm_key: words,
+    osm_value: words,
+    type: words,
+    match: z.catch(z.optional(z.enum(['partial', 'kind'])), undefined),
   }),
 });
 
 const answerSchema = z.object({ features: z.array(featureSchema) });
 
 const NUMBER_FIRST_COUNTRIES = ['US', 'CA', 'GB', 'IE', 'FR', 'MC', 'LU', 'AU', 'NZ', 'ZA', 'IN'];
+
+const FORMS = new Map<string, Place['kind']>([
+  ['city', 'town'],
+  ['street', 'street'],
+]);
 
 const joined = (separator: string, ...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(separator);
@@ -42,7 +52,10 @@ function placeOf({ geometry, properties }: z.infer<typeof featureSchema>): Place
   const [title = 'Unnamed place', ...rest] = new Set(
     [name, door, town, country].flatMap((part) => part || []),
   );
-  return { name: title, address: rest.join(', '), lat, lon };
+  const kind =
+    kindOfTag(properties.osm_key ?? '', properties.osm_value ?? '') ??
+    FORMS.get(properties.type ?? '');
+  return { name: title, address: rest.join(', '), lat, lon, kind, match: properties.match };
 }
 
 /** Reads Photon's GeoJSON, in its order and without its near-duplicates. */

@@ -1,121 +1,196 @@
 import type { SqlDriver } from '@/db/database';
-import { haversineM, type LatLon, RAD_PER_DEG } from '@/utils/geo';
+import { haversineM, type LatLon } from '@/utils/geo';
 
-import type { PlaceAnswer, PlaceProperties as Place } from './photon.types';
-import { spellingsOf, wordsOf } from './words';
+import type { PlaceAnswer, PlaceFeature } from './photon.types';
+import { type IndexedPlace, kindTerm, openPlaceIndex, type Table } from './place-index';
+import { type ScoredPlace, scorePlace, TIERS } from './place-score';
+import { areasOf, readTyped } from './typed-text';
+import { readWords, type SearchWord } from './word-readings';
+import { isNumber, isUnspaced, letterPairs } from './words';
 
 export type PlaceSearch = (
   text: string,
   options: { limit: number; near?: LatLon },
 ) => Promise<PlaceAnswer>;
 
-type Candidate = LatLon & { names: string[]; place: Place };
-
-const CANDIDATES = 300;
+const CANDIDATES = 50;
 const SAME_PLACE_M = 300;
-const TYPE_BONUS: Record<Place['type'], number> = { city: 1, street: 0.4, locality: 0.2, house: 0 };
-const SAME_START_BONUS = 0.5;
-/** Each tenfold distance costs this much of a score in which a full match of the name is 4. */
-const DISTANCE_COST = 0.8;
+const SAME_STREET_M = 5000;
+/** A place that is said to be in a town may lie this far from its middle. */
+const TOWN_REACH_M = 15_000;
+const LONGEST_TOWN_WORDS = 4;
+/** With a word left out, the rest must be this much of a name. */
+const PARTIAL_COVERAGE = 0.6;
 
-const POSTCODE_DIGITS = 4;
-/** The "FL-" of "FL-9490". */
-const POSTCODE_PREFIX = /(?<=\s)[a-z]{1,3}-(?=\d{4,5}\b)/gi;
+const anyOf = (queries: string[]): string => `(${queries.join(' OR ')})`;
 
-const isNumber = (word: string): boolean => /^\p{N}/u.test(word);
-const fits = (typed: string, word: string): boolean =>
-  isNumber(typed) ? word === typed : word.startsWith(typed);
-
-function score(typed: string[], { names, place, ...at }: Candidate, near?: LatLon): number {
-  const title = place.name ?? `${place.street} ${place.housenumber}`;
-  const spellings = place.name ? names : spellingsOf(title);
-  const inTitle = typed.filter((word) => spellings.some((other) => fits(word, other)));
-  const typedShare = inTitle.length / typed.length;
-  const titleShare = Math.min(1, inTitle.join('').length / (wordsOf(title).join('').length || 1));
-  const tenfolds = near ? Math.log10(1 + haversineM(near, at) / 1000) : 0;
-  const sameStart = fits(typed[0], spellings[0] ?? '') ? SAME_START_BONUS : 0;
-  return (
-    2 * typedShare + 2 * titleShare + sameStart + TYPE_BONUS[place.type] - DISTANCE_COST * tenfolds
-  );
+/** FTS5's query for one word. Words hold only letters and digits, so none is read as an operator. */
+function queryFor({ readings, heldBy, kind }: SearchWord): string {
+  const forms = readings.map(({ letters, as }) => {
+    if (!isUnspaced(letters) || letters.length === 1)
+      return `"${letters}"${as === 'whole' ? '' : '*'}`;
+    const pairs = letterPairs(letters).slice(0, -1);
+    return `(${pairs.map((pair) => `"${pair}"`).join(' AND ')})`;
+  });
+  return anyOf([
+    ...forms,
+    ...[...heldBy, ...(kind ? [kindTerm(kind)] : [])].map((term) => `"${term}"`),
+  ]);
 }
 
 /** A street is many ways, and a shop is often both a point and a building. */
-function isSame(a: Candidate, b: Candidate): boolean {
-  const [one, other] = [a.place, b.place];
-  if (one.type !== other.type || one.name !== other.name) return false;
-  if (one.type === 'street') return one.city === other.city;
-  const sameAddress = one.street === other.street && one.housenumber === other.housenumber;
-  return (one.name !== undefined || sameAddress) && haversineM(a, b) < SAME_PLACE_M;
+function isSame(a: IndexedPlace, b: IndexedPlace): boolean {
+  const [one, other] = [a.properties, b.properties];
+  if (one.name !== other.name || (one.type === 'city') !== (other.type === 'city')) return false;
+  if (one.type === 'street' && other.type === 'street')
+    return one.city === other.city && haversineM(a, b) < SAME_STREET_M;
+  return (one.name !== undefined || a.doors === b.doors) && haversineM(a, b) < SAME_PLACE_M;
 }
 
-/** The words to try, in order: a pasted address holds more than the index does. */
-function* readingsOf(text: string, countries: string[]): Generator<string[]> {
-  const parts = text.split(/[,;\n]/).filter((part) => wordsOf(part).length > 0);
-  const isCountry = (words: string[]): boolean => countries.includes(words.join(' '));
-  // "Vaduz, Liechtenstein" is the town, not what in it is named after the country.
-  if (parts.length > 1 && isCountry(wordsOf(parts.at(-1)!))) parts.pop();
-  let words = wordsOf(parts.join(' ').replace(POSTCODE_PREFIX, ''));
-  yield words;
-
-  const countryAt = words.findIndex((_, index) => index > 0 && isCountry(words.slice(index)));
-  if (countryAt > 0) yield (words = words.slice(0, countryAt));
-  // Maps often lack a house's postcode.
-  const numbers = words.filter(isNumber);
-  if (numbers.length < 2) return;
-  const longest = numbers.reduce((one, other) => (other.length >= one.length ? other : one));
-  if (longest.length >= POSTCODE_DIGITS) yield words.filter((word) => word !== longest);
+function byRank(a: ScoredPlace, b: ScoredPlace): number {
+  const byDistance = a.tier === 'kind' ? a.awayM - b.awayM : 0;
+  return TIERS.indexOf(a.tier) - TIERS.indexOf(b.tier) || byDistance || b.score - a.score;
 }
 
-export function createPlaceSearch(index: SqlDriver, countryNames: string[]): PlaceSearch {
-  const countries = countryNames.map((name) => wordsOf(name).join(' '));
-  const matches = `SELECT lat, lon, places.names, properties
-    FROM words JOIN places ON places.id = words.rowid WHERE words MATCH ?`;
-  const best = `${matches} ORDER BY bm25(words, 5, 1) LIMIT ${CANDIDATES}`;
-  const nearest = `${matches} ORDER BY abs(lat - ?) + abs(lon - ?) * ? LIMIT ${CANDIDATES}`;
+function featureOf({ lat, lon, properties, tier }: ScoredPlace, partial: boolean): PlaceFeature {
+  const match = partial ? 'partial' : tier === 'kind' ? 'kind' : undefined;
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+    properties: { ...properties, match },
+  };
+}
 
-  async function ranked(typed: string[], near?: LatLon): Promise<Candidate[]> {
-    if (typed.length === 0) return [];
-    // Words hold only letters and digits, so no typed text is ever read as an operator.
-    const match = typed.map((word) => `"${word}"${isNumber(word) ? '' : '*'}`).join(' ');
-    const rows = [
-      ...(await index.query(best, [match])),
-      ...(near
-        ? await index.query(nearest, [match, near.lat, near.lon, Math.cos(near.lat * RAD_PER_DEG)])
-        : []),
-    ] as [number, number, string, string][];
-    return rows
-      .map(([lat, lon, names, properties]) => {
-        const candidate = { lat, lon, names: names.split(' '), place: JSON.parse(properties) };
-        return { ...candidate, score: score(typed, candidate, near) };
-      })
-      .sort((a, b) => b.score - a.score);
+/** Searches an index that `indexPlaces` wrote. An address may end in any of `countryNames`. */
+export function createPlaceSearch(
+  sql: Pick<SqlDriver, 'query'>,
+  countryNames: string[],
+): PlaceSearch {
+  const index = openPlaceIndex(sql);
+  let map: { letters: string; areas: ReturnType<typeof areasOf> } | undefined;
+
+  async function candidatesIn(
+    table: Table,
+    words: SearchWord[],
+    limit: number,
+    near?: LatLon,
+  ): Promise<IndexedPlace[]> {
+    const needed = words.filter((word) => !word.optional);
+    const all = needed.map(queryFor).join(' AND ');
+    const first = await index.foremost(table, all, CANDIDATES);
+    if (first.length < CANDIDATES) return first;
+
+    // There are more, so those that may win are asked for: by their own name, or by their kind.
+    const inName = `${all} AND name: ${anyOf(needed.map(queryFor))}`;
+    const asTyped = `name: (${needed.map(({ text }) => `"${text}"`).join(' AND ')})`;
+    const kind = needed.find((word) => word.kind)?.kind;
+    const queries = [inName, asTyped, ...(kind ? [`${all} AND "${kindTerm(kind)}"`] : [])];
+    const more = await Promise.all(
+      queries.flatMap((query) => [
+        index.foremost(table, query, CANDIDATES / 2),
+        near ? index.nearest(table, query, limit, near) : [],
+      ]),
+    );
+    return [...first, ...more.flat()];
+  }
+
+  /** The places that have every needed word. */
+  async function find(words: SearchWord[], limit: number, near?: LatLon): Promise<ScoredPlace[]> {
+    if (words.every((word) => word.optional)) return [];
+    const hasNumber = words.some((word) => !word.optional && isNumber(word.text));
+    const tables: Table[] = hasNumber ? ['named', 'houses'] : ['named'];
+    const found = await Promise.all(tables.map((table) => candidatesIn(table, words, limit, near)));
+    const distinct = new Map(found.flat().map((place) => [place.id, place]));
+    return [...distinct.values()].map((place) => scorePlace(place, words, near));
+  }
+
+  /** The last town that the words name after the first of them, and the words before it. */
+  async function townIn(
+    words: SearchWord[],
+    near?: LatLon,
+  ): Promise<{ town: LatLon; before: SearchWord[] } | null> {
+    for (let to = words.length; to > 1; to--) {
+      for (let from = Math.max(1, to - LONGEST_TOWN_WORDS); from < to; from++) {
+        const towns = await index.towns(
+          words
+            .slice(from, to)
+            .map((word) => word.text)
+            .join(''),
+        );
+        if (near) towns.sort((a, b) => haversineM(near, a) - haversineM(near, b));
+        if (towns.length > 0) return { town: towns[0], before: words.slice(0, from) };
+      }
+    }
+    return null;
+  }
+
+  /** What is found with a word left out: those that the map lacks, then each of the rest in turn. */
+  async function findPartly(
+    words: SearchWord[],
+    limit: number,
+    near?: LatLon,
+  ): Promise<ScoredPlace[]> {
+    const needed = words.filter((word) => !word.optional);
+    const unknown = needed.filter((word) => !word.known);
+    const choices = [
+      unknown,
+      // A house number that the map lacks still leads to its street.
+      needed.filter((word) => !word.known || isNumber(word.text)),
+      ...needed.filter((word) => word.known).map((word) => [...unknown, word]),
+    ];
+    const found: ScoredPlace[] = [];
+    for (const [at, left] of choices.entries()) {
+      const leftWords = left.filter((word) => !isNumber(word.text));
+      if (left.length === 0 || leftWords.length > needed.length / 2) continue;
+      const rest = words.map((word) => (left.includes(word) ? { ...word, optional: true } : word));
+      const places = await find(rest, limit, near);
+      found.push(
+        ...places.filter((place) => place.coverage >= PARTIAL_COVERAGE || place.tier === 'kind'),
+      );
+      if (found.length > 0 && at < 2) break;
+    }
+    return found;
+  }
+
+  async function search(
+    words: SearchWord[],
+    limit: number,
+    near?: LatLon,
+  ): Promise<{ places: ScoredPlace[]; partial: boolean }> {
+    const whole = await find(words, limit, near);
+    if (whole.length > 0) return { places: whole, partial: false };
+
+    // A map often puts a place in the next village to the one in its address.
+    const named = await townIn(words, near);
+    if (named) {
+      const inReach = (place: ScoredPlace): boolean => place.awayM <= TOWN_REACH_M;
+      const nearby = (await find(named.before, limit, named.town)).filter(inReach);
+      if (nearby.length > 0) return { places: nearby, partial: false };
+      const head = named.before.filter((word) => !word.inAddress);
+      const byHead = head.length < named.before.length ? await find(head, limit, named.town) : [];
+      const partly = byHead.length > 0 ? byHead : await findPartly(named.before, limit, named.town);
+      if (partly.some(inReach)) return { places: partly.filter(inReach), partial: true };
+    }
+    // An address in a town that the map lacks is not the one of the same name here.
+    const isElsewhere = words.some((word) => word.inAddress && !word.optional && !word.known);
+    return { places: isElsewhere ? [] : await findPartly(words, limit, near), partial: true };
   }
 
   return async (text, { limit, near }) => {
-    let typed: string[] = [];
-    let candidates: Candidate[] = [];
-    for (const words of readingsOf(text, countries)) {
-      typed = [...new Set(words)];
-      candidates = await ranked(typed, near);
-      if (candidates.length > 0) break;
-    }
-    if (candidates.length === 0 && typed.some(isNumber)) {
-      // A house number or postcode that the map lacks still leads to its street.
-      const words = typed.filter((word) => !isNumber(word) && word.length > 1);
-      candidates = (await ranked(words, near)).filter(({ place }) => place.name);
-    }
-    const distinct: Candidate[] = [];
-    for (const candidate of candidates) {
-      if (distinct.length === limit) break;
-      if (!distinct.some((kept) => isSame(kept, candidate))) distinct.push(candidate);
+    map ??= await index.facts().then(({ letters, states, countries }) => ({
+      letters,
+      areas: areasOf(countryNames, states, countries),
+    }));
+    const words = await readWords(index, map.letters, readTyped(text, map.areas));
+    const { places, partial } = await search(words, limit, near);
+    const listed: ScoredPlace[] = [];
+    for (const place of places.sort(byRank)) {
+      if (listed.length === limit) break;
+      if (!listed.some((kept) => isSame(kept, place))) listed.push(place);
     }
     return {
       type: 'FeatureCollection',
-      features: distinct.map(({ lat, lon, place }) => ({
-        type: 'Feature',
-        geometry: { type: 'Point', coordinates: [lon, lat] },
-        properties: place,
-      })),
+      features: listed.map((place) => featureOf(place, partial)),
     };
   };
 }

@@ -1,7 +1,13 @@
 import type { Instruction, recentDestinations, routes } from '@/db/schema';
 import type { LatLon } from '@/utils/geo';
 
-export type Place = Omit<typeof recentDestinations.$inferSelect, 'chosenAtMs'>;
+import type { PlaceMatch } from './photon.types';
+import type { PlaceKind } from './place-kinds';
+
+export type Place = Omit<typeof recentDestinations.$inferSelect, 'chosenAtMs'> & {
+  kind?: PlaceKind | 'town' | 'street';
+  match?: PlaceMatch;
+};
 
 export type RouteInstruction = Instruction & {
   /** How far the arrow bends, clockwise. On a roundabout: from the way in to the way out. */
