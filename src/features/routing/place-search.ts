@@ -4,7 +4,7 @@ import { haversineM, type LatLon } from '@/utils/geo';
 import type { PlaceAnswer, PlaceFeature } from './photon.types';
 import { type IndexedPlace, kindTerm, openPlaceIndex, type Table } from './place-index';
 import { type ScoredPlace, scorePlace, TIERS } from './place-score';
-import { areasOf, readTyped } from './typed-text';
+import { type Areas, areasOf, readTyped } from './typed-text';
 import { readWords, type SearchWord } from './word-readings';
 import { isNumber, isUnspaced, letterPairs } from './words';
 
@@ -67,7 +67,7 @@ export function createPlaceSearch(
   countryNames: string[],
 ): PlaceSearch {
   const index = openPlaceIndex(sql);
-  let map: { letters: string; areas: ReturnType<typeof areasOf> } | undefined;
+  let map: { letters: string; areas: Areas } | undefined;
 
   async function candidatesIn(
     table: Table,
@@ -177,10 +177,10 @@ export function createPlaceSearch(
   }
 
   return async (text, { limit, near }) => {
-    map ??= await index.facts().then(({ letters, states, countries }) => ({
-      letters,
-      areas: areasOf(countryNames, states, countries),
-    }));
+    if (!map) {
+      const { letters, states, countries } = await index.facts();
+      map = { letters, areas: areasOf(countryNames, states, countries) };
+    }
     const words = await readWords(index, map.letters, readTyped(text, map.areas));
     const { places, partial } = await search(words, limit, near);
     const listed: ScoredPlace[] = [];

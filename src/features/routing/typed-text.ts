@@ -24,7 +24,7 @@ const UNIT = /\b(?:apt|apartment|flat|suite|unit|floor)\b\.?\s*#?\d+[a-z]?\b/gi;
 /** Postcodes that have letters or two parts, which no map can be trusted to hold as typed. */
 const POSTCODE = new RegExp(
   [
-    String.raw`[a-z]{1,3}-\d{4,5}`,
+    String.raw`[a-z]{1,3}-\d{4,5}(?= \D)`,
     String.raw`\d{5}-\d{4}`,
     String.raw`[a-z]{1,2}\d[a-z\d]? \d[abd-hjlnp-uw-z]{2}`,
     String.raw`[a-z]\d[a-z] ?\d[a-z]\d`,
@@ -72,7 +72,7 @@ export function readTyped(text: string, areas: Areas): TypedWord[] {
     isNumber(word) &&
     word.length >= POSTCODE_DIGITS &&
     (at >= head.length || texts.slice(0, at).some(isNumber));
-  const lastWord = texts.findLastIndex((word, at) => !isPostcode(word, at));
+  const lastWord = texts.map(isPostcode).lastIndexOf(false);
   const areaAt = areasFrom(texts.slice(0, lastWord + 1), areas.here);
   const isOptional = (word: string, at: number): boolean =>
     at >= areaAt ||

@@ -74,10 +74,10 @@ async function readWord(
   const joins = [typed[at - 1], typed[at + 1]].flatMap((other, side) =>
     other && isPlain(other.text) ? (side ? text + other.text : other.text + text) : [],
   );
-  const slips = text.length >= SLIP_LETTERS ? slipsOf(text, mapLetters) : [];
+  const slips: string[] = text.length >= SLIP_LETTERS ? slipsOf(text, mapLetters) : [];
   const [starts, slipped, heldBy] = await Promise.all([
     index.known([text, ...joins], true),
-    word.optional ? [] : index.known(slips),
+    index.known(word.optional ? [] : slips),
     text.length >= PART_LETTERS && !word.optional ? index.holding(text) : [],
   ]);
   const joined = starts.filter((start) => start !== text);
