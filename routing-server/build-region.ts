@@ -4,27 +4,38 @@ import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promise
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
+import { engineConfig } from '@/features/regions/engine-config';
+import type { LatLon } from '@/utils/geo';
+
 import {
   borderMap,
   countriesAround,
   type Country,
+  countryOfRoads,
   setDrivingSide,
   type Territory,
   territoryOf,
 } from './country';
 import { indexPlaces } from './index-places';
 import { checkMapFile, readMap } from './read-map';
-import { configFor, type EngineConfig, type Valhalla } from './valhalla';
+import type { Valhalla } from './valhalla';
 import { encodeMap } from './write-map';
 
 /** Raise it when a build's files change their meaning. */
-const BUILD_FORMAT = 1;
+const BUILD_FORMAT = 3;
 const PLACES_FILE = 'places.sqlite';
+const GRAPH_FOLDER = 'tiles';
 const MANIFEST_FILE = 'region.json';
 
-type Manifest = { countries: Territory[]; places: number; defaults: EngineConfig };
+/** `roads` is an even sample. */
+type Manifest = { countries: Territory[]; places: number; roads: LatLon[] };
 
-export type Region = Manifest & { folder: string; placesFile: string; reused: boolean };
+export type Region = Manifest & {
+  folder: string;
+  graphFolder: string;
+  placesFile: string;
+  reused: boolean;
+};
 
 export type BuildOptions = {
   map: string;
@@ -32,8 +43,6 @@ export type BuildOptions = {
   cache: string;
   /** Overrules the map's borders. */
   country?: Country;
-  /** Called when the map's borders do not say where its roads are. */
-  askCountry(): Promise<Country>;
   progress(step: string, detail?: string): void;
 };
 
@@ -68,17 +77,24 @@ export async function buildRegion(valhalla: Valhalla, options: BuildOptions): Pr
 
 async function readRegion(folder: string, reused: boolean): Promise<Region> {
   const manifest: Manifest = JSON.parse(await readFile(join(folder, MANIFEST_FILE), 'utf8'));
-  return { ...manifest, folder, placesFile: join(folder, PLACES_FILE), reused };
+  return {
+    ...manifest,
+    folder,
+    graphFolder: join(folder, GRAPH_FOLDER),
+    placesFile: join(folder, PLACES_FILE),
+    reused,
+  };
 }
 
 async function build(
   valhalla: Valhalla,
   folder: string,
-  { map, country, askCountry, progress }: BuildOptions,
+  { map, country, progress }: BuildOptions,
 ): Promise<Manifest> {
-  const defaults = await valhalla.defaultConfig();
+  const bordersFile = join(folder, 'borders.sqlite');
+  const files = { tile_dir: join(folder, GRAPH_FOLDER), admin: bordersFile };
   const configFile = join(folder, 'build-config.json');
-  await writeFile(configFile, JSON.stringify(configFor(defaults, folder, true)));
+  await writeFile(configFile, JSON.stringify(engineConfig(files, { log: true })));
   const run = (step: string, tool: string, input: string): Promise<void> => {
     progress(step);
     return valhalla.runTool(tool, ['-c', configFile, input], (line) => {
@@ -93,10 +109,9 @@ async function build(
   );
   if (roads.length === 0) throw new Error(`${map} has no roads for cars.`);
 
-  const bordersFile = join(folder, 'borders.sqlite');
   if (!country) await run('Reading borders', 'build_admins', map);
   let countries = country ? [] : countriesAround(roads, bordersFile);
-  if (countries.length === 0) countries = [territoryOf(country ?? (await askCountry()), box)];
+  if (countries.length === 0) countries = [territoryOf(country ?? countryOfRoads(roads), box)];
   if (countries.length === 1) {
     const borderFile = join(folder, 'border.osm.pbf');
     await writeFile(borderFile, encodeMap(borderMap(countries[0])));
@@ -106,5 +121,5 @@ async function build(
   }
 
   await run('Building the road graph', 'build_tiles', map);
-  return { countries, places, defaults };
+  return { countries, places, roads };
 }

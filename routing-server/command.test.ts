@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { describeWithSharedData, sharedData } from '#test/shared-data';
 
 import { launchRouting } from './launch';
-import { launchCommand } from '../scripts/lib/launch-command';
 
 const folder = mkdtempSync(join(tmpdir(), 'routing-'));
 const cache = join(folder, 'cache');
@@ -86,12 +85,19 @@ describeWithSharedData('the routing command on real maps', () => {
     await expect(launch(maps.liechtenstein, '--port', port)).rejects.toThrow(`${port} is taken`);
   });
 
-  test('asks for the country of a map without a border', async () => {
-    await expect(launch(maps.monaco)).rejects.toThrow('Name the country with --country');
+  test('finds the country of a map without a border', async () => {
+    const server = await launch(maps.monaco);
+    const answer = await route(server, data('routes/index.json')[2].request)
+      .then((response) => response.json())
+      .finally(server.stop);
+    expect(server.output()).toMatch(/Built (France|Monaco) \(drives on the right\)/);
+    expect(answer.routes).toMatchObject([
+      { distance: data('routes/03-roundabout-turnaround.json').routes[0].distance },
+    ]);
   });
 
-  test('drives on the left in a country that does', async () => {
-    const server = await launch(maps.monaco, '--country', 'trinidad and tobago');
+  test.each(['trinidad and tobago', 'UK'])('drives on the left in %s', async (country) => {
+    const server = await launch(maps.monaco, '--country', country);
     const answer = await route(server, data('routes/index.json')[2].request)
       .then((response) => response.json())
       .finally(server.stop);
@@ -103,13 +109,6 @@ describeWithSharedData('the routing command on real maps', () => {
     const locations = [32.46, 32.47].map((lat) => ({ lat, lon: -86.46 }));
     const answer = await route(servers.liechtenstein, { locations, costing: 'auto' });
     expect((await answer.json()).error).toContain('driving side is unknown');
-  });
-
-  test('says that it needs python3 where there is none', async () => {
-    const args = [maps.monaco, '--cache', cache];
-    await expect(launchCommand('scripts/routing.ts', args, { PATH: folder })).rejects.toThrow(
-      'Valhalla needs python3',
-    );
   });
 
   test('refuses a map that was cut short, and leaves no build of it', async () => {

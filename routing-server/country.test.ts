@@ -1,4 +1,4 @@
-import { parseCountry } from './country';
+import { countryOfRoads, parseCountry } from './country';
 
 test.each([
   ['de', 'DE', true],
@@ -13,4 +13,27 @@ test.each([
 
 test.each(['', 'Atlantis', 'EU', 'XX'])('"%s" is refused', (text) => {
   expect(() => parseCountry(text)).toThrow('is not a country');
+});
+
+const roadsAt = (count, lat, lon) => Array(count).fill({ lat, lon });
+
+test.each([
+  [
+    'Lyon, with a few roads in Geneva',
+    [...roadsAt(8, 45.76, 4.83), ...roadsAt(2, 46.2, 6.14)],
+    'FR',
+    true,
+  ],
+  ['Leeds', roadsAt(5, 53.8, -1.55), 'GB', false],
+  ['Gibraltar, unlike Britain', roadsAt(5, 36.135, -5.35), 'GI', true],
+  ['Hong Kong, unlike China', roadsAt(5, 22.3, 114.17), 'HK', false],
+])('the roads of %s give the country', (_, roads, code, drivesOnRight) => {
+  expect(countryOfRoads(roads)).toMatchObject({ code, drivesOnRight });
+});
+
+test.each([
+  ['at sea', roadsAt(5, 30, -40)],
+  ['in both Thailand and Laos', [...roadsAt(5, 17.4, 102.8), ...roadsAt(4, 18.2, 102.6)]],
+])('roads %s need --country', (_, roads) => {
+  expect(() => countryOfRoads(roads)).toThrow('Name the country with --country');
 });

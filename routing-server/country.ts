@@ -1,27 +1,33 @@
+import { driveSide, iso1A2Code } from '@rapideditor/country-coder';
 import Database from 'better-sqlite3';
 
-import type { LatLon } from '@/utils/geo';
+import { wordsOf } from '@/features/routing/words';
+import { type Box, holds, type LatLon } from '@/utils/geo';
 
-import type { Box, OsmObject } from './osm.types';
-import { wordsOf } from '../src/features/routing/words';
+import type { OsmObject } from './osm.types';
 
 export type Country = { code: string; name: string; drivesOnRight: boolean };
 
 /** A country, and the part of the map where its driving side holds. */
 export type Territory = Country & { box: Box };
 
-const DRIVES_ON_LEFT = new Set(
-  `AG AI AU BB BD BM BN BS BT BW CC CK CX CY DM FJ FK GB GD GG GS GY HK ID IE IM IN JE JM JP KE KI KN
-   KY LC LK LS MO MS MT MU MV MW MY MZ NA NF NP NR NU NZ PG PK PN SB SC SG SH SR SZ TC TH TK TL TO TT
-   TV TZ UG VC VG VI WS ZA ZM ZW`.split(/\s+/),
-);
 const NOT_COUNTRIES = new Set(['EU', 'EZ', 'QO', 'UN', 'XA', 'XB', 'ZZ']);
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
+/** Valhalla drops a border named France or United Kingdom, as it expects those of their parts. */
+const BORDER_NAMES: Record<string, string | undefined> = {
+  FR: 'Metropolitan France',
+  GB: 'Britain',
+};
+
 /** A region may hold a whole enclave's border, as Lazio does the Vatican's, and none of its own. */
 const MIN_SHARE_OF_ROADS_INSIDE = 1 / 3;
+const MIN_SHARE_OF_ROADS_ON_ONE_SIDE = 0.9;
 /** An extract's roads overhang its borders. */
 const BORDER_MARGIN_DEG = 0.5;
+
+/** A country whose overseas parts differ has no side of its own. Of those, only Britain keeps left. */
+const drivesOnRight = (code: string): boolean => code !== 'GB' && driveSide(code) !== 'left';
 
 /** Takes a two-letter code or an English name. */
 export function parseCountry(text: string): Country {
@@ -32,7 +38,7 @@ export function parseCountry(text: string): Country {
     const code = new Intl.Locale(`und-${typed}`).region ?? typed;
     const name = NOT_COUNTRIES.has(code) ? undefined : names.of(code);
     if (name && [key(typed), key(name)].includes(key(text))) {
-      return { code, name, drivesOnRight: !DRIVES_ON_LEFT.has(code) };
+      return { code, name, drivesOnRight: drivesOnRight(code) };
     }
   }
   throw new Error(`"${text}" is not a country. Give its two-letter code, such as DE, GB or US.`);
@@ -60,8 +66,20 @@ export function territoryOf(country: Country, { west, south, east, north }: Box)
   return { ...country, box };
 }
 
-export function holds(box: Box, { lat, lon }: LatLon): boolean {
-  return lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
+/** For a map without borders: the country that holds most of its roads, by the world's borders. */
+export function countryOfRoads(roads: LatLon[]): Country {
+  const codes = roads.map(({ lat, lon }) => iso1A2Code([lon, lat], { level: 'territory' }));
+  const counts = new Map<string, number>();
+  for (const code of codes) if (code) counts.set(code, (counts.get(code) ?? 0) + 1);
+  const [commonest] = [...counts].sort((a, b) => b[1] - a[1])[0] ?? [];
+  const alike = codes.filter((code) => code && drivesOnRight(code) === drivesOnRight(commonest));
+  if (alike.length < roads.length * MIN_SHARE_OF_ROADS_ON_ONE_SIDE) {
+    throw new Error(
+      'The map has no country border, and its roads do not show one driving side. ' +
+        'Name the country with --country, such as --country FR.',
+    );
+  }
+  return parseCountry(commonest);
 }
 
 /** The countries in Valhalla's border database, or none if they leave out most of the roads. */
@@ -86,6 +104,7 @@ export function countriesAround(roads: LatLon[], bordersFile: string): Territory
 /** A map of one border round the whole territory. Outside any border, Valhalla drives on the left. */
 export function borderMap({ box, ...country }: Territory): OsmObject[] {
   const { west, south, east, north } = box;
+  const name = BORDER_NAMES[country.code] ?? country.name;
   return [
     { type: 'node', id: 1, lat: south, lon: west },
     { type: 'node', id: 2, lat: south, lon: east },
@@ -100,8 +119,8 @@ export function borderMap({ box, ...country }: Territory): OsmObject[] {
         type: 'boundary',
         boundary: 'administrative',
         admin_level: '2',
-        name: country.name,
-        'name:en': country.name,
+        name,
+        'name:en': name,
         'ISO3166-1': country.code,
         'ISO3166-1:alpha2': country.code,
       },

@@ -12,4 +12,4 @@ export type OsmRelation = {
 /** A map lists its nodes, then its ways, then its relations. */
 export type OsmObject = OsmNode | OsmWay | OsmRelation;
 
-export type Box = { west: number; south: number; east: number; north: number };
+export type { Box } from '@/utils/geo';

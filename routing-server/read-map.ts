@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { open, stat } from 'node:fs/promises';
 import type { TransformCallback } from 'node:stream';
@@ -63,4 +64,12 @@ export async function* readMap(
   } finally {
     file.destroy();
   }
+}
+
+/** The day that the map's header says it is from, if it does. */
+export async function mapDate(path: string): Promise<string | null> {
+  const file = createReadStream(path);
+  const [[header]] = await once(file.pipe(new MapParser()), 'data').finally(() => file.destroy());
+  const epochSec: number = header.osmosis_replication_timestamp;
+  return epochSec ? new Date(epochSec * 1000).toISOString().slice(0, 10) : null;
 }

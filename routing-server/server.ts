@@ -2,14 +2,16 @@ import Sqlite from 'better-sqlite3';
 import type { AddressInfo } from 'node:net';
 
 import { nodeSqlDriver } from '@/dev/virtual/node-database';
+import { engineConfig } from '@/features/regions/engine-config';
+import { createPlaceSearch } from '@/features/routing/place-search';
 import { NO_ROAD_THERE } from '@/features/routing/route-refusal';
-import type { LatLon } from '@/utils/geo';
+import { holds, type LatLon } from '@/utils/geo';
 
 import { type BuildOptions, buildRegion, type Region } from './build-region';
-import { countryNames, holds } from './country';
+import { countryNames } from './country';
 import { createHttpApi } from './http-api';
-import { configFor, type Engine, loadValhalla } from './valhalla';
-import { createPlaceSearch } from '../src/features/routing/place-search';
+import { listenFailure } from './terminal';
+import { type Engine, loadValhalla } from './valhalla';
 
 export type ServerOptions = BuildOptions & {
   host: string;
@@ -24,7 +26,7 @@ export async function startRoutingServer(options: ServerOptions): Promise<Routin
   const { host, port, allowedNames } = options;
   const valhalla = loadValhalla();
   const region = await buildRegion(valhalla, options);
-  const engine = valhalla.open(configFor(region.defaults, region.folder, false));
+  const engine = valhalla.open(engineConfig({ tile_dir: region.graphFolder }));
   const engineWithinBorders: Engine = {
     async route(request) {
       const answer = await engine.route(request);
@@ -40,11 +42,7 @@ export async function startRoutingServer(options: ServerOptions): Promise<Routin
   app.addHook('onClose', async () => void places.close());
 
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    throw new Error(
-      error.code === 'EADDRINUSE'
-        ? `Port ${port} is taken. Stop what is using it, or choose another with --port.`
-        : `Cannot listen on ${host}, port ${port}: ${error.message}`,
-    );
+    throw listenFailure(error, host, port);
   });
   return { region, port: (app.server.address() as AddressInfo).port, close: () => app.close() };
 }

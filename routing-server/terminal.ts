@@ -1,4 +1,32 @@
-import { constants } from 'node:os';
+import { isIPv6 } from 'node:net';
+import { constants, networkInterfaces } from 'node:os';
+
+export function parseHost(text: string): string {
+  if (!text.trim())
+    throw new Error('--host takes an address of this computer, or 0.0.0.0 for all.');
+  return text.trim();
+}
+
+export function listenFailure(error: NodeJS.ErrnoException, host: string, port: number): Error {
+  return new Error(
+    error.code === 'EADDRINUSE'
+      ? `Port ${port} is taken. Stop what is using it, or choose another with --port.`
+      : `Cannot listen on ${host}, port ${port}: ${error.message}`,
+  );
+}
+
+/** The addresses to type into the app, the one most likely to be a home network's first. */
+export function urlsOf(host: string, port: number): string[] {
+  const rank = (address: string): number =>
+    Number(address.startsWith('127.')) - Number(address.startsWith('192.168.'));
+  const hosts = ['0.0.0.0', '::'].includes(host)
+    ? Object.values(networkInterfaces())
+        .flatMap((addresses = []) => addresses.filter(({ family }) => family === 'IPv4'))
+        .map(({ address }) => address)
+        .sort((a, b) => rank(a) - rank(b))
+    : [host];
+  return hosts.map((name) => `http://${isIPv6(name) ? `[${name}]` : name}:${port}`);
+}
 
 export function parsePort(text: string): number {
   if (!/^\d+$/.test(text.trim()) || Number(text) > 65_535) {

@@ -14,7 +14,6 @@ export async function serveTown(): Promise<string> {
     map: await writeTownMap(),
     cache: cachePath('routing'),
     country,
-    askCountry: async () => country,
     progress: () => progress.show('Building the town’s road map'),
     host: '127.0.0.1',
     port: 0,

@@ -19,6 +19,18 @@ const light = {
   blue: '#0088FF',
   blueText: '#005FC2',
   blueFill: '#0066D0',
+  /** The street map is quiet, so that a track or a route stands out on it. */
+  mapLand: '#F1F0EB',
+  mapGreen: '#DCE9D3',
+  mapWater: '#B3DAF2',
+  mapRail: '#B4B4BA',
+  mapStreet: '#FFFFFF',
+  mapEdge: '#CDCBC3',
+  mapMain: '#FFF8E3',
+  mapMainEdge: '#C2B48A',
+  mapMotorway: '#C3C9D6',
+  mapMotorwayEdge: '#99A1B3',
+  mapLabel: '#4A4A50',
 };
 
 export type Theme = typeof light;
@@ -41,6 +53,17 @@ const dark: Theme = {
   yellow: '#FFD600',
   blue: '#0091FF',
   blueText: '#4DB2FF',
+  mapLand: '#1F2126',
+  mapGreen: '#1E2C26',
+  mapWater: '#15324F',
+  mapRail: '#4A4C54',
+  mapStreet: '#41454F',
+  mapEdge: '#2E3138',
+  mapMain: '#5B606C',
+  mapMainEdge: '#191A1E',
+  mapMotorway: '#737C90',
+  mapMotorwayEdge: '#191A1E',
+  mapLabel: '#D0D2D9',
 };
 
 export const Colors = { light, dark };

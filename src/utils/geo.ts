@@ -1,4 +1,5 @@
 export type LatLon = { lat: number; lon: number };
+export type Box = { west: number; south: number; east: number; north: number };
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RAD_PER_DEG = Math.PI / 180;
@@ -29,4 +30,8 @@ export function turnDeg(fromDeg: number, toDeg: number): number {
 export function bearingDeg(from: LatLon, to: LatLon): number {
   const east = turnDeg(from.lon, to.lon) * Math.cos(from.lat * RAD_PER_DEG);
   return (Math.atan2(east, to.lat - from.lat) / RAD_PER_DEG + 360) % 360;
+}
+
+export function holds(box: Box, { lat, lon }: LatLon): boolean {
+  return lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
 }
