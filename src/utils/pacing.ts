@@ -29,3 +29,19 @@ export function createPacer(): Pacer {
     },
   };
 }
+
+/** Long work that yields wherever it may pause. */
+export type Pausable<T> = Generator<void, T>;
+
+export async function paced<T>(work: Pausable<T>): Promise<T> {
+  const pacer = createPacer();
+  for (let step = work.next(); ; step = work.next()) {
+    if (step.done) return step.value;
+    if (pacer.due()) await pacer.rest();
+  }
+}
+
+/** For commands, where nothing else waits for the thread. */
+export function atOnce<T>(work: Pausable<T>): T {
+  for (let step = work.next(); ; step = work.next()) if (step.done) return step.value;
+}

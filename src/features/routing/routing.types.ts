@@ -4,7 +4,9 @@ import type { LatLon } from '@/utils/geo';
 import type { PlaceMatch } from './photon.types';
 import type { PlaceKind } from './place-kinds';
 
-export type Place = Omit<typeof recentDestinations.$inferSelect, 'chosenAtMs'> & {
+export type Place = Omit<typeof recentDestinations.$inferSelect, 'chosenAtMs' | 'door'> & {
+  /** The street and house number. */
+  door?: string | null;
   kind?: PlaceKind | 'town' | 'street';
   match?: PlaceMatch;
 };
