@@ -5,6 +5,7 @@ import m0000 from './0000_first_release.sql';
 import m0001 from './0001_trip_timeline.sql';
 import m0002 from './0002_place_first_release_clips.sql';
 import m0003 from './0003_find_clips_fast.sql';
+import m0004 from './0004_open_trip_and_uptime.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_find_clips_fast.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 // By its alias, which is what Metro swaps for the demo.
 import { edition } from '@/boot/edition';
+import { askAboutRecycling } from '@/features/storage/recycling-question';
 import { createNotices } from '@/utils/notices';
 
 import { openDevices } from './open-devices';
@@ -22,6 +23,8 @@ async function startServices(): Promise<Services> {
   const devices = await openDevices(notices);
   const started = await startCore((await edition.replaceDevices?.(devices)) ?? devices, notices);
   const { core, recording } = started;
+
+  askAboutRecycling(core);
 
   const queries = new QueryClient();
   core.database.changes.subscribe(async (subject) => {

@@ -8,6 +8,8 @@ import {
   gEvents,
   gSamples,
   type NewClip,
+  type ProtectMark,
+  protectMarks,
   type Snapshot,
   snapshots,
   type SpeedLimitEvent,
@@ -26,15 +28,17 @@ export type ClipRows = {
     speedMps: Known,
     headingDeg: Known,
     accuracyM: Known,
+    impossible: number,
   ][];
   g: [tSec: number, longG: number, latG: number][];
   gEvents: GEvent[];
   speedLimits: SpeedLimitEvent[];
   snapshots: Snapshot[];
+  protectMarks: ProtectMark[];
 };
 
 export function noRows(): ClipRows {
-  return { track: [], g: [], gEvents: [], speedLimits: [], snapshots: [] };
+  return { track: [], g: [], gEvents: [], speedLimits: [], snapshots: [], protectMarks: [] };
 }
 
 const NEXT_SEQ = sql`(select coalesce(max(${clips.seq}), 0) + 1 from ${clips})`;
@@ -77,17 +81,22 @@ async function addSamples(
   );
 }
 
+/** An event that is stored already takes the new peak. */
+export async function putGEvent(tx: Queries, event: GEvent): Promise<void> {
+  await tx
+    .insert(gEvents)
+    .values(event)
+    .onConflictDoUpdate({ target: gEvents.id, set: { peakG: event.peakG } });
+}
+
 export async function addClipRows(tx: Queries, clipId: string, rows: ClipRows): Promise<void> {
   await addSamples(tx, trackPoints, clipId, rows.track);
   await addSamples(tx, gSamples, clipId, rows.g);
-  for (const event of rows.gEvents) {
-    await tx
-      .insert(gEvents)
-      .values(event)
-      .onConflictDoUpdate({ target: gEvents.id, set: { peakG: event.peakG } });
-  }
+  for (const event of rows.gEvents) await putGEvent(tx, event);
   for (const event of rows.speedLimits)
     await tx.insert(speedLimitEvents).values(event).onConflictDoNothing();
   for (const snapshot of rows.snapshots)
     await tx.insert(snapshots).values(snapshot).onConflictDoNothing();
+  for (const mark of rows.protectMarks)
+    await tx.insert(protectMarks).values(mark).onConflictDoNothing();
 }

@@ -1,8 +1,7 @@
-import { and, asc, count, desc, eq, inArray, lt, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { type Clip, clips, snapshots } from './schema';
-import { isVisible } from './visible-clips';
 
 const isFinished = inArray(clips.state, ['saved', 'corrupt']);
 
@@ -47,58 +46,4 @@ export async function snapshotPaths({ db }: Database, clipId: string): Promise<s
 export async function deleteClipRow(database: Database, id: string): Promise<void> {
   await database.db.delete(clips).where(eq(clips.id, id));
   database.changes.emit('clips');
-}
-
-export type ClipTotals = {
-  clipCount: number;
-  /** Of the finished clips' video files. */
-  clipBytes: number;
-  protectedCount: number;
-  protectedBytes: number;
-};
-
-export async function clipTotals({ db }: Database): Promise<ClipTotals> {
-  const [totals] = await db
-    .select({
-      clipCount: count(),
-      clipBytes: sql<number>`total(${clips.sizeBytes})`,
-      protectedCount: sql<number>`total(${clips.protected})`,
-      protectedBytes: sql<number>`total(${clips.sizeBytes} * ${clips.protected})`,
-    })
-    .from(clips)
-    .where(and(isVisible, isFinished));
-  return totals;
-}
-
-const isSaved = and(isVisible, eq(clips.state, 'saved'));
-
-export async function newestSavedClip({ db }: Database): Promise<Clip | undefined> {
-  return db
-    .select()
-    .from(clips)
-    .where(isSaved)
-    .orderBy(desc(clips.startedAt), desc(clips.id))
-    .limit(1)
-    .get();
-}
-
-export async function oldestUnprotectedClip(
-  { db }: Database,
-  except: string[],
-  endedBefore?: string,
-): Promise<Clip | undefined> {
-  return db
-    .select()
-    .from(clips)
-    .where(
-      and(
-        isSaved,
-        eq(clips.protected, false),
-        notInArray(clips.id, except),
-        endedBefore ? lt(clips.endedAt, endedBefore) : undefined,
-      ),
-    )
-    .orderBy(asc(clips.startedAt), asc(clips.id))
-    .limit(1)
-    .get();
 }

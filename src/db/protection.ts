@@ -1,32 +1,36 @@
-import { and, gte, isNull, lte, or } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { clips, protectionWindows } from './schema';
+import { type Clip, clips, protectionWindows } from './schema';
 import { isVisible } from './visible-clips';
 
 export type ProtectionWindow = typeof protectionWindows.$inferSelect;
 
-/** Protects the clips that touch the window, and keeps it for those that have not started. */
-export async function storeProtection(database: Database, window: ProtectionWindow): Promise<void> {
-  const from = new Date(window.fromMs).toISOString();
-  const until = new Date(window.untilMs).toISOString();
-  await database.transaction(async (tx) => {
-    await tx
-      .update(clips)
-      .set({ protected: true })
-      .where(
-        and(
-          isVisible,
-          lte(clips.startedAt, until),
-          or(isNull(clips.endedAt), gte(clips.endedAt, from)),
-        ),
-      );
-    await tx.delete(protectionWindows);
-    await tx.insert(protectionWindows).values(window);
-  });
+export async function protectClips(database: Database, ids: string[]): Promise<void> {
+  await database.db
+    .update(clips)
+    .set({ protected: true })
+    .where(and(inArray(clips.id, ids), eq(clips.deleting, false)));
   database.changes.emit('clips');
 }
 
-export async function lastProtection({ db }: Database): Promise<ProtectionWindow | undefined> {
+/** Keeps the window, in place of the one before, for the clips that have not started. */
+export async function putProtectionWindow(
+  database: Database,
+  window: ProtectionWindow,
+): Promise<void> {
+  await database.transaction(async (tx) => {
+    await tx.delete(protectionWindows);
+    await tx.insert(protectionWindows).values(window);
+  });
+}
+
+export async function lastProtectionWindow({
+  db,
+}: Database): Promise<ProtectionWindow | undefined> {
   return db.select().from(protectionWindows).get();
+}
+
+export async function newestClips({ db }: Database, count: number): Promise<Clip[]> {
+  return db.select().from(clips).where(isVisible).orderBy(desc(clips.seq)).limit(count);
 }

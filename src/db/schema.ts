@@ -47,6 +47,8 @@ export const clips = sqliteTable(
     tripId: text().notNull(),
     /** Where its first frame lies on the trip's timeline, which starts at 0 and includes breaks. */
     tripSec: real().notNull().default(0),
+    /** The phone's uptime at its first frame, from which its age is told. */
+    uptimeSec: real(),
     /** GPS time minus the phone's clock; null where no fix told. */
     clockErrorSec: real(),
     /** From this `tSec` on, the frames' times were estimated by a repair; null when none are. */
@@ -175,11 +177,16 @@ export const exportJobs = sqliteTable(
   (table) => [index('export_jobs_by_clip').on(table.clipId)],
 );
 
-/** Clips that start before `untilMs` (epoch) are born protected, also after a relaunch. */
+/** The span around the last impact: clips that start in it are born protected, also after a relaunch. */
 export const protectionWindows = sqliteTable('protection_windows', {
   fromMs: integer().notNull(),
   untilMs: integer().notNull(),
+  /** The phone's uptime at `fromMs`. */
+  fromUptimeSec: real(),
 });
+
+/** One row: the trip that a relaunch takes up, or null once it has been ended. */
+export const openTrips = sqliteTable('open_trips', { id: integer().primaryKey(), tripId: text() });
 
 export type Instruction = {
   offsetM: number;

@@ -1,3 +1,4 @@
+import { contain } from './contain';
 import type { Cancel } from './observable';
 
 export type Clock = {
@@ -19,11 +20,11 @@ export const systemClock: Clock = {
   epochMs: () => Date.now(),
   utcOffsetMin: () => 0 - new Date().getTimezoneOffset(),
   after(sec, run) {
-    const timer = setTimeout(run, sec * 1000);
+    const timer = setTimeout(() => contain(run, undefined), sec * 1000);
     return () => clearTimeout(timer);
   },
   every(sec, run) {
-    const timer = setInterval(run, sec * 1000);
+    const timer = setInterval(() => contain(run, undefined), sec * 1000);
     return () => clearInterval(timer);
   },
 };

@@ -1,3 +1,5 @@
+import { contain } from './contain';
+
 export type Cancel = () => void;
 
 /** A stream of events. */
@@ -20,7 +22,7 @@ export function createEmitter<T = void>(): Emitter<T> {
       };
     },
     emit(value) {
-      for (const listener of listeners) listener.call(value);
+      for (const listener of listeners) contain(listener.call, value);
     },
   };
 }

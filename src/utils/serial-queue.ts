@@ -9,3 +9,13 @@ export function createSerialQueue(): SerialQueue {
     return result;
   };
 }
+
+/** Runs `job` one at a time. Calls that pile up behind a run share the next one. */
+export function coalesce<T>(job: () => Promise<T>, queue = createSerialQueue()): () => Promise<T> {
+  let waiting: Promise<T> | null = null;
+  return () =>
+    (waiting ??= queue(() => {
+      waiting = null;
+      return job();
+    }));
+}

@@ -53,7 +53,15 @@ export function driveTrip(script: TripScript): DrivenClip[] {
     onFix: meter.addFix,
     onTrackFix: (fix) =>
       inClip(fix.atSec, ({ rows, facts }, tSec) => {
-        rows.track.push([tSec, fix.lat, fix.lon, fix.speedMps, fix.headingDeg, fix.accuracyM]);
+        rows.track.push([
+          tSec,
+          fix.lat,
+          fix.lon,
+          fix.speedMps,
+          fix.headingDeg,
+          fix.accuracyM,
+          Number(fix.impossible),
+        ]);
         facts.distanceM += fix.stepM;
         facts.maxSpeedMps = Math.max(facts.maxSpeedMps, fix.speedMps ?? 0);
         facts.startLat ??= fix.lat;

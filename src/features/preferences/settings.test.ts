@@ -14,14 +14,16 @@ const DEFAULTS = {
   recycleAnswered: false,
   capGB: 8,
   minFreeGB: 2,
+  unchosenLimits: [],
   showMap: true,
+  largeMap: false,
   rotationLock: false,
   routingUrl: '',
   searchUrl: '',
   voiceMuted: false,
 };
 
-/** Differs from the default in every field. */
+/** Differs from the default in every field that the driver sets. */
 const CHOSEN = {
   resolution: 'high',
   audio: true,
@@ -36,12 +38,21 @@ const CHOSEN = {
   recycleAnswered: true,
   capGB: 64,
   minFreeGB: 10,
+  unchosenLimits: [],
   showMap: false,
+  largeMap: true,
   rotationLock: true,
   routingUrl: 'http://192.168.1.4:8002',
   searchUrl: 'http://192.168.1.4:2322',
   voiceMuted: true,
 };
+
+/** A limit that has fallen back is marked as none of the driver's choosing. */
+const withDefault = (field) => ({
+  ...CHOSEN,
+  unchosenLimits: field.endsWith('GB') ? [field] : [],
+  [field]: DEFAULTS[field],
+});
 
 function storageWith(text) {
   const storage = {
@@ -71,7 +82,7 @@ test('every choice is there after a restart', async () => {
 test.each(Object.keys(DEFAULTS))('a damaged or missing %s falls back alone', async (field) => {
   for (const damaged of [undefined, null, [], { on: true }, -1]) {
     const { settings } = await load(storageWith(JSON.stringify({ ...CHOSEN, [field]: damaged })));
-    expect(settings.get()).toEqual({ ...CHOSEN, [field]: DEFAULTS[field] });
+    expect(settings.get()).toEqual(withDefault(field));
   }
 });
 
@@ -88,7 +99,16 @@ test.each([
   ['minFreeGB', 11],
 ])('a %s of %j is refused', async (field, value) => {
   const { settings } = await load(storageWith(JSON.stringify({ ...CHOSEN, [field]: value })));
-  expect(settings.get()).toEqual({ ...CHOSEN, [field]: DEFAULTS[field] });
+  expect(settings.get()).toEqual(withDefault(field));
+});
+
+test('a lost limit stays unchosen through other changes and restarts, until it is set', async () => {
+  const storage = storageWith(JSON.stringify({ ...CHOSEN, capGB: 'x' }));
+  await (await load(storage)).settings.update({ audio: false });
+  const { settings } = await load(storage);
+  expect(settings.get()).toMatchObject({ capGB: 8, unchosenLimits: ['capGB'] });
+  await settings.update({ capGB: 8 });
+  expect((await load(storage)).settings.get().unchosenLimits).toEqual([]);
 });
 
 test.each(['null', '7', '"text"', '[1]', '{"retired":1}'])(

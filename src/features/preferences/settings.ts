@@ -13,6 +13,8 @@ export const RANGES = {
   minFreeGB: { min: 1, max: 10 },
 } as const;
 
+const LIMITS = ['capGB', 'minFreeGB'] as const;
+
 const STORAGE_KEY = 'settings';
 
 const flag = (fallback: boolean) => z.catch(z.boolean(), fallback);
@@ -37,7 +39,10 @@ const schemaFor = (regionUnits: Units) =>
     recycleAnswered: flag(false),
     capGB: ranged('capGB', 8),
     minFreeGB: ranged('minFreeGB', 2),
+    /** Limits that stand at their default because the stored value was lost. They delete nothing. */
+    unchosenLimits: z.catch(z.array(z.enum(LIMITS)), []),
     showMap: flag(true),
+    largeMap: flag(false),
     rotationLock: flag(false),
     /** Empty when the driver has named none. */
     routingUrl: z.catch(z.string(), ''),
@@ -48,7 +53,7 @@ const schemaFor = (regionUnits: Units) =>
 export type Settings = z.infer<ReturnType<typeof schemaFor>>;
 
 export type SettingsStore = Observable<Settings> & {
-  /** Takes effect at once. Rejects when it could not be stored. */
+  /** Takes effect at once, and chooses each limit that it names. Rejects when it could not be stored. */
   update(change: Partial<Settings>): Promise<void>;
 };
 
@@ -66,7 +71,11 @@ export async function loadSettings(
   const schema = schemaFor(regionUnits);
   const current = createObservable(schema.parse({}));
   try {
-    current.set(schema.parse({ ...JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}') }));
+    const stored = { ...JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}') };
+    const read = schema.parse(stored);
+    const isUnchosen = (name: (typeof LIMITS)[number]): boolean =>
+      read.unchosenLimits.includes(name) || (read.recycle && stored[name] !== read[name]);
+    current.set({ ...read, unchosenLimits: LIMITS.filter(isUnchosen) });
   } catch (error) {
     onDamage(error);
   }
@@ -75,7 +84,8 @@ export async function loadSettings(
     get: current.get,
     subscribe: current.subscribe,
     update(change) {
-      current.set({ ...current.get(), ...change });
+      const unchosenLimits = current.get().unchosenLimits.filter((name) => !(name in change));
+      current.set({ ...current.get(), unchosenLimits, ...change });
       return queue(() => storage.setItem(STORAGE_KEY, JSON.stringify(current.get())));
     },
   };

@@ -1,6 +1,7 @@
 import type { CameraConfig, CameraSetup } from '@/device/camera/camera.types';
 import type { Core } from '@/features/core';
 import { within } from '@/utils/clock';
+import { createHolds } from '@/utils/holds';
 import { createObservable, type Observable } from '@/utils/observable';
 import { createSerialQueue } from '@/utils/serial-queue';
 
@@ -12,6 +13,10 @@ export type CameraKeeper = {
   open(config: CameraConfig): Promise<CameraSetup>;
   /** Never rejects. */
   close(): Promise<void>;
+  /** Gives `work` the camera to itself, once those who asked before have given it back. */
+  lend<T>(work: () => Promise<T>): Promise<T>;
+  lent: Observable<boolean>;
+  whenReturned(): Promise<void>;
 };
 
 export function isSameConfig(one: CameraConfig, other: CameraConfig): boolean {
@@ -31,6 +36,8 @@ export function createCameraKeeper({
   system,
 }: Pick<Core, 'camera' | 'clock' | 'notices' | 'sound' | 'system'>): CameraKeeper {
   const queue = createSerialQueue();
+  const turns = createSerialQueue();
+  const loans = createHolds();
   const setup = createObservable<CameraSetup | null>(null);
   /** Set from the first try to open until the close, as a failed open may leave the camera on. */
   let asked: CameraConfig | null = null;
@@ -39,13 +46,16 @@ export function createCameraKeeper({
 
   return {
     setup,
+    lent: loans.held,
+    lend: (work) => turns(work).finally(loans.take()),
+    whenReturned: () => turns(async () => {}),
     open: (config) =>
       queue(async () => {
         const running = setup.get();
         if (running && asked && isSameConfig(asked, config)) return running;
         asked = config;
         setup.set(null);
-        // On Android, setting the mode would take a call off the speaker.
+        // On iOS a call holds the audio session. Android's mode is set at launch, and lasts.
         if (!system.inCall.get()) {
           await sound
             .prepare({ microphone: config.audio })

@@ -3,23 +3,26 @@ import type { Core } from '@/features/core';
 import { within } from '@/utils/clock';
 
 import { type CameraKeeper, isSameConfig } from './camera-keeper';
-import type { ClipLife, Ending, Trip } from './clip-life';
-import type { ClipLog } from './clip-log';
+import type { ClipLifecycle, Ending } from './clip-lifecycle';
+import type { OpenClip } from './open-clip';
+import type { Trip } from './trip';
 import { watchProgress } from './watchdog';
 
 const ANSWER_TIMEOUT_SEC = 10;
 
 export type RunNeeds = Pick<Core, 'camera' | 'clock' | 'notices' | 'settings' | 'telemetry'> & {
   keeper: CameraKeeper;
-  life: ClipLife;
+  clips: ClipLifecycle;
   wantedConfig(): CameraConfig;
-  hasRoom(): Promise<boolean>;
-  onClip(): void;
-  /** Called as soon as the end is decided, before the camera has answered. */
+  /** False when there is no room to record, and none can be made. */
+  makeRoom(): Promise<boolean>;
+  /** The camera has confirmed a clip. */
+  onClip(clip: OpenClip, maxSec: number): void;
+  /** Called once, as soon as the end is decided. With `length`, a new run must go on. */
   onEnding(ending: Ending): void;
 };
 
-type Prepared = { log: ClipLog; take: Take; maxSec: number };
+type Prepared = { clip: OpenClip; take: Take; maxSec: number };
 
 type Rolling = Prepared & {
   started: Promise<void>;
@@ -32,14 +35,13 @@ const cameraFault = (cause: unknown): Ending => ({ reason: 'interruption', by: '
 
 /** Back-to-back clips on one camera config, until something ends them. */
 export class ClipRun {
-  /** The clip that the camera has confirmed last. */
-  clip: Prepared | null = null;
-  /** The first reason given; later ones change nothing. */
-  ending: Ending | null = null;
-  /** Resolves, and never rejects, when no take is running any more. Saving may still go on. */
-  readonly done: Promise<Ending>;
-  readonly config: CameraConfig;
+  /** Null until it is this run's turn with the camera. */
+  config: CameraConfig | null = null;
 
+  /** The first reason given; later ones change nothing. */
+  private ending: Ending | null = null;
+  /** The take that the camera has confirmed last. */
+  private confirmed: Prepared | null = null;
   private rolling: Rolling | null = null;
   private next: Prepared | null = null;
   private preparing: Promise<void> = Promise.resolve();
@@ -49,8 +51,7 @@ export class ClipRun {
     private readonly needs: RunNeeds,
     private readonly trip: Trip,
   ) {
-    this.config = needs.wantedConfig();
-    this.done = this.run();
+    void needs.keeper.lend(() => this.run());
   }
 
   end(ending: Ending): void {
@@ -60,12 +61,13 @@ export class ClipRun {
     this.needs.onEnding(ending);
   }
 
-  private async run(): Promise<Ending> {
-    const { clock, hasRoom, keeper, life, settings } = this.needs;
+  /** Resolves, and never rejects, when no take is running any more. Saving may still go on. */
+  private async run(): Promise<void> {
+    const { clips, clock, keeper, makeRoom, settings, wantedConfig } = this.needs;
     const unsubscribe = settings.subscribe(() => this.prepareNext());
     try {
-      if (!(await hasRoom())) this.end({ reason: 'storage' });
-      if (!this.ending) await keeper.open(this.config);
+      if (!this.ending && !(await makeRoom())) this.end({ reason: 'storage' });
+      if (!this.ending) await keeper.open((this.config = wantedConfig()));
       if (!this.ending) this.next = await this.prepare(0);
       for (
         this.rolling = this.startNext();
@@ -77,11 +79,13 @@ export class ClipRun {
     } catch (error) {
       this.end(cameraFault(error));
     }
-    const ending = (this.ending ??= { reason: 'length' });
+    const ending = this.ending ?? { reason: 'length' };
+    this.end(ending);
     unsubscribe();
     await this.preparing;
-    if (this.next) life.end(this.next.log, ending, clock.nowSec());
-    return ending;
+    if (this.next) clips.end(this.trip, this.next.clip, ending, clock.nowSec());
+    // Closing and opening again is what revives a frozen camera.
+    if (ending.reason === 'interruption' && ending.cause) await keeper.close();
   }
 
   private wantedSec(): number {
@@ -89,32 +93,32 @@ export class ClipRun {
   }
 
   private async prepare(startsInSec: number): Promise<Prepared> {
-    const { camera, clock, keeper, life } = this.needs;
+    const { camera, clock, keeper, clips } = this.needs;
     const setup = keeper.setup.get();
-    if (!setup) throw new Error('the camera has closed');
+    if (!setup || !this.config) throw new Error('the camera has closed');
     const maxSec = this.wantedSec();
-    const log = await life.plan(
+    const clip = await clips.plan(
       this.trip,
       { ...setup, resolution: this.config.resolution },
       startsInSec,
     );
     try {
-      return { log, maxSec, take: await this.inTime(camera.prepare(log.row.filePath, maxSec)) };
+      return { clip, maxSec, take: await this.inTime(camera.prepare(clip.row.filePath, maxSec)) };
     } catch (error) {
-      life.end(log, cameraFault(error), clock.nowSec());
+      clips.end(this.trip, clip, cameraFault(error), clock.nowSec());
       throw error;
     }
   }
 
   /** Keeps the next take ready. Without one, the split takes the slower way of a new run. */
   private prepareNext(): void {
-    const { clock, life, notices } = this.needs;
+    const { clock, clips, notices } = this.needs;
     const refresh = async (): Promise<void> => {
-      const { clip, next } = this;
-      if (this.ending || !clip || next?.maxSec === this.wantedSec()) return;
+      const { confirmed, next } = this;
+      if (this.ending || !confirmed || next?.maxSec === this.wantedSec()) return;
       this.next = null;
-      if (next) life.end(next.log, { reason: 'length' }, clock.nowSec());
-      this.next = await this.prepare(clip.log.startSec + clip.maxSec - clock.nowSec());
+      if (next) clips.end(this.trip, next.clip, { reason: 'length' }, clock.nowSec());
+      this.next = await this.prepare(confirmed.clip.startSec + confirmed.maxSec - clock.nowSec());
     };
     this.preparing = this.preparing
       .then(refresh)
@@ -123,9 +127,9 @@ export class ClipRun {
 
   /** Runs inside the camera's finish callback, where every millisecond widens the gap. */
   private startNext(): Rolling | null {
-    const { next, needs } = this;
-    if (!next || this.ending || next.maxSec !== this.wantedSec()) return null;
-    if (this.rolling && !isSameConfig(this.config, needs.wantedConfig())) return null;
+    const { config, next, needs } = this;
+    if (!next || !config || this.ending || next.maxSec !== this.wantedSec()) return null;
+    if (this.rolling && !isSameConfig(config, needs.wantedConfig())) return null;
     this.next = null;
 
     let heard = false;
@@ -146,7 +150,7 @@ export class ClipRun {
   }
 
   private async record(rolling: Rolling): Promise<void> {
-    const { clock, hasRoom, keeper, life, onClip, telemetry } = this.needs;
+    const { clock, makeRoom, keeper, clips, onClip, telemetry } = this.needs;
     let result: Awaited<Rolling['ended']> | null = null;
     try {
       // A stop must wait for the start, or the camera can hang. A take may end without one.
@@ -154,9 +158,9 @@ export class ClipRun {
         Promise.race([rolling.started.then(() => true), rolling.ended.then(() => false)]),
       );
       if (began) {
-        life.begin(this.trip, rolling.log, clock.nowSec() - rolling.take.recordedSec());
-        this.clip = rolling;
-        onClip();
+        clips.begin(this.trip, rolling.clip, clock.nowSec() - rolling.take.recordedSec());
+        this.confirmed = rolling;
+        onClip(rolling.clip, rolling.maxSec);
         this.prepareNext();
       }
       result = await this.untilEnded(rolling);
@@ -169,12 +173,17 @@ export class ClipRun {
     const end = result?.end;
     if (end?.kind === 'failed') {
       // A camera that runs out of disk reports an error like any other.
-      this.end((await hasRoom()) ? cameraFault(end.error) : { reason: 'storage' });
+      this.end((await makeRoom()) ? cameraFault(end.error) : { reason: 'storage' });
     } else if (end?.kind === 'stopped')
       this.end(cameraFault(new Error('the camera was taken away')));
     const ending = rolling.successor ? null : this.ending;
     if (ending) telemetry.flush();
-    life.end(rolling.log, ending ?? { reason: 'length' }, result?.atSec ?? clock.nowSec());
+    clips.end(
+      this.trip,
+      rolling.clip,
+      ending ?? { reason: 'length' },
+      result?.atSec ?? clock.nowSec(),
+    );
   }
 
   private async untilEnded({ take, ended }: Rolling): Rolling['ended'] {

@@ -90,7 +90,8 @@ describe('commands', () => {
     await stopped;
     expect(rig.camera.running).toBeNull();
     expect(rig.recording.status.get().kind).toBe('idle');
-    expect(await clipsOf(rig)).toMatchObject([{ endReason: 'stop' }]);
+    // It ended at its first moment, with no frame.
+    expect([await clipsOf(rig), noticesOf(rig)]).toEqual([[], []]);
   });
 
   test('without camera permission nothing starts, and the driver is told', async () => {
@@ -118,7 +119,12 @@ describe('commands', () => {
     const [clip] = await clipsOf(rig);
     expect(clip).toMatchObject({ state: 'corrupt', sizeBytes: 3e6 });
     expect(rig.disk.entries.has(clip.filePath)).toBe(true);
-    expect(noticesOf(rig)).toEqual([expect.stringContaining('the file does not play')]);
+    expect(rig.core.notices.standing.get()).toMatchObject([
+      {
+        text: 'A clip could not be saved, but its file is kept.',
+        cause: new Error('the file does not play'),
+      },
+    ]);
   });
 
   test('one broken reader does not condemn a clip', async () => {
@@ -131,7 +137,7 @@ describe('commands', () => {
     await rig.clock.advance(7);
     await rig.recording.stop();
     expect(await clipsOf(rig)).toMatchObject([{ state: 'saved', durationSec: 7 }]);
-    expect(rig.flashes[0].text).toMatch('no FFmpeg here');
+    expect(rig.flashes).toMatchObject([{ tone: 'warning', cause: new Error('no FFmpeg here') }]);
   });
 });
 
@@ -211,12 +217,14 @@ describe('a database that cannot be written', () => {
         },
       }),
     });
-    await drive(rig, 5);
+    await drive(rig, 10);
     full = true;
     await drive(rig, seconds);
     expect(rig.recording.status.get().kind).toBe('recording');
     expect(noticesOf(rig)).toEqual([
-      'GPS and G-force are not being saved: database or disk is full. The video goes on.',
+      expect.stringMatching(
+        /^The video goes on, but GPS and G-force are not being saved. The phone’s storage is full/,
+      ),
     ]);
     full = false;
     await drive(rig, 5);
@@ -226,15 +234,17 @@ describe('a database that cannot be written', () => {
 
   test('for 90 s loses nothing, even across a split', async () => {
     const rig = await failingFor(90);
-    expect(await lengthsOf(rig)).toEqual([60, 40]);
-    expect(await rowsOf(rig, trackPoints)).toHaveLength(100);
+    expect(await lengthsOf(rig)).toEqual([60, 45]);
+    expect(await rowsOf(rig, trackPoints)).toHaveLength(105);
     expect(noticesOf(rig)).toEqual([]);
   });
 
   test('for 5 minutes keeps all the video, and says how much telemetry was lost', async () => {
     const rig = await failingFor(300);
-    expect(await lengthsOf(rig)).toEqual([60, 60, 60, 60, 60, 10]);
-    expect(await rowsOf(rig, trackPoints)).toHaveLength(310 - 180);
-    expect(noticesOf(rig)).toEqual([expect.stringMatching(/^03:00 of GPS and G-force was lost/)]);
+    expect(await lengthsOf(rig)).toEqual([60, 60, 60, 60, 60, 15]);
+    expect(await rowsOf(rig, trackPoints)).toHaveLength(315 - 180);
+    expect(noticesOf(rig)).toEqual([
+      expect.stringMatching(/^03:00 of GPS and G-force could not be saved/),
+    ]);
   });
 });

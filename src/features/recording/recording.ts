@@ -1,132 +1,130 @@
-import type { FootageReader } from '@/device/footage/footage.types';
 import type { Core } from '@/features/core';
+import type { FootageNeeds } from '@/features/storage/inspect-footage';
 import type { Protection } from '@/features/storage/protection';
-import { createRecycler } from '@/features/storage/recycler';
-import { messageOf } from '@/utils/errors';
-import { createHolds, createToggle } from '@/utils/holds';
+import { watchStorage } from '@/features/storage/storage-watch';
+import { onContainedFault } from '@/utils/contain';
+import { createToggle } from '@/utils/holds';
 import { createObservable } from '@/utils/observable';
 
 import { createCameraKeeper } from './camera-keeper';
-import { createClipLife } from './clip-life';
-import { fileSamples } from './clip-samples';
-import { createJournal } from './journal';
+import { createClipLifecycle } from './clip-lifecycle';
+import { createClipWriter } from './clip-writer';
+import { tellOfOverheating, watchOverheating } from './heat';
+import { handleIncidents } from './incidents';
+import { keepPreview } from './preview';
 import type { Recording } from './recording.types';
-import { createRoomWatch } from './room-watch';
+import { storeSamplesInClips } from './sample-storing';
 import { takeSnapshot } from './snapshot';
 import { createTripControl } from './trip-control';
+import { isBusy, isOnTrip } from './trip-phase';
 
-const ROOM_CHECK_SEC = 10;
-const PREVIEW_NOTICE_ID = 'preview';
+const STORAGE_CHECK_SEC = 10;
+/** A listener that fails at every sample is told no more often than this. */
+const FAULT_RETOLD_SEC = 10 * 60;
 
+/** Wires the recorder's parts together; `docs/development/recorder.md` says what each does. */
 export function createRecording(
-  needs: Core & { footage: FootageReader; protection: Protection },
+  needs: Core & FootageNeeds & { protection: Protection },
 ): Recording {
-  const { camera, clock, notices, permissions, protection, settings, system, telemetry } = needs;
-  const journal = createJournal(needs);
+  const { camera, clock, notices, permissions, settings, system, telemetry } = needs;
+  const writer = createClipWriter(needs);
   const keeper = createCameraKeeper(needs);
-  const checkRoom = createRoomWatch(needs, createRecycler(needs));
-  const life = createClipLife({ ...needs, journal, afterSave: guardRoom });
-  const control = createTripControl({ ...needs, keeper, life, checkRoom });
-  const preview = createHolds();
+  const overheated = watchOverheating(needs);
+  const storage = watchStorage({ ...needs, clipLeftSec, record: start });
+  const clips = createClipLifecycle({ ...needs, writer, afterSave: checkStorage });
+  const control = createTripControl({
+    ...needs,
+    keeper,
+    clips,
+    overheated,
+    makeRoom: storage.makeRoom,
+  });
+  const { status } = control;
   const busy = createObservable(false);
 
-  /** Also after a trip's last save, which must not recycle the clip that was just recorded. */
-  async function guardRoom(): Promise<void> {
-    const hasRoom = await checkRoom({ recording: true, announce: busy.get() });
-    if (!hasRoom && control.status.get().kind === 'recording') await control.finish('storage');
+  async function start(): Promise<void> {
+    if (permissions.status.get().camera === 'granted') control.start();
+    else notices.flash('Recording needs access to the camera.', 'error');
   }
 
-  const setRolling = createToggle(() => {
-    const releases = [
-      needs.holdAwake(),
-      telemetry.hold('drive'),
-      clock.every(ROOM_CHECK_SEC, guardRoom),
+  /** Null unless a clip is being recorded. */
+  function clipLeftSec(): number | null {
+    const now = status.get();
+    return now.kind === 'recording' ? now.clipEndSec - clock.nowSec() : null;
+  }
+
+  async function checkStorage(): Promise<void> {
+    if (!(await storage.check())) await control.finish('storage');
+  }
+
+  const holdWhileRecording = createToggle(() => {
+    void checkStorage();
+    const cancels = [
+      clock.every(STORAGE_CHECK_SEC, checkStorage),
+      settings.subscribe(checkStorage),
     ];
+    return () => cancels.forEach((cancel) => cancel());
+  });
+  const holdWhileBusy = createToggle(() => {
+    const releases = [needs.holdAwake(), telemetry.hold('drive')];
     return () => releases.forEach((release) => release());
   });
-  // An impact while the trip waits still protects the clips around it.
-  const setOnTrip = createToggle(() => telemetry.hold('display'));
-
-  function reportPreviewFault(error: unknown): void {
-    void keeper.close();
-    notices.post({
-      id: PREVIEW_NOTICE_ID,
-      tone: 'error',
-      text: `The camera is not available: ${messageOf(error)}`,
-      action: { label: 'Try again', run: follow },
-    });
-  }
-
-  /** Brings the sensors, the wake lock and the idle camera into line with the status. */
-  function follow(): void {
-    const status = control.status.get();
-    const foreground = system.foreground.get();
-    const waiting = status.kind === 'interrupted';
-    busy.set(control.run() !== null || (waiting && status.resuming));
-    setOnTrip(status.kind !== 'idle');
-    setRolling(busy.get() && (foreground || !waiting));
-    camera.lockRotation(status.kind !== 'idle' && settings.get().rotationLock);
-
-    if (status.kind === 'recording') notices.withdraw(PREVIEW_NOTICE_ID);
-    if (control.run() || (busy.get() && foreground)) return;
-    if (preview.held.get() && foreground && permissions.status.get().camera === 'granted') {
-      keeper
-        .open(control.wantedConfig())
-        .then(() => notices.withdraw(PREVIEW_NOTICE_ID), reportPreviewFault);
-    } else void keeper.close();
-  }
-
-  for (const source of [
-    control.status,
-    preview.held,
-    settings,
-    permissions.status,
-    system.foreground,
-    system.inCall,
-  ]) {
-    source.subscribe(follow);
-  }
-  camera.lost.subscribe((error) => {
-    if (!busy.get() && system.foreground.get()) reportPreviewFault(error);
+  const holdWhileOnTrip = createToggle(() => {
+    // An impact while the trip waits still protects the clips around it.
+    const release = telemetry.hold('display');
+    return () => {
+      release();
+      storage.noteTripEnd();
+    };
   });
 
-  const samples = fileSamples(needs, journal);
-  let lastImpactId: string | null = null;
-  telemetry.gEvents.subscribe(async ({ id, kind, atSec }) => {
-    if (kind !== 'impact' || id === lastImpactId) return;
-    lastImpactId = id;
-    const onTrip = control.status.get().kind !== 'idle';
-    if ((await protection.protectAround(atSec)) && onTrip) {
-      notices.post({
-        id: 'impact',
-        tone: 'success',
-        text: 'Impact detected. The minute before and after it is protected.',
-      });
-    }
+  function followStatus(): void {
+    const now = status.get();
+    const waitsOffScreen = now.kind === 'interrupted' && !system.foreground.get();
+    busy.set(isBusy(now));
+    holdWhileBusy(isBusy(now) && !waitsOffScreen);
+    holdWhileOnTrip(isOnTrip(now));
+    holdWhileRecording(now.kind === 'recording');
+    camera.lockRotation(isOnTrip(now) && settings.get().rotationLock);
+  }
+  for (const source of [status, settings, system.foreground]) source.subscribe(followStatus);
+  tellOfOverheating(needs, overheated, status);
+
+  let faultToldSec = -Infinity;
+  onContainedFault((cause) => {
+    if (clock.nowSec() < faultToldSec + FAULT_RETOLD_SEC) return;
+    faultToldSec = clock.nowSec();
+    notices.post({
+      id: 'contained-fault',
+      tone: 'error',
+      urgency: 'urgent',
+      ends: 'nextTrip',
+      text: `A part of the app failed.${clipLeftSec() === null ? '' : ' The recording was not stopped.'}`,
+      cause,
+    });
   });
 
   return {
-    ...samples,
+    ...storeSamplesInClips(needs, clips),
+    ...handleIncidents({ ...needs, clips, writer, status }),
     busy,
-    status: control.status,
-    cameraSetup: keeper.setup,
-    holdPreview: preview.take,
+    status,
+    start,
     stop: () => control.finish('stop'),
+    takeUpTrip: control.takeUpTrip,
+    cameraSetup: keeper.setup,
+    holdPreview: keepPreview({ ...needs, keeper, busy, wantedConfig: control.wantedConfig }),
 
-    async start() {
-      if (permissions.status.get().camera === 'granted') control.start();
-      else notices.flash('Recording needs access to the camera.', 'error');
-    },
-
-    async protect() {
-      if (await protection.protectAround(clock.nowSec()))
-        notices.flash('Protected: the minute before and after now.', 'success');
-    },
+    borrowCamera: (work) =>
+      keeper.lend(async () => {
+        await keeper.close();
+        return work();
+      }),
 
     async snapshot() {
-      const log = control.status.get().kind === 'recording' && journal.logAt(clock.nowSec());
-      if (!log) return notices.flash('Snapshots can be taken only while recording.', 'warning');
-      await takeSnapshot(needs, journal, log).then(
+      const clip = status.get().kind === 'recording' && clips.clipAt(clock.nowSec());
+      if (!clip) return notices.flash('Snapshots can be taken only while recording.', 'warning');
+      await takeSnapshot(needs, writer, clip).then(
         () => notices.flash('Snapshot saved', 'success'),
         notices.failure('The snapshot failed'),
       );

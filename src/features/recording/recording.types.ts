@@ -32,7 +32,11 @@ export type Recording = {
   start(): Promise<void>;
   /** Resolves once the last clip is saved. */
   stop(): Promise<void>;
-  /** Protects every clip within 60 s of now. */
+  /** Takes up, as auto-resume says, a trip that a kill cut off. For the app's launch. */
+  takeUpTrip(): Promise<void>;
+  /** Hands `work` the closed camera, to close again after use. A start waits until it settles. */
+  borrowCamera<T>(work: () => Promise<T>): Promise<T>;
+  /** Marks this moment, and protects the clips around it as an impact does. */
   protect(): Promise<void>;
   snapshot(): Promise<void>;
   /** Stored in the clip that holds `atSec`. Each with `exceeded` adds one to its `speedingCount`. */

@@ -45,7 +45,7 @@ describe('a call', () => {
     rig.inCall.set(false);
     await rig.clock.advance(60);
     expect(statusOf(rig)).toMatchObject({ kind: 'interrupted', by: 'call', resuming: false });
-    expect(noticesOf(rig)).toEqual(['Recording has stopped: a call came in.']);
+    expect(noticesOf(rig)).toEqual(['Recording has stopped: a phone call.']);
   });
 
   test('that ends while the app is away resumes only on the return', async () => {
@@ -118,13 +118,24 @@ test.each([
   async (_, fail, cause) => {
     const rig = await after10s();
     fail(rig.camera);
+    await rig.clock.advance(0.1);
+    expect(rig.core.notices.standing.get()).toMatchObject([
+      {
+        text: 'Recording is interrupted: the camera was lost.',
+        urgency: 'urgent',
+        cause: new Error(cause),
+      },
+    ]);
     await rig.clock.advance(2);
     expect(await clipsOf(rig)).toMatchObject([
       { state: 'saved', durationSec: 10, endReason: 'interruption', interruptedBy: 'camera' },
       { state: 'recording', gapSec: 0.5 },
     ]);
     expect(rig.alarms).toEqual(['stopped']);
-    expect(noticesOf(rig)).toEqual([`Recording was interrupted: ${cause}.`]);
+    expect(noticesOf(rig)).toEqual([]);
+    expect(rig.flashes).toMatchObject([
+      { text: 'Recording again after a break: the camera was lost.' },
+    ]);
   },
 );
 
@@ -156,7 +167,9 @@ describe('the watchdog', () => {
       { state: 'recording', gapSec: 5.5 },
     ]);
     expect(rig.alarms).toEqual(['stopped']);
-    expect(noticesOf(rig)).toEqual(['Recording was interrupted: the video stopped growing.']);
+    expect(rig.flashes).toMatchObject([
+      { text: 'Recording again after a break: the video stalled.' },
+    ]);
   });
 
   test('gives up after seven tries, and says so', async () => {
@@ -164,8 +177,10 @@ describe('the watchdog', () => {
     rig.camera.frozen = true;
     await rig.clock.advance(600);
     expect(statusOf(rig)).toMatchObject({ kind: 'interrupted', by: 'stall', resuming: false });
-    expect(await clipsOf(rig)).toHaveLength(8);
-    expect(noticesOf(rig)).toContain('Recording has stopped: the video stopped growing.');
+    // The seven tries filmed nothing, and leave no clip.
+    expect(await clipsOf(rig)).toHaveLength(1);
+    expect(rig.alarms).toHaveLength(8);
+    expect(noticesOf(rig)).toEqual(['Recording has stopped: the video stalled.']);
   });
 
   test('closes a camera that never answers a stop', async () => {
@@ -256,7 +271,7 @@ test('a break counts the time that the phone slept', async () => {
   const rig = await after10s();
   rig.foreground.set(false);
   await rig.clock.advance(8);
-  rig.clock.setWallClock(rig.clock.epochMs() + 1_800_000);
+  rig.clock.sleep(1800);
   rig.foreground.set(true);
   await rig.clock.advance(1);
   expect((await clipsOf(rig))[1].gapSec).toBe(1808);

@@ -1,65 +1,52 @@
+import { setOpenTrip } from '@/db/open-trip';
 import type { CameraConfig } from '@/device/camera/camera.types';
 import type { Core } from '@/features/core';
 import { type Cancel, createObservable, type Observable } from '@/utils/observable';
 
-import type { Ending, Trip } from './clip-life';
+import type { Ending } from './clip-lifecycle';
 import { ClipRun, type RunNeeds } from './clip-run';
-import { watchOverheating } from './heat';
-import { type Pause, pauseAfter, pauseMessage } from './pause';
+import type { OpenClip } from './open-clip';
+import { type Pause, pauseAfter, pauseMessage, resumedText } from './pause';
 import type { RecordingStatus } from './recording.types';
-import type { RoomWatch } from './room-watch';
+import { loadCutOffTrip, newTrip, type Trip } from './trip';
+import { faultsOf, statusOf, type TripPhase } from './trip-phase';
 
-/** Recording for this long after a resume shows that the camera works again. */
-const HEALTHY_SEC = 30;
 /** A busy microphone can fail the whole camera, so after this many faults it is left out. */
 const FAULTS_BEFORE_SILENCE = 2;
 const NOTICE_ID = 'interruption';
 
-type Needs = Omit<RunNeeds, 'wantedConfig' | 'hasRoom' | 'onClip' | 'onEnding'> &
-  Pick<Core, 'newId' | 'permissions' | 'sound' | 'system'> & { checkRoom: RoomWatch };
+type Needs = Omit<RunNeeds, 'wantedConfig' | 'onClip' | 'onEnding'> &
+  Pick<Core, 'database' | 'newId' | 'permissions' | 'system'> & { overheated: Observable<boolean> };
 
 export type TripControl = {
   status: Observable<RecordingStatus>;
   wantedConfig(): CameraConfig;
-  /** The run that owns the camera, also while it is ending. */
-  run(): ClipRun | null;
   start(): void;
+  takeUpTrip(): Promise<void>;
   /** Ends the trip. Resolves when its last clip is saved. */
   finish(reason: 'stop' | 'storage'): Promise<void>;
 };
 
-/** Decides when a run of clips starts and ends: on commands, interruptions, faults and heat. */
+/** Moves a trip through its phases: on commands, interruptions, faults and heat. */
 export function createTripControl(needs: Needs): TripControl {
-  const {
-    camera,
-    checkRoom,
-    clock,
-    keeper,
-    life,
-    newId,
-    notices,
-    permissions,
-    settings,
-    sound,
-    system,
-  } = needs;
-  const status = createObservable<RecordingStatus>({ kind: 'idle', stoppedAtSec: null });
-  const overheated = watchOverheating(needs);
+  const { camera, clips, clock, database, keeper, newId, notices, overheated } = needs;
+  const { permissions, settings, system } = needs;
+  let phase: TripPhase = { kind: 'idle', stoppedAtSec: null };
+  let cancelResume: Cancel | undefined;
+  const status = createObservable(statusOf(phase));
 
-  let trip: Trip | null = null;
-  let run: ClipRun | null = null;
-  let pause: Pause | null = null;
-  let faults = 0;
-  let stoppedAtSec: number | null = null;
-  let tripsSaving = 0;
-  let cancelTimer: Cancel | undefined;
+  function enter(next: TripPhase): void {
+    cancelResume?.();
+    phase = next;
+    status.set(statusOf(next));
+  }
 
   function wantedConfig(): CameraConfig {
     const { resolution, audio, stabilization } = settings.get();
     const microphoneFree =
       permissions.status.get().microphone === 'granted' &&
       !system.inCall.get() &&
-      faults < FAULTS_BEFORE_SILENCE;
+      faultsOf(phase, clock.nowSec()) < FAULTS_BEFORE_SILENCE;
     return {
       resolution: overheated.get() ? 'low' : resolution,
       audio: audio && microphoneFree,
@@ -67,113 +54,131 @@ export function createTripControl(needs: Needs): TripControl {
     };
   }
 
-  function currentStatus(): RecordingStatus {
-    if (!trip)
-      return run || tripsSaving > 0 ? { kind: 'stopping' } : { kind: 'idle', stoppedAtSec };
-    if (pause)
-      return {
-        kind: 'interrupted',
-        by: pause.by,
-        resuming: pause.resuming,
-        recordedSec: trip.recordedSec + (trip.lastClip?.row.durationSec ?? 0),
-      };
-    if (!run?.clip || run.ending) return { kind: 'starting' };
-    const { log, maxSec } = run.clip;
-    return {
-      kind: 'recording',
+  function rememberOpenTrip(tripId: string | null): Promise<void> {
+    return setOpenTrip(database, tripId).catch(
+      notices.failure('After a restart, the app may not know whether a trip was running'),
+    );
+  }
+
+  /** A run that has been told to end may still call back; only the phase's own is heard. */
+  function startRun(trip: Trip, faults: number, after: Pause | null): void {
+    const isCurrent = (): boolean => 'run' in phase && phase.run === run;
+    const run: ClipRun = new ClipRun(
+      {
+        ...needs,
+        wantedConfig,
+        onClip: (clip, maxSec) => isCurrent() && onClip(clip, maxSec),
+        onEnding: (ending) => isCurrent() && onEnding(ending),
+      },
+      trip,
+    );
+    enter({ kind: 'starting', trip, run, faults, after });
+  }
+
+  function onClip({ row, startSec }: OpenClip, maxSec: number): void {
+    if (!('run' in phase)) return;
+    const before = phase;
+    const { trip, run, faults } = before;
+    const clip = {
+      clipId: row.id,
+      clipStartSec: startSec,
+      clipEndSec: startSec + maxSec,
       recordedSec: trip.recordedSec,
-      clipStartSec: log.startSec,
-      clipId: log.row.id,
-      clipEndSec: log.startSec + maxSec,
     };
-  }
+    if (before.kind === 'recording') return enter({ ...before, clip });
 
-  function setTimer(sec: number | null, then: () => void): void {
-    cancelTimer?.();
-    cancelTimer = sec === null ? undefined : clock.after(sec, then);
-  }
-
-  /** Starts a run if one is due, and publishes the status. */
-  function advance(): void {
-    if (trip && !pause && !run) {
-      const owner = trip;
-      const hasRoom = (): Promise<boolean> =>
-        checkRoom({ recording: owner.lastClip !== undefined, announce: true });
-      run = new ClipRun({ ...needs, wantedConfig, hasRoom, onClip: advance, onEnding }, owner);
-      void run.done.then(onRunDone);
-    }
-    status.set(currentStatus());
+    void rememberOpenTrip(trip.id);
+    notices.withdraw(NOTICE_ID);
+    if (before.after && before.after.by !== 'heat')
+      notices.flash(resumedText(before.after), 'success', { cause: before.after.cause });
+    enter({ kind: 'recording', trip, run, faults, clip, sinceSec: startSec });
   }
 
   function onEnding(ending: Ending): void {
-    if (trip && !pause && ending.reason === 'interruption') beginPause(ending);
-    if (trip && ending.reason === 'storage') void finish('storage');
-    advance();
-  }
-
-  function onRunDone(ending: Ending): void {
-    // Closing and opening again is what revives a frozen camera.
-    if (ending.reason === 'interruption' && (ending.by === 'camera' || ending.by === 'stall'))
-      void keeper.close();
-    run = null;
-    advance();
-  }
-
-  function soundAlarm(): void {
-    sound.play('stopped').catch(notices.failure('The warning tone failed'));
-  }
-
-  function beginPause({ by, cause }: Extract<Ending, { reason: 'interruption' }>): void {
-    pause = pauseAfter(by, settings.get().autoResume, faults);
-    if (cause) faults++;
-    // A retry that fails again is no news, unless it was the last.
-    if (run?.clip || faults <= 1 || !pause.resuming) soundAlarm();
-    if (by !== 'heat') notices.post({ id: NOTICE_ID, ...pauseMessage(pause, cause) });
-    setTimer(pause.resuming ? pause.resumeInSec : null, resume);
-  }
-
-  function resume(): void {
-    if (!pause || !system.foreground.get()) return;
-    pause = null;
-    setTimer(HEALTHY_SEC, () => {
-      if (run?.clip) faults = 0;
-      notices.withdraw(NOTICE_ID);
-    });
-    advance();
+    if (ending.reason === 'interruption') interrupt(ending);
+    else if (ending.reason !== 'length') void finish(ending.reason);
+    // The next clip needs another config, or was not ready in time.
+    else if ('run' in phase) startRun(phase.trip, faultsOf(phase, clock.nowSec()), null);
   }
 
   function interrupt(ending: Extract<Ending, { reason: 'interruption' }>): void {
-    if (!trip || pause) return;
-    beginPause(ending);
-    run?.end(ending);
-    advance();
+    if (!('run' in phase)) return;
+    const { trip, run } = phase;
+    const { by, cause } = ending;
+    const faults = faultsOf(phase, clock.nowSec());
+    const recordedSec =
+      phase.kind === 'recording'
+        ? phase.clip.recordedSec + clock.nowSec() - phase.clip.clipStartSec
+        : trip.recordedSec;
+    const withAudio = run.config?.audio;
+    const pause = pauseAfter({ by, cause, withAudio }, settings.get().autoResume, faults);
+    wait({ kind: 'interrupted', trip, pause, recordedSec, faults: faults + (cause ? 1 : 0) });
+    run.end(ending);
   }
 
-  async function allSaved(): Promise<void> {
-    await run?.done;
-    await life.settled();
+  function wait(next: Extract<TripPhase, { kind: 'interrupted' }>): void {
+    const { pause } = next;
+    enter(next);
+    if (pause.resuming && pause.resumeInSec !== null)
+      cancelResume = clock.after(pause.resumeInSec, () => resume(next.faults));
+    // Heat has a notice of its own.
+    if (pause.by === 'heat') return;
+    // A retry that fails finds the notice standing and is not heard again, unless it was the last.
+    if (!pause.resuming) notices.withdraw(NOTICE_ID);
+    notices.post({
+      id: NOTICE_ID,
+      urgency: 'urgent',
+      alarm: 'stopped',
+      action: pause.resuming ? undefined : { label: 'Resume', run: start },
+      ...pauseMessage(pause),
+    });
   }
 
-  async function finish(reason: 'stop' | 'storage'): Promise<void> {
-    if (trip && reason === 'storage') soundAlarm();
-    if (trip) stoppedAtSec = reason === 'stop' ? clock.nowSec() : null;
-    trip = pause = null;
-    faults = 0;
-    cancelTimer?.();
-    notices.withdraw(NOTICE_ID);
-    tripsSaving++;
-    run?.end({ reason });
-    advance();
-    await allSaved();
-    tripsSaving--;
-    advance();
+  function resume(faults: number): void {
+    if (phase.kind === 'interrupted' && system.foreground.get())
+      startRun(phase.trip, faults, phase.pause);
   }
 
   /** What held the camera is gone, so tries that have run out begin afresh. */
   function onWayClear(): void {
-    if (!pause || !(pause.resuming || settings.get().autoResume)) return;
-    faults = 0;
-    resume();
+    if (phase.kind === 'interrupted' && (phase.pause.resuming || settings.get().autoResume))
+      resume(0);
+  }
+
+  function start(): void {
+    if ('run' in phase) return;
+    const trip = phase.kind === 'interrupted' ? phase.trip : newTrip(newId());
+    notices.withdraw(NOTICE_ID);
+    if (system.foreground.get()) return startRun(trip, 0, null);
+    const pause = pauseAfter({ by: 'background' }, true, 0);
+    enter({ kind: 'interrupted', trip, pause, faults: 0, recordedSec: trip.recordedSec });
+  }
+
+  async function takeUpTrip(): Promise<void> {
+    const trip = await loadCutOffTrip(needs).catch(
+      notices.failure('The last trip could not be taken up'),
+    );
+    if (!trip || phase.kind !== 'idle' || permissions.status.get().camera !== 'granted') return;
+    const pause = pauseAfter({ by: 'shutdown' }, settings.get().autoResume, 0);
+    if (pause.resuming && system.foreground.get()) startRun(trip, 0, pause);
+    else wait({ kind: 'interrupted', trip, pause, faults: 0, recordedSec: trip.recordedSec });
+  }
+
+  async function allSaved(): Promise<void> {
+    await keeper.whenReturned();
+    await clips.settled();
+  }
+
+  async function finish(reason: 'stop' | 'storage'): Promise<void> {
+    const before = phase;
+    if (!('trip' in before)) return allSaved();
+    const stoppedAtSec = reason === 'stop' ? clock.nowSec() : null;
+    const stopping: TripPhase = { kind: 'stopping' };
+    enter(stopping);
+    notices.withdraw(NOTICE_ID);
+    if ('run' in before) before.run.end({ reason });
+    await Promise.all([rememberOpenTrip(null), allSaved()]);
+    if (phase === stopping) enter({ kind: 'idle', stoppedAtSec });
   }
 
   system.foreground.subscribe((foreground) => {
@@ -186,25 +191,10 @@ export function createTripControl(needs: Needs): TripControl {
   );
   camera.lost.subscribe((cause) => interrupt({ reason: 'interruption', by: 'camera', cause }));
   overheated.subscribe((hot) => {
-    if (hot && run && run.config.resolution !== 'low')
+    const resolution = 'run' in phase ? phase.run.config?.resolution : undefined;
+    if (hot && resolution && resolution !== 'low')
       interrupt({ reason: 'interruption', by: 'heat' });
   });
 
-  return {
-    status,
-    wantedConfig,
-    run: () => run,
-    start() {
-      if (trip && !pause) return;
-      trip ??= { id: newId(), recordedSec: 0 };
-      pause = system.foreground.get()
-        ? null
-        : { by: 'background', resuming: true, resumeInSec: null };
-      faults = 0;
-      cancelTimer?.();
-      notices.withdraw(NOTICE_ID);
-      advance();
-    },
-    finish,
-  };
+  return { status, wantedConfig, start, takeUpTrip, finish };
 }

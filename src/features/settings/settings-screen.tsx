@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
@@ -20,6 +20,17 @@ const BATTERY_ADVICE =
 
 export function SettingsScreen(): ReactElement {
   const recording = useObservable(useRecordingService().busy);
+  const scroller = useRef<ScrollView>(null);
+  const [storageY, setStorageY] = useState<number>();
+  const { show } = useLocalSearchParams();
+
+  // A storage notice leads straight to its settings.
+  useEffect(() => {
+    if (show !== 'storage' || !storageY) return;
+    scroller.current?.scrollTo({ y: storageY - Spacing.two, animated: false });
+    router.setParams({ show: undefined });
+  }, [show, storageY]);
+
   return (
     // iOS moves a field clear of the keyboard by its insets; an edge-to-edge Android window needs this.
     <KeyboardAvoidingView
@@ -28,6 +39,7 @@ export function SettingsScreen(): ReactElement {
       style={styles.fill}>
       <Page title="Settings">
         <ScrollView
+          ref={scroller}
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
@@ -41,7 +53,9 @@ export function SettingsScreen(): ReactElement {
           )}
           <VideoSettings />
           <DrivingSettings />
-          <StorageSettings />
+          <View onLayout={({ nativeEvent }) => setStorageY(nativeEvent.layout.y)}>
+            <StorageSettings />
+          </View>
           <SettingsGroup title="Battery">
             <NoteRow icon="battery" text={BATTERY_ADVICE} />
           </SettingsGroup>

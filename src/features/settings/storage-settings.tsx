@@ -1,41 +1,72 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { RANGES } from '@/features/preferences/settings';
+import { Spacing } from '@/constants/theme';
+import { RANGES, type Settings } from '@/features/preferences/settings';
 import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
+import { capDurationText, unchosenText } from '@/features/storage/recycling-question';
 import { useCore } from '@/features/use-core';
 import { useStored } from '@/features/use-stored';
-import { messageOf } from '@/utils/errors';
+import { failureText } from '@/utils/errors';
 
 import { SettingsGroup } from './settings-group';
 import { NoteRow, SwitchRow, WarningRow } from './settings-row';
 import { StepperRow } from './stepper-row';
-import { capDurationText, overCapWarning, smallCapWarning } from './storage-forecast';
+import { costOfChange, outlook, smallCapWarning } from './storage-forecast';
 import { StorageMeter } from './storage-meter';
 
+const UNKNOWN_COST = 'It is not known yet which clips this would delete.';
+
+/** A change that would cost clips, or the room to record, waits as a draft until it is applied. */
 export function StorageSettings(): ReactElement {
-  const settings = useSettings();
+  const applied = useSettings();
   const change = useChangeSettings();
   const { library } = useCore();
   const { data: summary, error, refetch } = useStored(['clips', 'summary'], library.summary);
+  const [draft, setDraft] = useState<Partial<Settings> | null>(null);
+  const shown = { ...applied, ...draft };
 
-  // Other apps change the free space too.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useFocusEffect(
+    useCallback(() => {
+      // Other apps change the free space too.
+      void refetch({ cancelRefetch: false });
+      return () => setDraft(null);
+    }, [refetch]),
+  );
 
-  const smallCap = smallCapWarning(settings);
-  const overCap = summary && overCapWarning(settings, summary.clipBytes);
+  function costOf(next: Settings): string | null {
+    if (summary) return costOfChange(summary, applied, next);
+    return next.recycle ? UNKNOWN_COST : null;
+  }
+
+  function apply(edits: Partial<Settings>): void {
+    change(edits);
+    setDraft(null);
+  }
+
+  /** Both limits are in view, so whatever is changed here chooses them. */
+  function edit(one: Partial<Settings>): void {
+    const edits = { ...draft, ...one, unchosenLimits: [] };
+    if (costOf({ ...applied, ...edits })) setDraft(edits);
+    else apply(edits);
+  }
+
+  const smallCap = smallCapWarning(shown);
+  const standing = summary && outlook(summary, applied);
+  const hasUnchosen = applied.recycle && applied.unchosenLimits.length > 0;
 
   return (
     <SettingsGroup
       title="Storage"
       footer={
-        settings.recycle
+        shown.recycle
           ? 'Past either limit, the oldest unprotected clips are deleted. Protected clips are never recycled.'
           : 'Both limits apply only with auto-recycle on. Without it no clip is deleted, and recording stops when the phone is full.'
       }>
       {error ? (
-        <WarningRow text={`Storage could not be measured: ${messageOf(error)}`}>
+        <WarningRow text={failureText('Storage could not be measured', error)}>
           <Button compact look="secondary" label="Try again" onPress={() => void refetch()} />
         </WarningRow>
       ) : summary ? (
@@ -46,26 +77,50 @@ export function StorageSettings(): ReactElement {
       <SwitchRow
         label="Auto-recycle"
         detail="Deletes old clips to make room"
-        value={settings.recycle}
-        onChange={(recycle) => change({ recycle, recycleAnswered: true })}
+        value={shown.recycle}
+        onChange={(recycle) => edit({ recycle, recycleAnswered: true })}
       />
       <StepperRow
         label="Storage cap"
-        detail={capDurationText(settings)}
-        value={settings.capGB}
+        detail={`About ${capDurationText(shown)} of video`}
+        value={shown.capGB}
         unit="GB"
         range={RANGES.capGB}
-        onChange={(capGB) => change({ capGB })}
+        onChange={(capGB) => edit({ capGB })}
       />
-      {smallCap && <WarningRow text={smallCap} />}
-      {overCap && <WarningRow text={overCap} />}
       <StepperRow
         label="Minimum free space"
-        value={settings.minFreeGB}
+        value={shown.minFreeGB}
         unit="GB"
         range={RANGES.minFreeGB}
-        onChange={(minFreeGB) => change({ minFreeGB })}
+        onChange={(minFreeGB) => edit({ minFreeGB })}
       />
+      {draft ? (
+        <WarningRow text={`Not applied yet. ${costOf(shown) ?? 'It deletes no clip.'}`}>
+          <View style={styles.answers}>
+            <Button
+              compact
+              look="secondary"
+              label="Cancel"
+              onPress={() => setDraft(null)}
+              style={styles.answer}
+            />
+            <Button compact label="Apply" onPress={() => apply(draft)} style={styles.answer} />
+          </View>
+        </WarningRow>
+      ) : hasUnchosen ? (
+        <WarningRow text={unchosenText(applied.unchosenLimits)}>
+          <Button compact look="secondary" label="Use these limits" onPress={() => edit({})} />
+        </WarningRow>
+      ) : (
+        standing && <WarningRow text={standing} />
+      )}
+      {smallCap && <WarningRow text={smallCap} />}
     </SettingsGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.two },
+  answer: { flexGrow: 1 },
+});

@@ -1,5 +1,4 @@
 import {
-  clipTotals,
   deleteClipRow,
   findClip,
   markForDeletion,
@@ -9,9 +8,11 @@ import {
 } from '@/db/clips';
 import type { Clip } from '@/db/schema';
 import type { Core } from '@/features/core';
+import { coalesce } from '@/utils/serial-queue';
 
 import type { ClipLibrary } from './library.types';
-import { snapshotFolder, thumbnailPath, WORK_FOLDER } from './media-paths';
+import { snapshotFolder, thumbnailPath } from './media-paths';
+import { surveyStorage, totalsOf } from './survey';
 
 type Needs = Pick<Core, 'database' | 'files'>;
 
@@ -28,15 +29,6 @@ export async function finishDeletion({ database, files }: Needs, clip: Clip): Pr
   ]);
   for (const path of paths) if (path) await files.remove(path);
   await deleteClipRow(database, clip.id);
-}
-
-/** An export's temporary files count as free: a recording stops the export, which removes them. */
-async function usableBytes({ files }: Needs): Promise<number | null> {
-  let bytes = await files.freeBytes();
-  if (bytes === null) return null;
-  for (const name of await files.list(WORK_FOLDER))
-    bytes += (await files.size(`${WORK_FOLDER}/${name}`)) ?? 0;
-  return bytes;
 }
 
 export function createLibrary(needs: Needs): ClipLibrary {
@@ -73,6 +65,9 @@ export function createLibrary(needs: Needs): ClipLibrary {
 
     heldIds: () => [...holds].map((hold) => hold.clipId),
 
-    summary: async () => ({ ...(await clipTotals(database)), freeBytes: await usableBytes(needs) }),
+    summary: coalesce(async () => {
+      const survey = await surveyStorage(needs);
+      return { ...survey, ...totalsOf(survey.clips) };
+    }),
   };
 }

@@ -1,7 +1,8 @@
-import type { ClipTotals } from '@/db/clips';
 import type { Cancel } from '@/utils/observable';
 
-export type StorageSummary = ClipTotals & { freeBytes: number | null };
+import type { ClipTotals, StorageSurvey } from './survey';
+
+export type StorageSummary = StorageSurvey & ClipTotals;
 
 /** `busy`: still being recorded, or being exported. */
 export type Removal = 'deleted' | 'protected' | 'busy';

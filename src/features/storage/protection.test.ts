@@ -1,18 +1,19 @@
 import { addClip, clipsOf, crash, noticesOf, rolling, rowsOf } from '#test/rig';
-import { gEvents } from '@/db/schema';
+import { gEvents, protectMarks } from '@/db/schema';
 import { createManualClock } from '@/dev/virtual/manual-clock';
 import { nodeSqlDriver } from '@/dev/virtual/node-database';
 
 const flagsOf = async (rig) => (await clipsOf(rig)).map((clip) => Number(clip.protected)).join('');
 
 test.each([
-  ['second 1', 121, '011100'],
-  ['second 59', 179, '011100'],
-])('an impact at %s protects the clips within 60 s', async (_, atSec, flags) => {
+  [119, '1111000'],
+  [181, '0111110'],
+  [239, '0111110'],
+])('an impact at second %i protects the clips within 2 minutes', async (atSec, flags) => {
   const rig = await rolling();
   await rig.clock.advance(atSec);
   crash(rig);
-  await rig.clock.advance(330 - atSec);
+  await rig.clock.advance(390 - atSec);
   await rig.recording.stop();
   expect(await flagsOf(rig)).toBe(flags);
 });
@@ -25,7 +26,7 @@ test('an impact in the gap protects both sides, and is kept with the clip before
   crash(rig);
   await rig.clock.advance(140);
   await rig.recording.stop();
-  expect(await flagsOf(rig)).toBe('01100');
+  expect(await flagsOf(rig)).toBe('11110');
   expect(await rowsOf(rig, gEvents)).toMatchObject([
     { clipId: (await clipsOf(rig))[1].id, tSec: 60.2 },
   ]);
@@ -35,23 +36,27 @@ test('an impact while the trip is interrupted protects the clips on both sides o
   const rig = await rolling({ settings: { autoResume: false } });
   await rig.clock.advance(100);
   rig.inCall.set(true);
-  await rig.clock.advance(30);
+  await rig.clock.advance(90);
   crash(rig);
-  await rig.clock.advance(30);
+  await rig.clock.advance(90);
   await rig.recording.start();
   await rig.clock.advance(70);
   expect(await flagsOf(rig)).toBe('0110');
   expect(await rowsOf(rig, gEvents)).toMatchObject([
-    { clipId: (await clipsOf(rig))[1].id, tSec: 70 },
+    { clipId: (await clipsOf(rig))[1].id, tSec: 130 },
   ]);
 });
 
 test('Protect does the same without stopping, and is on disk when it answers', async () => {
   const rig = await rolling();
   await addClip(rig, 'yesterday');
-  await rig.clock.advance(130);
+  await rig.clock.advance(190);
   await rig.recording.protect();
-  expect(await flagsOf(rig)).toBe('0011');
+  expect(await flagsOf(rig)).toBe('00111');
+  expect(await rowsOf(rig, protectMarks)).toMatchObject([
+    { clipId: (await clipsOf(rig))[4].id, tSec: 10 },
+  ]);
+  expect(rig.alarms).toEqual(['protected']);
   expect(rig.recording.status.get().kind).toBe('recording');
 });
 
@@ -73,8 +78,8 @@ test('a wall clock that jumps does not hide the clip before', async () => {
 });
 
 test.each([
-  [30, true],
-  [61, false],
+  [119, true],
+  [121, false],
 ])(
   'a clip that starts after a relaunch %i s later: protected is %s',
   async (laterSec, expected) => {
@@ -106,9 +111,7 @@ test('protection that cannot be written is shown, and written as soon as it can 
   await rig.clock.advance(70);
   broken = true;
   await rig.recording.protect();
-  expect(noticesOf(rig)).toContain(
-    'Protection is not saved yet: I/O error. Nothing is recycled until it is.',
-  );
+  expect(noticesOf(rig)).toContain('Protection is not saved yet, so keep the app open.');
   expect(rig.flashes).toEqual([]);
   broken = false;
   await rig.clock.advance(3);

@@ -1,70 +1,120 @@
-import { lastProtection, type ProtectionWindow, storeProtection } from '@/db/protection';
+import {
+  lastProtectionWindow,
+  newestClips,
+  protectClips,
+  type ProtectionWindow,
+  putProtectionWindow,
+} from '@/db/protection';
 import type { Core } from '@/features/core';
-import { messageOf } from '@/utils/errors';
-import { createEmitter, type Listenable } from '@/utils/observable';
-import { createSerialQueue } from '@/utils/serial-queue';
+import { instantAt, secondsSince } from '@/utils/clock';
+import { failureMessage } from '@/utils/notices';
+import { type Cancel, createEmitter, type Listenable } from '@/utils/observable';
+import { coalesce } from '@/utils/serial-queue';
 
 /** Either side of an impact, or of a press of Protect. */
-export const PROTECTED_SPAN_SEC = 60;
+export const PROTECTED_SPAN_SEC = 120;
+export const PROTECTED_SPAN_TEXT = `${PROTECTED_SPAN_SEC / 60} minutes`;
 
+/** More than can end within the span: a clip that is kept lasts a second or so at least. */
+const CLIPS_READ_AT_LAUNCH = PROTECTED_SPAN_SEC;
+/** An impact is reported within this time of its moment. */
+const LATE_SEC = 10;
 const RETRY_SEC = 2;
 const NOTICE_ID = 'protection';
 
 export type Protection = {
   /** False if it is not on disk yet; it is then tried again until it is. */
   protectAround(atSec: number): Promise<boolean>;
-  /** Emits `atSec` at once, for the clips whose rows may not be written yet. */
-  moments: Listenable<number>;
-  /** Whether a clip that starts now is protected. */
-  isActive(): boolean;
-  /** While true, the rows do not say all that is protected, and nothing may be recycled. */
-  isOwed(): boolean;
+  /** Emits the clips that a moment protects, before they are on disk. */
+  protectedIds: Listenable<string[]>;
+  /** Whether `atSec` lies within the span after the last protected moment. */
+  covers(atSec: number): boolean;
+  /** The clips that an impact now would protect. */
+  runUpIds(): string[];
+  /** The clips that are protected, though their rows do not say so yet. */
+  unsavedIds(): string[];
+  noteClipStart(clipId: string): void;
+  noteClipEnd(clipId: string, atSec: number): void;
 };
 
+/** Goes by the uptime, so that neither a sleep, a relaunch nor a step of the wall clock misleads it. */
 export async function loadProtection({
   clock,
   database,
   notices,
 }: Pick<Core, 'clock' | 'database' | 'notices'>): Promise<Protection> {
-  const moments = createEmitter<number>();
-  const queue = createSerialQueue();
-  const owed: ProtectionWindow[] = [];
+  const protectedIds = createEmitter<string[]>();
+  const uptimeAt = (atSec: number): number => instantAt(clock, atSec).uptimeSec;
+  const uptimeOfStored = (uptimeSec: number | null, epochMs: number): number =>
+    uptimeSec === null
+      ? -Infinity
+      : clock.uptimeSec() - secondsSince(clock, { uptimeSec, epochMs });
 
-  const last = await lastProtection(database);
-  const nowMs = clock.epochMs();
-  let untilSec =
-    last && last.fromMs <= nowMs ? clock.nowSec() + (last.untilMs - nowMs) / 1000 : -Infinity;
+  /** The uptime at the end of each recent clip; Infinity while it runs. */
+  const clipEnds = new Map<string, number>();
+  for (const { id, uptimeSec, startedAt, durationSec } of await newestClips(
+    database,
+    CLIPS_READ_AT_LAUNCH,
+  )) {
+    const endUptimeSec = uptimeOfStored(uptimeSec, Date.parse(startedAt)) + durationSec;
+    if (endUptimeSec >= clock.uptimeSec() - PROTECTED_SPAN_SEC) clipEnds.set(id, endUptimeSec);
+  }
+  const last = await lastProtectionWindow(database);
+  let untilUptimeSec = last
+    ? uptimeOfStored(last.fromUptimeSec, last.fromMs) + 2 * PROTECTED_SPAN_SEC
+    : -Infinity;
 
-  const store = (): Promise<boolean> =>
-    queue(async () => {
-      try {
-        for (; owed.length > 0; owed.shift()) await storeProtection(database, owed[0]);
-        notices.withdraw(NOTICE_ID);
-        return true;
-      } catch (error) {
-        notices.post({
-          id: NOTICE_ID,
-          tone: 'error',
-          text: `Protection is not saved yet: ${messageOf(error)}. Nothing is recycled until it is.`,
-        });
-        clock.after(RETRY_SEC, store);
-        return false;
-      }
-    });
+  const unsaved = new Set<string>();
+  let unsavedWindow: ProtectionWindow | null = null;
+  let cancelRetry: Cancel | undefined;
+
+  const idsEndingAfter = (uptimeSec: number): string[] =>
+    [...clipEnds].flatMap(([id, endUptimeSec]) => (endUptimeSec >= uptimeSec ? [id] : []));
+
+  const store: () => Promise<boolean> = coalesce(async () => {
+    const [ids, window] = [[...unsaved], unsavedWindow];
+    try {
+      if (ids.length > 0) await protectClips(database, ids);
+      if (window) await putProtectionWindow(database, window);
+    } catch (error) {
+      notices.post({
+        id: NOTICE_ID,
+        urgency: 'urgent',
+        ...failureMessage('Protection is not saved yet, so keep the app open', error),
+      });
+      cancelRetry?.();
+      cancelRetry = clock.after(RETRY_SEC, store);
+      return false;
+    }
+    for (const id of ids) unsaved.delete(id);
+    if (unsavedWindow === window) unsavedWindow = null;
+    notices.withdraw(NOTICE_ID);
+    return true;
+  });
 
   return {
-    moments,
-    isActive: () => clock.nowSec() <= untilSec,
-    isOwed: () => owed.length > 0,
+    protectedIds,
+    covers: (atSec) => uptimeAt(atSec) <= untilUptimeSec,
+    runUpIds: () => idsEndingAfter(clock.uptimeSec() - PROTECTED_SPAN_SEC),
+    unsavedIds: () => [...unsaved],
+    noteClipStart(clipId) {
+      const kept = idsEndingAfter(clock.uptimeSec() - PROTECTED_SPAN_SEC - LATE_SEC);
+      for (const id of clipEnds.keys()) if (!kept.includes(id)) clipEnds.delete(id);
+      clipEnds.set(clipId, Infinity);
+    },
+    noteClipEnd: (clipId, atSec) => void clipEnds.set(clipId, uptimeAt(atSec)),
     protectAround(atSec) {
-      const atMs = Math.round(clock.epochMs() + (atSec - clock.nowSec()) * 1000);
-      untilSec = Math.max(untilSec, atSec + PROTECTED_SPAN_SEC);
-      owed.push({
-        fromMs: atMs - PROTECTED_SPAN_SEC * 1000,
-        untilMs: atMs + PROTECTED_SPAN_SEC * 1000,
-      });
+      const from = instantAt(clock, atSec - PROTECTED_SPAN_SEC);
+      const ids = idsEndingAfter(from.uptimeSec);
+      untilUptimeSec = Math.max(untilUptimeSec, uptimeAt(atSec) + PROTECTED_SPAN_SEC);
+      for (const id of ids) unsaved.add(id);
+      unsavedWindow = {
+        fromUptimeSec: from.uptimeSec,
+        fromMs: from.epochMs,
+        untilMs: from.epochMs + 2 * PROTECTED_SPAN_SEC * 1000,
+      };
       const stored = store();
-      moments.emit(atSec);
+      protectedIds.emit(ids);
       return stored;
     },
   };

@@ -130,12 +130,12 @@ describe('deletion', () => {
   });
 
   test('loses the race with protection that was asked for first', async () => {
-    const rig = await startRig();
-    await addClip(rig, 'just-now', { hoursAgo: 0.02 });
-    const [, outcome] = await Promise.all([
-      rig.recording.protect(),
-      rig.core.library.remove('just-now'),
-    ]);
+    const rig = await rolling();
+    await rig.clock.advance(70);
+    const [justNow] = await clipsOf(rig);
+    const protecting = rig.recording.protect();
+    const outcome = await rig.core.library.remove(justNow.id);
+    await protecting;
     expect(outcome).toBe('protected');
   });
 });

@@ -2,7 +2,7 @@ import { addClip, clipsOf, crash, MB, noticesOf, rolling } from '#test/rig';
 import { startRig } from '@/dev/virtual/rig';
 import { createVirtualDisk } from '@/dev/virtual/virtual-disk';
 
-const FULL = 'Storage full — unprotect or delete clips';
+const fullFor = (cause) => `Storage full — unprotect or delete clips. ${cause}`;
 
 /** Old clips, oldest first, on a disk of `diskMB`; then Record is pressed. */
 async function recordWith(old, { settings, diskMB = 100_000, devices, before } = {}) {
@@ -79,8 +79,8 @@ test('free space is checked during a long clip, which then stops short of the ru
     durationSec: 510,
   });
   expect([noticesOf(rig), rig.alarms, rig.recording.status.get().kind]).toEqual([
-    [FULL],
-    ['stopped'],
+    ['Not recording. There was no room, but now there is.'],
+    ['warning', 'warning', 'stopped'],
     'idle',
   ]);
 });
@@ -91,13 +91,16 @@ test.each([
 ])('with %i MB free, the recorder is %s', async (diskMB, kind) => {
   const rig = await recordWith({}, { diskMB, settings: { recycle: false } });
   expect(rig.recording.status.get().kind).toBe(kind);
-  expect(noticesOf(rig).includes(FULL)).toBe(kind === 'idle');
+  expect(noticesOf(rig)[0].startsWith(fullFor('Only 499 MB is free.'))).toBe(kind === 'idle');
 });
 
 test('protected clips past the cap refuse a start, until one is unprotected', async () => {
   const kept = { protected: true };
   const rig = await recordWith({ a: kept, b: kept, c: kept });
-  expect([rig.recording.status.get().kind, noticesOf(rig)]).toEqual(['idle', [FULL]]);
+  expect([rig.recording.status.get().kind, noticesOf(rig)]).toEqual([
+    'idle',
+    [fullFor('Protected clips take 1.2 GB of the 1 GB cap.')],
+  ]);
   await rig.core.library.setProtected('a', false);
   await rig.recording.start();
   await rig.clock.advance(0);
@@ -108,13 +111,13 @@ test('protected clips past the cap refuse a start, until one is unprotected', as
   ]);
 });
 
-test('in the minute after an impact, only the 500 MB limit stops recording', async () => {
+test('in the 2 minutes after an impact, only the 500 MB limit stops recording', async () => {
   const rig = await recordWith({}, { diskMB: 1015, settings: { clipMinutes: 5 } });
   await rig.clock.advance(5);
   crash(rig);
-  await rig.clock.advance(70);
+  await rig.clock.advance(130);
   expect(await clipsOf(rig)).toMatchObject([
-    { endReason: 'storage', durationSec: 70, protected: true },
+    { endReason: 'storage', durationSec: 130, protected: true },
   ]);
 });
 
@@ -132,8 +135,8 @@ test('a failed delete leaves that clip whole, and skips to the next', async () =
     },
   );
   expect(await rig.left()).toEqual(['stuck', 'c']);
-  expect(rig.flashes).toEqual([
-    { tone: 'error', text: 'An old clip could not be recycled.', cause: new Error('busy') },
+  expect(rig.core.notices.standing.get()).toMatchObject([
+    { text: 'An old clip could not be recycled.', cause: new Error('busy') },
   ]);
 });
 
@@ -148,23 +151,25 @@ test('a system that reports freed space late does not lose every clip', async ()
   expect(await rig.left()).toEqual(['b', 'c']);
 });
 
-test('an impact outlives 8 hours under a 1 GB cap, and recording is still running', async () => {
+test('an impact outlives 2 hours under a 1 GB cap, and recording is still running', async () => {
   const rig = await rolling({ settings: { recycle: true, capGB: 1 } });
   await rig.clock.advance(150);
   crash(rig);
-  await rig.clock.advance(8 * 3600);
+  await rig.clock.advance(2 * 3600);
 
   const clips = await clipsOf(rig);
   const incident = clips.filter((clip) => clip.protected);
   expect(incident.map((clip) => clip.startedAt.slice(11, 19))).toEqual([
+    '08:00:00',
     '08:01:00',
     '08:02:00',
     '08:03:00',
+    '08:04:00',
   ]);
   for (const clip of incident) expect(await rig.disk.durationSec(clip.filePath)).toBe(60);
   expect(rig.recording.status.get().kind).toBe('recording');
   expect(await rig.core.library.summary()).toMatchObject({ clipBytes: 960 * MB, clipCount: 16 });
-  expect(rig.alarms).toEqual([]);
+  expect(rig.alarms).toEqual(['impact']);
 });
 
 test('clips are kept when deleting them all would still not make room', async () => {
@@ -173,7 +178,10 @@ test('clips are kept when deleting them all would still not make room', async ()
     { a: small, b: small },
     { diskMB: 1300, settings: { minFreeGB: 2 } },
   );
-  expect([await rig.left(), noticesOf(rig)]).toEqual([['a', 'b'], [FULL]]);
+  expect([await rig.left(), noticesOf(rig)]).toEqual([
+    ['a', 'b'],
+    [fullFor('Only 1.2 GB is free. Recycling cannot keep 2 GB free.')],
+  ]);
 });
 
 test('no clip is recycled for the temporary file of an export', async () => {

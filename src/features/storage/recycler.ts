@@ -1,94 +1,140 @@
-import { VIDEO_FORMATS } from '@/constants/video';
-import { newestSavedClip, oldestUnprotectedClip } from '@/db/clips';
+import { protectedBytes, type StoredClip } from '@/db/stored-clips';
 import type { Core } from '@/features/core';
-import { createSerialQueue } from '@/utils/serial-queue';
-import { BYTES_PER_GB, BYTES_PER_MB } from '@/utils/units';
+import { failureMessage } from '@/utils/notices';
+import { coalesce, createSerialQueue } from '@/utils/serial-queue';
 
-import type { StorageSummary } from './library.types';
-import { PROTECTED_SPAN_SEC, type Protection } from './protection';
+import type { Protection } from './protection';
+import {
+  limitsOf,
+  planRecycling,
+  type RecyclingPlan,
+  type StorageSituation,
+} from './recycling-plan';
+import { type StorageSurvey, surveyStorage, usableBytes } from './survey';
 
-/** Below this nothing is recorded, whatever the settings. */
-export const LEAST_FREE_BYTES = 500 * BYTES_PER_MB;
+export { LEAST_FREE_BYTES } from './recycling-plan';
 
-const WARN_AHEAD_SEC = 15 * 60;
-const WARN_AT_CAP_SHARE = 0.8;
+/** A long backlog is planned afresh this often, which keeps the cost of each deletion constant. */
+const REPLAN_AFTER_SHARE = 0.1;
+const REPLAN_AFTER_CLIPS = 50;
+/** After this many clips that would not go, the rest waits for the next check. */
+const MOST_REFUSALS = 5;
 
-/** `low`: recording will have to stop soon. `full`: it must stop, or not start. */
-export type Room = 'enough' | 'low' | 'full';
+export type Assessment = { situation: StorageSituation; plan: RecyclingPlan };
 
-/** Recycles what the limits ask for, oldest first. `recording` spares the run-up to this moment. */
-export type Recycler = (options: { recording: boolean }) => Promise<Room>;
-
-type Needs = Pick<Core, 'clock' | 'database' | 'library' | 'notices' | 'settings'> & {
-  protection: Protection;
+export type Recycler = {
+  /** How a recording would fare now. Deletes nothing. */
+  assess(): Promise<Assessment>;
+  /** Deletes only what a start must wait for. Null when it needs nothing. */
+  makeRoom(): Promise<Assessment | null>;
+  /** Carries out the whole plan, sparing the run-up. */
+  recycle(): Promise<Assessment>;
 };
 
-export function createRecycler({
-  clock,
-  database,
-  library,
-  notices,
-  settings,
-  protection,
-}: Needs): Recycler {
+type Needs = Pick<Core, 'clock' | 'database' | 'files' | 'library' | 'notices' | 'settings'> & {
+  protection: Protection;
+  /** Of the clip that is being recorded; null while there is none. */
+  clipLeftSec(): number | null;
+};
+
+/** Gathers the facts for `planRecycling`, and does what it says. */
+export function createRecycler(needs: Needs): Recycler {
+  const { clock, database, library, notices, protection, settings } = needs;
   const queue = createSerialQueue();
-  const capBytes = (): number => settings.get().capGB * BYTES_PER_GB;
-  const minFreeBytes = (): number => settings.get().minFreeGB * BYTES_PER_GB;
-  const freeOf = (summary: StorageSummary): number => summary.freeBytes ?? Infinity;
+  const undeletable = new Set<string>();
+  let startsWaiting = 0;
 
-  const mostFreeOf = (summary: StorageSummary): number =>
-    freeOf(summary) + summary.clipBytes - summary.protectedBytes;
+  /** Spares the checks during a long clip from reading every row again. */
+  let known: { clips?: StoredClip[] } = {};
+  database.changes.subscribe((subject) => subject === 'clips' && (known = {}));
 
-  async function recycle(recording: boolean): Promise<StorageSummary> {
-    let summary = await library.summary();
-    const passedOver: string[] = [];
-    while (settings.get().recycle) {
-      // Where even all the clips would not make room, recording stops anyway and they are kept.
-      const wouldHelp = mostFreeOf(summary) >= minFreeBytes() || protection.isActive();
-      const shortOfSpace = freeOf(summary) < minFreeBytes() && wouldHelp;
-      if (!shortOfSpace && summary.clipBytes <= capBytes()) break;
+  const heldIds = (): string[] => [
+    ...library.heldIds(),
+    ...protection.unsavedIds(),
+    ...undeletable,
+  ];
 
-      const newest = recording || !shortOfSpace ? await newestSavedClip(database) : undefined;
-      const runUpStart = new Date(clock.epochMs() - PROTECTED_SPAN_SEC * 1000).toISOString();
-      const spared = [...passedOver, ...(newest ? [newest.id] : [])];
-      const clip = await oldestUnprotectedClip(
-        database,
-        spared,
-        recording ? runUpStart : undefined,
-      );
-      if (!clip || protection.isOwed()) break;
+  function judge(survey: StorageSurvey, starting: boolean): Assessment {
+    const situation: StorageSituation = {
+      ...survey,
+      clipLeftSec: starting ? null : (needs.clipLeftSec() ?? settings.get().clipMinutes * 60),
+      heldIds: heldIds(),
+      runUpIds: protection.runUpIds(),
+      afterImpact: protection.covers(clock.nowSec()),
+    };
+    return { situation, plan: planRecycling(situation, settings.get()) };
+  }
 
-      const outcome = library.heldIds().includes(clip.id)
-        ? 'busy'
-        : await library.remove(clip.id).catch(notices.failure('An old clip could not be recycled'));
-      if (outcome !== 'deleted') {
-        passedOver.push(clip.id);
-        continue;
-      }
-      // A system may report freed space late; believing it would recycle every clip.
-      const expectedFree = freeOf(summary) + clip.sizeBytes;
-      summary = await library.summary();
-      summary.freeBytes = Math.max(freeOf(summary), expectedFree);
+  async function survey(): Promise<StorageSurvey> {
+    const current = known;
+    const found = await surveyStorage(needs);
+    current.clips = found.clips;
+    return found;
+  }
+
+  /** False if the clip is still there. */
+  async function remove({ id }: StoredClip): Promise<boolean> {
+    if (heldIds().includes(id)) return false;
+    try {
+      return (await library.remove(id)) === 'deleted';
+    } catch (error) {
+      undeletable.add(id);
+      notices.post({
+        id: 'recycling-failed',
+        ends: 'nextTrip',
+        ...failureMessage('An old clip could not be recycled', error, 'warning'),
+      });
+      return false;
     }
-    return summary;
   }
 
-  function judge(summary: StorageSummary): Room {
-    const { recycle: recycling, resolution } = settings.get();
-    const free = freeOf(summary);
-    const aheadBytes = (WARN_AHEAD_SEC * VIDEO_FORMATS[resolution].bitsPerSec) / 8;
-    if (free < LEAST_FREE_BYTES) return 'full';
-    if (!recycling) return free < LEAST_FREE_BYTES + aheadBytes ? 'low' : 'enough';
+  async function carryOut(starting: boolean): Promise<Assessment> {
+    let expectedFreeBytes = -Infinity;
+    let refusals = 0;
+    for (;;) {
+      const { clips, freeBytes } = await survey();
+      // A system may report freed space late; believing it would recycle every clip.
+      expectedFreeBytes = Math.max(freeBytes ?? Infinity, expectedFreeBytes);
+      const assessment = judge({ clips, freeBytes: expectedFreeBytes }, starting);
+      const { remove: planned, beforeStart } = assessment.plan;
+      const dueCount = starting ? beforeStart : planned.length;
+      const roundCount = Math.max(REPLAN_AFTER_CLIPS, clips.length * REPLAN_AFTER_SHARE);
+      const plannedWith = settings.get();
 
-    // Protected clips past the cap mean that every clip that could go has gone.
-    if (free < minFreeBytes() || summary.protectedBytes > capBytes())
-      return protection.isActive() ? 'low' : 'full';
-
-    const nearlyFull =
-      mostFreeOf(summary) < minFreeBytes() + aheadBytes ||
-      summary.protectedBytes > capBytes() * WARN_AT_CAP_SHARE;
-    return nearlyFull ? 'low' : 'enough';
+      let done = 0;
+      for (; done < Math.min(dueCount, roundCount) && settings.get() === plannedWith; done++) {
+        if (refusals >= MOST_REFUSALS || (!starting && startsWaiting > 0)) return assessment;
+        if (!(await remove(planned[done]))) {
+          refusals++;
+          break;
+        }
+        expectedFreeBytes += planned[done].sizeBytes;
+      }
+      if (done === dueCount) return assessment;
+    }
   }
 
-  return ({ recording }) => queue(async () => judge(await recycle(recording)));
+  async function hasRoomAlready(): Promise<boolean> {
+    const { capBytes, minFreeBytes } = limitsOf(settings.get());
+    if (((await usableBytes(needs)) ?? Infinity) < minFreeBytes) return false;
+    return capBytes === Infinity || (await protectedBytes(database)) <= capBytes;
+  }
+
+  return {
+    assess: async () => judge(await survey(), false),
+
+    async makeRoom() {
+      undeletable.clear();
+      if (await hasRoomAlready()) return null;
+      startsWaiting++;
+      return queue(() => carryOut(true)).finally(() => startsWaiting--);
+    },
+
+    recycle: coalesce(async () => {
+      const clips = settings.get().recycle ? known.clips : [];
+      const glance = clips && judge({ clips, freeBytes: await usableBytes(needs) }, false);
+      const isSettled = glance?.plan.remove.length === 0 && glance.plan.level === 'enough';
+      return glance && isSettled ? glance : carryOut(false);
+    }, queue),
+  };
 }
