@@ -1,0 +1,120 @@
+import type { Pacer } from '@/utils/pacing';
+
+import { endsFrame, type FrameStartTest, LARGEST_FRAME_BYTES } from './aac';
+import { pacedLoop } from './paced';
+import type { OpenFile, Span, Track } from './repair.types';
+
+/** Some seconds of sound. Between two pictures there are one or two frames. */
+const LONGEST_RUN_BYTES = 2 ** 18;
+const MOST_FALSE_CUTS = 16;
+const LAST_FRAME_STARTS = 4;
+const TRIALS_PER_PROBE = 6000;
+const TRIAL_TICKS = 1024;
+
+/** By a byte's value: whether a frame can end with it. A quarter can. */
+const MAY_END = Array.from({ length: 256 }, (_, last) => endsFrame(Uint8Array.of(255, last), 2));
+
+export type SoundNeeds = {
+  pacer: Pacer;
+  file: OpenFile;
+  startsSound: FrameStartTest;
+  /** The times of those of a track's samples that FFmpeg's decoder takes. */
+  decodedTimes(track: Track): Promise<number[]>;
+};
+
+/** A run of sound between pictures, and the places in it where a frame could start or end. */
+type Run = Span & { cuts: number[] };
+
+async function findCuts({ pacer, file, startsSound }: SoundNeeds, span: Span): Promise<Run> {
+  const bytes = file.read(span.start, Math.min(span.end - span.start, LONGEST_RUN_BYTES));
+  const cuts = [span.start];
+  for (let at = 2; at <= bytes.length; at++) {
+    const last = bytes[at - 1];
+    if (MAY_END[last] && endsFrame(bytes, at) && (at === bytes.length || startsSound(bytes, at)))
+      cuts.push(span.start + at);
+    if ((at & 4095) === 0 && pacer.due()) await pacer.rest();
+  }
+  return { ...span, cuts };
+}
+
+/** Notes in `ends`, by their start, the shortest of the trials that decode. */
+async function tryFrames(
+  { pacer, decodedTimes }: SoundNeeds,
+  sound: Track,
+  trials: Span[],
+  ends: Map<number, number>,
+): Promise<void> {
+  for (let first = 0; first < trials.length; first += TRIALS_PER_PROBE) {
+    const batch = trials.slice(first, first + TRIALS_PER_PROBE);
+    const times = await decodedTimes({
+      ...sound,
+      description: { ...sound.description, edts: undefined },
+      offsets: batch.map(({ start }) => start),
+      sizes: batch.map(({ start, end }) => end - start),
+      durations: batch.map(() => TRIAL_TICKS),
+    });
+    await pacedLoop(pacer, times.length, (index) => {
+      const trial = batch[times[index] / TRIAL_TICKS];
+      if (trial && trial.end < (ends.get(trial.start) ?? Infinity))
+        ends.set(trial.start, trial.end);
+    });
+  }
+}
+
+/** Each longer frame that could start at a cut whose piece did not decode. */
+function longerTrials({ cuts }: Run, ends: Map<number, number>): Span[] {
+  let failures = 0;
+  return cuts.flatMap((start, index) => {
+    failures = ends.has(start) ? 0 : failures + 1;
+    if (failures === 0 || failures > MOST_FALSE_CUTS) return [];
+    return cuts
+      .slice(index + 2, index + 2 + MOST_FALSE_CUTS)
+      .filter((end) => end - start <= LARGEST_FRAME_BYTES)
+      .map((end) => ({ start, end }));
+  });
+}
+
+/** No frame follows the file's last one to show where it ends, so every end is tried. */
+function lastFrameTrials(file: OpenFile, run: Run, ends: Map<number, number>): Span[] {
+  const lastWhole = run.cuts.map((cut) => ends.has(cut)).lastIndexOf(true);
+  return run.cuts.slice(Math.max(0, lastWhole), lastWhole + LAST_FRAME_STARTS).flatMap((start) => {
+    const bytes = file.read(start, Math.min(run.end - start, LARGEST_FRAME_BYTES));
+    const trials = Array.from(bytes, (_, index) => ({ start, end: start + index + 1 }));
+    return trials.filter(({ end }) => endsFrame(bytes, end - start));
+  });
+}
+
+/**
+ * Splits the bytes between pictures into AAC frames, which carry no lengths. Byte patterns offer
+ * the cuts and the decoder judges them, since a frame that is cut too soon does not decode. The
+ * frames stay as they were recorded.
+ */
+export async function splitSound(needs: SoundNeeds, sound: Track, gaps: Span[]): Promise<Span[]> {
+  const { pacer, file } = needs;
+  const runs: Run[] = [];
+  const pieces: Span[] = [];
+  for (const gap of gaps) {
+    const run = await findCuts(needs, gap);
+    runs.push(run);
+    run.cuts.forEach((end, index) => {
+      const start = run.cuts[index - 1];
+      if (end - start <= LARGEST_FRAME_BYTES) pieces.push({ start, end });
+    });
+    if (pacer.due()) await pacer.rest();
+  }
+
+  const ends = new Map<number, number>();
+  await tryFrames(needs, sound, pieces, ends);
+  const longer = runs.slice(-1).flatMap((run) => lastFrameTrials(file, run, ends));
+  await pacedLoop(pacer, runs.length, (index) => longer.push(...longerTrials(runs[index], ends)));
+  await tryFrames(needs, sound, longer, ends);
+
+  const frames: Span[] = [];
+  await pacedLoop(pacer, runs.length, (index) => {
+    for (const start of runs[index].cuts) {
+      const end = ends.get(start);
+      if (end && start >= (frames.at(-1)?.end ?? 0)) frames.push({ start, end });
+    }
+  });
+  return frames;
+}
