@@ -42,6 +42,7 @@ export async function openApp(page, url, settings = {}) {
     (stored) => localStorage.getItem('settings') ?? localStorage.setItem('settings', stored),
     JSON.stringify({ resolution: 'low', recycleAnswered: true, ...settings }),
   );
+  await page.addInitScript(() => localStorage.setItem('cameraCheckOffered', 'true'));
   await page.goto(url);
   await page.getByRole('tab', { name: 'History' }).waitFor();
 }

@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { running } from '@/boot/services';
 import { clips } from '@/db/schema';
+import { OFFERED_KEY } from '@/features/camera-check/offer';
 
 /** Moves the fake clock on, in steps short enough for the screens to keep up. */
 export async function pass(sec, stepSec = 1) {
@@ -26,7 +27,13 @@ export const openTab = (name) => press(name, 'tab');
  * A second call in one test is a relaunch after a kill: the database and the files are still there.
  * With `sameProcess` only the screens are built again, as Android may do.
  */
-export async function renderApp({ settings, url = '/', sameProcess = false } = {}) {
+export async function renderApp({
+  settings,
+  url = '/',
+  sameProcess = false,
+  firstLaunch = false,
+} = {}) {
+  if (!firstLaunch) await AsyncStorage.setItem(OFFERED_KEY, 'true');
   if (settings) await AsyncStorage.setItem('settings', JSON.stringify(settings));
   if (!screen.isDetached) screen.unmount();
   if (!sameProcess) {

@@ -1,3 +1,5 @@
+export { median } from '@/utils/median';
+
 export type Measurement = {
   name: string;
   value: number;
@@ -12,9 +14,4 @@ export function atMost(name: string, value: number, target: number, detail?: str
 
 export function atLeast(name: string, value: number, target: number, detail?: string): Measurement {
   return { name, value, target, met: value >= target, detail };
-}
-
-export function median(values: number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }

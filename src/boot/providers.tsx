@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
+import { CameraCheckContext } from '@/features/camera-check/use-camera-check';
 import { ExportQueueContext } from '@/features/export/use-export-queue';
 import { GuidanceContext } from '@/features/guidance/use-guidance';
 import { RecordingContext } from '@/features/recording/use-recording-service';
@@ -24,7 +25,9 @@ export function Providers({
           <RecordingContext value={services.recording}>
             <GuidanceContext value={services.guidance}>
               <ExportQueueContext value={services.exportQueue}>
-                <SpeedWatchContext value={services.speedWatch}>{children}</SpeedWatchContext>
+                <SpeedWatchContext value={services.speedWatch}>
+                  <CameraCheckContext value={services.cameraCheck}>{children}</CameraCheckContext>
+                </SpeedWatchContext>
               </ExportQueueContext>
             </GuidanceContext>
           </RecordingContext>

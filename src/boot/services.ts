@@ -2,10 +2,12 @@ import { QueryClient } from '@tanstack/react-query';
 
 // By its alias, which is what Metro swaps for the demo.
 import { edition } from '@/boot/edition';
+import type { CameraCheck } from '@/features/camera-check/camera-check';
 import { askAboutRecycling } from '@/features/storage/recycling-question';
 import { createNotices } from '@/utils/notices';
 
 import { openDevices } from './open-devices';
+import { startCameraCheck } from './start-camera-check';
 import { startCore, type StartedCore } from './start-core';
 import { startExportQueue } from './start-export-queue';
 import { startGuidance } from './start-guidance';
@@ -16,12 +18,14 @@ export type Services = StartedCore & {
   guidance: Awaited<ReturnType<typeof startGuidance>>;
   exportQueue: Awaited<ReturnType<typeof startExportQueue>>;
   speedWatch: Awaited<ReturnType<typeof startSpeedWatch>>;
+  cameraCheck: CameraCheck;
 };
 
 async function startServices(): Promise<Services> {
   const notices = createNotices();
-  const devices = await openDevices(notices);
-  const started = await startCore((await edition.replaceDevices?.(devices)) ?? devices, notices);
+  const real = await openDevices(notices);
+  const devices = (await edition.replaceDevices?.(real)) ?? real;
+  const started = await startCore(devices, notices);
   const { core, recording } = started;
 
   askAboutRecycling(core);
@@ -38,7 +42,8 @@ async function startServices(): Promise<Services> {
     startExportQueue(core, recording),
     startSpeedWatch(core, recording),
   ]);
-  const services = { ...started, queries, guidance, exportQueue, speedWatch };
+  const features = { ...started, queries, guidance, exportQueue, speedWatch };
+  const services = { ...features, cameraCheck: startCameraCheck(devices, features) };
   await edition.onStarted?.(services);
   return services;
 }

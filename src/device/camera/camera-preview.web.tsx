@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { watch } from '@/utils/observable';
 
 import type { CameraFeed } from './camera.types';
+import { PreviewWindow } from './preview-window';
 
 export function CameraPreview({ feed }: { feed: CameraFeed }): ReactElement | null {
   if (feed.kind !== 'stream') return null;
@@ -10,7 +11,11 @@ export function CameraPreview({ feed }: { feed: CameraFeed }): ReactElement | nu
     watch(feed.stream, (stream) => {
       video.srcObject = stream;
     });
-  return <video ref={attach} aria-hidden autoPlay muted playsInline style={FILL} />;
+  return (
+    <PreviewWindow>
+      <video ref={attach} aria-hidden autoPlay muted playsInline style={FILL} />
+    </PreviewWindow>
+  );
 }
 
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
 import { CLIP_MINUTES } from '@/features/preferences/settings';
 import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
 import { useCore } from '@/features/use-core';
@@ -8,7 +10,7 @@ import { useObservable } from '@/hooks/use-observable';
 import { countText } from '@/utils/format';
 
 import { SettingsGroup } from './settings-group';
-import { ChoiceRow, SwitchRow, WarningRow } from './settings-row';
+import { ChoiceRow, PressableRow, SwitchRow, WarningRow } from './settings-row';
 import { resolutionText } from './storage-forecast';
 
 const RESOLUTION_CHOICES = [
@@ -83,6 +85,12 @@ export function VideoSettings(): ReactElement {
         value={settings.rotationLock}
         onChange={(rotationLock) => change({ rotationLock })}
       />
+      <PressableRow
+        label="Camera check"
+        detail="Aim the camera, and test this phone"
+        onPress={() => router.push('/camera-check')}>
+        <Icon name="forward" size={18} themeColor="textSecondary" />
+      </PressableRow>
     </SettingsGroup>
   );
 }

@@ -106,7 +106,7 @@ test('a frame that fails is disposed and reported, and the next ones are read', 
   await startRecording();
   fakeResizer.error = new Error('The GPU was lost');
   await film(0.4, FIFTY);
-  expect(screen.getByText('Sign reading is off: The GPU was lost')).toBeOnTheScreen();
+  expect(screen.getByText('Sign reading is off.')).toBeOnTheScreen();
   fakeResizer.error = null;
   await film(0.4, FIFTY);
   expect(screen.queryByText(/Sign reading is off/)).toBeNull();
@@ -129,7 +129,8 @@ test.each([
   spoil();
   const app = await startRecording();
   await film(0.4, FIFTY);
-  expect(screen.getByText(/^Sign reading is off/)).toHaveTextContent(cause);
+  expect(screen.getByText(/^Sign reading is off/)).toBeOnTheScreen();
+  expect(app.speedWatch.lastFrame.get().error.message).toMatch(cause);
   await press('Stop recording');
   expect(await app.clips()).toMatchObject([{ state: 'saved' }]);
 });

@@ -282,7 +282,7 @@ test('a failure stands as a notice until a frame is read again', async () => {
   const { reader, frame, core } = await setUp();
   reader.onError(new Error('Out of memory'));
   expect(core.notices.standing.get()).toMatchObject([
-    { text: 'Sign reading is off: Out of memory' },
+    { text: 'Sign reading is off.', cause: new Error('Out of memory') },
   ]);
   frame();
   expect(core.notices.standing.get()).toEqual([]);

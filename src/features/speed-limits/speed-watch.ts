@@ -1,7 +1,7 @@
 import type { FrameReaderOptions } from '@/device/signs/frame-reader.types';
 import type { Core } from '@/features/core';
 import type { Recording } from '@/features/recording/recording.types';
-import { messageOf } from '@/utils/errors';
+import { failureMessage } from '@/utils/notices';
 import { type Cancel, createObservable, type Observable, watch } from '@/utils/observable';
 import { KMH_PER_MPS } from '@/utils/units';
 
@@ -18,10 +18,14 @@ const STANDING_BELOW_MPS = 0.5;
 const OVERLAY_SEC = 4;
 const NOTICE_ID = 'sign-reading-failed';
 
+type FrameFate = { tookMs: number } | { error: unknown };
+
 export type SpeedWatch = {
   limit: Observable<SpeedLimit | null>;
   /** The limit that is being exceeded, for a few seconds from an alert or until the car slows. */
   alert: Observable<SpeedLimit | null>;
+  /** How the latest frame fared; null before the first. */
+  lastFrame: Observable<FrameFate | null>;
   clearLimit(): void;
 };
 
@@ -40,7 +44,8 @@ export function createSpeedWatch(
   const alert = createObservable<SpeedLimit | null>(null);
   const intervalSec = createObservable(READ_INTERVAL_SEC);
   let cancelOverlay: Cancel | undefined;
-  let failing = false;
+  const lastFrame = createObservable<FrameFate | null>(null);
+  const isFailing = (): boolean => 'error' in (lastFrame.get() ?? {});
 
   function note({ limitKmh, confidence }: SpeedLimit, atSec: number, exceeded: boolean) {
     recording.noteSpeedLimit({ atSec, limitKmh, confidence, exceeded });
@@ -79,27 +84,24 @@ export function createSpeedWatch(
   startReading({
     clock,
     intervalSec,
-    onFrame(frame) {
-      if (failing) notices.withdraw(NOTICE_ID);
-      failing = false;
+    onFrame(frame, tookMs) {
+      if (isFailing()) notices.withdraw(NOTICE_ID);
+      lastFrame.set({ tookMs });
       const accepted = tracker.addFrame(frame);
       if (accepted) note(accepted, frame.atSec, false);
     },
     onError(error) {
       // Posted once, so that a notice the driver has closed stays closed.
-      if (failing) return;
-      failing = true;
-      notices.post({
-        id: NOTICE_ID,
-        tone: 'warning',
-        text: `Sign reading is off: ${messageOf(error)}`,
-      });
+      if (!isFailing())
+        notices.post({ id: NOTICE_ID, ...failureMessage('Sign reading is off', error, 'warning') });
+      lastFrame.set({ error });
     },
   });
 
   return {
     limit: tracker.limit,
     alert,
+    lastFrame,
     clearLimit() {
       tracker.clear();
       endAlert();

@@ -25,6 +25,7 @@ export function createTelemetry(needs: Needs): Telemetry {
   const holds = { display: createHolds(), drive: createHolds() };
   const fixes = createEmitter<Fix>();
   const trackFixes = createEmitter<Fix>();
+  const accelerations = createEmitter<Acceleration>();
   const gReadings = createEmitter<GReading>();
   const gEvents = createEmitter<GExcursion>();
   const position = createObservable<Fix | null>(null);
@@ -98,6 +99,7 @@ export function createTelemetry(needs: Needs): Telemetry {
       (sample) => {
         heard = true;
         meter.addSample(sample);
+        accelerations.emit(sample);
       },
     );
     const cancelCheck = clock.every(SILENCE_CHECK_SEC, () => {
@@ -148,6 +150,7 @@ export function createTelemetry(needs: Needs): Telemetry {
     hold: (purpose) => holds[purpose].take(),
     fixes,
     trackFixes,
+    accelerations,
     gReadings,
     gEvents,
     position,

@@ -1,4 +1,5 @@
 import type { GEvent } from '@/db/schema';
+import type { Acceleration } from '@/device/sensors/motion.types';
 import type { Cancel, Listenable, Observable } from '@/utils/observable';
 
 import type { TimedFix } from './fix-timer';
@@ -28,6 +29,8 @@ export type Telemetry = {
   fixes: Listenable<Fix>;
   /** For storing: the same fixes with their final verdict, so the first ones are late too. */
   trackFixes: Listenable<Fix>;
+  /** Every sample, as the sensor gives it. */
+  accelerations: Listenable<Acceleration>;
   /** Ten a second. Smoothing delays them, so `atSec` may lie up to a second in the past. */
   gReadings: Listenable<GReading>;
   gEvents: Listenable<GExcursion>;

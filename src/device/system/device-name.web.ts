@@ -1,0 +1,1 @@
+export const DEVICE_NAME = navigator.userAgent;
