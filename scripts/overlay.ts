@@ -2,28 +2,38 @@ import { mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { TrackPoint } from '@/db/schema';
+import { clips } from '@/db/schema';
+import { startRig } from '@/dev/virtual/rig';
 import { readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
 import { renderOverlay } from '@/features/export/render-overlay';
-import { createTimeline } from '@/features/timeline/timeline';
+import { loadTimeline, type Timeline } from '@/features/timeline/timeline';
+import { loadTrip } from '@/features/timeline/trip';
 
 import { runCommand } from './lib/command';
 import { userPath } from './lib/paths';
 import { desktopEncoder, desktopTools } from './overlay/desktop-tools';
 import { parseStart, startOfFile } from './overlay/start-time';
 import { type Drive, readDrive } from './replay/drive';
-import { recordDrive } from './replay/record-drive';
+import { playDrive } from './replay/record-drive';
 
 const USAGE =
   'usage: npm run -s overlay -- VIDEO DRIVE OUT.mp4 [--encoder NAME] [--units kmh|mph] [--start TIME]';
 
-/** The track that the app stores when it records the drive's first `sec` seconds. */
-async function recordTrack(drive: Drive, sec: number): Promise<TrackPoint[]> {
-  const fixes = drive.fixes.filter(({ atSec }) => atSec <= sec);
-  const clips = await recordDrive({ fixes, samples: [], durationSec: sec }, { clipMinutes: 60 });
-  return clips.flatMap(({ track, offsetSec }) =>
-    track.map((fix) => ({ ...fix, tSec: offsetSec + fix.tSec })),
-  );
+/** The timeline that the app has after recording the drive's first `sec` seconds. */
+async function recordTimeline(drive: Drive, sec: number): Promise<Timeline> {
+  const isWithin = ({ atSec }: { atSec: number }): boolean => atSec <= sec;
+  const rig = await startRig({ settings: { clipMinutes: 60 } });
+  await playDrive(rig, {
+    ...drive,
+    fixes: drive.fixes.filter(isWithin),
+    samples: drive.samples.filter(isWithin),
+    durationSec: sec,
+  });
+  const { database } = rig.core;
+  const [clip] = await database.db.select().from(clips).limit(1);
+  const trip = clip && (await loadTrip(database, clip.tripId));
+  if (!trip) throw new Error('the video is too short to record a drive for');
+  return loadTimeline(database, trip);
 }
 
 function checkPaths(videoPath: string, outPath: string): void {
@@ -60,7 +70,7 @@ runCommand('overlay', async (args) => {
   });
   const start =
     values.start === undefined ? await startOfFile(videoPath) : parseStart(values.start);
-  const track = await recordTrack(readDrive(drivePath), video.durationSec);
+  const timeline = await recordTimeline(readDrive(drivePath), video.durationSec);
 
   const stopper = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopper.abort());
@@ -69,7 +79,7 @@ runCommand('overlay', async (args) => {
   const folder = mkdtempSync(join(dirname(outPath), '.overlay-'));
   try {
     const rendered = await renderOverlay(tools, {
-      subject: { ...start, units, timeline: createTimeline(track) },
+      subject: { ...start, units, timeline },
       videoPath,
       video,
       folder,
@@ -81,5 +91,11 @@ runCommand('overlay', async (args) => {
     rmSync(folder, { recursive: true });
   }
   const { durationSec } = video;
-  return { output: outPath, encoder: encoder.name, ...start, durationSec, fixes: track.length };
+  return {
+    output: outPath,
+    encoder: encoder.name,
+    ...start,
+    durationSec,
+    fixes: timeline.fixes.length,
+  };
 });

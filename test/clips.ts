@@ -1,4 +1,12 @@
-import { clips, gEvents, gSamples, snapshots, speedLimitEvents, trackPoints } from '@/db/schema';
+import { putClip } from '@/db/clip-writes';
+import {
+  gEvents,
+  gSamples,
+  protectMarks,
+  snapshots,
+  speedLimitEvents,
+  trackPoints,
+} from '@/db/schema';
 
 /** A saved one-minute clip that began at 14:03:00 on its own clock. */
 export function clipRow(id, fields = {}) {
@@ -18,14 +26,15 @@ export function clipRow(id, fields = {}) {
 
 /** Stores a clip and its child rows, as a finished recording leaves them. */
 export async function storeClip(database, row, children = {}) {
-  const { track = [], g = [], events = [], stills = [], limits = [] } = children;
+  const { track = [], g = [], events = [], stills = [], limits = [], marks = [] } = children;
   const start = track[0] && { startLat: track[0].lat, startLon: track[0].lon };
   await database.transaction(async (tx) => {
-    await tx.insert(clips).values({ ...start, ...row });
+    await putClip(tx, { ...start, ...row });
     const tables = [
       [trackPoints, track],
       [gSamples, g],
       [gEvents, events],
+      [protectMarks, marks],
       [snapshots, stills],
       [speedLimitEvents, limits],
     ];

@@ -22,7 +22,7 @@ export async function layOut(element, size) {
 }
 
 export async function layOutClip() {
-  await pass(0.2, 0.05);
+  await pass(0.3, 0.05);
   await layOut(screen.queryByTestId('scrubber'), { width: SCRUBBER_PX, height: 44 });
   await layOut(screen.queryByLabelText('Recorded video'), { width: 360, height: 200 });
   await layOut(screen.queryByLabelText("Map of the clip's path"), MAP_SIZE);

@@ -23,26 +23,36 @@ type Props = {
 /** A screen with its title, clear of the status bar and the notch. */
 export function Page({ title, onBack, accessory, wide, children }: Props): ReactElement {
   const { background } = useTheme();
-  const landscape = useLandscape();
   return (
     <SafeAreaView
       edges={onBack ? undefined : ['top', 'left', 'right']}
       style={[styles.page, { backgroundColor: background }]}>
       <View style={[styles.column, !wide && styles.narrow]}>
-        <View style={[styles.header, onBack ? styles.pushed : !landscape && styles.roomy]}>
-          {onBack && <IconButton icon="back" label="Back" size={24} onPress={onBack} />}
-          <ThemedText
-            role="heading"
-            type={onBack ? 'headline' : landscape ? 'title2' : 'largeTitle'}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}>
-            {title}
-          </ThemedText>
-          {accessory}
-        </View>
+        <PageHeader title={title} onBack={onBack} accessory={accessory} />
         {children}
       </View>
     </SafeAreaView>
+  );
+}
+
+export function PageHeader({
+  title,
+  onBack,
+  accessory,
+}: Omit<Props, 'wide' | 'children'>): ReactElement {
+  const landscape = useLandscape();
+  return (
+    <View style={[styles.header, onBack ? styles.pushed : !landscape && styles.roomy]}>
+      {onBack && <IconButton icon="back" label="Back" size={24} onPress={onBack} />}
+      <ThemedText
+        role="heading"
+        type={onBack ? 'headline' : landscape ? 'title2' : 'largeTitle'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}>
+        {title}
+      </ThemedText>
+      {accessory}
+    </View>
   );
 }
 

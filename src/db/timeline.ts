@@ -1,69 +1,158 @@
-import { and, asc, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 
-import { type LatLon, TRUSTED_ACCURACY_M } from '@/utils/geo';
+import { TRUSTED_ACCURACY_M } from '@/utils/geo';
 
 import type { Database } from './database';
-import { gSamples, type TrackPoint, trackPoints } from './schema';
+import {
+  type Clip,
+  clips,
+  type GEvent,
+  gEvents,
+  gSamples,
+  protectMarks,
+  snapshots,
+  speedLimitEvents,
+  trackPoints,
+} from './schema';
+import { isVisible } from './visible-clips';
 
-/** A G sample as `[tSec, longG, latG]`. */
-export type PackedG = [number, number, number];
+/** Seconds on a trip's timeline. */
+export type Span = { fromSec: number; toSec: number };
 
-const UNLIMITED_SEC = Number.MAX_SAFE_INTEGER;
+/** Samples from a break are kept with the clip before it, for at most this long. */
+export const LATEST_SAMPLE_SEC = 120;
 
-export function readTrack(
-  { db }: Database,
-  clipId: string,
-  untilSec = UNLIMITED_SEC,
-): Promise<TrackPoint[]> {
-  return db
-    .select()
-    .from(trackPoints)
-    .where(and(eq(trackPoints.clipId, clipId), lte(trackPoints.tSec, untilSec)))
-    .orderBy(asc(trackPoints.tSec));
-}
+const TRIP_COLUMNS = [
+  'id',
+  'filePath',
+  'tripSec',
+  'durationSec',
+  'startedAt',
+  'utcOffsetMin',
+  'gapSec',
+  'state',
+  'endReason',
+  'interruptedBy',
+] as const;
 
-/** An hour is 36,000 samples, which cross from SQLite far sooner as one text than as rows. */
-export async function readGSamples(
-  { db }: Database,
-  clipId: string,
-  untilSec = UNLIMITED_SEC,
-): Promise<PackedG[]> {
-  const ordered = db
-    .select()
-    .from(gSamples)
-    .where(and(eq(gSamples.clipId, clipId), lte(gSamples.tSec, untilSec)))
-    .orderBy(asc(gSamples.tSec))
-    .as('ordered');
-  const { tSec, longG, latG } = ordered;
-  const [{ packed }] = await db
-    .select({
-      packed: sql<string>`json_group_array(json_array(round(${tSec}, 3), round(${longG}, 4), round(${latG}, 4)))`,
-    })
-    .from(ordered);
+export type TripClip = Pick<Clip, (typeof TRIP_COLUMNS)[number]> & {
+  /** Its last impact, which may lie in the break after it. */
+  lastImpactSec?: number | null;
+};
+
+export type Fix = {
+  tripSec: number;
+  lat: number;
+  lon: number;
+  speedMps: number | null;
+  headingDeg: number | null;
+};
+
+export type GForces = { tripSec: number; longG: number; latG: number };
+
+export type TripEvent = { id: string; clipId: string; tSec: number; tripSec: number } & (
+  | { kind: GEvent['kind']; peakG: number }
+  | { kind: 'speeding'; limitKmh: number }
+  | { kind: 'snapshot'; filePath: string; lat: number | null; lon: number | null }
+  | { kind: 'protect' }
+);
+
+/** Thousands of rows cross from SQLite far sooner as one text. `rows` selects a JSON column, `item`. */
+async function readPacked<T>({ db }: Database, rows: SQL): Promise<T[]> {
+  const [[packed]] = await db.values<[string]>(
+    sql`select '[' || coalesce(group_concat(item), '') || ']' from (${rows})`,
+  );
   return JSON.parse(packed);
 }
 
-/** Opposite corners of the box around a clip's trusted fixes; none when it has no such fix. */
-export async function readTrackCorners({ db }: Database, clipId: string): Promise<LatLon[]> {
-  const { lat, lon, accuracyM } = trackPoints;
-  const ofClip = eq(trackPoints.clipId, clipId);
-  const trusted = and(ofClip, sql`coalesce(${accuracyM}, 0) <= ${TRUSTED_ACCURACY_M}`);
-  const firstLon = db.select({ lon }).from(trackPoints).where(trusted).limit(1);
-  // Counted on from the first fix, so that a box over the 180th meridian stays small.
-  const runningLon = sql`${lon} - 360 * round((${lon} - ${firstLon}) / 360)`;
-  const [box] = await db
-    .select({
-      fixes: sql<number>`count(*)`,
-      south: sql<number>`min(${lat})`,
-      north: sql<number>`max(${lat})`,
-      west: sql<number>`min(${runningLon})`,
-      east: sql<number>`max(${runningLon})`,
-    })
-    .from(trackPoints)
-    .where(trusted);
-  if (!box.fixes) return [];
-  return [
-    { lat: box.south, lon: box.west },
-    { lat: box.north, lon: box.east },
-  ];
+function jsonObject(fields: Record<string, unknown>): SQL {
+  const pairs = Object.entries(fields).map(([name, value]) => sql`${name}, ${value}`);
+  return sql`json_object(${sql.join(pairs, sql`, `)})`;
+}
+
+const isOfTrip = (tripId: string): SQL | undefined =>
+  and(eq(clips.tripId, tripId), isVisible, isNull(clips.recoveredAs));
+
+/** In order, whatever their state, but for the empty twins of recovered clips. */
+export function readTripClips(database: Database, tripId: string): Promise<TripClip[]> {
+  const item = jsonObject({
+    ...Object.fromEntries(TRIP_COLUMNS.map((name) => [name, clips[name]])),
+    lastImpactSec: sql`(select max(${gEvents.tSec}) from ${gEvents}
+      where ${gEvents.clipId} = ${clips.id} and ${gEvents.kind} = 'impact')`,
+  });
+  return readPacked(
+    database,
+    sql`select ${item} as item from ${clips} where ${isOfTrip(tripId)} order by ${clips.seq}`,
+  );
+}
+
+type ChildTable =
+  | typeof trackPoints
+  | typeof gSamples
+  | typeof gEvents
+  | typeof protectMarks
+  | typeof snapshots
+  | typeof speedLimitEvents;
+
+/** A table's rows from `fromSec` up to, but not at, `toSec`. The clips are searched first. */
+function rowsWithin(
+  table: ChildTable,
+  tripId: string,
+  { fromSec, toSec }: Span,
+  fields: Record<string, unknown>,
+  condition: SQL = sql`true`,
+): SQL {
+  const tripSec = sql`round(${clips.tripSec} + ${table.tSec}, 3)`;
+  return sql`select ${tripSec} as at, ${jsonObject({ tripSec, ...fields })} as item
+    from ${clips} cross join ${table} on ${table.clipId} = ${clips.id}
+    where ${isOfTrip(tripId)} and ${condition} and ${clips.tripSec} < ${toSec}
+      and ${clips.tripSec} + ${clips.durationSec} + ${LATEST_SAMPLE_SEC} >= ${fromSec}
+      and ${table.tSec} >= ${fromSec} - ${clips.tripSec}
+      and ${table.tSec} < ${toSec} - ${clips.tripSec}`;
+}
+
+const inOrder = (...parts: SQL[]): SQL => sql`${sql.join(parts, sql` union all `)} order by at`;
+
+/** Leaves out the fixes that count for nothing: impossible ones, and those worse than 50 m. */
+export function readFixes(database: Database, tripId: string, span: Span): Promise<Fix[]> {
+  const { lat, lon, speedMps, headingDeg, accuracyM, impossible } = trackPoints;
+  const counts = sql`not ${impossible} and coalesce(${accuracyM}, 0) <= ${TRUSTED_ACCURACY_M}`;
+  const fields = { lat, lon, speedMps, headingDeg };
+  return readPacked(database, inOrder(rowsWithin(trackPoints, tripId, span, fields, counts)));
+}
+
+export function readForces(database: Database, tripId: string, span: Span): Promise<GForces[]> {
+  const { longG, latG } = gSamples;
+  return readPacked(database, inOrder(rowsWithin(gSamples, tripId, span, { longG, latG })));
+}
+
+export function readEvents(database: Database, tripId: string, span: Span): Promise<TripEvent[]> {
+  const events = (
+    table: Exclude<ChildTable, typeof trackPoints | typeof gSamples>,
+    fields: Record<string, unknown>,
+    condition?: SQL,
+  ): SQL => {
+    const { id, clipId, tSec } = table;
+    return rowsWithin(table, tripId, span, { id, clipId, tSec, ...fields }, condition);
+  };
+  const { filePath, lat, lon } = snapshots;
+  const { limitKmh, exceeded } = speedLimitEvents;
+  return readPacked(
+    database,
+    inOrder(
+      events(gEvents, { kind: gEvents.kind, peakG: gEvents.peakG }),
+      events(protectMarks, { kind: 'protect' }),
+      events(snapshots, { kind: 'snapshot', filePath, lat, lon }),
+      events(speedLimitEvents, { kind: 'speeding', limitKmh }, sql`${exceeded}`),
+    ),
+  );
+}
+
+/** The clip that a link leads to: of a corrupt one, its recovered footage. Null when it is gone. */
+export async function readLinkedClip(database: Database, id: string): Promise<Clip | null> {
+  const [clip] = await database.db
+    .select()
+    .from(clips)
+    .where(and(eq(clips.id, id), isVisible));
+  return (clip?.recoveredAs && (await readLinkedClip(database, clip.recoveredAs))) || clip || null;
 }

@@ -1,6 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import type { LatLon } from './geo';
 import {
   BYTES_PER_GB,
   BYTES_PER_MB,
@@ -70,4 +71,29 @@ export function wallTime(epochMs: number, utcOffsetMin: number): Dayjs {
 export function utcOffsetText(utcOffsetMin: number): string {
   const size = Math.abs(utcOffsetMin);
   return `UTC${utcOffsetMin < 0 ? '-' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+}
+
+const TIME_UNITS = [
+  ['year', 365.25 * 86_400],
+  ['day', 86_400],
+  ['hour', 3600],
+  ['minute', 60],
+] as const;
+
+/** The size of a clock's step or error: "90 seconds", "3 minutes", "7 years". */
+export function clockShiftText(shiftSec: number): string {
+  const sizeSec = Math.abs(shiftSec);
+  const larger = sizeSec >= 120 && TIME_UNITS.find(([, sec]) => sizeSec >= 0.95 * sec);
+  const [unit, unitSec] = larger || ['second', 1];
+  return countText(Math.round(sizeSec / unitSec), unit);
+}
+
+/** "7 years behind GPS time". `errorSec` is GPS time minus the phone's. */
+export function clockErrorText(errorSec: number): string {
+  return `${clockShiftText(errorSec)} ${errorSec > 0 ? 'behind' : 'ahead of'} GPS time`;
+}
+
+/** To about a metre, as maps apps take them. */
+export function coordinatesText({ lat, lon }: LatLon): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }

@@ -1,4 +1,5 @@
 import type { Place } from '@/features/routing/routing.types';
+import { coordinatesText } from '@/utils/format';
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
 const ANGLE = String.raw`([+-]?)(${NUMBER}) ?(?:°(?: ?(${NUMBER}) ?'(?: ?(${NUMBER}) ?"?)?)?)?`;
@@ -87,6 +88,6 @@ export function readCoordinates(typed: string): Place | 'outOfRange' | null {
   const [lat, lon] = /[EW]/.test(angles[0].side) ? angles.reverse() : angles;
   if (!lat.precise || !lon.precise || /[EW]/.test(lat.side) || /[NS]/.test(lon.side)) return null;
   if (Math.abs(lat.deg) > 90 || Math.abs(lon.deg) > 180) return 'outOfRange';
-  const name = `${lat.deg.toFixed(5)}, ${lon.deg.toFixed(5)}`;
+  const name = coordinatesText({ lat: lat.deg, lon: lon.deg });
   return { name, address: 'Coordinates', lat: lat.deg, lon: lon.deg };
 }

@@ -1,11 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import type { Clip } from '@/db/schema';
+import type { Trip } from '@/features/timeline/trip';
 import { useObservable } from '@/hooks/use-observable';
+import type { Cancel, Observable } from '@/utils/observable';
 
-import { ExportDialog } from './export-dialog';
+import { ExportDialog, type ExportOrigin } from './export-dialog';
 import { percentOf } from './export-progress';
 import { type ExportStatus, isEnd } from './export-queue.types';
 import { useExportQueue } from './use-export-queue';
@@ -16,14 +18,29 @@ function labelOf(status: ExportStatus | undefined): string {
   return status.kind === 'saving' ? 'Saving' : 'Waiting';
 }
 
+type Props = {
+  trip: Trip;
+  clip: Clip;
+  /** On the trip's timeline. */
+  playheadSec: Observable<number>;
+  /** Keeps playback still until it is cancelled. */
+  onOpen(): Cancel;
+};
+
 /** The Export button, which also shows a job that runs, and the dialog behind it. */
-export function ExportControl({ clip }: { clip: Clip }): ReactElement {
+export function ExportControl({ trip, clip, playheadSec, onOpen }: Props): ReactElement {
   const queue = useExportQueue();
   const status = useObservable(queue.statuses)[clip.id];
-  const [open, setOpen] = useState(false);
+  const [opened, setOpened] = useState<{ origin: ExportOrigin; release: Cancel } | null>(null);
+  useEffect(() => opened?.release, [opened]);
+
+  function open(): void {
+    const release = onOpen();
+    setOpened({ origin: { trip, clip, playheadSec: playheadSec.get() }, release });
+  }
 
   function close(): void {
-    setOpen(false);
+    setOpened(null);
     queue.dismiss(clip.id);
   }
 
@@ -33,10 +50,10 @@ export function ExportControl({ clip }: { clip: Clip }): ReactElement {
         label={labelOf(status)}
         icon={status?.kind === 'failed' ? 'error' : 'export'}
         hint={status && 'Shows the state of the export'}
-        onPress={() => setOpen(true)}
+        onPress={open}
         style={styles.button}
       />
-      {open && <ExportDialog clip={clip} status={status} onClose={close} />}
+      {opened && <ExportDialog {...opened.origin} status={status} onClose={close} />}
     </>
   );
 }

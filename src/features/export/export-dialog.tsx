@@ -6,6 +6,8 @@ import { Dialog } from '@/components/dialog';
 import { Icon } from '@/components/icon';
 import { Spacing } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
+import { clipName } from '@/features/timeline/clip-time';
+import type { Trip } from '@/features/timeline/trip';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -27,7 +29,10 @@ const UNDER_WAY = {
   encoding: { title: 'Adding the overlay', text: 'Keep the app open until this is done.' },
 };
 
-type Props = { clip: Clip; status: ExportStatus | undefined; onClose(): void };
+/** What was on screen when Export was pressed. The playhead is on the trip's timeline. */
+export type ExportOrigin = { trip: Trip; clip: Clip; playheadSec: number };
+
+type Props = ExportOrigin & { status: ExportStatus | undefined; onClose(): void };
 
 type Page = { title: string; text?: string; body: ReactNode };
 
@@ -42,6 +47,7 @@ function usePage({ clip, status, onClose }: Props): Page {
     case undefined:
       return {
         title: 'Export clip',
+        text: clipName(clip),
         body: (
           <>
             <ExportChoice

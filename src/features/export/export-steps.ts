@@ -8,6 +8,7 @@ import type { Recording } from '@/features/recording/recording.types';
 import { WORK_FOLDER } from '@/features/storage/media-paths';
 import { LEAST_FREE_BYTES } from '@/features/storage/recycler';
 import { loadTimeline } from '@/features/timeline/timeline';
+import { loadTrip, spanOf } from '@/features/timeline/trip';
 import { bytesText, wallTime } from '@/utils/format';
 import { BYTES_PER_GB, BYTES_PER_MB } from '@/utils/units';
 
@@ -87,7 +88,9 @@ export async function prepareFile(
   // The album takes a copy of the result.
   await requireRoom(deps, 2 * resultBytes);
 
-  const timeline = await loadTimeline(database, clip.id);
+  const trip = await loadTrip(database, clip.tripId);
+  if (!trip) throw new Error('The clip is gone');
+  const timeline = await loadTimeline(database, trip, spanOf(clip));
   const subject = { ...clip, timeline, units: settings.get().units };
   const name = `${nameOf(clip)}-overlay.mp4`;
   const path = await renderOverlay(

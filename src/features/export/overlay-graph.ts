@@ -25,29 +25,29 @@ export type GraphInput = SvgPicture | Uint8Array;
  * so nothing in it needs escaping.
  */
 export function overlayGraph(
-  { frame, leadMs, stamp, inset }: OverlayPlan,
+  { frame, cardMs, stamp, inset }: OverlayPlan,
   rotationDeg: VideoFacts['rotationDeg'],
 ): { graph: string; inputs: GraphInput[] } {
   const inputs: GraphInput[] = [];
   const read = (input: GraphInput): string => `[${inputs.push(input)}:v]`;
   // A phone draws at its screen's density, which may be a pixel off.
   const drawing = (svg: SvgPicture): string => `${read(svg)}scale=${svg.width}:${svg.height}`;
-  const eachSecond = `loop=-1:1,settb=1/1000,setpts='max(0,N*1000-${leadMs})'`;
+  const eachCard = 'loop=-1:1,settb=1/1000,setpts=N';
 
   const sideways = rotationDeg % 180 !== 0;
   const stored = sideways ? `${frame.height}:${frame.width}` : `${frame.width}:${frame.height}`;
   const prepare = [`scale=${stored}`, 'format=yuv420p', ...UPRIGHT[rotationDeg]];
   const chains = [`[0:v:0]${prepare.join(',')}[road]`];
 
-  chains.push(`${drawing(stamp.panel)},format=rgba,${eachSecond}[stamp0]`);
+  chains.push(`${drawing(stamp.panel)},format=rgba,${eachCard}[stamp0]`);
   stamp.fields.forEach(({ x, y, row, pam, rowAt }, index) => {
     const pick = `crop=${row.width}:${row.height}:0:'${row.height}*${rowAt}'`;
     chains.push(
-      `${read(pam)}${eachSecond},${pick},format=ya8[field${index}]`,
+      `${read(pam)}${eachCard},${pick},format=ya8[field${index}]`,
       `[stamp${index}][field${index}]${OVERLAY}:x=${x}:y=${y}:format=rgb[stamp${index + 1}]`,
     );
   });
-  chains.push(`[stamp${stamp.fields.length}]${VIDEO_COLORS}[stamp]`);
+  chains.push(`[stamp${stamp.fields.length}]${VIDEO_COLORS},setpts='${cardMs}'[stamp]`);
 
   if (inset) {
     const { picture, x, y, shown } = inset.marker;
@@ -58,7 +58,6 @@ export function overlayGraph(
       `[mapped][marker]${OVERLAY}:x='${x}':y='${y}':enable='${shown}'[marked]`,
     );
   }
-  // The stamps never end, so the video alone decides how many frames there are.
   const under = inset ? '[marked]' : '[road]';
   chains.push(`${under}[stamp]${OVERLAY}:x=${stamp.x}:y=${stamp.y}:shortest=1${GRAPH_OUTPUT}`);
   return { graph: chains.join(';\n'), inputs };

@@ -1,11 +1,11 @@
 import type { SvgPicture } from '@/device/overlay/overlay-kit.types';
 import { speedLines, strokesOf } from '@/features/map/track-drawing';
 import { fitView, type Pixel, type Size, toPixel } from '@/features/map/viewport';
-import { NO_GPS } from '@/features/timeline/timeline';
+import { type Fix, NO_GPS } from '@/features/timeline/track';
 
 import { evenPx, markerPicture, panelPicture, sharePx } from './overlay-shapes';
 import { type Piece, piecewise } from './piecewise';
-import { type OverlaySubject, type StampSecond, stampSeconds } from './stamp-seconds';
+import { type OverlaySubject, type StampCard, stampCards } from './stamp-cards';
 import { drawSheet, type Sheet } from './stamp-text';
 
 const MARGIN_SHARE = 0.022;
@@ -16,13 +16,13 @@ const INSET_WIDTH_SHARE = 0.25;
 const INSET_MAX_HEIGHT_SHARE = 0.25;
 const INSET_PADDING_SHARE = 0.03;
 
-/** A part of the stamp's text. Each wording is drawn once; `rowAt` picks it for second `n`. */
+/** A part of the stamp's text. Each wording is drawn once; `rowAt` picks it for card `n`. */
 export type StampField = Pixel & Sheet & { rowAt: string };
 
 export type OverlayPlan = {
   frame: Size;
-  /** How long before the clip the stamp's first second begins. */
-  leadMs: number;
+  /** An FFmpeg expression: the millisecond from which card `N` of the stamp is shown. */
+  cardMs: string;
   stamp: Pixel & { panel: SvgPicture; fields: StampField[] };
   /** Null for a clip with no track. The marker's fields are FFmpeg expressions of the time `t`. */
   inset:
@@ -39,11 +39,11 @@ function fieldOf(texts: string[], fontPx: number, place: Pixel): StampField {
   return { ...place, ...drawSheet([...rows.keys()], fontPx), rowAt: piecewise('n', pieces) };
 }
 
-function planStamp(frame: Size, seconds: StampSecond[], withSpeed: boolean): OverlayPlan['stamp'] {
+function planStamp(frame: Size, cards: StampCard[], withSpeed: boolean): OverlayPlan['stamp'] {
   const paddingPx = evenPx(sharePx(frame, PADDING_SHARE));
   const field = (name: 'minute' | 'second' | 'speed', share: number, place: Pixel): StampField =>
     fieldOf(
-      seconds.map((second) => second[name]),
+      cards.map((card) => card[name]),
       sharePx(frame, share),
       place,
     );
@@ -85,8 +85,9 @@ function pathAlong(stretches: { tSec: number; px: number }[][]): string {
 
 function planInset(
   frame: Size,
-  seconds: StampSecond[],
-  { timeline: { stretches }, units }: OverlaySubject,
+  cards: StampCard[],
+  stretches: Fix[][],
+  { timeline, units }: OverlaySubject,
 ): OverlayPlan['inset'] {
   const width = evenPx(frame.width * INSET_WIDTH_SHARE);
   const size = { width, height: Math.min(width, evenPx(frame.height * INSET_MAX_HEIGHT_SHARE)) };
@@ -101,12 +102,15 @@ function planInset(
     const originPx = place[axis] - picture.width / 2 + 1;
     return pathAlong(
       stretches.map((fixes) =>
-        fixes.map((fix) => ({ tSec: fix.tSec, px: originPx + toPixel(view, fix)[axis] })),
+        fixes.map((fix) => ({
+          tSec: fix.tripSec - timeline.fromSec,
+          px: originPx + toPixel(view, fix)[axis],
+        })),
       ),
     );
   };
-  const located = seconds.map(({ fromSec, speed }) => ({
-    from: fromSec,
+  const located = cards.map(({ fromMs, speed }) => ({
+    from: fromMs / 1000,
     value: Number(speed !== NO_GPS),
   }));
   return {
@@ -117,17 +121,26 @@ function planInset(
 }
 
 /** Lays out and draws the overlay for an upright frame. */
-export function planOverlay(
+export async function planOverlay(
   subject: OverlaySubject,
   frame: Size,
   durationSec: number,
-): OverlayPlan {
-  const seconds = stampSeconds(subject, durationSec);
-  const tracked = subject.timeline.stretches.length > 0;
+): Promise<OverlayPlan> {
+  const { fromSec } = subject.timeline;
+  const span = { fromSec, toSec: fromSec + durationSec };
+  const cards = await stampCards(subject, span);
+  const stretches = subject.timeline.path(span);
+  const tracked = stretches.length > 0;
+  // The last card repeats once a second for ever, so the video alone decides where the result ends.
+  const last = cards.length - 1;
+  const starts = cards.map(({ fromMs }, from) => ({
+    from,
+    value: from < last ? fromMs : `${fromMs}+(N-${last})*1000`,
+  }));
   return {
     frame,
-    leadMs: Math.round(-1000 * seconds[0].fromSec),
-    stamp: planStamp(frame, seconds, tracked),
-    inset: tracked ? planInset(frame, seconds, subject) : null,
+    cardMs: piecewise('N', starts),
+    stamp: planStamp(frame, cards, tracked),
+    inset: tracked ? planInset(frame, cards, stretches, subject) : null,
   };
 }

@@ -2,7 +2,7 @@ import type { TrackPoint } from '@/db/schema';
 import { readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
 import type { OverlayKit } from '@/device/overlay/overlay-kit.types';
 import type { Core } from '@/features/core';
-import { createTimeline } from '@/features/timeline/timeline';
+import { timelineOf } from '@/features/timeline/lone-track';
 
 import { renderOverlay } from './render-overlay';
 
@@ -25,7 +25,7 @@ export function createOverlaySample(
     const subject = {
       startedAt,
       utcOffsetMin: clock.utcOffsetMin(),
-      timeline: createTimeline(fixes.map((fix) => ({ ...fix, clipId: '' }))),
+      timeline: timelineOf(fixes),
       units: settings.get().units,
     };
     const video = await readVideoFacts(kit.ffmpeg, nativePath);

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { eastwardTrack } from '#test/tracks';
 import { overlayKit } from '@/device/overlay/overlay-kit';
-import { createTimeline } from '@/features/timeline/timeline';
+import { timelineOf } from '@/features/timeline/lone-track';
 
 import { renderOverlay } from './render-overlay';
 
@@ -29,7 +29,7 @@ async function commandsFor(video) {
     },
     ffmpeg: { run: async (args) => (commands.push(args), { ok: false, output: '' }) },
   };
-  const timeline = createTimeline(eastwardTrack(5));
+  const timeline = timelineOf(eastwardTrack(5));
   const rendering = renderOverlay(tools, {
     subject: { startedAt: '2027-01-04T08:00:00Z', utcOffsetMin: 0, units: 'kmh', timeline },
     videoPath: '/clip.mov',

@@ -5,7 +5,7 @@ export type Piece = { from: number; value: string | number };
  * One FFmpeg expression for all the pieces, which are in order of `variable`. It is a binary
  * search, so a frame of an hour's clip costs a dozen comparisons.
  */
-export function piecewise(variable: 'n' | 't', pieces: Piece[]): string {
+export function piecewise(variable: 'n' | 'N' | 't', pieces: Piece[]): string {
   const steps = pieces.filter((piece, index) => piece.value !== pieces[index - 1]?.value);
   function search(low: number, high: number): string {
     if (high - low === 1) return String(steps[low].value);

@@ -16,7 +16,8 @@ import {
   stamp,
 } from '#test/video';
 import { readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
-import { createTimeline } from '@/features/timeline/timeline';
+import { timelineOf } from '@/features/timeline/lone-track';
+import { speedText } from '@/utils/format';
 
 import { renderOverlay } from './render-overlay';
 import { desktopTools } from '../../../scripts/overlay/desktop-tools';
@@ -42,7 +43,7 @@ async function render({
       startedAt: '2027-01-04T08:00:00.000Z',
       utcOffsetMin: 60,
       units: 'kmh',
-      timeline: createTimeline(track),
+      timeline: timelineOf(track),
       ...subject,
     },
     videoPath: source,
@@ -91,6 +92,16 @@ test("the time turns on the wall clock's second, through midnight, in the clip's
   expect(Date.parse(ffprobe(result, '-show_format').format.tags.creation_time)).toBe(
     Date.parse('2028-01-01T03:29:59Z'),
   );
+});
+
+test('each frame is stamped with the speed that the timeline has for it', async () => {
+  makeVideo(source, { fps: 25 });
+  const track = eastwardTrack(6, { speedAt: (tSec) => Math.max(0, 17 - 6.7 * tSec) });
+  const timeline = timelineOf(track);
+  const stamped = readFrames(await render({ track }), 0.6, 25).map((frame) => readStamp(frame)[0]);
+
+  const speeds = stamped.map((_, frame) => timeline.at((15 + frame) / 25).motion.speedMps);
+  expect(stamped).toEqual(stamp(...speeds.map((speedMps) => speedText('kmh', speedMps))));
 });
 
 test('a GPS hole reads "No GPS" and hides the marker; an unknown speed is a dash', async () => {

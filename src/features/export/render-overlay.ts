@@ -9,7 +9,7 @@ import { timerText } from '@/utils/format';
 import { encodingArgs, frameFor } from './encoding';
 import { GRAPH_OUTPUT, overlayGraph } from './overlay-graph';
 import { planOverlay } from './overlay-plan';
-import type { OverlaySubject } from './stamp-seconds';
+import type { OverlaySubject } from './stamp-cards';
 
 const LENGTH_TOLERANCE_SEC = 0.5;
 const LOG_LINES_TOLD = 3;
@@ -44,7 +44,7 @@ function causeIn(log: string): string {
 /** Writes the drawings and the graph, and returns the arguments that read them. */
 async function prepare(tools: OverlayTools, order: OverlayOrder, frame: Size): Promise<string[]> {
   const { subject, video, folder } = order;
-  const plan = planOverlay(subject, frame, video.durationSec);
+  const plan = await planOverlay(subject, frame, video.durationSec);
   const { graph, inputs } = overlayGraph(plan, video.rotationDeg);
   async function written(name: string, bytes: Uint8Array): Promise<string> {
     await tools.write(`${folder}/${name}`, bytes);

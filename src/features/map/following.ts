@@ -1,5 +1,6 @@
 import type { RawFix } from '@/device/sensors/location.types';
-import { MAX_BRIDGE_SEC, MOVED_M, MOVING_MPS } from '@/features/timeline/timeline';
+import { STANDING_MPS } from '@/features/telemetry/car-limits';
+import { MAX_BRIDGE_SEC, MOVED_M } from '@/features/timeline/track';
 import { bearingDeg, haversineM, type LatLon } from '@/utils/geo';
 
 const TRAIL_POINTS = 60;
@@ -26,7 +27,7 @@ export function follow(before: Following | null, fix: RawFix): Following {
 
   const trail = before && fix.atSec - before.fix.atSec <= MAX_BRIDGE_SEC ? before.trail : [];
   const last = trail.length ? trail[trail.length - 1] : null;
-  const moving = speedMps === null || speedMps >= MOVING_MPS;
+  const moving = speedMps === null || speedMps >= STANDING_MPS;
   const moved = last !== null && moving && haversineM(last, fix) >= MOVED_M;
   if (moving) headingDeg = fix.headingDeg ?? (moved ? bearingDeg(last, fix) : headingDeg);
   return {

@@ -1,12 +1,15 @@
 import { eastwardTrack, withHole } from '#test/tracks';
-import { createTimeline } from '@/features/timeline/timeline';
+import { timelineOf } from '@/features/timeline/lone-track';
 
 import { bandOf } from './speed-bands';
 import { speedLines, strokesOf } from './track-drawing';
 import { fitView, isInView, metresPerPx, panned, toPixel, toPlace, zoomed } from './viewport';
 
 const SIZE = { width: 300, height: 200 };
-const linesOf = (track) => speedLines(createTimeline(track).stretches, 'kmh');
+const linesOf = (track) => {
+  const timeline = timelineOf(track);
+  return speedLines(timeline.path(timeline), 'kmh');
+};
 
 test.each([
   ['kmh', 3.6, [49.9, 50, 90, 90.1]],

@@ -1,8 +1,7 @@
 import simplify from 'simplify-js';
 
 import type { ThemeColor } from '@/constants/theme';
-import type { TrackPoint } from '@/db/schema';
-import { between } from '@/features/timeline/timeline';
+import { between, type Fix } from '@/features/timeline/track';
 import type { LatLon } from '@/utils/geo';
 import type { Units } from '@/utils/units';
 
@@ -24,7 +23,7 @@ const TOLERANCE_PX = 0.4;
 const OVERDRAW_PX = 32;
 
 /** One line for each run of a speed band. The colour changes halfway between two fixes. */
-export function speedLines(stretches: TrackPoint[][], units: Units): MapLine[] {
+export function speedLines(stretches: Fix[][], units: Units): MapLine[] {
   const lines: MapLine[] = [];
   for (const stretch of stretches) {
     stretch.forEach((fix, index) => {

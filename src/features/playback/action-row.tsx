@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Control } from '@/components/control';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon-set';
 import { ThemedText } from '@/components/themed-text';
 import { Opacity, Radius, Spacing, Target, type ThemeColor } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
-import { ExportControl } from '@/features/export/export-control';
 import { useTheme } from '@/hooks/use-theme';
 
 import {
@@ -16,8 +16,15 @@ import {
   REFUSALS,
 } from './use-clip-actions';
 
+type Props = {
+  clip: Clip;
+  actions: ClipActions;
+  /** The main action, between the others. */
+  children?: ReactNode;
+};
+
 /** What can be done with a clip in its present state. */
-export function ActionRow({ clip, actions }: { clip: Clip; actions: ClipActions }): ReactElement {
+export function ActionRow({ clip, actions, children }: Props): ReactElement {
   return (
     <View style={styles.row}>
       {canToggleProtection(clip) && (
@@ -28,11 +35,7 @@ export function ActionRow({ clip, actions }: { clip: Clip; actions: ClipActions 
           onPress={() => actions.toggleProtection(clip)}
         />
       )}
-      {clip.state === 'saved' && (
-        <View style={styles.export}>
-          <ExportControl clip={clip} />
-        </View>
-      )}
+      {children && <View style={styles.main}>{children}</View>}
       {!isBeingRecorded(clip) && (
         <Tile
           icon="delete"
@@ -58,31 +61,27 @@ type TileProps = {
 function Tile({ icon, label, color, refusal, onPress }: TileProps): ReactElement {
   const { backgroundElement } = useTheme();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      accessibilityHint={refusal}
+    <Control
+      label={label}
+      hint={refusal}
       disabled={refusal !== undefined}
+      pressedOpacity={Opacity.pressedCard}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.tile,
-        { backgroundColor: backgroundElement },
-        pressed && { opacity: Opacity.pressedCard },
-        refusal !== undefined && { opacity: Opacity.disabled },
-      ]}>
+      style={[styles.tile, { backgroundColor: backgroundElement }]}>
       <Icon name={icon} size={18} themeColor={color} />
       <ThemedText type="caption1" themeColor={color}>
         {label}
       </ThemedText>
-    </Pressable>
+    </Control>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: Spacing.two },
-  export: { flexGrow: 1, flexBasis: 120, flexDirection: 'row' },
+  main: { flexGrow: 6, flexBasis: 120, flexDirection: 'row' },
   tile: {
-    minWidth: 80,
+    minWidth: 76,
+    flexGrow: 1,
     minHeight: Target.main,
     alignItems: 'center',
     justifyContent: 'center',

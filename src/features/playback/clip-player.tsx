@@ -1,120 +1,172 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { MessageCard } from '@/components/message-card';
-import { Radius, Spacing } from '@/constants/theme';
-import type { ClipDetail } from '@/db/clip-detail';
-import { useSettings } from '@/features/preferences/use-settings';
-import type { TripPlace } from '@/features/timeline/trip';
+import { Failure } from '@/components/failure';
+import { Spacing } from '@/constants/theme';
+import type { Clip } from '@/db/schema';
+import { ExportControl } from '@/features/export/export-control';
+import type { Trip } from '@/features/timeline/trip';
 import { useLandscape } from '@/hooks/use-landscape';
-import { messageOf } from '@/utils/errors';
+import { useTheme } from '@/hooks/use-theme';
+import { clamp } from '@/utils/numbers';
 
 import { ActionRow } from './action-row';
-import { ClipFacts } from './clip-facts';
-import { MomentList } from './moment-list';
-import { momentsOf } from './moments';
+import { ClipFacts, ClipNotes } from './clip-facts';
+import { ClipHeader } from './clip-header';
+import { ClipPanel } from './clip-panel';
+import { eventsOfClip } from './event-looks';
+import { ImpactChip } from './impact-chip';
 import { Picture } from './picture';
+import { PlaceRow } from './place-row';
 import { Readout } from './readout';
 import { Scrubber } from './scrubber';
 import { TrackMap } from './track-map';
 import { TransportBar } from './transport-bar';
 import type { ClipActions } from './use-clip-actions';
-import { useSamples } from './use-samples';
-import { useTransport } from './use-transport';
+import { useMoment, useTimeline } from './use-timeline';
+import { useRest, useTransport } from './use-transport';
 
-const LOWEST_MAP_PX = 160;
-
-/** What carries over from one clip of a trip to the next. */
-export type Viewing = { rate: number; enlarged: boolean };
+/** The lowest holds the map's three buttons, and leaves room below it to scroll by on a small phone. */
+const MAP_PX = { least: 150, most: 320 };
+const SIDE_PX = { least: 236, most: 380 };
 
 type Props = {
-  detail: ClipDetail;
-  place: TripPlace;
+  trip: Trip;
+  /** One of the trip's. It follows `onClip`. */
+  clip: Clip;
+  /** The moment of `clip` that a link asks for. */
+  linkedSec: number | undefined;
   actions: ClipActions;
-  autoplay: boolean;
-  viewing: Viewing;
-  onViewing(viewing: Viewing): void;
-  onFinished(): void;
+  /** A question lies over the screen. */
+  asking: boolean;
+  /** The playhead has moved on to another clip. */
+  onClip(clipId: string): void;
+  onBack(): void;
 };
 
-/** One saved clip: mount it anew for another. */
+/** One trip: mount it anew for another. */
 export function ClipPlayer(props: Props): ReactElement {
-  const { detail, place, actions, autoplay, viewing, onViewing } = props;
-  const { clip } = detail;
-  const { rate, enlarged } = viewing;
+  const { trip, clip, linkedSec, actions, asking, onBack } = props;
+  const { background } = useTheme();
   const landscape = useLandscape();
   const { width, height } = useWindowDimensions();
-  const moments = momentsOf(detail, useSettings().units);
-  const { samples, error } = useSamples(clip.id);
-  const { transport, obstacle } = useTransport(clip, autoplay);
+  const [enlarged, setEnlarged] = useState(false);
+  const index = trip.clips.findIndex(({ id }) => id === clip.id);
+  const tripClip = trip.clips[index];
+  const transport = useTransport(trip, tripClip, linkedSec ?? 0);
+  const { timeline, error } = useTimeline(trip, transport);
+  const moment = useMoment(transport, timeline);
+  const events = timeline ? eventsOfClip(timeline, trip, index) : [];
+  useRest(transport, asking);
 
-  const onFinished = useEffectEvent(props.onFinished);
-  useEffect(() => transport.finished.subscribe(() => onFinished()), [transport]);
-  useEffect(() => transport.setRate(rate), [transport, rate]);
+  const onClip = useEffectEvent(props.onClip);
+  useEffect(() => transport.clip.subscribe(({ id }) => onClip(id)), [transport]);
+  const linkedTripSec = linkedSec === undefined ? undefined : clip.tripSec + linkedSec;
+  useEffect(() => {
+    if (linkedTripSec !== undefined) transport.goTo(linkedTripSec);
+  }, [transport, linkedTripSec]);
 
-  const readout = <Readout clip={clip} transport={transport} samples={samples} />;
-  const beside = landscape && !enlarged;
+  const header = (
+    <ClipHeader
+      trip={trip}
+      index={index}
+      narrow={landscape}
+      onTurn={transport.turn}
+      onBack={onBack}
+    />
+  );
+  const shape = !landscape ? 'row' : enlarged ? 'column' : 'block';
+  const readout = (
+    <Readout trip={trip} clip={clip} transport={transport} moment={moment} shape={shape} />
+  );
   const fills = landscape || enlarged;
+  const sidePx = clamp(width * 0.34, SIDE_PX.least, SIDE_PX.most);
+  // The picture keeps its place in the tree through every layout, or a browser would load it again.
   return (
-    <View style={[styles.fill, landscape && styles.row]}>
-      <View style={[fills && styles.stage, landscape && enlarged && styles.row]}>
-        <Picture
-          transport={transport}
-          obstacle={obstacle}
-          thumbPath={clip.thumbPath}
-          style={[
-            fills ? styles.fill : { height: Math.min((width * 9) / 16, height * 0.35) },
-            beside && styles.inset,
-          ]}
-        />
-        <View style={landscape && enlarged && styles.narrowControls}>
-          {!beside && readout}
-          <Scrubber transport={transport} timeline={samples?.timeline ?? null} moments={moments} />
+    <SafeAreaView style={[styles.fill, landscape && styles.row, { backgroundColor: background }]}>
+      {!landscape && header}
+      <View style={fills && styles.fill}>
+        <View style={[fills && styles.fill, landscape && styles.row]}>
+          <Picture
+            transport={transport}
+            trip={trip}
+            thumbPath={clip.thumbPath}
+            style={fills ? styles.fill : { height: Math.min((width * 9) / 16, height * 0.28) }}>
+            {timeline && (
+              <ImpactChip
+                transport={transport}
+                clip={tripClip}
+                timeline={timeline}
+                moment={moment}
+              />
+            )}
+          </Picture>
+          {shape !== 'block' && readout}
+        </View>
+        <View style={shape === 'column' && styles.oneLine}>
+          <View style={shape === 'column' && styles.fill}>
+            <Scrubber
+              transport={transport}
+              trip={trip}
+              index={index}
+              timeline={timeline}
+              events={events}
+            />
+          </View>
           <TransportBar
             transport={transport}
-            canPlay={!obstacle}
-            rate={rate}
-            onRate={(chosen) => onViewing({ ...viewing, rate: chosen })}
             enlarged={enlarged}
-            onEnlarged={(on) => onViewing({ ...viewing, enlarged: on })}
+            onEnlarged={setEnlarged}
+            style={shape === 'column' && styles.keys}
           />
         </View>
       </View>
       {!enlarged && (
-        <View style={landscape ? styles.side : styles.fill}>
-          {beside && readout}
-          <ScrollView contentContainerStyle={styles.details}>
-            {error ? (
-              <MessageCard tone="error" text={`The track was not loaded: ${messageOf(error)}`} />
-            ) : (
-              <TrackMap
-                transport={transport}
-                samples={samples}
-                moments={moments}
-                height={Math.max(LOWEST_MAP_PX, height * (landscape ? 0.44 : 0.25))}
-              />
-            )}
-            <ActionRow clip={clip} actions={actions} />
-            <MomentList
-              clip={clip}
-              moments={moments}
-              onSeek={transport.seek}
-              onPause={transport.pause}
-            />
-            <ClipFacts clip={clip} place={place} />
-          </ScrollView>
+        <View style={landscape ? { width: sidePx } : styles.fill}>
+          {landscape && header}
+          {landscape && readout}
+          <ClipPanel
+            transport={transport}
+            clip={tripClip}
+            timeline={timeline}
+            events={events}
+            above={
+              <>
+                {error ? (
+                  <Failure what="The track was not loaded" error={error} />
+                ) : (
+                  <TrackMap
+                    transport={transport}
+                    clip={tripClip}
+                    timeline={timeline}
+                    events={events}
+                    height={clamp(height * (landscape ? 0.4 : 0.235), MAP_PX.least, MAP_PX.most)}
+                  />
+                )}
+                <ActionRow clip={clip} actions={actions}>
+                  <ExportControl
+                    trip={trip}
+                    clip={clip}
+                    playheadSec={transport.frameSec}
+                    onOpen={transport.rest}
+                  />
+                </ActionRow>
+                <PlaceRow moment={moment} onPause={transport.pause} />
+                <ClipNotes clip={clip} trip={trip} index={index} />
+              </>
+            }
+            below={<ClipFacts clip={clip} trip={trip} index={index} />}
+          />
         </View>
       )}
-    </View>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  stage: { flex: 5 },
-  side: { flex: 4 },
-  narrowControls: { width: 320, justifyContent: 'center' },
-  inset: { marginHorizontal: Spacing.three, borderRadius: Radius.card },
-  details: { gap: Spacing.three, paddingHorizontal: Spacing.three, paddingBottom: Spacing.four },
+  oneLine: { flexDirection: 'row', alignItems: 'center', paddingBottom: Spacing.half },
+  keys: { width: 316 },
 });

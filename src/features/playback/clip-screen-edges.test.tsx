@@ -17,7 +17,9 @@ test('an impact during the break after a clip says that the video does not hold 
   await openClip();
   expect(screen.getByRole('button', { name: 'Hard braking at 01:00, 0.50 g' })).toBeVisible();
   await press('Impact at 01:40, 3.10 g, 40 s after the video ends');
-  expect(screen.getByTestId('readout-time')).toHaveTextContent('14:04:00');
+  expect(screen.getByTestId('readout-time')).toHaveTextContent('14:04:40');
+  expect(screen.getByTestId('readout-impact')).toHaveTextContent('3.10 g');
+  expect(screen.getByText(/^No video of this moment/)).toBeVisible();
 });
 
 test('a clip that is being closed reads as saving, not as recording', async () => {
@@ -38,7 +40,12 @@ test('the video does not play on behind a snapshot', async () => {
 
 test('a trip that plays on into a missing file stops there', async () => {
   const app = await renderApp();
-  const next = clipRow('b', { tripId: 'trip', startedAt: '2026-03-14T13:04:00.000Z', gapSec: 0 });
+  const next = clipRow('b', {
+    tripId: 'trip',
+    startedAt: '2026-03-14T13:04:00.000Z',
+    tripSec: 60,
+    gapSec: 0,
+  });
   await saveClip(app, clipRow('a', { tripId: 'trip', endReason: 'length' }));
   await saveClip(app, next);
   fs.rmSync(fakeDisk.media(next.filePath));

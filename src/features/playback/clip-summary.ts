@@ -1,6 +1,6 @@
 import type { Clip } from '@/db/schema';
 import { lengthText } from '@/features/timeline/clip-time';
-import { NO_GPS } from '@/features/timeline/timeline';
+import { NO_GPS } from '@/features/timeline/track';
 import { distanceText, speedText } from '@/utils/format';
 import type { Units } from '@/utils/units';
 

@@ -1,18 +1,14 @@
-import type { TrackPoint } from '@/db/schema';
 import { toPixel, type Viewport } from '@/features/map/viewport';
+import type { Fix } from '@/features/timeline/track';
 import type { LatLon } from '@/utils/geo';
 import { clamp } from '@/utils/numbers';
 
 const REACH_PX = 28;
 
 /** When the car passed the tapped place, or null when the tap missed the path. */
-export function timeAtTap(
-  stretches: TrackPoint[][],
-  viewport: Viewport,
-  place: LatLon,
-): number | null {
+export function timeAtTap(stretches: Fix[][], viewport: Viewport, place: LatLon): number | null {
   const tap = toPixel(viewport, place);
-  let best: { tSec: number | null; offPx: number } = { tSec: null, offPx: REACH_PX };
+  let best: { tripSec: number | null; offPx: number } = { tripSec: null, offPx: REACH_PX };
   for (const stretch of stretches) {
     const pixels = stretch.map((fix) => toPixel(viewport, fix));
     for (let index = 0; index < stretch.length; index++) {
@@ -22,9 +18,9 @@ export function timeAtTap(
       const share = dx || dy ? clamp((x * dx + y * dy) / (dx * dx + dy * dy), 0, 1) : 0;
       const offPx = Math.hypot(x - dx * share, y - dy * share);
       if (offPx >= best.offPx) continue;
-      const fromSec = stretch[index].tSec;
-      best = { tSec: fromSec + (stretch[next].tSec - fromSec) * share, offPx };
+      const fromSec = stretch[index].tripSec;
+      best = { tripSec: fromSec + (stretch[next].tripSec - fromSec) * share, offPx };
     }
   }
-  return best.tSec;
+  return best.tripSec;
 }

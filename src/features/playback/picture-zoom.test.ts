@@ -17,3 +17,14 @@ test('the picture always covers its frame', () => {
     y: expect.closeTo(0),
   });
 });
+
+test('an upright picture in a wide frame cannot be dragged out of sight', () => {
+  const framing = { ...SIZE, aspect: 0.5 };
+  const corner = { x: 0, y: 0 };
+  expect(dragZoom(pinchZoom(UNZOOMED, framing, 3, corner), framing, 9999, 9999)).toEqual({
+    scale: 3,
+    x: 0,
+    y: 200,
+  });
+  expect(dragZoom(pinchZoom(UNZOOMED, framing, 8, corner), framing, -9999, 0).x).toBe(-200);
+});

@@ -1,27 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type AccessibilityActionEvent, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { G, Path } from 'react-native-svg';
 
+import { IconButton } from '@/components/icon-button';
 import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE, Radius, Spacing, Target } from '@/constants/theme';
 import { IconFace } from '@/features/map/map-faces';
 import { OWN_LAYER } from '@/features/map/own-layer';
 import { useSize } from '@/features/map/use-size';
-import { useSettings } from '@/features/preferences/use-settings';
-import { frameTimeText, lengthText } from '@/features/timeline/clip-time';
-import type { Timeline } from '@/features/timeline/timeline';
+import { clockAt, hundredthsText, lengthText } from '@/features/timeline/clip-time';
+import type { Timeline, TripEvent } from '@/features/timeline/timeline';
+import { positionAt, type Trip } from '@/features/timeline/trip';
 import { useTheme } from '@/hooks/use-theme';
 import { timerText } from '@/utils/format';
 
-import type { Moment } from './moments';
-import { speedCurve } from './speed-curve';
+import { EVENT_LOOKS } from './event-looks';
+import { clipScale, eventAtTouch, MARK_PX, marksOf, type Scale, tripScale } from './scrubber-scale';
 import { SKIP_SEC, type Transport } from './transport';
-import { usePlayhead } from './use-playhead';
+import { TripStrip } from './trip-strip';
+import { useDerived } from './use-derived';
 
-const CURVE_PX = 32;
-const MARK_PX = 18;
 const NEEDLE_PX = 3;
+/** A finger that moves less than this is still tapping. */
+const TAP_SLOP_PX = 6;
 const KEY_STEPS: Partial<Record<string, number>> = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -29,77 +30,111 @@ const KEY_STEPS: Partial<Record<string, number>> = {
   ArrowUp: 1,
 };
 
-type Props = { transport: Transport; timeline: Timeline | null; moments: Moment[] };
+type Props = {
+  transport: Transport;
+  trip: Trip;
+  /** Of the open clip. */
+  index: number;
+  timeline: Timeline | null;
+  /** The open clip's. Of the rest of the trip only impacts and presses of Protect are marked. */
+  events: TripEvent[];
+};
 
-/** The clip from left to right: its speed curve, its moments and the playhead. */
-export function Scrubber({ transport, timeline, moments }: Props): ReactElement {
-  const theme = useTheme();
-  const { units } = useSettings();
+const isLandmark = ({ kind }: TripEvent): boolean => kind === 'impact' || kind === 'protect';
+
+/** The trip from left to right, or its open clip alone: speed, breaks, events and the playhead. */
+export function Scrubber({ transport, trip, index, timeline, events }: Props): ReactElement {
   const [size, onLayout] = useSize();
-  const { durationSec } = transport;
+  const [zoomed, setZoomed] = useState(false);
   const width = size?.width ?? 0;
-  const xOf = (tSec: number): number => (tSec > 0 ? Math.min(1, tSec / durationSec) * width : 0);
-  const bands =
-    timeline && size ? speedCurve(timeline, durationSec, units, { width, height: CURVE_PX }) : [];
+  const clip = trip.clips[index];
+  const isTrip = trip.clips.length > 1;
+  const zoomedTo = zoomed && isTrip ? clip : null;
+  const scale = zoomedTo ? clipScale(zoomedTo, width) : tripScale(trip, width);
+  const landmarks = timeline && !zoomedTo ? timeline.events.filter(isLandmark) : [];
+  const marks = size ? marksOf(events.concat(landmarks), scale) : [];
 
-  const scrubTo = ({ x }: { x: number }): void => {
-    if (width) transport.scrub((x / width) * durationSec);
-  };
   const drag = Gesture.Pan()
     .runOnJS(true)
     .withTestId('scrub')
     .minDistance(0)
-    .onBegin(scrubTo)
-    .onUpdate(scrubTo)
+    .onBegin(({ x }) => transport.scrub(eventAtTouch(marks, x)?.tripSec ?? scale.secAt(x)))
+    .onUpdate(({ x, translationX }) => {
+      const isOnMark =
+        Math.abs(translationX) < TAP_SLOP_PX && eventAtTouch(marks, x - translationX);
+      if (!isOnMark) transport.scrub(scale.secAt(x));
+    })
     .onFinalize(() => transport.endScrub());
 
   return (
-    <View style={styles.scrubber}>
-      <Slider transport={transport}>
-        <GestureDetector gesture={drag}>
-          <View testID="scrubber" collapsable={false} onLayout={onLayout} style={styles.track}>
-            <View style={[styles.curve, { backgroundColor: theme.backgroundElement }]}>
-              <Svg width={width} height={CURVE_PX}>
-                {bands.map(({ color, line, area }) => (
-                  <G key={color}>
-                    <Path d={area} fill={theme[color]} fillOpacity={0.3} />
-                    <Path d={line} fill="none" stroke={theme[color]} strokeWidth={2} />
-                  </G>
-                ))}
-              </Svg>
+    <View style={[styles.row, isTrip && styles.withButton]}>
+      <View style={styles.fill}>
+        <Slider transport={transport} trip={trip}>
+          <GestureDetector gesture={drag}>
+            <View testID="scrubber" collapsable={false} onLayout={onLayout} style={styles.track}>
+              <TripStrip
+                scale={scale}
+                timeline={timeline}
+                clip={isTrip && !zoomedTo ? clip : null}
+              />
+              {marks.map(({ event: { id, kind }, x }) => (
+                <View key={id} testID="scrubber-mark" style={[styles.mark, { left: x }]}>
+                  <IconFace
+                    icon={EVENT_LOOKS[kind].icon}
+                    themeColor={EVENT_LOOKS[kind].color}
+                    size={MARK_PX}
+                  />
+                </View>
+              ))}
+              <Needle transport={transport} scale={scale} />
             </View>
-            {moments.map(({ id, tSec, icon, color }) => (
-              <View key={id} testID="scrubber-mark" style={[styles.mark, { left: xOf(tSec) }]}>
-                <IconFace icon={icon} themeColor={color} size={MARK_PX} />
-              </View>
-            ))}
-            <Needle transport={transport} xOf={xOf} />
-          </View>
-        </GestureDetector>
-      </Slider>
-      <View style={styles.times}>
-        <Elapsed transport={transport} />
-        <ThemedText
-          type="caption1"
-          themeColor="textSecondary"
-          tabular
-          maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
-          {lengthText(durationSec)}
-        </ThemedText>
+          </GestureDetector>
+        </Slider>
+        <View style={styles.times}>
+          <Elapsed transport={transport} trip={trip} />
+          <ThemedText
+            numberOfLines={1}
+            themeColor="textSecondary"
+            {...CAPTION}
+            style={styles.extent}>
+            {isTrip && !zoomedTo ? tripText(trip) : lengthText(clip.durationSec)}
+          </ThemedText>
+        </View>
       </View>
+      {isTrip && (
+        <IconButton
+          icon={zoomed ? 'zoomOut' : 'zoomIn'}
+          label={zoomed ? 'Scrub the whole trip' : 'Scrub this clip only'}
+          size={20}
+          themeColor={zoomed ? 'accentText' : 'textSecondary'}
+          onPress={() => setZoomed(!zoomed)}
+        />
+      )}
     </View>
   );
 }
 
+const CAPTION = {
+  type: 'caption1',
+  tabular: true,
+  maxFontSizeMultiplier: OVERLAY_FONT_SCALE,
+} as const;
+
+function tripText({ clips }: Trip): string {
+  const last = clips[clips.length - 1];
+  return `Trip ${clockAt(clips[0]).format('HH:mm')}–${clockAt(last, last.durationSec).format('HH:mm')}`;
+}
+
+type TimeProps = Pick<Props, 'transport' | 'trip'>;
+
 /** The same control for screen readers and keyboards. */
-function Slider({
-  transport,
-  children,
-}: {
-  transport: Transport;
-  children: ReactNode;
-}): ReactElement {
-  const wholeSec = usePlayhead(transport, Math.floor);
+function Slider({ transport, trip, children }: TimeProps & { children: ReactNode }): ReactElement {
+  const wholeSec = useDerived(transport.frameSec, (sec) => Math.floor(sec - trip.fromSec));
+  const text = useDerived(transport.frameSec, (sec) => {
+    const { clip, index, tSec } = positionAt(trip, sec);
+    const time = `${timerText(tSec)} of ${lengthText(clip.durationSec)}`;
+    return trip.clips.length > 1 ? `${time}, clip ${index + 1} of ${trip.clips.length}` : time;
+  });
   const keys = Platform.OS === 'web' && {
     tabIndex: 0 as const,
     onKeyDown: ({ key }: KeyboardEvent) => {
@@ -111,11 +146,11 @@ function Slider({
     <View
       accessible
       role="slider"
-      aria-label="Position in the clip"
+      aria-label="Position in the trip"
       aria-valuemin={0}
-      aria-valuemax={Math.ceil(transport.durationSec)}
+      aria-valuemax={Math.ceil(trip.toSec - trip.fromSec)}
       aria-valuenow={wholeSec}
-      aria-valuetext={`${timerText(wholeSec)} of ${lengthText(transport.durationSec)}`}
+      aria-valuetext={text}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
         transport.skip(nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)
@@ -126,32 +161,28 @@ function Slider({
   );
 }
 
-function Needle({
-  transport,
-  xOf,
-}: {
-  transport: Transport;
-  xOf(tSec: number): number;
-}): ReactElement {
+function Needle({ transport, scale }: { transport: Transport; scale: Scale }): ReactElement {
   const { text } = useTheme();
   // In thirds of a point: a pixel on the sharpest screens.
-  const translateX = usePlayhead(transport, (tSec) => Math.round(xOf(tSec) * 3) / 3);
+  const translateX = useDerived(transport.timeSec, (sec) => Math.round(scale.xOf(sec) * 3) / 3);
   return <View style={[styles.needle, { backgroundColor: text, transform: [{ translateX }] }]} />;
 }
 
-function Elapsed({ transport }: { transport: Transport }): ReactElement {
-  const text = usePlayhead(transport, frameTimeText);
+/** Into the clip. */
+function Elapsed({ transport, trip }: TimeProps): ReactElement {
+  const text = useDerived(transport.frameSec, (sec) => hundredthsText(positionAt(trip, sec).tSec));
   return (
-    <ThemedText testID="elapsed" type="caption1" tabular maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
+    <ThemedText testID="elapsed" {...CAPTION}>
       {text}
     </ThemedText>
   );
 }
 
 const styles = StyleSheet.create({
-  scrubber: { paddingHorizontal: Spacing.three },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: Spacing.three },
+  withButton: { paddingRight: Spacing.one, gap: Spacing.one },
   track: { height: Target.min, justifyContent: 'flex-end', paddingBottom: Spacing.half },
-  curve: { height: CURVE_PX, borderRadius: Spacing.one, overflow: 'hidden', pointerEvents: 'none' },
   mark: { position: 'absolute', top: 0, marginLeft: -MARK_PX / 2, pointerEvents: 'none' },
   needle: {
     position: 'absolute',
@@ -163,5 +194,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     ...OWN_LAYER,
   },
-  times: { flexDirection: 'row', justifyContent: 'space-between' },
+  times: { flexDirection: 'row', justifyContent: 'space-between', gap: Spacing.two },
+  extent: { flexShrink: 1 },
 });

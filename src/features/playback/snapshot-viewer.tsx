@@ -1,32 +1,33 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ModalLayer } from '@/components/modal-layer';
 import { Page } from '@/components/page';
-import type { Clip, Snapshot } from '@/db/schema';
-import { clockAt } from '@/features/timeline/clip-time';
 
 import { StoredPicture } from './stored-picture';
 import { Zoomable } from './zoomable';
 
-type Props = { clip: Clip; snapshot: Snapshot; onClose(): void };
+type Props = { title: string; path: string; onClose(): void };
 
-export function SnapshotViewer({ clip, snapshot, onClose }: Props): ReactElement {
-  const title = `Snapshot at ${clockAt(clip, snapshot.tSec).format('HH:mm:ss')}`;
+export function SnapshotViewer({ title, path, onClose }: Props): ReactElement {
+  const [aspect, setAspect] = useState<number>();
   return (
-    <ModalLayer
-      aria-label={title}
-
-      onRequestClose={onClose}>
+    <ModalLayer aria-label={title} onRequestClose={onClose}>
       {/* A modal is a window of its own, which the app's roots for gestures and insets do not reach. */}
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <Page wide title={title} onBack={onClose}>
             <View style={styles.fill}>
-              <Zoomable label="Snapshot">
-                <StoredPicture whole path={snapshot.filePath} icon="snapshot" style={styles.fill} />
+              <Zoomable label="Snapshot" aspect={aspect}>
+                <StoredPicture
+                  whole
+                  path={path}
+                  onAspect={setAspect}
+                  icon="snapshot"
+                  style={styles.fill}
+                />
               </Zoomable>
             </View>
           </Page>

@@ -1,9 +1,13 @@
 import type { ThemeColor } from '@/constants/theme';
 import { BAND_COLORS, bandOf } from '@/features/map/speed-bands';
 import { pathData } from '@/features/map/track-drawing';
-import type { Pixel, Size } from '@/features/map/viewport';
+import type { Pixel } from '@/features/map/viewport';
 import type { Timeline } from '@/features/timeline/timeline';
+import { fixesUpTo } from '@/features/timeline/track';
+import { ROUNDING_SEC } from '@/features/timeline/trip';
 import type { Units } from '@/utils/units';
+
+import type { Scale } from './scrubber-scale';
 
 const COLUMN_PX = 2;
 /** The top of the curve stands for at least this, so that a crawl does not look like a race. */
@@ -11,30 +15,34 @@ const LOWEST_TOP_MPS = 15;
 
 type CurveBand = { color: ThemeColor; line: string; area: string };
 
-/** Each column's highest speed, so that a short peak in a long clip still shows. */
-function columnSpeeds(timeline: Timeline, durationSec: number, count: number): (number | null)[] {
-  const columnSec = durationSec / count;
-  const speeds = Array.from(
-    { length: count },
-    (_, column) => timeline.at((column + 0.5) * columnSec)?.speedMps ?? null,
-  );
-  for (const { tSec, speedMps } of timeline.stretches.flat()) {
-    const column = Math.floor(tSec / columnSec);
-    if (speedMps === null || !(column >= 0 && column < count)) continue;
-    speeds[column] = Math.max(speeds[column] ?? 0, speedMps);
-  }
-  return speeds;
+/** Each column's highest speed, so that a short peak in a long trip still shows. */
+function columnSpeeds(
+  { fixes, motionAt }: Timeline,
+  { width, secAt }: Scale,
+  count: number,
+): (number | null)[] {
+  const secOf = (column: number): number => secAt((column / count) * width);
+  let index = fixesUpTo(fixes, secOf(0));
+  return Array.from({ length: count }, (_, column) => {
+    let topMps = motionAt(secOf(column + 0.5))?.speedMps ?? -1;
+    for (const end = fixesUpTo(fixes, secOf(column + 1) - ROUNDING_SEC); index < end; index++) {
+      const { speedMps } = fixes[index];
+      if (speedMps !== null && speedMps > topMps) topMps = speedMps;
+    }
+    return topMps < 0 ? null : topMps;
+  });
 }
 
-/** Speed over the clip as SVG paths, one pair a band. It is blank where the speed is unknown. */
+/** Speed along the scrubber as SVG paths, one pair a band. It is blank where the speed is unknown. */
 export function speedCurve(
   timeline: Timeline,
-  durationSec: number,
+  scale: Scale,
   units: Units,
-  { width, height }: Size,
+  height: number,
 ): CurveBand[] {
+  const { width } = scale;
   const count = Math.ceil(width / COLUMN_PX);
-  const speeds = columnSpeeds(timeline, durationSec, count);
+  const speeds = columnSpeeds(timeline, scale, count);
   const topMps = Math.max(LOWEST_TOP_MPS, ...speeds.map((speed) => speed ?? 0));
 
   const runs: { color: ThemeColor; pixels: Pixel[] }[] = [];

@@ -15,11 +15,13 @@ type Props = {
   icon: IconName;
   /** All of it, on black and at full resolution, for zooming. */
   whole?: boolean;
+  /** Told its width over its height, once it is loaded. */
+  onAspect?(aspect: number): void;
   style: StyleProp<ViewStyle>;
 };
 
 /** A thumbnail or a snapshot. The control around it carries the label. */
-export function StoredPicture({ path, icon, whole, style }: Props): ReactElement {
+export function StoredPicture({ path, icon, whole, onAspect, style }: Props): ReactElement {
   const { backgroundSelected } = useTheme();
   const { data: uri, isError } = useFileUri(path);
   return (
@@ -40,6 +42,7 @@ export function StoredPicture({ path, icon, whole, style }: Props): ReactElement
           allowDownscaling={!whole}
           // A copy in the image cache would outlive the clip's deletion.
           cachePolicy="memory"
+          onLoad={onAspect && (({ source }) => onAspect(source.width / source.height))}
           style={StyleSheet.absoluteFill}
         />
       )}

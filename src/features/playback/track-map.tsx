@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
@@ -12,27 +12,39 @@ import { speedLines } from '@/features/map/track-drawing';
 import { useMapCamera } from '@/features/map/use-map-camera';
 import { isInView } from '@/features/map/viewport';
 import { useSettings } from '@/features/preferences/use-settings';
-import type { Samples } from '@/features/timeline/samples';
-import type { Timeline } from '@/features/timeline/timeline';
+import type { Timeline, TripEvent } from '@/features/timeline/timeline';
+import type { Fix } from '@/features/timeline/track';
+import { holds, spanOf, type TripClip } from '@/features/timeline/trip';
 import { useTheme } from '@/hooks/use-theme';
 import { type Observable, watch } from '@/utils/observable';
 import { SPEED_LABELS } from '@/utils/units';
 
-import type { Moment } from './moments';
+import { EVENT_LOOKS, weightiest } from './event-looks';
 import { timeAtTap } from './path-tap';
 import type { Transport } from './transport';
 
 const PADDING_PX = 24;
-const MOMENT_PX = 18;
+const EVENT_PX = 18;
+/** More pins than this hide the path, and each is a native view. */
+const MOST_PINS = 20;
 
-type Props = { transport: Transport; samples: Samples | null; moments: Moment[]; height: number };
+type Props = {
+  transport: Transport;
+  clip: TripClip;
+  timeline: Timeline | null;
+  events: TripEvent[];
+  height: number;
+};
 
-export function TrackMap({ samples, height, ...rest }: Props): ReactElement {
+/** The open clip's path, as far as its video covers it. */
+export function TrackMap({ timeline, ...rest }: Props): ReactElement {
   const { backgroundElement } = useTheme();
-  if (samples?.corners.length) return <PathMap samples={samples} height={height} {...rest} />;
+  const { clip, height } = rest;
+  const path = timeline && holds(timeline, clip.tripSec) ? timeline.path(spanOf(clip)) : null;
+  if (timeline && path?.length) return <PathMap timeline={timeline} path={path} {...rest} />;
   return (
-    <View style={[styles.blank, { backgroundColor: backgroundElement }, !samples && { height }]}>
-      {samples && (
+    <View style={[styles.blank, { backgroundColor: backgroundElement }, !path && { height }]}>
+      {path && (
         <>
           <Icon name="locationOff" size={24} themeColor="textSecondary" />
           <ThemedText type="subheadline" themeColor="textSecondary" style={styles.centred}>
@@ -45,30 +57,27 @@ export function TrackMap({ samples, height, ...rest }: Props): ReactElement {
 }
 
 function poseAtPlayhead({ timeSec }: Transport, timeline: Timeline): Observable<Pose | null> {
-  let last: { tSec: number; pose: Pose | null } | null = null;
+  let last: { sec: number; pose: Pose | null } | null = null;
   function get(): Pose | null {
-    const tSec = timeSec.get();
-    if (last?.tSec !== tSec) last = { tSec, pose: timeline.at(tSec) };
+    const sec = timeSec.get();
+    if (last?.sec !== sec) last = { sec, pose: timeline.motionAt(sec) };
     return last.pose;
   }
   return { get, subscribe: (listener) => timeSec.subscribe(() => listener(get())) };
 }
 
-function pinsOf({ timeline, knownUntilSec }: Samples, moments: Moment[]): MapPin[] {
-  const fixes = timeline.stretches.flat();
-  const pins: MapPin[] = fixes.length
-    ? [{ key: 'start', place: fixes[0], face: <StartFace /> }]
-    : [];
-  if (fixes.length > 1 && knownUntilSec === Infinity) {
-    pins.push({ key: 'end', place: fixes[fixes.length - 1], face: <IconFace icon="flag" /> });
-  }
-  for (const { id, tSec, icon, color } of moments) {
-    const place = timeline.at(tSec);
+function pinsOf(timeline: Timeline, places: Fix[], events: TripEvent[]): MapPin[] {
+  const pins: MapPin[] = [{ key: 'start', place: places[0], face: <StartFace /> }];
+  if (places.length > 1)
+    pins.push({ key: 'end', place: places[places.length - 1], face: <IconFace icon="flag" /> });
+  for (const { id, kind, tripSec } of weightiest(events, MOST_PINS)) {
+    const { icon, color } = EVENT_LOOKS[kind];
+    const place = timeline.motionAt(tripSec);
     if (place)
       pins.push({
         key: id,
         place,
-        face: <IconFace icon={icon} themeColor={color} size={MOMENT_PX} />,
+        face: <IconFace icon={icon} themeColor={color} size={EVENT_PX} />,
       });
   }
   return pins;
@@ -76,29 +85,34 @@ function pinsOf({ timeline, knownUntilSec }: Samples, moments: Moment[]): MapPin
 
 function PathMap({
   transport,
-  samples,
-  moments,
+  clip,
+  timeline,
+  path,
+  events,
   height,
-}: Props & { samples: Samples }): ReactElement {
+}: Props & { timeline: Timeline; path: Fix[][] }): ReactElement {
   const { units } = useSettings();
-  const { timeline, corners } = samples;
-  const camera = useMapCamera(corners, PADDING_PX);
+  const places = path.flat();
+  const camera = useMapCamera(places, PADDING_PX);
   const { viewport, move } = camera;
-  const lines = speedLines(timeline.stretches, units);
+  const lines = speedLines(path, units);
   const car = poseAtPlayhead(transport, timeline);
+
+  const refit = useEffectEvent(camera.refit);
+  useEffect(() => refit(), [clip.id]);
 
   // A zoomed map goes after a marker that leaves it, unless the driver has looked elsewhere.
   useEffect(() => {
     if (!viewport) return;
     let wasInView = false;
     return watch(car, (pose) => {
-      if (!pose) return;
+      if (!pose || !holds(spanOf(clip), transport.timeSec.get())) return;
       const inView = isInView(viewport, pose, CAR_PX / 2);
       if (wasInView && !inView)
         move((view) => ({ ...view, center: { lat: pose.lat, lon: pose.lon } }));
       wasInView = inView;
     });
-  }, [car, viewport, move]);
+  }, [car, viewport, move, clip, transport]);
 
   return (
     <View style={styles.column}>
@@ -106,11 +120,11 @@ function PathMap({
         label="Map of the clip's path"
         camera={camera}
         lines={lines}
-        pins={pinsOf(samples, moments)}
+        pins={pinsOf(timeline, places, events)}
         car={car}
         onTap={(place) => {
-          const tSec = viewport && timeAtTap(timeline.stretches, viewport, place);
-          if (tSec !== null) transport.seek(tSec);
+          const tripSec = viewport && timeAtTap(path, viewport, place);
+          if (tripSec !== null) transport.seek(tripSec);
         }}
         style={{ height }}
       />
@@ -151,7 +165,7 @@ const styles = StyleSheet.create({
     borderRadius: Radius.card,
   },
   centred: { textAlign: 'center' },
-  column: { gap: Spacing.two },
+  column: { gap: Spacing.one },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { BareButton, IconButton } from '@/components/icon-button';
@@ -12,24 +12,27 @@ import { RATES, SKIP_SEC, type Transport } from './transport';
 
 type Props = {
   transport: Transport;
-  /** False while there is no picture. Seeking still moves the marker and the readout. */
-  canPlay: boolean;
-  rate: number;
-  onRate(rate: number): void;
   enlarged: boolean;
   onEnlarged(on: boolean): void;
+  style: StyleProp<ViewStyle>;
 };
 
-export function TransportBar(props: Props): ReactElement {
-  const { transport, canPlay, rate, onRate, enlarged, onEnlarged } = props;
+export function TransportBar({ transport, enlarged, onEnlarged, style }: Props): ReactElement {
   const { accentFill } = useTheme();
   const playing = useObservable(transport.playing);
+  // Without a picture, skips still move the marker and the readout.
+  const canPlay = useObservable(transport.obstacle) === null;
+  const [rate, setRate] = useState(1);
+
+  function chooseNextRate(): void {
+    const next = RATES[(RATES.indexOf(rate) + 1) % RATES.length];
+    setRate(next);
+    transport.setRate(next);
+  }
+
   return (
-    <View style={styles.bar}>
-      <BareButton
-        label={`Playback speed ${rate}×`}
-        disabled={!canPlay}
-        onPress={() => onRate(RATES[(RATES.indexOf(rate) + 1) % RATES.length])}>
+    <View style={[styles.bar, style]}>
+      <BareButton label={`Playback speed ${rate}×`} disabled={!canPlay} onPress={chooseNextRate}>
         <ThemedText
           type="subheadline"
           themeColor={rate === 1 ? 'text' : 'accentText'}
@@ -90,9 +93,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     paddingHorizontal: Spacing.one,
-    paddingBottom: Spacing.two,
+    paddingBottom: Spacing.one,
   },
-
   disc: {
     width: Target.min,
     height: Target.min,

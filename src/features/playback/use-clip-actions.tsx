@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '@/components/dialog';
 import type { Clip } from '@/db/schema';
 import type { Removal } from '@/features/storage/library.types';
-import { clockAt, DAY_FORMAT } from '@/features/timeline/clip-time';
+import { clipName } from '@/features/timeline/clip-time';
 import { useCore } from '@/features/use-core';
 
 export const REFUSALS: Record<Exclude<Removal, 'deleted'>, string> = {
@@ -61,7 +61,7 @@ export function useClipActions(onDeleted?: () => void): [ClipActions, ReactEleme
   if (!asked) return [actions, null];
 
   const { about, clip } = asked;
-  const name = `The clip of ${clockAt(clip).format(`${DAY_FORMAT}, HH:mm`)}`;
+  const name = clipName(clip);
   const question =
     about === 'delete'
       ? {

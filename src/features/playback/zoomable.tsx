@@ -13,6 +13,8 @@ const QUICK_ZOOM = 3;
 
 type Props = {
   label: string;
+  /** The picture's width over its height, once known. */
+  aspect: number | undefined;
   /** Hides the zoom button, unless the picture is zoomed. */
   moving?: boolean;
   onZoomStart?(): void;
@@ -21,8 +23,16 @@ type Props = {
 };
 
 /** Fills its parent with a picture that zooms by pinch, double tap or button. */
-export function Zoomable({ label, moving, onZoomStart, onTap, children }: Props): ReactElement {
-  const [size, onLayout] = useSize();
+export function Zoomable({
+  label,
+  aspect,
+  moving,
+  onZoomStart,
+  onTap,
+  children,
+}: Props): ReactElement {
+  const [frame, onLayout] = useSize();
+  const size = frame && { ...frame, aspect };
   const [zoom, setZoom] = useState(UNZOOMED);
   const isZoomed = zoom.scale > 1;
 

@@ -1,4 +1,4 @@
-import { countText } from '@/utils/format';
+import { clockErrorText } from '@/utils/format';
 import type { Notices } from '@/utils/notices';
 import type { Listenable } from '@/utils/observable';
 
@@ -7,21 +7,6 @@ import type { Fix } from './telemetry.types';
 /** A smaller error is kept with the clip, but is not worth the driver's attention. */
 const WRONG_CLOCK_SEC = 60;
 const NOTICE_ID = 'clock-wrong';
-
-const UNITS = [
-  ['year', 365.25 * 86_400],
-  ['day', 86_400],
-  ['hour', 3600],
-  ['minute', 60],
-] as const;
-
-/** "7 years behind", "3 minutes ahead". */
-function errorText(clockErrorSec: number): string {
-  const sizeSec = Math.abs(clockErrorSec);
-  const [unit, unitSec] = UNITS.find(([, sec]) => sizeSec >= 0.95 * sec) ?? UNITS[3];
-  const size = countText(Math.round(sizeSec / unitSec), unit);
-  return `${size} ${clockErrorSec > 0 ? 'behind' : 'ahead of'}`;
-}
 
 /** Tells the driver once, and takes it back when the clock is put right. */
 export function warnOfWrongClock(notices: Notices, fixes: Listenable<Fix>): void {
@@ -34,7 +19,7 @@ export function warnOfWrongClock(notices: Notices, fixes: Listenable<Fix>): void
     notices.post({
       id: NOTICE_ID,
       tone: 'warning',
-      text: `The phone's clock is ${errorText(clockErrorSec)} GPS time, and clips are stamped by it. Set the date and time in the phone's settings.`,
+      text: `The phone's clock is ${clockErrorText(clockErrorSec)}, and clips are stamped by it. Set the date and time in the phone's settings.`,
     });
   });
 }

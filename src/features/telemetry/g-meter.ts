@@ -36,6 +36,8 @@ export function createGMeter({ newId, onReading, onExcursion }: Outputs): GMeter
   const watchAccel = createExcursionWatch({ ...HARD_RULE, kind: 'hardAccel' }, newId, onExcursion);
   let run: { add(sample: Acceleration): void; smoother: Smoother } | null = null;
   let lastSampleSec = -Infinity;
+  let waiting: Acceleration | null = null;
+  let wasImpact = false;
   const recent: Fix[] = [];
   let latestMotion: GpsMotion | null = null;
 
@@ -60,14 +62,24 @@ export function createGMeter({ newId, onReading, onExcursion }: Outputs): GMeter
     run = { add: createTicker(first, onTick), smoother };
   }
 
+  function takeWaiting(): void {
+    const sample = waiting;
+    waiting = null;
+    if (!sample || sample.atSec <= lastSampleSec) return;
+    if (run && sample.atSec - lastSampleSec <= MAX_SAMPLE_GAP_SEC) run.add(sample);
+    else startRun(sample);
+    lastSampleSec = sample.atSec;
+  }
+
   return {
     addSample(sample) {
       if (!Number.isFinite(sample.atSec + sample.x + sample.y + sample.z)) return;
-      // An impact has its own event. Left in, it would also read as a brake and bend gravity.
-      if (watchImpact(sample, gravity.mount()?.up) || sample.atSec <= lastSampleSec) return;
-      if (run && sample.atSec - lastSampleSec <= MAX_SAMPLE_GAP_SEC) run.add(sample);
-      else startRun(sample);
-      lastSampleSec = sample.atSec;
+      // An impact has its own event. Left in, it would also read as a brake and bend gravity; so
+      // would its flanks, the samples on each side of it. Each sample therefore waits for the next.
+      const isImpact = watchImpact(sample, gravity.mount()?.up);
+      if (!isImpact) takeWaiting();
+      waiting = isImpact || wasImpact ? null : sample;
+      wasImpact = isImpact;
     },
     addFix(fix) {
       const motion = recent.length && motionBetween(recent[0], fix);
@@ -76,6 +88,9 @@ export function createGMeter({ newId, onReading, onExcursion }: Outputs): GMeter
       recent.push(fix);
       if (recent.length > MOTION_FIXES) recent.shift();
     },
-    flush: () => run?.smoother.flush(),
+    flush() {
+      takeWaiting();
+      run?.smoother.flush();
+    },
   };
 }

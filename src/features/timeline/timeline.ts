@@ -1,116 +1,172 @@
 import type { Database } from '@/db/database';
-import type { TrackPoint } from '@/db/schema';
-import { type PackedG, readTrack } from '@/db/timeline';
-import { bearingDeg, haversineM, isTrusted, type LatLon, turnDeg } from '@/utils/geo';
+import {
+  LATEST_SAMPLE_SEC,
+  readEvents,
+  readFixes,
+  readForces,
+  type TripEvent,
+} from '@/db/timeline';
 import { countUpTo } from '@/utils/numbers';
 
-/** Fixes further apart than this have a hole between them, and nothing is made up inside it. */
-export const MAX_BRIDGE_SEC = 3;
+import { epochMsAt, wholeMs } from './clip-time';
+import { RUN_UP_SEC } from './contact-speed';
+import { createForceLog, type ForceLog, type GForces } from './forces';
+import {
+  CONTACT_SEC,
+  createTrack,
+  type Fix,
+  fixesWithin,
+  isBridged,
+  MAX_BRIDGE_SEC,
+  type Motion,
+} from './track';
+import { type Position, positionAt, ROUNDING_SEC, type Span, type Trip } from './trip';
+
+export type { TripEvent };
+export type Impact = TripEvent & { peakG: number };
+
 /** A fix beside a hole stands for its own second. */
 const HOLE_EDGE_SEC = 0.5;
-/** The first and last fix reach further, as a clip begins and ends between two fixes. */
-const TRACK_EDGE_SEC = 1.5;
-const G_REACH_SEC = 0.5;
-/** Below these, a receiver's heading and the direction between two fixes are noise. */
-export const MOVING_MPS = 0.5;
-export const MOVED_M = 3;
+/** It reaches further at the ends of a clip, which begins and ends between two fixes. */
+const CLIP_EDGE_SEC = 1.5;
+/** No figure depends on a sample that is further away than this. */
+const MARGIN_SEC = RUN_UP_SEC + 2 * MAX_BRIDGE_SEC;
+/** Each read is an event of its own, and one this long is parsed in a few milliseconds. */
+const READ_SEC = 1200;
 
-export const NO_GPS = 'No GPS';
-
-/** Where the car was at one moment. */
-export type Motion = LatLon & {
-  /** Interpolated. Null when the nearest fix has none. */
-  speedMps: number | null;
-  /** A standing car keeps its last heading. Null until it has moved. */
-  headingDeg: number | null;
-  nearest: TrackPoint;
-};
-
-export type Timeline = {
-  /** The trusted fixes in time order, broken at each hole. */
-  stretches: TrackPoint[][];
+/** All that is known of one moment of a trip. */
+export type Moment = Position & {
+  /** By the phone's clock, to be shown at the clip's UTC offset. */
+  epochMs: number;
   /** Null where there is no GPS. */
-  at(tSec: number): Motion | null;
+  motion: Motion | null;
+  /** Smoothed, and without impacts. Null until `forces.load` has covered the moment. */
+  g: GForces | null;
+  /** The impact that is happening. Its speed is an estimate: see `contactSpeedMps`. */
+  impact: Impact | null;
 };
 
-const bridged = (from: TrackPoint, to: TrackPoint): boolean =>
-  to.tSec - from.tSec <= MAX_BRIDGE_SEC;
+/** Answers for a span of a trip, with the same figures whatever the span. */
+export type Timeline = Span & {
+  trip: Trip;
+  /** Those in the span, in time order. */
+  events: TripEvent[];
+  /** In time order, and some way beyond the span. */
+  fixes: Fix[];
+  forces: ForceLog;
+  at(tripSec: number): Moment;
+  /** `at(tripSec).motion`, for callers that ask thousands of times. */
+  motionAt(tripSec: number): Motion | null;
+  /** The way driven from a span's first moment to its last, broken at each hole. */
+  path(span: Span): Fix[][];
+};
 
-function headingsOf(fixes: TrackPoint[]): (number | null)[] {
-  let heading: number | null = null;
-  return fixes.map((fix, index) => {
-    const next = fixes[index + 1];
-    if (index > 0 && !bridged(fixes[index - 1], fix)) heading = null;
-    if (fix.speedMps !== null && fix.speedMps < MOVING_MPS) return heading;
-    if (fix.headingDeg !== null) heading = fix.headingDeg;
-    else if (next && bridged(fix, next) && haversineM(fix, next) >= MOVED_M) {
-      heading = bearingDeg(fix, next);
-    }
-    return heading;
-  });
+type Samples = { fixes: Fix[]; events: TripEvent[]; forces: ForceLog };
+
+export const isImpact = (event: TripEvent): event is Impact => event.kind === 'impact';
+
+/** `events` are in time order. */
+export function eventsWithin(events: TripEvent[], { fromSec, toSec }: Span): TripEvent[] {
+  const until = (sec: number): number => countUpTo(events, sec, ({ tripSec }) => tripSec);
+  return events.slice(until(fromSec - ROUNDING_SEC), until(toSec + ROUNDING_SEC));
 }
 
-/** The point `share` of the way from one place to the next, the short way round the globe. */
-export function between(from: LatLon, to: LatLon, share: number): LatLon {
-  return {
-    lat: from.lat + (to.lat - from.lat) * share,
-    lon: turnDeg(0, from.lon + turnDeg(from.lon, to.lon) * share),
-  };
-}
+export function createTimeline(
+  trip: Trip,
+  span: Span,
+  { fixes, events, forces }: Samples,
+): Timeline {
+  const impacts = events.filter(isImpact);
+  const impactSecs = impacts.map(({ tripSec }) => tripSec);
+  const track = createTrack(fixes, impactSecs, forces);
 
-/** `track` is in time order. Fixes worse than 50 m are left out. */
-export function createTimeline(track: TrackPoint[]): Timeline {
-  const fixes = track.filter((fix) => isTrusted(fix.accuracyM));
-  const headings = headingsOf(fixes);
-  const stretches: TrackPoint[][] = [];
-  fixes.forEach((fix, index) => {
-    if (index > 0 && bridged(fixes[index - 1], fix)) stretches[stretches.length - 1].push(fix);
-    else stretches.push([fix]);
-  });
-
-  function held(index: number, tSec: number, reachSec: number): Motion | null {
-    const fix = fixes[index];
-    if (!fix || Math.abs(fix.tSec - tSec) > reachSec) return null;
-    const { lat, lon, speedMps } = fix;
-    return { lat, lon, speedMps, headingDeg: headings[index], nearest: fix };
+  function motionAt(tripSec: number): Motion | null {
+    const { clip, tSec } = positionAt(trip, tripSec);
+    const isAtEdge = tSec <= CLIP_EDGE_SEC || Math.abs(clip.durationSec - tSec) <= CLIP_EDGE_SEC;
+    return track(wholeMs(tripSec) / 1000, isAtEdge ? CLIP_EDGE_SEC : HOLE_EDGE_SEC);
   }
 
-  function at(tSec: number): Motion | null {
-    const after = countUpTo(fixes, tSec, (fix) => fix.tSec);
-    const from = fixes[after - 1];
-    const to = fixes[after];
-    if (!from || !to || !bridged(from, to)) {
-      const reachSec = from && to ? HOLE_EDGE_SEC : TRACK_EDGE_SEC;
-      return held(after - 1, tSec, reachSec) ?? held(after, tSec, reachSec);
-    }
-    const share = (tSec - from.tSec) / (to.tSec - from.tSec);
-    const nearest = share <= 0.5 ? from : to;
-    const [fromDeg, toDeg] = [headings[after - 1], headings[after]];
+  function at(tripSec: number): Moment {
+    const position = positionAt(trip, tripSec);
+    const passed = impacts[countUpTo(impactSecs, tripSec + CONTACT_SEC) - 1];
     return {
-      ...between(from, to, share),
-      nearest,
-      speedMps:
-        from.speedMps === null || to.speedMps === null
-          ? nearest.speedMps
-          : from.speedMps + (to.speedMps - from.speedMps) * share,
-      headingDeg:
-        fromDeg === null || toDeg === null
-          ? toDeg
-          : (fromDeg + turnDeg(fromDeg, toDeg) * share + 360) % 360,
+      ...position,
+      epochMs: epochMsAt(position.clip, position.tSec),
+      motion: motionAt(tripSec),
+      g: forces.at(tripSec),
+      impact: passed && tripSec <= passed.tripSec + CONTACT_SEC ? passed : null,
     };
   }
 
-  return { stretches, at };
+  function path(part: Span): Fix[][] {
+    const points = fixesWithin(fixes, part);
+    /** The place at an end of the span, unless a fix is there already. */
+    const end = (tripSec: number, neighbour?: Fix): Fix[] => {
+      const motion = motionAt(tripSec);
+      const isNew = motion && (motion.lat !== neighbour?.lat || motion.lon !== neighbour.lon);
+      return isNew ? [{ ...motion, tripSec }] : [];
+    };
+    points.unshift(...end(part.fromSec, points[0]));
+    points.push(...end(part.toSec, points.at(-1)));
+    const stretches: Fix[][] = [];
+    points.forEach((point, index) => {
+      if (index > 0 && isBridged(points[index - 1], point))
+        stretches[stretches.length - 1].push(point);
+      else stretches.push([point]);
+    });
+    return stretches;
+  }
+
+  const { fromSec, toSec } = span;
+  return {
+    fromSec,
+    toSec,
+    trip,
+    fixes,
+    forces,
+    at,
+    motionAt,
+    path,
+    events: eventsWithin(events, span),
+  };
 }
 
-export async function loadTimeline(database: Database, clipId: string): Promise<Timeline> {
-  return createTimeline(await readTrack(database, clipId));
+export function forcesOf(database: Database, tripId: string): ForceLog {
+  return createForceLog((span) => readForces(database, tripId, span));
 }
 
-/** Null where the accelerometer was silent. */
-export function nearestG(samples: PackedG[], tSec: number): PackedG | null {
-  const after = countUpTo(samples, tSec, (sample) => sample[0]);
-  const offSec = (index: number): number => Math.abs((samples[index]?.[0] ?? Infinity) - tSec);
-  const nearest = offSec(after - 1) <= offSec(after) ? after - 1 : after;
-  return offSec(nearest) <= G_REACH_SEC ? samples[nearest] : null;
+/** Reads a span a part at a time. The rest of a long break, which holds no samples, is one part. */
+async function readAll<T>(
+  trip: Trip,
+  span: Span,
+  read: (part: Span) => Promise<T[]>,
+): Promise<T[]> {
+  let all: T[] = [];
+  for (let { fromSec } = span; fromSec < span.toSec;) {
+    const { clip, index, tSec } = positionAt(trip, fromSec);
+    const isEmpty =
+      tSec > clip.durationSec + LATEST_SAMPLE_SEC && trip.seams[index]?.kind === 'break';
+    const toSec = Math.min(span.toSec, isEmpty ? trip.seams[index].toSec : fromSec + READ_SEC);
+    all = all.concat(await read({ fromSec, toSec }));
+    fromSec = toSec;
+  }
+  return all;
+}
+
+/** Timelines of one trip may share `forces`. */
+export async function loadTimeline(
+  database: Database,
+  trip: Trip,
+  span: Span = trip,
+  forces = forcesOf(database, trip.id),
+): Promise<Timeline> {
+  const wide = { fromSec: span.fromSec - MARGIN_SEC, toSec: span.toSec + MARGIN_SEC };
+  const [fixes, events] = await Promise.all([
+    readAll(trip, wide, (part) => readFixes(database, trip.id, part)),
+    readAll(trip, wide, (part) => readEvents(database, trip.id, part)),
+  ]);
+  for (const { tripSec } of events.filter(isImpact)) {
+    await forces.load({ fromSec: tripSec - RUN_UP_SEC, toSec: tripSec });
+  }
+  return createTimeline(trip, span, { fixes, events, forces });
 }

@@ -1,79 +1,83 @@
-import type { TripClip } from '@/db/clip-detail';
-import type { Interruption } from '@/db/schema';
+import type { Database } from '@/db/database';
+import { LATEST_SAMPLE_SEC, readTripClips, type Span, type TripClip } from '@/db/timeline';
+import { countUpTo } from '@/utils/numbers';
 
-import { lengthText } from './clip-time';
+import { beginningText, endingText, type Seam, seamBetween } from './seams';
 
-/** More unexplained time than this between two clips was footage that is now gone. */
-const UNEXPLAINED_SEC = 5;
+export type { Span, TripClip };
 
-const INTERRUPTIONS: Record<Interruption, string> = {
-  call: 'a phone call',
-  background: 'the app left the screen',
-  camera: 'the camera was lost',
-  stall: 'the video stalled',
-  heat: 'the phone was too hot',
-  shutdown: 'the app was shut down',
-};
-
-type TripLink = {
-  clip: TripClip;
-  /** What lies between the two clips. */
-  text: string;
-  /** More than the instant of a split is missing. */
-  isBreak: boolean;
-};
-
-export type TripPlace = {
-  number: number;
-  count: number;
-  previous: TripLink | null;
-  next: TripLink | null;
+/** A trip's footage. Its span runs from the first frame to the last frame or impact. */
+export type Trip = Span & {
+  id: string;
+  /** The clips that play, in order. There is at least one. */
+  clips: TripClip[];
+  /** `seams[n]` lies between `clips[n]` and `clips[n + 1]`. */
+  seams: Seam[];
   /** Why nothing comes before the first clip, and nothing after the last. */
   beginning: string;
   ending: string;
 };
 
-function reasonOf({ endReason, interruptedBy }: TripClip): string | null {
-  if (endReason === 'length') return null;
-  if (endReason === 'stop') return 'you stopped recording';
-  if (endReason === 'storage') return 'storage was full';
-  return interruptedBy ? INTERRUPTIONS[interruptedBy] : 'recording was interrupted';
-}
+/** Where a moment of a trip lies in its footage. */
+export type Position = {
+  /** The clip that holds the moment, or else the last one before it. */
+  clip: TripClip;
+  index: number;
+  /** Into that clip. */
+  tSec: number;
+  /** Why there is no video of the moment. Null when there is, and in the instant of a split. */
+  unfilmed: string | null;
+};
 
-const spanText = (sec: number): string =>
-  sec < 60 ? `${sec.toFixed(sec < 10 ? 2 : 0)} s` : lengthText(sec);
+/** Times are stored in thousandths, and sums of them are a little off. */
+export const ROUNDING_SEC = 0.0005;
 
-function linkOf(earlier: TripClip, later: TripClip): Omit<TripLink, 'clip'> {
-  const apartSec =
-    (Date.parse(later.startedAt) - Date.parse(earlier.startedAt)) / 1000 - earlier.durationSec;
-  // `gapSec` counts from the clip that was recorded just before, which may have been deleted.
-  const gapSec = Math.max(0, later.gapSec ?? apartSec);
-  if (apartSec - gapSec > UNEXPLAINED_SEC) {
-    return { text: `${spanText(apartSec)} missing: clips were deleted or damaged`, isBreak: true };
+/** `rows` are in order. Null when none of them plays. */
+export function createTrip(id: string, rows: TripClip[]): Trip | null {
+  const clips = rows.filter(({ state }) => state === 'saved');
+  if (!clips.length) return null;
+  const last = clips[clips.length - 1];
+  const isOpen = ({ state }: TripClip): boolean => state === 'recording' || state === 'finalizing';
+  let toSec = spanOf(last).toSec;
+  for (const row of rows) {
+    if (row.lastImpactSec && !isOpen(row)) toSec = Math.max(toSec, row.tripSec + row.lastImpactSec);
   }
-  const reason = reasonOf(earlier);
-  return reason
-    ? { text: `Break of ${spanText(gapSec)}: ${reason}`, isBreak: true }
-    : { text: `Gap of ${spanText(gapSec)}`, isBreak: gapSec >= 1 };
-}
-
-function endingOf(last: TripClip): string {
-  const reason = reasonOf(last);
-  if (!reason) return 'Later clips were deleted or damaged';
-  // An interrupted trip may yet resume, or may have gone on in clips that are now deleted.
-  return `${last.endReason === 'interruption' ? 'Video cut off' : 'Trip ended'}: ${reason}`;
-}
-
-/** `trip` is in order and holds the clip. */
-export function placeInTrip(trip: TripClip[], clipId: string): TripPlace {
-  const index = trip.findIndex(({ id }) => id === clipId);
-  const [before, own, after] = [trip[index - 1], trip[index], trip[index + 1]];
   return {
-    number: index + 1,
-    count: trip.length,
-    previous: before ? { clip: before, ...linkOf(before, own) } : null,
-    next: after ? { clip: after, ...linkOf(own, after) } : null,
-    beginning: own.gapSec === null ? 'Start of the trip' : 'Earlier clips were deleted or damaged',
-    ending: endingOf(own),
+    id,
+    clips,
+    fromSec: clips[0].tripSec,
+    toSec,
+    seams: clips.slice(1).map((clip, index) => seamBetween(clips[index], clip)),
+    beginning: beginningText(clips[0]),
+    ending: endingText(last, rows.some(isOpen)),
   };
+}
+
+export async function loadTrip(database: Database, tripId: string): Promise<Trip | null> {
+  return createTrip(tripId, await readTripClips(database, tripId));
+}
+
+export function spanOf({ tripSec, durationSec }: Pick<TripClip, 'tripSec' | 'durationSec'>): Span {
+  return { fromSec: tripSec, toSec: tripSec + durationSec };
+}
+
+/** A clip and the break after it: all the moments at which it is the clip of a position. */
+export function stretchOf({ clips, toSec }: Trip, index: number): Span {
+  const { tripSec, durationSec } = clips[index];
+  const next: TripClip | undefined = clips[index + 1];
+  const endSec = Math.max(toSec, tripSec + durationSec + LATEST_SAMPLE_SEC);
+  return { fromSec: tripSec, toSec: next ? next.tripSec - 2 * ROUNDING_SEC : endSec };
+}
+
+export function holds({ fromSec, toSec }: Span, tripSec: number): boolean {
+  return tripSec >= fromSec - ROUNDING_SEC && tripSec <= toSec + ROUNDING_SEC;
+}
+
+export function positionAt({ clips, seams, ending }: Trip, tripSec: number): Position {
+  const index = Math.max(0, countUpTo(clips, tripSec + ROUNDING_SEC, (clip) => clip.tripSec) - 1);
+  const clip = clips[index];
+  const tSec = Math.max(0, tripSec - clip.tripSec);
+  const seam: Seam | undefined = seams[index];
+  const isFilmed = tSec <= clip.durationSec + ROUNDING_SEC || seam?.kind === 'split';
+  return { clip, index, tSec, unfilmed: isFilmed ? null : (seam?.text ?? ending) };
 }
