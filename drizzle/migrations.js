@@ -6,6 +6,7 @@ import m0001 from './0001_trip_timeline.sql';
 import m0002 from './0002_place_first_release_clips.sql';
 import m0003 from './0003_find_clips_fast.sql';
 import m0004 from './0004_open_trip_and_uptime.sql';
+import m0005 from './0005_repairs_and_sidecars.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_open_trip_and_uptime.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

@@ -57,6 +57,8 @@ export const clips = sqliteTable(
     gapSec: real(),
     /** This clip holds footage rescued from a corrupt one. */
     recovered: flag(),
+    /** Its file is still as the kill left it, so its end may be hidden until it is repaired. */
+    awaitsRepair: flag(),
     /** On a corrupt clip: the clip that its footage moved to. */
     recoveredAs: text(),
     /** The row is ready, but the camera has not confirmed a start. Hidden from the driver. */
@@ -187,6 +189,13 @@ export const protectionWindows = sqliteTable('protection_windows', {
 
 /** One row: the trip that a relaunch takes up, or null once it has been ended. */
 export const openTrips = sqliteTable('open_trips', { id: integer().primaryKey(), tripId: text() });
+
+/** Triggers add a row whenever the file beside a clip's video has to be written again, or removed. */
+export const sidecarChanges = sqliteTable('sidecar_changes', {
+  id: integer().primaryKey(),
+  clipId: text().notNull(),
+  filePath: text().notNull(),
+});
 
 export type Instruction = {
   offsetM: number;
