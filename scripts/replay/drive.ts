@@ -16,46 +16,46 @@ const ACCELERATION_MPS2: Range = [-2000, 2000];
 /** Loggers pass on iOS's -1 for unknown. */
 const known = (value: number | null) => (value === null || value < 0 ? null : value);
 
-function readFixes(path: string): RawFix[] {
-  const rows = readNumberTable(path, {
-    t_s: TIME_SEC,
-    lat: [-90, 90],
-    lon: [-180, 180],
-    speed_mps: [-1, 350],
-    heading_deg: [-1, 360],
-    accuracy_m: [-1, Infinity],
-  });
-  return rows.flatMap(({ t_s: atSec, lat, lon, speed_mps, heading_deg, accuracy_m }) => {
-    if (atSec === null) throw new Error(`${path}: a row has no t_s`);
-    if (lat === null || lon === null) return [];
+function readFixes(path: string, skipped: string[]): RawFix[] {
+  const table = readNumberTable(
+    path,
+    { t_s: TIME_SEC, lat: [-90, 90], lon: [-180, 180] },
+    { speed_mps: [-1, 350], heading_deg: [-1, 360], accuracy_m: [-1, Infinity] },
+  );
+  skipped.push(...table.skipped);
+  return table.rows.map(({ t_s: atSec, lat, lon, speed_mps, heading_deg, accuracy_m }) => {
     const [speedMps, headingDeg, accuracyM] = [speed_mps, heading_deg, accuracy_m].map(known);
     return { atSec, lat, lon, speedMps, headingDeg, accuracyM };
   });
 }
 
-function readSamples(path: string): Acceleration[] {
-  const rows = readNumberTable(path, {
+function readSamples(path: string, skipped: string[]): Acceleration[] {
+  const table = readNumberTable(path, {
     t_s: TIME_SEC,
     x: ACCELERATION_MPS2,
     y: ACCELERATION_MPS2,
     z: ACCELERATION_MPS2,
   });
-  return rows.flatMap(({ t_s: atSec, x, y, z }) => {
-    if (atSec === null) throw new Error(`${path}: a row has no t_s`);
-    return x === null || y === null || z === null ? [] : { atSec, x, y, z };
-  });
+  skipped.push(...table.skipped);
+  return table.rows.map(({ t_s: atSec, x, y, z }) => ({ atSec, x, y, z }));
 }
 
-/** Reads a folder that holds `gps.csv` and, optionally, `accel.csv`. */
-export function readDrive(folder: string): Drive {
+/** Reads a folder that holds `gps.csv` and, optionally, `accel.csv`, and tells what it skipped. */
+export function readDrive(
+  folder: string,
+  tell = (line: string): void => void process.stderr.write(`${line}\n`),
+): Drive {
   const gpsPath = join(folder, 'gps.csv');
   const accelPath = join(folder, 'accel.csv');
   if (!existsSync(gpsPath)) throw new Error(`${folder} is not a drive folder: it has no gps.csv`);
 
   const byTime = (a: { atSec: number }, b: { atSec: number }) => a.atSec - b.atSec;
-  const fixes = readFixes(gpsPath).sort(byTime);
-  const samples = existsSync(accelPath) ? readSamples(accelPath).sort(byTime) : [];
-  if (!fixes.length && !samples.length) throw new Error(`${folder} holds no fix and no sample`);
+  const skipped: string[] = [];
+  const fixes = readFixes(gpsPath, skipped).sort(byTime);
+  const samples = existsSync(accelPath) ? readSamples(accelPath, skipped).sort(byTime) : [];
+  if (!fixes.length && !samples.length)
+    throw new Error([`${folder} holds no fix and no sample`, ...skipped].join('; '));
+  for (const line of skipped) tell(line);
   const durationSec = Math.max(fixes.at(-1)?.atSec ?? 0, samples.at(-1)?.atSec ?? 0);
   return { fixes, samples, durationSec };
 }

@@ -13,6 +13,7 @@ import {
   within,
 } from '#test/drives/measure';
 import { describeWithSharedData, sharedData } from '#test/shared-data';
+import { isTrusted } from '@/utils/geo';
 
 import { readDrive } from './drive';
 import { readNumberTable } from './number-table';
@@ -21,7 +22,7 @@ import { recordDrive } from './record-drive';
 const LIFTED_OUT_SEC = { 'pittsburgh-long-0402': 1268 };
 const ANY = [-Infinity, Infinity];
 
-/** `ACCURACY=1` prints the figures that docs/telemetry.md quotes. */
+/** `ACCURACY=1` prints the figures that docs/development/telemetry.md quotes. */
 function figure(name, value) {
   if (process.env.ACCURACY) process.stderr.write(`${name}: ${Number(value.toPrecision(4))}\n`);
   return value;
@@ -94,6 +95,39 @@ describeWithSharedData('real drives, recorded in 1-minute clips', () => {
     const distanceM = figure('hungary-q3-02 distance', named('hungary-q3-02').distanceM);
     expect(distanceM).toBeGreaterThan(3800);
     expect(distanceM).toBeLessThan(4300);
+  });
+
+  test('no real fix is marked impossible, and each top speed stays', () => {
+    for (const { name, clips, fixes } of drives) {
+      const trusted = fixes.filter(({ accuracyM }) => isTrusted(accuracyM));
+      expect([
+        name,
+        clips.flatMap(({ track }) => track).filter(({ impossible }) => impossible),
+        Math.max(...clips.map((clip) => clip.maxSpeedMps)),
+      ]).toEqual([name, [], Math.max(...trusted.map(({ speedMps }) => speedMps ?? 0))]);
+    }
+  });
+
+  test.each([
+    ['a speed 6 m/s too high', 0.9, (fix) => ({ speedMps: fix.speedMps + 6 })],
+    ['a speed 15 m/s too high', 0.99, (fix) => ({ speedMps: fix.speedMps + 15 })],
+    ['a position 200 m off', 0.99, (fix) => ({ lat: fix.lat + 0.0018 })],
+  ])('runs of 1 to 4 fixes with %s are found', (fault, target, spoil) => {
+    const found = [];
+    const blamed = [];
+    for (const drive of drives) {
+      const spoilt = new Set();
+      const fixes = drive.fixes.map((fix, index) => {
+        const inRun = index > 10 && index % 20 <= Math.floor(index / 20) % 4;
+        if (!inRun || fix.speedMps === null || !isTrusted(fix.accuracyM)) return fix;
+        spoilt.add(fix.atSec);
+        return { ...fix, ...spoil(fix) };
+      });
+      for (const { atSec, impossible } of measure({ fixes }).fixes)
+        (spoilt.has(atSec) ? found : blamed).push(Number(impossible));
+    }
+    expect(figure(`${fault}: found of ${found.length}`, mean(found))).toBeGreaterThan(target);
+    expect(figure(`${fault}: real fixes blamed`, mean(blamed))).toBeLessThan(0.002);
   });
 
   test('there is no impact', () => {
@@ -176,11 +210,11 @@ describeWithSharedData('real drives, recorded in 1-minute clips', () => {
     ['comma-highway', 'latG', 0.045],
     ['iowa-obd', 'longG', 0.055],
   ])('the RMS error of %s in %s is at most %d g', (name, axis, target) => {
-    const truth = readNumberTable(sharedData('drives', name, 'truth.csv'), {
-      t_s: ANY,
-      long_g: ANY,
-      lat_g: ANY,
-    }).map((row) => ({ atSec: row.t_s, longG: row.long_g, latG: row.lat_g }));
+    const truth = readNumberTable(
+      sharedData('drives', name, 'truth.csv'),
+      { t_s: ANY },
+      { long_g: ANY, lat_g: ANY },
+    ).rows.map((row) => ({ atSec: row.t_s, longG: row.long_g, latG: row.lat_g }));
     expect(
       figure(`${name} ${axis} RMS`, rmsError(named(name).readings, truth, axis)),
     ).toBeLessThanOrEqual(target);
