@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName, Param, SQL, sql, StringChunk } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Queries } from './database';
@@ -51,35 +51,50 @@ export async function putClip(tx: Queries, clip: NewClip): Promise<void> {
     .onConflictDoUpdate({ target: clips.id, set: clip });
 }
 
+type Prepared = { all(values: Record<string, unknown>): Promise<unknown[]> };
+
+const preparedChanges = new WeakMap<Queries, Map<string, Prepared>>();
+
+/** Built once for each set of columns: it runs every second, and building it costs the most. */
+function changeOf(tx: Queries, columns: string[]): Prepared {
+  const known = preparedChanges.get(tx) ?? new Map<string, Prepared>();
+  const prepared =
+    known.get(columns.join()) ??
+    tx
+      .update(clips)
+      .set(Object.fromEntries(columns.map((name) => [name, sql.placeholder(name)])))
+      .where(eq(clips.id, sql.placeholder('id')))
+      .returning({ id: clips.id })
+      .prepare();
+  preparedChanges.set(tx, known.set(columns.join(), prepared));
+  return prepared;
+}
+
 /** False when the clip has been deleted. */
 export async function changeClip(
   tx: Queries,
   id: string,
   change: Partial<NewClip>,
 ): Promise<boolean> {
-  const changed = await tx
-    .update(clips)
-    .set(change)
-    .where(eq(clips.id, id))
-    .returning({ id: clips.id });
-  return changed.length > 0;
+  const columns = Object.keys(change).filter((name) => change[name as keyof NewClip] !== undefined);
+  return (await changeOf(tx, columns).all({ ...change, id })).length > 0;
 }
 
 /** One JSON parameter for any number of samples, at a fraction of the query builder's cost. */
-async function addSamples(
-  tx: Queries,
+function sampleWriter(
   table: SQLiteTable,
-  clipId: string,
-  samples: Known[][],
-): Promise<void> {
-  if (samples.length === 0) return;
-  const filled = Object.values(getTableColumns(table)).slice(0, samples[0].length + 1);
-  const names = filled.map(({ name }) => sql.identifier(name));
-  const columns = sql.raw(samples[0].map((_, index) => `value ->> ${index}`).join(', '));
-  await tx.run(
-    sql`insert or replace into ${table} ${names} select ${clipId}, ${columns} from json_each(${JSON.stringify(samples)})`,
-  );
+): (tx: Queries, clipId: string, samples: Known[][]) => Promise<unknown> {
+  const [, ...fields] = Object.values(getTableColumns(table));
+  const values = fields.map((_, index) => `value ->> ${index}`).join(', ');
+  const insert = new StringChunk(`insert or replace into ${getTableName(table)} select `);
+  const from = new StringChunk(`, ${values} from json_each(`);
+  const close = new StringChunk(')');
+  return (tx, clipId, samples) =>
+    tx.run(new SQL([insert, new Param(clipId), from, new Param(JSON.stringify(samples)), close]));
 }
+
+const addTrack = sampleWriter(trackPoints);
+const addG = sampleWriter(gSamples);
 
 /** An event that is stored already takes the new peak. */
 export async function putGEvent(tx: Queries, event: GEvent): Promise<void> {
@@ -90,8 +105,8 @@ export async function putGEvent(tx: Queries, event: GEvent): Promise<void> {
 }
 
 export async function addClipRows(tx: Queries, clipId: string, rows: ClipRows): Promise<void> {
-  await addSamples(tx, trackPoints, clipId, rows.track);
-  await addSamples(tx, gSamples, clipId, rows.g);
+  if (rows.track.length) await addTrack(tx, clipId, rows.track);
+  if (rows.g.length) await addG(tx, clipId, rows.g);
   for (const event of rows.gEvents) await putGEvent(tx, event);
   for (const event of rows.speedLimits)
     await tx.insert(speedLimitEvents).values(event).onConflictDoNothing();
