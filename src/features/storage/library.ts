@@ -2,7 +2,7 @@ import {
   deleteClipRow,
   findClip,
   markForDeletion,
-  setClipProtected,
+  setClipsProtected,
   snapshotPaths,
   unmarkForDeletion,
 } from '@/db/clips';
@@ -13,6 +13,9 @@ import { coalesce } from '@/utils/serial-queue';
 import type { ClipLibrary } from './library.types';
 import { snapshotFolder, thumbnailPath } from './media-paths';
 import { surveyStorage, totalsOf } from './survey';
+
+/** Clips that leave History together. Their rows are built in one go on the JS thread. */
+const DELETION_BATCH = 50;
 
 type Needs = Pick<Core, 'database' | 'files'>;
 
@@ -35,26 +38,45 @@ export function createLibrary(needs: Needs): ClipLibrary {
   const { database, files } = needs;
   const holds = new Set<{ clipId: string; purpose: string }>();
 
+  async function finishOrRestore(clip: Clip): Promise<void> {
+    try {
+      await finishDeletion(needs, clip);
+    } catch (error) {
+      // The video goes first. While it is there nothing is lost, so the clip stays in History.
+      if (clip.filePath && (await files.size(clip.filePath)) !== null)
+        await unmarkForDeletion(database, clip.id);
+      throw error;
+    }
+  }
+
+  async function removeAll(clipIds: string[]): Promise<number> {
+    let count = 0;
+    for (let from = 0; from < clipIds.length; from += DELETION_BATCH) {
+      const exporting = [...holds].flatMap((hold) =>
+        hold.purpose === 'export' ? hold.clipId : [],
+      );
+      const batch = clipIds
+        .slice(from, from + DELETION_BATCH)
+        .filter((id) => !exporting.includes(id));
+      const failures: unknown[] = [];
+      const marked = await markForDeletion(database, batch);
+      for (const clip of marked) await finishOrRestore(clip).catch((error) => failures.push(error));
+      // The space is free only now.
+      if (marked.length) database.changes.emit('clips');
+      if (failures.length) throw failures[0];
+      count += marked.length;
+    }
+    return count;
+  }
+
   return {
-    setProtected: (clipId, on) => setClipProtected(database, clipId, on),
+    setProtected: (clipIds, on) => setClipsProtected(database, [clipIds].flat(), on),
+    removeAll,
 
     async remove(clipId) {
-      if ([...holds].some((hold) => hold.clipId === clipId && hold.purpose === 'export'))
-        return 'busy';
-      const clip = await markForDeletion(database, clipId);
-      if (!clip) {
-        const kept = await findClip(database, clipId);
-        return !kept ? 'deleted' : kept.protected ? 'protected' : 'busy';
-      }
-      try {
-        await finishDeletion(needs, clip);
-      } catch (error) {
-        // The video goes first. While it is there nothing is lost, so the clip stays in History.
-        if (clip.filePath && (await files.size(clip.filePath)) !== null)
-          await unmarkForDeletion(database, clipId);
-        throw error;
-      }
-      return 'deleted';
+      if (await removeAll([clipId])) return 'deleted';
+      const kept = await findClip(database, clipId);
+      return !kept ? 'deleted' : kept.protected ? 'protected' : 'busy';
     },
 
     hold(clipId, purpose) {

@@ -9,9 +9,11 @@ export type Removal = 'deleted' | 'protected' | 'busy';
 
 /** The one way to protect, keep and delete clips. */
 export type ClipLibrary = {
-  setProtected(clipId: string, on: boolean): Promise<void>;
+  setProtected(clipIds: string | string[], on: boolean): Promise<void>;
   /** Removes the files and every child row. Rejects when that fails. */
   remove(clipId: string): Promise<Removal>;
+  /** Passes over the protected and the busy, and says how many went. Stops at a failure. */
+  removeAll(clipIds: string[]): Promise<number>;
   /** Keeps a clip from recycling. An `export` hold also makes `remove` answer `busy`. */
   hold(clipId: string, purpose: 'playback' | 'export'): Cancel;
   heldIds(): string[];
