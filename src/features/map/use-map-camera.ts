@@ -23,18 +23,20 @@ export type MapCamera = {
   refit(): void;
 };
 
-/** Shows all of `places`, at least one, until it is moved, and again after a change of size. */
+/** Shows all of `places`, at least one, until it is moved. Then it keeps its view at any size. */
 export function useMapCamera(places: LatLon[], paddingPx: number): MapCamera {
   const [size, onLayout] = useSize();
-  const [moved, setMoved] = useState<{ size: Size; viewport: Viewport } | null>(null);
-  const fitted = size && fitBesideButtons(places, size, paddingPx);
+  const [moved, setMoved] = useState<Viewport | null>(null);
+  const viewOf = (chosen: Viewport | null): Viewport | null =>
+    size && (chosen ? { ...chosen, ...size } : fitBesideButtons(places, size, paddingPx));
   return {
-    viewport: moved && moved.size === size ? moved.viewport : fitted,
+    viewport: viewOf(moved),
     onLayout,
-    move(change) {
-      if (!size || !fitted) return;
-      setMoved((old) => ({ size, viewport: change(old?.size === size ? old.viewport : fitted) }));
-    },
+    move: (change) =>
+      setMoved((old) => {
+        const view = viewOf(old);
+        return view && change(view);
+      }),
     refit: () => setMoved(null),
   };
 }
