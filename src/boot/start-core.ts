@@ -8,6 +8,7 @@ import { keepFocusOnRoad } from '@/features/recording/road-focus';
 import { createLibrary } from '@/features/storage/library';
 import { loadProtection } from '@/features/storage/protection';
 import { recoverFootage } from '@/features/storage/recovery';
+import { judgeStoredTracks } from '@/features/telemetry/stored-tracks';
 import { createTelemetry } from '@/features/telemetry/telemetry';
 import { messageOf } from '@/utils/errors';
 import { createHolds } from '@/utils/holds';
@@ -69,7 +70,11 @@ export async function startCore(devices: Devices, notices: Notices): Promise<Sta
     library: createLibrary({ database, files }),
     telemetry: createTelemetry({ ...devices, notices }),
   };
-  const recovered = recoverFootage({ ...core, footage });
+  const recovered = recoverFootage({ ...core, footage }).then(() =>
+    judgeStoredTracks(database).catch(
+      notices.failure('Older clips were not checked for GPS errors'),
+    ),
+  );
   const recording = createRecording({ ...core, footage, protection });
   keepFocusOnRoad(core, recording.cameraSetup);
   endNoticesAtTripStart(notices, recording.status);

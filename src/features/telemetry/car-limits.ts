@@ -65,8 +65,8 @@ export function believedMps({ fix, paceMps }: Paced): number {
  * They cannot vouch for a sudden gain, as a receiver may work its speed out from them. `first` is
  * the fix that came straight after `before`.
  */
-export function speedFollows(before: Paced, first: Paced, { fix, paceMps }: Paced): boolean {
-  const { speedMps } = fix;
+export function speedFollows(before: Paced, first: Paced, next: Paced): boolean {
+  const { speedMps } = next.fix;
   if (!speedMps) return true;
   const gainMps = speedMps - believedMps(before);
   // A reported speed lags the positions, so it may still be climbing to the pace before.
@@ -74,7 +74,12 @@ export function speedFollows(before: Paced, first: Paced, { fix, paceMps }: Pace
   if (speedMps <= recentMps + EVERYDAY_GAIN_MPS2 && gainMps >= -HARDEST_MPS2) return true;
   const suddenMps = (before.fix.speedMps || Infinity) + HARDEST_MPS2;
   const isSudden = Math.min(speedMps, first.fix.speedMps ?? 0) > suddenMps;
-  return !isSudden && paceMps !== null && Math.abs(speedMps - paceMps) <= PACE_MARGIN_MPS;
+  return !isSudden && fitsPace(next);
+}
+
+/** Whether the step that led to a fix supports its speed. */
+export function fitsPace({ fix: { speedMps }, paceMps }: Paced): boolean {
+  return paceMps !== null && Math.abs((speedMps ?? 0) - paceMps) <= PACE_MARGIN_MPS;
 }
 
 /**

@@ -2,6 +2,7 @@ import { isTrusted } from '@/utils/geo';
 
 import {
   believedMps,
+  fitsPace,
   isNonsense,
   isSpeedSpike,
   type Paced,
@@ -49,11 +50,14 @@ function withoutRepeats<C extends Paced>(run: C[]): C[] {
 }
 
 /** Walks back from a believed fix, and marks the speeds before it that stand out. */
-function markSpikes<T>(run: Case<T>[], beforeMps: number, after: Paced): void {
+function markSpikes<T>(run: Case<T>[], before: Paced | null, after: Paced): void {
+  const beforeMps = before ? believedMps(before) : 0;
   let next = after;
   let afterMps = believedMps(after);
   for (const suspect of [...run].reverse()) {
-    suspect.impossible ||= isSpeedSpike(suspect.fix, next, beforeMps, afterMps);
+    // First fixes that the positions support stand, though a crash may come straight after them.
+    const stands = !before && fitsPace(suspect);
+    suspect.impossible ||= !stands && isSpeedSpike(suspect.fix, next, beforeMps, afterMps);
     if (!suspect.impossible) afterMps = believedMps(suspect);
     next = suspect;
   }
@@ -90,7 +94,7 @@ export function createPlausibilityJudge<T extends Sighting>({
 
   function closeOpening(): void {
     const last = opening.pop();
-    if (last) markSpikes(opening.splice(0), 0, last);
+    if (last) markSpikes(opening.splice(0), null, last);
   }
 
   function believe(run: Case<T>[]): void {
@@ -109,7 +113,7 @@ export function createPlausibilityJudge<T extends Sighting>({
       suspect.impossible =
         suspect.leapt || (!after && (suspect.fix.speedMps ?? 0) > believedMps(before));
     }
-    if (after) markSpikes(run, believedMps(before), after);
+    if (after) markSpikes(run, before, after);
   }
 
   /** The doubted fixes were right. First fixes that they contradict were not. */
@@ -165,14 +169,4 @@ export function createPlausibilityJudge<T extends Sighting>({
       announce();
     },
   };
-}
-
-/** Judges a stored track that has no marks yet. Says for each point whether it is impossible. */
-export function findImpossible(track: (Omit<Sighting, 'atSec'> & { tSec: number })[]): boolean[] {
-  const marks: boolean[] = [];
-  const judge = createPlausibilityJudge({ onFinal: ({ impossible }) => marks.push(impossible) });
-  for (const { tSec, lat, lon, speedMps, accuracyM } of track)
-    judge.add({ atSec: tSec, lat, lon, speedMps, accuracyM });
-  judge.settle();
-  return marks;
 }
