@@ -94,7 +94,7 @@ export function readNumberTable<Required extends string, Optional extends string
     cells.filter((cell) => names.includes(cell.toLowerCase())).length > 1;
   const header = lines.find(isHeader) ?? lines[0];
   const places = placesIn(header, path, required, names);
-  const width = header.cells.findLastIndex(Boolean) + 1;
+  const width = header.cells.map(Boolean).lastIndexOf(true) + 1;
 
   const rows: Record<string, number | null>[] = [];
   const skips = new Map<string, number[]>();
