@@ -7,6 +7,7 @@ import { userPath } from './lib/paths';
 import { readDrive } from './replay/drive';
 import { replayGuidance } from './replay/guidance';
 import { recordDrive } from './replay/record-drive';
+import { readRouteFile } from './replay/route-file';
 
 const USAGE = 'usage: npm run -s replay -- DRIVE [--clip-minutes N] [--route FILE]';
 
@@ -27,6 +28,8 @@ runCommand('replay', async (args) => {
   const settings = settingsFor(values['clip-minutes']);
   const drive = readDrive(userPath(positionals[0]));
   const guidance =
-    values.route === undefined ? [] : replayGuidance(userPath(values.route), drive.fixes);
+    values.route === undefined
+      ? []
+      : await replayGuidance(readRouteFile(userPath(values.route)), drive);
   return { clips: await recordDrive(drive, settings), guidance };
 });

@@ -1,10 +1,11 @@
 import { seededRandom } from '@/dev/seeded-random';
 import { edgesNear, measureLine } from '@/features/guidance/route-line';
 import { bearingDeg, haversineM, isTrusted, RAD_PER_DEG } from '@/utils/geo';
+import { atOnce } from '@/utils/pacing';
 
+import { guideAlong } from './guided-drive';
 import { moved } from '../scripts/bench/guidance/made-up-route';
 import { driveAlong } from '../scripts/bench/guidance/simulated-drive';
-import { guideAlong } from '../scripts/replay/guidance';
 
 const LIMIT_M = 60;
 
@@ -43,14 +44,14 @@ export function faultsOnDrive(route, options) {
 export function departure(route, options) {
   const random = seededRandom(options.seed + 1000);
   const driven = route.points.slice(0, 2 + Math.floor(random() * 0.8 * (route.points.length - 2)));
-  const leftM = measureLine(driven).totalM;
+  const leftM = atOnce(measureLine(driven)).totalM;
   if (leftM > route.totalM - 100) return null;
   const turnDeg = (45 + 90 * random()) * (random() < 0.5 ? -1 : 1);
   const heading = (bearingDeg(driven.at(-2), driven.at(-1)) + turnDeg) * RAD_PER_DEG;
   const far = moved(driven.at(-1), 400 * Math.sin(heading), 400 * Math.cos(heading));
   const fixes = driveAlong([...driven, far], options);
 
-  const line = measureLine(route.points);
+  const line = atOnce(measureLine(route.points));
   const gapM = (at) => Math.min(500, ...edgesNear(line, at, 500).map((edge) => edge.gapM));
   const onLine = (fix) => fix.trueM > leftM + 80 && gapM(fix.truePlace) < 15;
   if (fixes.slice(-50).some(onLine)) return null;

@@ -1,8 +1,8 @@
 import axios from 'axios';
 
 import { seededRandom } from '@/dev/seeded-random';
-import { readRouteAnswer } from '@/features/routing/route-answer';
 
+import { routeOf } from './guided-drive';
 import { launchRouting } from '../routing-server/launch';
 import { sharedData } from '../scripts/lib/paths';
 
@@ -31,7 +31,7 @@ export async function randomRoutes(url, map, count, seed) {
       proxy: false,
       validateStatus: null,
     });
-    if (data.code !== 'NoRoute' && data.code !== 'NoSegment') routes.push(readRouteAnswer(data));
+    if (data.code !== 'NoRoute' && data.code !== 'NoSegment') routes.push(routeOf(data));
   }
   return routes;
 }

@@ -1,7 +1,6 @@
-import { readRouteAnswer } from '@/features/routing/route-answer';
 import { OFFLINE_MESSAGE, RoutingError } from '@/features/routing/routing-error';
 
-import { madeUpAnswer, mapPoint, TWO_TURNS } from './guided-drive';
+import { mapPoint, planOf, TWO_TURNS } from './guided-drive';
 
 export const MUSEUM = { name: 'Museum', address: '1 Road 2, Town', ...mapPoint(600, 1200) };
 
@@ -11,7 +10,7 @@ export function createFixedRouting(clock) {
     reachable: true,
     delaySec: 0,
     requests: [],
-    plan: (_from) => readRouteAnswer(madeUpAnswer(TWO_TURNS)),
+    plan: (_from) => planOf(TWO_TURNS),
     search: async () => [MUSEUM],
     async route(from, to) {
       const id = `route-${routing.requests.push({ from, atSec: clock.nowSec() })}`;

@@ -1,18 +1,20 @@
-// Prints the accuracy figures of docs/navigation.md. Takes some minutes, and needs ../shared/data.
-import { readdirSync } from 'node:fs';
+// Prints the accuracy figures of docs/development/guidance.md. Takes some minutes, and needs ../shared/data.
+import { readdirSync, readFileSync } from 'node:fs';
 
 import { departure, faultsOnDrive, promptFaults, RECEIVERS } from './drive-score';
 import { launchMap, MAPS, randomRoutes } from './engine-routes';
+import { routeOf } from './guided-drive';
 import { runCommand } from '../scripts/lib/command';
 import { sharedData } from '../scripts/lib/paths';
-import { readRouteFile } from '../scripts/replay/guidance';
 
 const ROUTES_A_MAP = 300;
 
 runCommand('guidance-accuracy', async ([firstSeed = '2027']) => {
   const folder = sharedData('routing/routes');
   const files = readdirSync(folder).filter((name) => /^\d/.test(name));
-  const routes = files.map((name) => readRouteFile(`${folder}/${name}`));
+  const routes = files.map((name) =>
+    routeOf(JSON.parse(readFileSync(`${folder}/${name}`, 'utf8'))),
+  );
   for (const map of Object.keys(MAPS)) {
     const server = await launchMap(map);
     routes.push(

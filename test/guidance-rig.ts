@@ -57,6 +57,7 @@ export async function launch({ sql = nodeSqlDriver(), epochMs, settings } = {}) 
     speech,
     online,
     awake,
+    send,
     drive,
     stand,
     go,

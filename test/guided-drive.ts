@@ -1,12 +1,29 @@
-import { readRouteAnswer } from '@/features/routing/route-answer';
+import { courseOf } from '@/features/guidance/course';
+import { follow, followBlind, startFollowing } from '@/features/guidance/follow';
+import { isTrusted } from '@/utils/geo';
+import { atOnce } from '@/utils/pacing';
 
-import { madeUpAnswer, mapPoint } from '../scripts/bench/guidance/made-up-route';
+import { madeUpAnswer, mapPoint, routeOf } from '../scripts/bench/guidance/made-up-route';
 import { driveAlong } from '../scripts/bench/guidance/simulated-drive';
 
-export { guideAlong } from '../scripts/replay/guidance';
-export { madeUpAnswer, mapPoint };
+export { madeUpAnswer, mapPoint, routeOf };
 
-export const planOf = (steps, origin?) => readRouteAnswer(madeUpAnswer(steps, origin));
+export const planOf = (steps, origin?) => routeOf(madeUpAnswer(steps, origin));
+
+export const prepared = (route) => atOnce(courseOf(route));
+
+/** The rules alone, one entry a fix: quick enough for hundreds of drives. */
+export function guideAlong(route, fixes) {
+  const course = prepared(route);
+  let state = startFollowing(course);
+  return fixes.map((fix) => {
+    state = isTrusted(fix.accuracyM)
+      ? follow(course, state, fix, 'kmh')
+      : followBlind(course, state, fix.atSec, 'kmh');
+    const { status, progressM } = state.progress;
+    return { tSec: fix.atSec, status, progressM, spoken: state.spoken };
+  });
+}
 
 /** North 600 m, right for 600 m, left for 600 m. */
 export const TWO_TURNS = [

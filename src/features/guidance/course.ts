@@ -1,5 +1,6 @@
-import type { RoutePlan } from '@/features/routing/route-answer';
-import type { RouteInstruction } from '@/features/routing/routing.types';
+import type { Route, RouteInstruction } from '@/features/routing/routing.types';
+import { haversineM, type LatLon } from '@/utils/geo';
+import type { Pausable } from '@/utils/pacing';
 
 import { indexAt, measureLine, type RouteLine } from './route-line';
 
@@ -7,22 +8,43 @@ import { indexAt, measureLine, type RouteLine } from './route-line';
 const CLOSE_SEC = 12;
 const CLOSE_M = 80;
 
+/** A stretch by ferry. */
+export type Crossing = { fromM: number; toM: number; sec: number };
+
 /** A route prepared for following. */
 export type Course = RouteLine & {
   instructions: RouteInstruction[];
   instructionOffsetsM: number[];
   /** The engine's driving time from each instruction to the end. */
   remainingSec: number[];
+  crossings: Crossing[];
+  /** The place that was asked for, and its distance from the end of the line. */
+  pin: LatLon;
+  shortM: number;
+  destName: string;
 };
 
-export function courseOf({ points, instructions, totalM, etaSec }: RoutePlan): Course {
+export function* courseOf(route: Omit<Route, 'id'>): Pausable<Course> {
+  const { points, instructions, totalM, etaSec, destName } = route;
   const remainingSec = instructions.map(() => 0);
+  const crossings: Crossing[] = [];
   for (let i = instructions.length - 2; i >= 0; i--) {
-    const share = (instructions[i + 1].offsetM - instructions[i].offsetM) / (totalM || 1);
-    remainingSec[i] = remainingSec[i + 1] + (instructions[i].durationSec ?? etaSec * share);
+    const [fromM, toM] = [instructions[i].offsetM, instructions[i + 1].offsetM];
+    const sec = instructions[i].durationSec ?? (etaSec * (toM - fromM)) / (totalM || 1);
+    remainingSec[i] = remainingSec[i + 1] + sec;
+    if (instructions[i].ferry) crossings.push({ fromM, toM, sec });
   }
-  const instructionOffsetsM = instructions.map((instruction) => instruction.offsetM);
-  return { ...measureLine(points), instructions, instructionOffsetsM, remainingSec };
+  const pin = { lat: route.destLat, lon: route.destLon };
+  return {
+    ...(yield* measureLine(points)),
+    instructions,
+    instructionOffsetsM: instructions.map((instruction) => instruction.offsetM),
+    remainingSec,
+    crossings,
+    pin,
+    shortM: haversineM(points[points.length - 1], pin),
+    destName,
+  };
 }
 
 /** The index of the first maneuver that has not been passed. The arrival is never passed. */

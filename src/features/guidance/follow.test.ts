@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 
-import { driveThrough, fixAt, planOf, TWO_TURNS } from '#test/guided-drive';
+import { driveThrough, fixAt, planOf, prepared, TWO_TURNS } from '#test/guided-drive';
 
-import { courseOf } from './course';
 import { follow, followBlind, startFollowing } from './follow';
 
 describe('without fixes', () => {
-  const course = courseOf(planOf(TWO_TURNS));
+  const course = prepared(planOf(TWO_TURNS));
   const after = (fixes) =>
     fixes.reduce((state, fix) => follow(course, state, fix, 'kmh'), startFollowing(course));
 
@@ -59,7 +58,7 @@ describe('without fixes', () => {
 });
 
 test('any fixes leave progress on the line, and the state before them untouched', () => {
-  const course = courseOf(
+  const course = prepared(
     planOf([
       {
         through: [

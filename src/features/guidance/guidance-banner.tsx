@@ -44,11 +44,11 @@ function Aside({
 function Summary({ directions }: { directions: Directions }): ReactElement {
   const { clock } = useCore();
   const { units } = useSettings();
-  const { status, arrivalMs, remainingSec, remainingM, destName } = directions;
+  const { status, arrivalMs, remainingSec, remainingM, course } = directions;
   if (status !== 'onRoute') {
     return (
       <ThemedText {...capped} type="subheadline" themeColor="textSecondary" style={styles.fill}>
-        {status === 'arrived' ? 'Guidance has ended' : `To ${destName}`}
+        {status === 'arrived' ? 'Guidance has ended' : `To ${course.destName}`}
       </ThemedText>
     );
   }
@@ -115,7 +115,7 @@ export function GuidanceBanner(): ReactElement | null {
           label="End route"
           size={24}
           themeColor="accentText"
-          onPress={guidance.end}
+          onPress={() => void guidance.end()}
         />
       </View>
     </View>

@@ -1,11 +1,16 @@
+import Sqlite from 'better-sqlite3';
+
 import { MUSEUM } from '#test/fixed-routing';
 import { launch } from '#test/guidance-rig';
-import { mapPoint, planOf } from '#test/guided-drive';
+import { driveThrough, mapPoint, planOf } from '#test/guided-drive';
 import { listDestinations } from '@/db/destinations';
 import { loadRoute } from '@/db/routes';
 import { clips, trackPoints } from '@/db/schema';
 import { isVisible } from '@/db/visible-clips';
+import { nodeSqlDriver } from '@/dev/virtual/node-database';
 import { RoutingError } from '@/features/routing/routing-error';
+
+const EXPIRED = 'The route to Museum ended after a long time without progress.';
 
 const northFrom = (from) => planOf([{ through: [[0, 3000]] }], from);
 
@@ -31,7 +36,7 @@ test('a drive is spoken, shown and ended, and holds the screen awake only until 
     'In 250 meters, turn left onto Road 2.',
     'Turn left onto Road 2.',
     'In 250 meters, you will arrive at your destination.',
-    'You have arrived at your destination.',
+    'You have arrived at Museum.',
   ]);
   expect(app.directions().status).toBe('arrived');
   expect(app.awake.held.get()).toBe(false);
@@ -70,7 +75,7 @@ describe('choosing a place', () => {
     await expect(app.go(hut)).rejects.toThrow('The route ends 7.0 km short of Hut.');
     expect(app.directions()).toBeNull();
     await app.go(hut, { acceptShort: true });
-    expect(app.directions().destName).toBe('Hut');
+    expect(app.directions().course.destName).toBe('Hut');
   });
 
   test('refuses a route that starts far from the car', async () => {
@@ -107,7 +112,7 @@ describe('rerouting', () => {
     expect(reroutes(app)).toEqual([]);
     await app.drive([0, 690], [0, 730]);
     expect(reroutes(app)).toMatchObject([{ from: { headingDeg: 0 } }]);
-    expect(app.directions()).toMatchObject({ status: 'onRoute', destName: 'Museum' });
+    expect(app.directions()).toMatchObject({ status: 'onRoute', course: { destName: 'Museum' } });
     expect((await loadRoute(app.core.database)).route.id).toBe('route-2');
   });
 
@@ -126,7 +131,7 @@ describe('rerouting', () => {
     const app = await guided();
     app.routing.delaySec = 5;
     await app.drive([0, 0], [0, 730]);
-    app.guidance.end();
+    await app.guidance.end();
     await app.stand(10, 0, 730);
     expect(reroutes(app)).toHaveLength(1);
     expect([app.directions(), await loadRoute(app.core.database)]).toEqual([null, undefined]);
@@ -174,7 +179,10 @@ describe('rerouting', () => {
     };
     await app.drive([0, 0], [0, 1500]);
     expect(reroutes(app).length).toBeGreaterThan(1);
-    expect(app.flashes).toEqual([{ text: 'No new route: No road leads there.', tone: 'error' }]);
+    expect(app.flashes).toMatchObject([{ text: 'No new route. No road leads there.' }]);
+    expect(app.speech.said.filter((text) => text.startsWith('Off route'))).toEqual([
+      'Off route. There is no new route from here. Return to the route.',
+    ]);
   });
 
   test('does not blame the connection for a departure after it has come back', async () => {
@@ -187,6 +195,15 @@ describe('rerouting', () => {
     await app.drive([0, 400], [0, 900]);
     expect(app.directions()).toMatchObject({ status: 'offRoute', rerouting: 'pausing' });
     expect(app.speech.said.filter((text) => text.includes('connection'))).toHaveLength(1);
+  });
+
+  test('needs neither the network nor the foreground where the phone itself routes', async () => {
+    const app = await guided();
+    Object.assign(app.routing, { plan: northFrom, answersOffline: () => true });
+    app.online.set(false);
+    app.foreground.set(false);
+    await app.drive([0, 0], [0, 730]);
+    expect([reroutes(app).length, app.directions().status]).toEqual([1, 'onRoute']);
   });
 
   test('waits for the foreground', async () => {
@@ -207,7 +224,7 @@ test('a tunnel is guided by an estimate, of which no track point is stored', asy
   await app.clock.advance(20);
   expect(app.directions().estimated).toBe(true);
   expect(Math.abs(app.directions().distanceM - 200)).toBeLessThan(10);
-  expect(app.speech.said.at(-1)).toBe('In 250 meters, turn right onto Road 1.');
+  expect(app.speech.said.at(-1)).toBe('In about 250 meters, turn right onto Road 1.');
   await app.recording.stop();
   const stored = await app.core.database.db.select().from(trackPoints);
   expect(stored.length).toBeGreaterThan(15);
@@ -241,15 +258,99 @@ describe('after a relaunch', () => {
 
   test('the route is taken up where the car now is, with no server', async () => {
     const app = await relaunch(40);
-    expect(app.directions().title).toBe('Turn left onto Road 2');
     await app.drive([600, 700], [600, 710]);
     expect(app.directions().remainingM).toBeCloseTo(490, -1);
     expect(app.routing.requests).toEqual([]);
   });
 
-  test('a route left for 30 minutes is gone', async () => {
+  test('the position is unknown until a fix comes', async () => {
+    const app = await relaunch(40);
+    expect(app.directions()).toMatchObject({ situation: { kind: 'unknown' }, then: null });
+    await app.clock.advance(5);
+    expect(app.speech.said).toEqual([]);
+    await app.clock.advance(120);
+    expect(app.speech.said).toEqual(['GPS signal lost. Your position is unknown.']);
+  });
+
+  test('a route left for 30 minutes is gone, which is said, and can be taken again', async () => {
     const app = await relaunch(30 * 60);
     expect([app.directions(), await loadRoute(app.core.database)]).toEqual([null, undefined]);
+    expect(app.speech.said).toEqual(['The route has ended, as there was no progress along it.']);
+    const [notice] = app.core.notices.standing.get();
+    expect(notice.text).toBe(EXPIRED);
+    notice.action.run();
+    await app.stand(2, 0, 0);
+    expect(app.guidance.route.get().destName).toBe('Museum');
+    expect(app.core.notices.standing.get()).toEqual([]);
+  });
+
+  test.each([
+    ['changed', (app) => app.go({ ...MUSEUM, name: 'Other' }), ['Museum', 'Other']],
+    ['ended', (app) => app.guidance.end(), ['Museum', undefined]],
+  ])(
+    'a kill at any moment while a route is %s finds the one that was shown',
+    async (_, act, names) => {
+      const connection = new Sqlite(':memory:');
+      const sql = nodeSqlDriver(connection);
+      const moments = new Set();
+      let app;
+      const exec = async (statement) => {
+        await sql.exec(statement);
+        if (!app || connection.inTransaction) return;
+        const stored = connection.prepare('SELECT * FROM routes').get();
+        moments.add(stored && (stored.destName ?? stored.dest_name));
+      };
+      app = await guided({ sql: { ...sql, exec } });
+      moments.add('Museum');
+      app.guidance.route.subscribe((route) => expect([...moments].at(-1)).toBe(route?.destName));
+      await act(app);
+      expect([...moments]).toEqual(names);
+    },
+  );
+});
+
+describe('on a 45-minute ferry', () => {
+  const CROSSING = [
+    { through: [[0, 600]] },
+    { through: [[0, 22_200]], mode: 'ferry', instruction: 'Take the Island Ferry.' },
+    { through: [[600, 22_200]], modifier: 'right' },
+    { through: [[600, 22_800]], modifier: 'left' },
+  ];
+  async function aboard() {
+    const app = await launch();
+    app.routing.plan = () => planOf(CROSSING);
+    await app.go({ ...MUSEUM, ...mapPoint(600, 22_800) });
+    await app.drive([0, 0], [0, 590]);
+    return app;
+  }
+  const sail = (app, ...points) => app.send(driveThrough(points, { speedMps: 8 }).slice(1));
+
+  test.each([
+    ['300 m beside its line', (app) => sail(app, [0, 590], [300, 700], [300, 21_900])],
+    ['with no GPS', (app) => app.clock.advance(45 * 60)],
+    [
+      'after an hour in the queue',
+      async (app) => {
+        await app.stand(3600, 0, 590);
+        await sail(app, [0, 590], [2000, 11_000], [100, 21_900]);
+      },
+    ],
+  ])('guidance waits %s, and goes on ashore', async (how, cross) => {
+    const app = await aboard();
+    await cross(app);
+    expect(app.directions()).toMatchObject({ status: 'onRoute', situation: { kind: 'ferry' } });
+    expect(app.speech.said.at(-1)).toBe('Take the Island Ferry.');
+    if (how !== 'with no GPS')
+      await sail(app, [how.startsWith('300') ? 300 : 100, 21_900], [0, 22_200]);
+    await app.drive([0, 22_200], [600, 22_200], [600, 22_800]);
+    expect(app.speech.said).toContain('Turn left onto Road 3.');
+    expect([app.directions().status, app.routing.requests.length]).toEqual(['arrived', 1]);
+  });
+
+  test('a car that drives away from the quay is rerouted', async () => {
+    const app = await aboard();
+    await app.drive([0, 590], [-700, 590]);
+    expect(app.routing.requests).toHaveLength(2);
   });
 });
 
@@ -264,7 +365,7 @@ test.each([
   expect(app.directions()).not.toBeNull();
   await wait(app, 70);
   expect([app.directions(), app.awake.held.get()]).toEqual([null, false]);
-  expect(app.flashes.at(-1).text).toBe('The route ended after 30 minutes without progress.');
+  expect(app.core.notices.standing.get()).toMatchObject([{ text: EXPIRED }]);
 });
 
 test.each([
@@ -284,7 +385,5 @@ test('a voice that fails is reported once', async () => {
   const app = await guided();
   app.speech.say = () => Promise.reject(new Error('no voice is working'));
   await app.drive([0, 0], [0, 600]);
-  expect(app.flashes.map((flash) => flash.text)).toEqual([
-    'Directions cannot be spoken: no voice is working',
-  ]);
+  expect(app.flashes.map((flash) => flash.text)).toEqual(['Directions cannot be spoken.']);
 });

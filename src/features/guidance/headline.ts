@@ -3,6 +3,7 @@ import type { Units } from '@/utils/units';
 
 import type { Directions, Rerouting } from './directions';
 import { shownDistance } from './turn-distance';
+import { destinationOf, midSentence, sideOf, wayToStart } from './wording';
 
 /** The large words and the line under them, for the banner and the dimmed screen alike. */
 export type Headline = { lead: string; detail: string };
@@ -15,12 +16,34 @@ const OFF_ROUTE: Record<Rerouting, Headline> = {
 };
 
 export function headlineOf(directions: Directions, units: Units): Headline {
-  const { status, rerouting, estimated, destName, distanceM, title } = directions;
-  if (status === 'arrived') return { lead: 'Arrived', detail: destName };
-  if (status === 'offRoute') return OFF_ROUTE[rerouting];
-  const distance = shownDistance(units, distanceM);
-  if (estimated) return { lead: `≈ ${distance}`, detail: title };
-  return { lead: distance.startsWith('0 ') ? 'Now' : distance, detail: title };
+  const { situation, course, rerouting, estimated, distanceM, title } = directions;
+  const shown = (metres: number): string => shownDistance(units, metres);
+  switch (situation.kind) {
+    case 'turn': {
+      const distance = shown(distanceM);
+      if (estimated) return { lead: `≈ ${distance}`, detail: title };
+      return { lead: distance.startsWith('0 ') ? 'Now' : distance, detail: title };
+    }
+    case 'unknown':
+      return { lead: 'Locating…', detail: 'Position unknown. Waiting for GPS.' };
+    case 'offRoute':
+      return OFF_ROUTE[rerouting];
+    case 'ferry':
+      return { lead: 'Ferry', detail: `Ashore, ${midSentence(title)}` };
+    case 'toStart':
+      return { lead: shown(situation.distanceM), detail: wayToStart(course, situation.compass) };
+    case 'toPin':
+      return {
+        lead: shown(situation.distanceM),
+        detail: `${course.destName} is to the ${situation.compass}`,
+      };
+    case 'arrived':
+      return { lead: 'Arrived', detail: destinationOf(course) + sideOf(course) };
+    case 'parked':
+      return { lead: 'Arrived', detail: destinationOf(course) };
+    case 'roadEnd':
+      return { lead: 'Road ends', detail: `${shown(course.shortM)} left to ${course.destName}` };
+  }
 }
 
 /** "4 min", "1 h 5 min". */

@@ -1,6 +1,5 @@
-import { driveThrough, guideAlong, planOf, TWO_TURNS } from '#test/guided-drive';
+import { driveThrough, guideAlong, planOf, prepared, TWO_TURNS } from '#test/guided-drive';
 
-import { courseOf } from './course';
 import { directionsOf } from './directions';
 import { follow, startFollowing } from './follow';
 import { durationText, headlineOf } from './headline';
@@ -9,12 +8,11 @@ import { driveAlong } from '../../../scripts/bench/guidance/simulated-drive';
 
 /** What is said and shown at each fix of an exact drive. */
 function tour(steps, speedMps = 10, units = 'kmh') {
-  const course = courseOf(planOf(steps));
+  const course = prepared({ ...planOf(steps), destName: 'Home' });
   let state = startFollowing(course);
   return driveAlong(course.points, { speedMps, noiseM: 0 }).map((fix) => {
     state = follow(course, state, fix, units);
     const directions = directionsOf(course, state.progress, {
-      destName: 'Home',
       rerouting: 'pausing',
       epochMs: 0,
     });

@@ -3,11 +3,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { departure, faultsOnDrive, promptFaults, RECEIVERS } from '#test/drive-score';
 import { launchMap, MAPS, randomRoutes } from '#test/engine-routes';
+import { routeOf } from '#test/guided-drive';
 import { describeWithSharedData, sharedData } from '#test/shared-data';
 import { testConnection } from '@/features/routing/connection-test';
 import { createHttpRouting } from '@/features/routing/http-routing';
 import { readPlaceAnswer } from '@/features/routing/place-answer';
-import { readRouteAnswer } from '@/features/routing/route-answer';
 import { systemClock } from '@/utils/clock';
 
 const ROUTES_A_MAP = 100;
@@ -19,7 +19,7 @@ describeWithSharedData('recorded answers', () => {
 
   describe.each(files)('%s', (file) => {
     const answer = read(`routes/${file}`);
-    const route = readRouteAnswer(answer);
+    const route = routeOf(answer);
 
     test('is read as the engine drew it', () => {
       const drawn = polyline

@@ -24,14 +24,15 @@ export type Rerouter = {
 
 type Needs = {
   clock: Clock;
-  online: Observable<boolean>;
+  /** A request from here can be answered, over the network or by the phone itself. */
+  canAsk(origin: Origin): boolean;
   request(origin: Origin): Promise<void>;
   /** Hears the first of a run of failures that waiting will not mend. */
   onRefusal(error: unknown): void;
 };
 
 /** Paces the requests for a new route: one at a time, with a pause between them. */
-export function createRerouter({ clock, online, request, onRefusal }: Needs): Rerouter {
+export function createRerouter({ clock, canAsk, request, onRefusal }: Needs): Rerouter {
   const state = createObservable<Rerouting>('pausing');
   let tries = 0;
   let endedSec = -Infinity;
@@ -41,7 +42,7 @@ export function createRerouter({ clock, online, request, onRefusal }: Needs): Re
     const movedM = answeredAt ? haversineM(answeredAt, origin) : Infinity;
     if (answeredAt && movedM > ELSEWHERE_M) tries = Math.min(tries, 1);
     // A phone that reports no network may still reach a server on its own hotspot.
-    const pauseSec = online.get()
+    const pauseSec = canAsk(origin)
       ? Math.min(LONGEST_PAUSE_SEC, FIRST_PAUSE_SEC * 2 ** (tries - 1))
       : LONGEST_PAUSE_SEC;
     return movedM >= MOVED_M && clock.nowSec() - endedSec >= pauseSec;
@@ -68,7 +69,7 @@ export function createRerouter({ clock, online, request, onRefusal }: Needs): Re
     state,
     offRouteAt(origin) {
       if (state.get() === 'asking') return;
-      if (!online.get() && state.get() !== 'offline') {
+      if (!canAsk(origin) && state.get() !== 'offline') {
         endedSec = clock.nowSec();
         state.set('offline');
       }

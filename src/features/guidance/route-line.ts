@@ -1,7 +1,9 @@
 import { EARTH_RADIUS_M, haversineM, type LatLon, RAD_PER_DEG, turnDeg } from '@/utils/geo';
 import { clamp, countUpTo } from '@/utils/numbers';
+import type { Pausable } from '@/utils/pacing';
 
 const M_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
+const POINTS_A_SLICE = 500;
 
 /** A route's points with the distance along it to each. */
 export type RouteLine = { points: LatLon[]; offsetsM: number[]; totalM: number };
@@ -21,9 +23,13 @@ export type Edge = {
   nearestM: number;
 };
 
-export function measureLine(points: LatLon[]): RouteLine {
+export function* measureLine(points: LatLon[]): Pausable<RouteLine> {
+  const offsetsM: number[] = [];
   let totalM = 0;
-  const offsetsM = points.map((point, i) => (totalM += i && haversineM(points[i - 1], point)));
+  for (let i = 0; i < points.length; i++) {
+    if (i > 0) totalM += haversineM(points[i - 1], points[i]);
+    if (offsetsM.push(totalM) % POINTS_A_SLICE === 0) yield;
+  }
   return { points, offsetsM, totalM };
 }
 

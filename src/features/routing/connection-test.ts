@@ -1,4 +1,4 @@
-import { messageOf } from '@/utils/errors';
+import { reasonOf } from '@/utils/errors';
 import type { Message } from '@/utils/notices';
 
 import { hasFault, RoutingError } from './routing-error';
@@ -12,9 +12,13 @@ function verdict(subject: string, result: PromiseSettledResult<unknown>): Messag
     return { tone: 'success', text: `${subject} works.` };
   }
   const { reason } = result;
-  const cause = hasFault(reason, 'unreachable', 'noServer') ? '' : messageOf(reason);
+  const why = hasFault(reason, 'unreachable', 'noServer') ? '' : reasonOf(reason);
   const detail = reason instanceof RoutingError ? reason.detail : '';
-  return { tone: 'error', text: [`${subject} failed.`, cause, detail].filter(Boolean).join(' ') };
+  return {
+    tone: 'error',
+    text: [`${subject} failed.`, why, detail].filter(Boolean).join(' '),
+    cause: reason.cause,
+  };
 }
 
 /** Tries both endpoints, and gives a verdict on each. */

@@ -7,7 +7,10 @@ const REDIRECTS = [301, 302, 303, 307, 308];
 
 function checkSize(bytes: number): void {
   if (bytes > MAX_ANSWER_MB * BYTES_PER_MB) {
-    throw new RoutingError('tooLarge', `The server’s answer is over ${MAX_ANSWER_MB} MB.`);
+    throw new RoutingError(
+      'tooLarge',
+      `The server’s answer is over ${MAX_ANSWER_MB} MB. Choose a place on the way.`,
+    );
   }
 }
 

@@ -1,14 +1,15 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import type { Core } from '@/features/core';
-import { messageOf } from '@/utils/errors';
+import { paced } from '@/utils/pacing';
 
+import { answerIn } from './checked-answer';
 import { guardedFetch } from './guarded-fetch';
-import { readPlaceAnswer } from './place-answer';
-import { routeRefusal } from './route-refusal';
+import { PLACE_ANSWER, readPlaceAnswer } from './place-answer';
 import { noServer, RoutingError, unreachable } from './routing-error';
 import type { RoutingService } from './routing.types';
 import { readServerAddress } from './server-address';
+import { serverRefusal } from './server-refusal';
 import type { Servers } from './servers';
 import { createValhallaRouter } from './valhalla-router';
 
@@ -17,7 +18,17 @@ const MAX_RESULTS = 12;
 /** Search only ranks by nearness, so it is told the position to about a kilometre. */
 const NEAR_DIGITS = 2;
 
-const TRANSPORT: AxiosRequestConfig = { adapter: 'fetch', env: { fetch: guardedFetch } };
+const TRANSPORT: AxiosRequestConfig = {
+  adapter: 'fetch',
+  env: { fetch: guardedFetch },
+  responseType: 'text',
+  validateStatus: null,
+};
+
+const NO_ANSWER =
+  'Check the phone’s connection, that the server is running, and its address in Settings.';
+/** A result lies within the answer. */
+const RESULT_DEPTH = 2;
 
 function baseUrl(typed: string): string {
   const { url, problem } = readServerAddress(typed);
@@ -30,24 +41,28 @@ export function createHttpRouting(
   { clock, newId }: Pick<Core, 'clock' | 'newId'>,
   servers: () => Servers,
 ): RoutingService {
-  async function ask(request: AxiosRequestConfig, signal?: AbortSignal): Promise<unknown> {
+  async function ask(request: AxiosRequestConfig, signal?: AbortSignal): Promise<string> {
     const controller = new AbortController();
-    let timedOut = false;
     signal?.addEventListener('abort', () => controller.abort());
-    const cancelTimer = clock.after(TIMEOUT_SEC, () => {
-      timedOut = true;
-      controller.abort();
+    const { status, data } = await new Promise<AxiosResponse<string>>((resolve, reject) => {
+      // Aborting is not enough: on iOS, a body that was cut off after its headers never ends.
+      const cancelTimer = clock.after(TIMEOUT_SEC, () => {
+        reject(unreachable(`The server did not answer within ${TIMEOUT_SEC} s. ${NO_ANSWER}`));
+        controller.abort();
+      });
+      axios
+        .request<string>({ ...request, ...TRANSPORT, signal: controller.signal })
+        .then(resolve, (error) =>
+          reject(
+            error.cause instanceof RoutingError
+              ? error.cause
+              : unreachable(`The server could not be reached. ${NO_ANSWER}`, error),
+          ),
+        )
+        .finally(cancelTimer);
     });
-    const { status, data } = await axios
-      .request({ ...request, ...TRANSPORT, signal: controller.signal, validateStatus: null })
-      .catch((error) => {
-        if (timedOut) throw unreachable(`The server did not answer within ${TIMEOUT_SEC} s.`);
-        if (error.cause instanceof RoutingError) throw error.cause;
-        throw unreachable(`The server could not be reached (${messageOf(error)}).`);
-      })
-      .finally(cancelTimer);
     if (status === 200) return data;
-    throw routeRefusal(data) ?? unreachable(`The server refused with HTTP ${status}.`);
+    throw serverRefusal(status, data);
   }
 
   return {
@@ -60,19 +75,18 @@ export function createHttpRouting(
         lon: near?.lon.toFixed(NEAR_DIGITS),
       };
       const url = `${baseUrl(searchUrl || routingUrl)}/api`;
-      return readPlaceAnswer(await ask({ url, params }, signal));
+      const answer = await ask({ url, params }, signal);
+      return readPlaceAnswer(await paced(answerIn(answer, PLACE_ANSWER, RESULT_DEPTH)));
     },
 
     route: createValhallaRouter({ newId }, async (data) =>
-      JSON.stringify(
-        await ask({
-          method: 'POST',
-          url: `${baseUrl(servers().routingUrl)}/route`,
-          // Valhalla reads any body as JSON, and a browser sends plain text without a preflight.
-          headers: { 'Content-Type': 'text/plain' },
-          data,
-        }),
-      ),
+      ask({
+        method: 'POST',
+        url: `${baseUrl(servers().routingUrl)}/route`,
+        // Valhalla reads any body as JSON, and a browser sends plain text without a preflight.
+        headers: { 'Content-Type': 'text/plain' },
+        data,
+      }),
     ),
   };
 }

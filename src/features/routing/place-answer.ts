@@ -55,12 +55,22 @@ function placeOf({ geometry, properties }: z.infer<typeof featureSchema>): Place
   const kind =
     kindOfTag(properties.osm_key ?? '', properties.osm_value ?? '') ??
     FORMS.get(properties.type ?? '');
-  return { name: title, address: rest.join(', '), lat, lon, kind, match: properties.match };
+  return {
+    name: title,
+    address: rest.join(', '),
+    lat,
+    lon,
+    kind,
+    match: properties.match,
+    door: housenumber ? door : undefined,
+  };
 }
+
+export const PLACE_ANSWER = 'a Photon search result';
 
 /** Reads Photon's GeoJSON, in its order and without its near-duplicates. */
 export function readPlaceAnswer(answer: unknown): Place[] {
-  const { features } = checkedAnswer(answerSchema, answer, 'a Photon search result');
+  const { features } = checkedAnswer(answerSchema, answer, PLACE_ANSWER);
   const places: Place[] = [];
   for (const place of features.map(placeOf)) {
     const repeats = (other: Place): boolean =>

@@ -1,27 +1,30 @@
+import { PlainError } from '@/utils/errors';
+
 export const OFFLINE_MESSAGE = 'Navigation needs a connection; recording continues.';
 
 export type RoutingFault =
   'noServer' | 'unreachable' | 'badAnswer' | 'tooLarge' | 'noRoad' | 'endsShort';
 
-/** The message is for the driver. `detail` names the cause behind a general message. */
-export class RoutingError extends Error {
+/** The message is for the driver. Behind a general one, `detail` says why and what to do. */
+export class RoutingError extends PlainError {
   constructor(
     readonly fault: RoutingFault,
     message: string,
     readonly detail?: string,
+    cause?: unknown,
   ) {
-    super(message);
+    super(message, { cause });
   }
 }
 
 export function noServer(
-  detail = 'No routing server is set. Add yours in Settings, under Navigation.',
+  detail = 'Nothing here can find places and routes yet. In Settings, under Navigation, add a region or a server.',
 ): RoutingError {
   return new RoutingError('noServer', OFFLINE_MESSAGE, detail);
 }
 
-export function unreachable(detail: string): RoutingError {
-  return new RoutingError('unreachable', OFFLINE_MESSAGE, detail);
+export function unreachable(detail: string, cause?: unknown): RoutingError {
+  return new RoutingError('unreachable', OFFLINE_MESSAGE, detail, cause);
 }
 
 export function hasFault(error: unknown, ...faults: RoutingFault[]): error is RoutingError {

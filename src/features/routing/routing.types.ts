@@ -11,10 +11,20 @@ export type Place = Omit<typeof recentDestinations.$inferSelect, 'chosenAtMs' | 
   match?: PlaceMatch;
 };
 
+/** Its painted arrows, and the one to follow if the lane suits the maneuver. */
+export type Lane = { bendsDeg: number[]; takeDeg?: number };
+
 export type RouteInstruction = Instruction & {
   /** How far the arrow bends, clockwise. On a roundabout: from the way in to the way out. */
   bendDeg?: number;
   leftHandTraffic?: boolean;
+  /** The name of the stretch that follows, and whether a ferry carries the car over it. */
+  road?: string;
+  ferry?: boolean;
+  /** From left to right. */
+  lanes?: Lane[];
+  /** On the arrival: the destination's street and house number. */
+  door?: string;
 };
 
 /** `destLat` and `destLon` are the place asked for, which may lie beyond the line's end. */
