@@ -7,6 +7,7 @@ import m0002 from './0002_place_first_release_clips.sql';
 import m0003 from './0003_find_clips_fast.sql';
 import m0004 from './0004_open_trip_and_uptime.sql';
 import m0005 from './0005_repairs_and_sidecars.sql';
+import m0006 from './0006_destination_door.sql';
 
   export default {
     journal,
@@ -16,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   

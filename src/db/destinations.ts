@@ -14,7 +14,10 @@ export function listDestinations({ db }: Database): Promise<Destination[]> {
   return db.select().from(table).orderBy(desc(table.chosenAtMs));
 }
 
-export async function rememberDestination(database: Database, chosen: Destination): Promise<void> {
+export async function rememberDestination(
+  database: Database,
+  chosen: typeof table.$inferInsert,
+): Promise<void> {
   await database.transaction(async (tx) => {
     await tx
       .insert(table)

@@ -233,6 +233,8 @@ export const recentDestinations = sqliteTable(
   {
     name: text().notNull(),
     address: text().notNull(),
+    /** The street and house number, where the place has one. */
+    door: text(),
     lat: real().notNull(),
     lon: real().notNull(),
     chosenAtMs: integer().notNull(),

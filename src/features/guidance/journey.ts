@@ -61,8 +61,7 @@ export function startJourney(needs: JourneyNeeds, first: Leg, listener: Listener
   let toldStranded = false;
   let running = true;
 
-  const isOnPhone = (from: LatLon): boolean =>
-    routing.answersOffline?.(from, course.pin) ?? false;
+  const isOnPhone = (from: LatLon): boolean => routing.answersOffline?.(from, course.pin) ?? false;
   const rerouter = createRerouter({
     clock,
     canAsk: (origin) => online.get() || isOnPhone(origin),

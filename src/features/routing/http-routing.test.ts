@@ -114,7 +114,9 @@ test('a silent server is given up after 8 s', async () => {
 test('so is a body that never ends and cannot be aborted, as on iOS', async () => {
   const headersOnly = async () => new Response(new ReadableStream());
   const fetch = jest.spyOn(globalThis, 'fetch').mockImplementation(headersOnly);
-  const failure = expect(routing.route(HERE, MUSEUM)).rejects.toMatchObject({ fault: 'unreachable' });
+  const failure = expect(routing.route(HERE, MUSEUM)).rejects.toMatchObject({
+    fault: 'unreachable',
+  });
   await clock.advance(0);
   await clock.advance(8);
   await failure;
@@ -123,13 +125,18 @@ test('so is a body that never ends and cannot be aborted, as on iOS', async () =
 });
 
 test.each([
-  [json({ message: 'Start it with --allow x' }, 403), /Ask whoever runs it.*“Start it with --allow x”$/],
+  [
+    json({ message: 'Start it with --allow x' }, 403),
+    /Ask whoever runs it.*“Start it with --allow x”$/,
+  ],
   [(response) => response.writeHead(502).end('<html>'), /Try again in a moment\.$/],
   [json({ code: 'NoSegment', message: 'Use --country.' }, 400), /“Use --country.”/],
   [(response) => response.destroy(), /Check the phone’s connection/],
 ])('trouble says what to do, in the server’s words too: %#', async (respond, advice) => {
   answer = respond;
-  await expect(routing.route(HERE, MUSEUM)).rejects.toMatchObject({ detail: expect.stringMatching(advice) });
+  await expect(routing.route(HERE, MUSEUM)).rejects.toMatchObject({
+    detail: expect.stringMatching(advice),
+  });
 });
 
 test('lanes are read where the engine gives them', async () => {
@@ -229,7 +236,11 @@ test('the connection test judges each endpoint, and sends no position', async ()
     (method === 'POST' ? json({ code: 'NoSegment' }, 400) : json({}, 404))(response);
   expect(await testConnection(routing)).toEqual([
     { tone: 'success', text: 'Routing works.' },
-    { tone: 'error', text: expect.stringMatching(/^Search failed.*Check its address/), cause: 'HTTP 404' },
+    {
+      tone: 'error',
+      text: expect.stringMatching(/^Search failed.*Check its address/),
+      cause: 'HTTP 404',
+    },
   ]);
   expect(requests.find((request) => request.method === 'GET').url).not.toContain('lat');
   expect(requests.find((request) => request.method === 'POST').body).toContain(

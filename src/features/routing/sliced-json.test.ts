@@ -19,7 +19,9 @@ test('any text is read as JSON.parse reads it, whole or cut off', () => {
     fc.property(values, fc.integer({ min: 1, max: 4 }), fc.nat(3), (value, depth, cut) => {
       const whole = JSON.stringify(value, null, 1);
       const text = whole.slice(0, whole.length - cut * cut);
-      expect(outcome(() => atOnce(parseInSlices(text, depth)))).toEqual(outcome(() => JSON.parse(text)));
+      expect(outcome(() => atOnce(parseInSlices(text, depth)))).toEqual(
+        outcome(() => JSON.parse(text)),
+      );
     }),
     { seed: 1, numRuns: 500 },
   );

@@ -1,0 +1,1 @@
+ALTER TABLE `recent_destinations` ADD `door` text;
