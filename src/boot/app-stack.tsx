@@ -9,6 +9,7 @@ import { CameraPreview } from '@/device/camera/camera-preview';
 import { SvgStage } from '@/device/overlay/svg-stage';
 import type { Core } from '@/features/core';
 import { useRecordingService } from '@/features/recording/use-recording-service';
+import { SpeedingOverlay } from '@/features/speed-limits/speeding-overlay';
 import { useCore } from '@/features/use-core';
 import { FixedScheme, useScheme } from '@/hooks/use-theme';
 
@@ -47,6 +48,7 @@ function AboveEveryScreen(): ReactElement {
   const onRecord = usePathname() === '/';
   return (
     <FixedScheme value={onRecord ? 'dark' : null}>
+      <SpeedingOverlay />
       <FloatingNotice />
     </FixedScheme>
   );

@@ -1,5 +1,12 @@
 import { router } from 'expo-router';
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,10 +23,20 @@ import { MessageCard } from './message-card';
 /** Held while a screen has a place of its own for notices. */
 const placed = createHolds();
 
+/** True for the slots under a sheet: notices then float above it. */
+export const NoticeSlotsCovered = createContext(false);
+
+type SlotProps = {
+  urgentOnly?: boolean;
+  /** Has the place while there is nothing to say. */
+  otherwise?: ReactNode;
+};
+
 /** A screen's own place for notices. It scrolls rather than push a control off the screen. */
-export function NoticeSlot({ urgentOnly = false }: { urgentOnly?: boolean }): ReactElement {
-  useLayoutEffect(() => placed.take(), []);
-  return <CurrentNotice urgentOnly={urgentOnly} />;
+export function NoticeSlot(props: SlotProps): ReactElement | null {
+  const covered = use(NoticeSlotsCovered);
+  useLayoutEffect(() => (covered ? undefined : placed.take()), [covered]);
+  return covered ? null : <CurrentNotice {...props} />;
 }
 
 /** Flashes and urgent notices, above any screen that has no slot. */
@@ -36,7 +53,7 @@ export function FloatingNotice(): ReactElement | null {
 }
 
 /** One thing at a time: a flash, or else the first notice, from which the driver can page on. */
-function CurrentNotice({ urgentOnly }: { urgentOnly: boolean }): ReactElement {
+function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
   const notices = useNotices();
   const flashed = useObservable(notices.flashed);
   const waiting = useObservable(notices.standing).filter((each) => !urgentOnly || isUrgent(each));
@@ -81,6 +98,7 @@ function CurrentNotice({ urgentOnly }: { urgentOnly: boolean }): ReactElement {
 
   return (
     <>
+      {!message && otherwise}
       {message && (
         <ScrollView
           pointerEvents={notice || buttons.length > 0 ? 'auto' : 'none'}

@@ -20,6 +20,7 @@ const without = (list, item) => list.filter((other) => other !== item);
 export default class MapView extends Component {
   state = { ready: false };
   region = this.props.initialRegion;
+  camera = this.props.initialCamera;
   renders = 0;
   animations = 0;
 
@@ -43,6 +44,12 @@ export default class MapView extends Component {
   animateToRegion(region) {
     this.animations++;
     this.dragTo(region);
+  }
+
+  /** Apple's map stays north up unless it may rotate. */
+  setCamera(camera) {
+    const fixed = Platform.OS === 'ios' && this.props.rotateEnabled === false;
+    this.camera = { ...this.camera, ...camera, ...(fixed && { heading: 0 }) };
   }
 
   dragTo(region) {

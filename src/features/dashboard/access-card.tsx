@@ -10,6 +10,8 @@ import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
 
+import { permissionAction } from './permission-action';
+
 const CARDS: Record<PermissionName, { icon: IconName; title: string; why: string }> = {
   camera: {
     icon: 'cameraOff',
@@ -32,12 +34,12 @@ type Props = { missing: PermissionName; onRecordAnyway(): void };
 
 /** Stands in front of the controls until a permission is given or, but for the camera, waived. */
 export function AccessCard({ missing, onRecordAnyway }: Props): ReactElement {
-  const { notices, permissions } = useCore();
+  const core = useCore();
   const { background } = useTheme();
-  const { openSettings } = permissions;
-  const unasked = useObservable(permissions.status)[missing] === 'unasked';
+  const unasked = useObservable(core.permissions.status)[missing] === 'unasked';
   const { icon, title, why } = CARDS[missing];
-  const inBrowser = !unasked && !openSettings;
+  const inBrowser = !unasked && !core.permissions.openSettings;
+  const { label, run } = permissionAction(core, missing, unasked);
 
   return (
     <SafeAreaView
@@ -47,22 +49,7 @@ export function AccessCard({ missing, onRecordAnyway }: Props): ReactElement {
         icon={icon}
         title={title}
         hint={inBrowser ? `${why} Allow it in the browser’s settings for this site.` : why}>
-        {unasked && (
-          <Button
-            label={`Allow ${missing}`}
-            onPress={() =>
-              permissions.request(missing).catch(notices.failure(`The ${missing} is not available`))
-            }
-            style={styles.button}
-          />
-        )}
-        {!unasked && openSettings && (
-          <Button
-            label="Open settings"
-            onPress={() => openSettings().catch(notices.failure('The settings did not open'))}
-            style={styles.button}
-          />
-        )}
+        <Button label={label} onPress={run} style={styles.button} />
         {missing !== 'camera' && (
           <Button
             look="secondary"

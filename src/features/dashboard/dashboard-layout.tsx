@@ -2,36 +2,37 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { NoticeSlot } from '@/components/notice-slot';
 import { Spacing } from '@/constants/theme';
 import { GuidanceBanner } from '@/features/guidance/guidance-banner';
+import { useGuidance } from '@/features/guidance/use-guidance';
 import { useLandscape } from '@/hooks/use-landscape';
+import { useObservable } from '@/hooks/use-observable';
 
 import { DriveControls } from './drive-controls';
-import { Instruments } from './instruments';
-import { MapPanel } from './map-panel';
-import { NoticeStack } from './notice-stack';
+import { FactsCard, Instruments, SpeedAndLimit } from './instruments';
+import { layout, WIDE_SCREEN } from './layout-styles';
 import { TripTimer } from './trip-timer';
 
-type Props = { showMap: boolean; rail: ReactNode };
+type Props = { map: ReactNode; rail: ReactNode };
 
 /** Below this height, the rail needs the room beside the record button too. */
 const TALL_SCREEN = 760;
-/** From this width, notices fit beside the banner. */
-const WIDE_SCREEN = 740;
+/** Sideways below this height, a banner leaves room for the notice or the time, not for both. */
+const LOW_SCREEN = 400;
 
 /** Everything that lies over the preview. The middle stays clear, for the road. */
-export function DashboardLayout({ showMap, rail }: Props): ReactElement {
-  const Layout = useLandscape() ? Sideways : Upright;
+export function DashboardLayout({ map, rail }: Props): ReactElement {
+  const wide = useWindowDimensions().width >= WIDE_SCREEN;
+  const Layout = !useLandscape() ? Upright : wide ? Sideways : SmallSideways;
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-      <Layout rail={rail} map={<View style={styles.corner}>{showMap && <MapPanel />}</View>} />
+    <SafeAreaView edges={['top', 'left', 'right']} style={layout.fill}>
+      <Layout rail={rail} map={map} />
     </SafeAreaView>
   );
 }
 
-type Parts = { rail: ReactNode; map: ReactNode };
-
-function Upright({ rail, map }: Parts): ReactElement {
+function Upright({ rail, map }: Props): ReactElement {
   const tall = useWindowDimensions().height >= TALL_SCREEN;
   const controls = (
     <View style={styles.bottom}>
@@ -39,66 +40,87 @@ function Upright({ rail, map }: Parts): ReactElement {
     </View>
   );
   return (
-    <View style={styles.screen}>
+    <View style={layout.screen}>
       <TripTimer />
       <GuidanceBanner />
       <Instruments />
-      <View style={[styles.fill, styles.row]}>
-        <View style={styles.column}>
-          <NoticeStack />
-          {map}
+      <View style={[layout.fill, layout.row]}>
+        <View style={layout.column}>
+          <View style={styles.corner}>{map}</View>
+          <NoticeSlot />
           {!tall && controls}
         </View>
-        <View style={styles.rail}>{rail}</View>
+        <View style={[layout.stacked, styles.rail]}>{rail}</View>
       </View>
       {tall && controls}
     </View>
   );
 }
 
-function Sideways({ rail, map }: Parts): ReactElement {
-  const wide = useWindowDimensions().width >= WIDE_SCREEN;
+function Sideways({ rail, map }: Props): ReactElement {
   return (
-    <View style={[styles.screen, styles.row]}>
-      <View style={styles.side}>
+    <View style={[layout.screen, layout.row]}>
+      <View style={layout.side}>
         <GuidanceBanner />
-        <View style={styles.fill}>{!wide && <NoticeStack />}</View>
+        <View style={layout.fill} />
         <Instruments />
       </View>
-      <View style={styles.column}>
+      <View style={layout.column}>
         <TripTimer />
-        {wide && <NoticeStack />}
-        <View style={styles.rightwards}>{map}</View>
+        <View style={[styles.corner, styles.rightwards]}>{map}</View>
+        <NoticeSlot />
       </View>
-      <View style={styles.stacked}>{rail}</View>
-      <View style={styles.stacked}>
-        <DriveControls />
-      </View>
+      <SideControls rail={rail} />
     </View>
   );
 }
 
+function SmallSideways({ rail, map }: Props): ReactElement {
+  const guiding = useObservable(useGuidance().route) !== null;
+  const crowded = useWindowDimensions().height < LOW_SCREEN && guiding;
+  return (
+    <View style={[layout.screen, layout.row, layout.tight]}>
+      <View style={layout.column}>
+        <GuidanceBanner />
+        <View style={styles.lower}>
+          <NoticeSlot otherwise={crowded && <FactsCard />} />
+          {!crowded && <FactsCard />}
+        </View>
+      </View>
+      <View style={styles.gauges}>
+        <TripTimer narrow />
+        <SpeedAndLimit />
+        <View style={[styles.corner, styles.rightwards]}>{map}</View>
+      </View>
+      <SideControls rail={rail} />
+    </View>
+  );
+}
+
+function SideControls({ rail }: Pick<Props, 'rail'>): ReactElement {
+  return (
+    <>
+      <View style={layout.stacked}>{rail}</View>
+      <View style={layout.stacked}>
+        <DriveControls />
+      </View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  screen: {
-    flex: 1,
-    gap: Spacing.two,
-    paddingVertical: Spacing.two,
-    paddingHorizontal: Spacing.three,
-  },
-  row: { flexDirection: 'row', gap: Spacing.two },
-  column: { flex: 1, gap: Spacing.two },
-  side: { width: '42%', minWidth: 316, maxWidth: 400, gap: Spacing.two },
-  rightwards: { flex: 1, alignItems: 'flex-end' },
-  corner: { flex: 1, maxWidth: '100%', justifyContent: 'flex-end' },
+  corner: { flex: 1, justifyContent: 'flex-end' },
+  rightwards: { alignItems: 'flex-end' },
+  lower: { flex: 1, justifyContent: 'flex-end', gap: Spacing.two },
+  gauges: { width: 140, gap: Spacing.two },
   rail: {
+    alignSelf: 'flex-end',
     minHeight: 168,
     maxHeight: 200,
     height: '100%',
-    alignSelf: 'flex-end',
+    gap: 0,
     justifyContent: 'space-between',
   },
-  stacked: { alignItems: 'center', justifyContent: 'center', gap: Spacing.three },
   bottom: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,40 +1,61 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Overlay, Spacing } from '@/constants/theme';
+import { NoticeSlot } from '@/components/notice-slot';
+import { Overlay, Spacing, Target } from '@/constants/theme';
 import { NextTurn } from '@/features/guidance/next-turn';
 import { useRecordingService } from '@/features/recording/use-recording-service';
+import { LimitSign, limitInWords } from '@/features/speed-limits/limit-sign';
 import { useSpeedWatch } from '@/features/speed-limits/use-speed-watch';
 import { useCore } from '@/features/use-core';
 import { useLandscape } from '@/hooks/use-landscape';
 import { useObservable } from '@/hooks/use-observable';
 
 import { ProtectControl } from './drive-controls';
+import { GEventMark } from './g-readout';
 import { OverlayText } from './overlay-text';
 import { SpeedReadout } from './speed-readout';
-import { STATUS_WORDS } from './trip-timer';
+import { STATUS_LOOKS } from './trip-timer';
 
 const SPEED_SIZE = 44;
+/** After an alarm, the backlight stays up this long. */
+const LIT_SEC = 10;
 
-/** Brightness is tied to this view's life, so it comes back on every way out. */
-export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
-  const { holdAwake, notices, setDimmed, system } = useCore();
-  const { status } = useRecordingService();
-  const { kind } = useObservable(status);
-  const landscape = useLandscape();
+/** Brightness is tied to the view's life, so it comes back on every way out. */
+function useDimming(): void {
+  const { clock, holdAwake, notices, setDimmed } = useCore();
+  const [alarm, setAlarm] = useState<object | null>(null);
 
   useEffect(() => holdAwake(), [holdAwake]);
-
-  // At 0% the speeding alert could not be seen by day.
-  const alerting = useObservable(useSpeedWatch().alert) !== null;
+  // The chime of Protect answers the driver's own press, and needs no light.
+  useEffect(
+    () => notices.alarms.subscribe((sounded) => sounded !== 'protected' && setAlarm({})),
+    [notices],
+  );
   useEffect(() => {
-    if (alerting) return;
+    if (alarm) return clock.after(LIT_SEC, () => setAlarm(null));
+  }, [alarm, clock]);
+
+  // At 0% no warning could be seen by day.
+  const lit = useObservable(useSpeedWatch().alert) !== null || alarm !== null;
+  useEffect(() => {
+    if (lit) return;
     const dim = (on: boolean): void =>
       void setDimmed(on).catch(notices.failure('The brightness could not be changed'));
     dim(true);
     return () => dim(false);
-  }, [alerting, notices, setDimmed]);
+  }, [lit, notices, setDimmed]);
+}
+
+export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
+  const { system } = useCore();
+  const { status } = useRecordingService();
+  const { words, ink } = STATUS_LOOKS[useObservable(status).kind];
+  const limit = useObservable(useSpeedWatch().limit);
+  const landscape = useLandscape();
+
+  useDimming();
 
   useEffect(() => {
     const wasOnTrip = status.get().kind !== 'idle';
@@ -56,17 +77,36 @@ export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
         onPress={onWake}
         style={StyleSheet.absoluteFill}
       />
-      <SafeAreaView pointerEvents="box-none" style={[styles.content, landscape && styles.beside]}>
-        <View pointerEvents="none" style={[styles.readouts, landscape && styles.third]}>
-          <NextTurn />
-          <SpeedReadout size={SPEED_SIZE} themeColor="textSecondary" />
-          <OverlayText
-            type="footnote"
-            themeColor={kind === 'recording' ? 'accentText' : 'textSecondary'}>
-            {STATUS_WORDS[kind]} · tap to wake
-          </OverlayText>
+      <SafeAreaView pointerEvents="box-none" style={styles.content}>
+        <View pointerEvents="none" style={[styles.readouts, landscape && styles.beside]}>
+          <View style={landscape && styles.turn}>
+            <NextTurn />
+          </View>
+          <View style={styles.gauges}>
+            <View style={styles.row}>
+              <SpeedReadout size={SPEED_SIZE} themeColor="textSecondary" />
+              {limit && (
+                <View accessible role="img" aria-label={`Speed limit ${limitInWords(limit)}`}>
+                  <LimitSign limit={limit} size={Target.driving} />
+                </View>
+              )}
+            </View>
+            <OverlayText type="footnote" themeColor={ink}>
+              {words} · tap to wake
+            </OverlayText>
+            <View style={styles.mark}>
+              <GEventMark />
+            </View>
+          </View>
         </View>
-        <ProtectControl />
+        <View pointerEvents="box-none" style={landscape ? styles.footRow : styles.foot}>
+          <View pointerEvents="box-none" style={landscape && styles.notice}>
+            <NoticeSlot urgentOnly />
+          </View>
+          <View style={styles.protect}>
+            <ProtectControl />
+          </View>
+        </View>
       </SafeAreaView>
     </View>
   );
@@ -74,14 +114,21 @@ export function DimLayer({ onWake }: { onWake(): void }): ReactElement {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, backgroundColor: Overlay.black },
-  content: { flex: 1, alignItems: 'flex-end', padding: Spacing.five },
-  beside: { flexDirection: 'row', justifyContent: 'space-between' },
-  third: { maxWidth: '33%', justifyContent: 'center' },
-  // At the top or the side: the speeding alert takes the middle.
-  readouts: {
-    flex: 1,
-    alignSelf: 'stretch',
-    alignItems: 'center',
+  content: { flex: 1, gap: Spacing.two, padding: Spacing.three },
+  // At the top: the speeding alert comes below the middle.
+  readouts: { flex: 1, gap: Spacing.four, paddingTop: Spacing.two },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
+  turn: { flex: 1 },
+  gauges: { alignItems: 'center', gap: Spacing.two },
+  row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.two },
+  mark: { minHeight: 40 },
+  foot: { gap: Spacing.three },
+  footRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
     gap: Spacing.three,
   },
+  notice: { flex: 1, maxWidth: 480 },
+  protect: { alignSelf: 'flex-end' },
 });

@@ -16,7 +16,7 @@ export function ProtectControl(): ReactElement {
       icon="protected"
       caption="Protect"
       label="Protect this moment"
-      hint={idle ? 'Start recording first' : 'Keeps the minute before and after now'}
+      hint={idle ? 'Start recording first' : 'Keeps the 2 minutes before and after now'}
       size={LARGE_SIZE}
       disabled={idle}
       onPress={recording.protect}

@@ -3,28 +3,57 @@ import { StyleSheet, View } from 'react-native';
 
 import { Overlay, Radius, Spacing } from '@/constants/theme';
 import { LimitBadge } from '@/features/speed-limits/limit-badge';
-import { useCore } from '@/features/use-core';
-import { useObservable } from '@/hooks/use-observable';
-import { G_LABELS, gText, wallTime } from '@/utils/format';
+import { wallTime } from '@/utils/format';
 
+import { GReadout } from './g-readout';
 import { OverlayText } from './overlay-text';
 import { SpeedReadout } from './speed-readout';
 import { useMoment } from './use-moment';
 
 const SPEED_SIZE = 64;
+const SMALL_SPEED_SIZE = 40;
 
 /** Each figure has a view of its own, so that it redraws alone at its own rate. */
 export function Instruments(): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={styles.card}>
+      <View style={[styles.card, styles.row, styles.roomy]}>
         <SpeedReadout size={SPEED_SIZE} />
         <View style={styles.facts}>
           <DateAndTime />
-          <GForce />
+          <GReadout />
         </View>
       </View>
       <LimitBadge />
+    </View>
+  );
+}
+
+export function SpeedCard(): ReactElement {
+  return (
+    <View style={[styles.card, styles.small]}>
+      <SpeedReadout size={SMALL_SPEED_SIZE} />
+    </View>
+  );
+}
+
+export function SpeedAndLimit(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <SpeedCard />
+      <LimitBadge />
+    </View>
+  );
+}
+
+/** The instruments without the speed, for a layout that has it elsewhere. */
+export function FactsCard(): ReactElement {
+  return (
+    <View style={[styles.card, styles.row, styles.low]}>
+      <DateAndTime />
+      <View style={styles.facts}>
+        <GReadout />
+      </View>
     </View>
   );
 }
@@ -40,62 +69,11 @@ function DateAndTime(): ReactElement {
   );
 }
 
-function GForce(): ReactElement {
-  const reading = useObservable(useCore().telemetry.gForce);
-  return (
-    <View>
-      <Axis name={G_LABELS.longG} spokenName="Longitudinal" g={reading?.longG ?? null} />
-      <Axis name={G_LABELS.latG} spokenName="Lateral" g={reading?.latG ?? null} />
-    </View>
-  );
-}
-
-function Axis({
-  name,
-  spokenName,
-  g,
-}: {
-  name: string;
-  spokenName: string;
-  g: number | null;
-}): ReactElement {
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${spokenName} ${g === null ? 'unknown' : `${gText(g)} g`}`}
-      style={styles.axis}>
-      <OverlayText type="footnote">{name}</OverlayText>
-      <OverlayText type="subheadline" style={styles.value}>
-        {gText(g)} g
-      </OverlayText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-
-    gap: Spacing.two,
-  },
-  card: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: Spacing.two,
-    padding: Spacing.two,
-    paddingRight: Spacing.three,
-    borderRadius: Radius.card,
-    backgroundColor: Overlay.label,
-  },
-  facts: { flexShrink: 1, minWidth: 108, gap: Spacing.half },
-  axis: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    gap: Spacing.one,
-  },
-  value: { fontWeight: '600' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.two },
+  card: { borderRadius: Radius.card, backgroundColor: Overlay.label },
+  roomy: { flexShrink: 1, padding: Spacing.two, paddingRight: Spacing.three },
+  small: { paddingHorizontal: Spacing.half, paddingVertical: Spacing.one },
+  low: { alignSelf: 'flex-start', maxWidth: '100%', gap: Spacing.three, padding: Spacing.two },
+  facts: { flexShrink: 1, minWidth: 116, gap: Spacing.half },
 });

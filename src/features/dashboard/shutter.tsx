@@ -1,27 +1,24 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Opacity, Overlay, Radius, Target } from '@/constants/theme';
+import { Control } from '@/components/control';
+import { Opacity, Overlay, Radius, Spacing, Target } from '@/constants/theme';
 import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
 
-/** A second press this soon is a double tap or a bump in the road. */
-const DOUBLE_TAP_SEC = 0.7;
+import { OverlayText } from './overlay-text';
+import { DOUBLE_TAP_SEC } from './tap-guard';
 
+/** Its square is red only while the camera is rolling. */
 export function Shutter(): ReactElement {
   const { clock } = useCore();
   const recording = useRecordingService();
-  const { accent } = useTheme();
+  const { accent, warning } = useTheme();
   const { kind } = useObservable(recording.status);
   const onTrip = kind !== 'idle' && kind !== 'stopping';
   const lastPressSec = useRef(-Infinity);
-
-  // It appears under the finger that has just undimmed the screen, so that tap counts as a press.
-  useEffect(() => {
-    if (recording.busy.get()) lastPressSec.current = clock.nowSec();
-  }, [clock, recording]);
 
   function press(): void {
     if (clock.nowSec() - lastPressSec.current < DOUBLE_TAP_SEC) return;
@@ -30,13 +27,20 @@ export function Shutter(): ReactElement {
   }
 
   return (
-    <Pressable
-      role="button"
-      aria-label={onTrip ? 'Stop recording' : 'Start recording'}
+    <Control
+      label={onTrip ? 'Stop recording' : 'Start recording'}
       onPress={press}
-      style={({ pressed }) => [styles.ring, pressed && { opacity: Opacity.pressedControl }]}>
-      <View style={[onTrip ? styles.square : styles.disc, { backgroundColor: accent }]} />
-    </Pressable>
+      pressedOpacity={Opacity.pressedControl}
+      style={[styles.ring, kind === 'interrupted' && { borderColor: warning }]}>
+      {!onTrip && <View style={[styles.disc, { backgroundColor: accent }]} />}
+      {kind === 'recording' && <View style={[styles.square, { backgroundColor: accent }]} />}
+      {onTrip && kind !== 'recording' && <View style={styles.hollow} />}
+      {kind === 'interrupted' && (
+        <OverlayText type="caption2" allowFontScaling={false}>
+          End trip
+        </OverlayText>
+      )}
+    </Control>
   );
 }
 
@@ -46,11 +50,13 @@ const styles = StyleSheet.create({
     height: Target.record,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: Spacing.half,
     borderRadius: Radius.pill,
     borderWidth: 4,
     borderColor: Overlay.text,
-    backgroundColor: Overlay.control,
+    backgroundColor: Overlay.label,
   },
   disc: { width: 60, height: 60, borderRadius: Radius.pill },
   square: { width: 30, height: 30, borderRadius: 8 },
+  hollow: { width: 22, height: 22, borderRadius: 6, borderWidth: 2, borderColor: Overlay.text },
 });

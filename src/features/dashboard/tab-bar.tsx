@@ -5,7 +5,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon-set';
 import { ThemedText } from '@/components/themed-text';
-import { Opacity, OVERLAY_FONT_SCALE, Spacing, Target } from '@/constants/theme';
+import { Opacity, OVERLAY_FONT_SCALE, Spacing, Target, type ThemeColor } from '@/constants/theme';
+import type { RecordingStatus } from '@/features/recording/recording.types';
 import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useLandscape } from '@/hooks/use-landscape';
 import { useObservable } from '@/hooks/use-observable';
@@ -17,6 +18,11 @@ const TABS: Record<string, { label: string; icon: IconName }> = {
   [RECORD_ROUTE]: { label: 'Record', icon: 'record' },
   history: { label: 'History', icon: 'history' },
   settings: { label: 'Settings', icon: 'settings' },
+};
+
+const STATUS_DOTS: Partial<Record<RecordingStatus['kind'], { color: ThemeColor; hint: string }>> = {
+  recording: { color: 'accent', hint: 'Recording now' },
+  interrupted: { color: 'warning', hint: 'Recording is interrupted' },
 };
 
 /** Dark under the camera. A screen hides it with `tabBarStyle: { display: 'none' }`. */
@@ -32,7 +38,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
 function Bar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const theme = useTheme();
   const landscape = useLandscape();
-  const rolling = useObservable(useRecordingService().status).kind === 'recording';
+  const { kind } = useObservable(useRecordingService().status);
   const asked = descriptors[state.routes[state.index].key].options.tabBarStyle as
     object | undefined;
   return (
@@ -48,14 +54,14 @@ function Bar({ state, descriptors, navigation, insets }: BottomTabBarProps): Rea
         const { label, icon } = TABS[name];
         const chosen = index === state.index;
         const color = chosen ? 'accentText' : 'textSecondary';
-        const live = rolling && name === RECORD_ROUTE;
+        const dot = name === RECORD_ROUTE ? STATUS_DOTS[kind] : undefined;
         return (
           <Pressable
             key={key}
             role="tab"
             aria-label={label}
             aria-selected={chosen}
-            accessibilityHint={live ? 'Recording now' : undefined}
+            accessibilityHint={dot?.hint}
             onPress={() => navigation.navigate(name)}
             style={({ pressed }) => [
               styles.tab,
@@ -64,11 +70,11 @@ function Bar({ state, descriptors, navigation, insets }: BottomTabBarProps): Rea
             ]}>
             <View>
               <Icon name={icon} size={landscape ? 20 : 24} themeColor={color} />
-              {live && (
+              {dot && (
                 <View
                   style={[
                     styles.dot,
-                    { backgroundColor: theme.accent, borderColor: theme.background },
+                    { backgroundColor: theme[dot.color], borderColor: theme.background },
                   ]}
                 />
               )}

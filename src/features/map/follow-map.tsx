@@ -1,32 +1,48 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
-import { OVERLAY_FONT_SCALE, Overlay, Spacing } from '@/constants/theme';
+import { OVERLAY_FONT_SCALE, Overlay, Radius, Spacing } from '@/constants/theme';
 import type { RawFix } from '@/device/sensors/location.types';
+import type { Directions } from '@/features/guidance/directions';
 import { useTheme } from '@/hooks/use-theme';
-import type { LatLon } from '@/utils/geo';
-import { createObservable } from '@/utils/observable';
 
 import { follow, type Following } from './following';
-import { IconFace } from './map-faces';
-import { MapSurface } from './map-surface';
+import type { Area } from './glide';
+import { IconFace, TurnFace } from './map-faces';
+import { DrivingSurface } from './map-surface';
 import type { MapPin } from './map-surface.types';
+import { pointAt, routeAhead } from './route-ahead';
 import { routeNear } from './route-index';
 import type { MapLine } from './track-drawing';
+import { useGlide } from './use-glide';
 import { useSize } from './use-size';
 import { type Size, viewAround } from './viewport';
 
-type Props = { position: RawFix | null; route: LatLon[] | null };
+/** The panel moves a few pixels a second, and needs fewer frames beside the running camera. */
+const PANEL = { framesPerSec: 15, linePx: 5, carPx: 32, pinPx: 22 };
+const LARGE = { framesPerSec: 30, linePx: 10, carPx: 56, pinPx: 32 };
 
-/** Keeps the car in its middle, north up. It fills its parent and takes no touches. */
-export function FollowMap({ position, route }: Props): ReactElement {
+/** Off the route, it is looked for this many times as far as the map shows ahead. */
+const ROUTE_REACH = 4;
+
+type Props = {
+  position: RawFix | null;
+  directions: Directions | null;
+  /** Makes it the large map. This is the part of it that no banner or control covers. */
+  open?: Area;
+};
+
+/** Follows the car, heading up. It fills its parent and takes no touches. */
+export function FollowMap({ position, directions, open }: Props): ReactElement {
   const { backgroundElement } = useTheme();
   const [size, onLayout] = useSize();
   const [following, setFollowing] = useState<Following | null>(null);
-  if (position && position.atSec !== following?.fix.atSec)
-    setFollowing(follow(following, position));
+  if (position && position.atSec !== following?.fix.atSec) {
+    const turnInM = directions?.status === 'onRoute' ? directions.distanceM : undefined;
+    setFollowing(follow(following, position, turnInM));
+  }
 
   return (
     <View
@@ -35,56 +51,96 @@ export function FollowMap({ position, route }: Props): ReactElement {
       onLayout={onLayout}
       style={[styles.fill, { backgroundColor: backgroundElement }]}>
       {size && following && (
-        <Surroundings size={size} following={following} located={position !== null} route={route} />
+        <Surroundings {...{ size, following, directions, open }} located={position !== null} />
       )}
       {!position && (
-        <View style={[styles.fill, styles.waiting]}>
-          <Icon name="locationOff" themeColor="onFill" />
-          <ThemedText
-            type="caption1"
-            themeColor="onFill"
-            maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
-            style={styles.text}>
-            Waiting for GPS
-          </ThemedText>
+        <View
+          style={[
+            styles.centred,
+            open
+              ? { left: open.x, top: open.y, width: open.width, height: open.height }
+              : styles.fill,
+          ]}>
+          <View style={styles.waiting}>
+            <Icon name="locationOff" themeColor="onFill" />
+            <ThemedText
+              type="caption1"
+              themeColor="onFill"
+              maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
+              style={styles.text}>
+              Waiting for GPS
+            </ThemedText>
+          </View>
         </View>
       )}
     </View>
   );
 }
 
-type SurroundingsProps = {
+type SurroundingsProps = Omit<Props, 'position'> & {
   size: Size;
   following: Following;
   located: boolean;
-  route: LatLon[] | null;
 };
 
-function Surroundings({ size, following, located, route }: SurroundingsProps): ReactElement {
-  const { fix, headingDeg, spanM, trail } = following;
-  const viewport = viewAround(fix, size, spanM);
-  const lines: MapLine[] = [
-    ...(route ? routeNear(route, viewport) : []).map((points): MapLine => ({
-      color: 'blue',
-      points,
-    })),
-    { color: 'textSecondary', points: trail },
+function Surroundings({
+  size,
+  following,
+  located,
+  directions,
+  open,
+}: SurroundingsProps): ReactElement {
+  const { framesPerSec, pinPx, ...sizes } = open ? LARGE : PANEL;
+  const whole = useMemo(() => ({ x: 0, y: 0, ...size }), [size]);
+  const onRoute = directions?.status === 'onRoute' ? directions : null;
+  const moving = useGlide({ following, onRoute, located, size, open: open ?? whole, framesPerSec });
+  return (
+    <DrivingSurface
+      {...moving}
+      {...sizes}
+      lines={linesOf(following, directions, size)}
+      pins={directions ? pinsOf(directions, pinPx) : []}
+    />
+  );
+}
+
+/** The trail only without a route: Apple's map puts whichever line changed last on top. */
+function linesOf(following: Following, directions: Directions | null, size: Size): MapLine[] {
+  if (!directions) return [{ color: 'textSecondary', points: following.trail }];
+  const around = viewAround(following.fix, size, ROUTE_REACH * following.aheadM);
+  const parts =
+    directions.status === 'onRoute'
+      ? [routeAhead(directions)]
+      : routeNear(directions.course.points, around);
+  return parts.map((points) => ({ color: 'blue', points }));
+}
+
+function pinsOf({ course, status, next }: Directions, size: number): MapPin[] {
+  const pins: MapPin[] = [
+    {
+      key: `destination ${size}`,
+      place: course.points[course.points.length - 1],
+      face: <IconFace icon="flag" size={size} />,
+    },
   ];
-  const destination = route?.[route.length - 1];
-  const pins: MapPin[] = destination
-    ? [{ key: 'destination', place: destination, face: <IconFace icon="flag" /> }]
-    : [];
-  const car = createObservable(located ? { lat: fix.lat, lon: fix.lon, headingDeg } : null);
-  return <MapSurface viewport={viewport} lines={lines} pins={pins} car={car} />;
+  if (status === 'onRoute' && next.maneuver !== 'arrive') {
+    pins.push({
+      key: `turn ${size} ${next.offsetM}`,
+      place: pointAt(course, next.offsetM),
+      face: <TurnFace instruction={next} size={size} />,
+    });
+  }
+  return pins;
 }
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  centred: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   waiting: {
     alignItems: 'center',
-    justifyContent: 'center',
     gap: Spacing.one,
     padding: Spacing.two,
+    borderRadius: Radius.control,
     backgroundColor: Overlay.label,
   },
   text: { textAlign: 'center' },

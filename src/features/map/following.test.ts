@@ -24,12 +24,17 @@ test('a missing heading comes from the path, and a standing car keeps it', () =>
   ).toBe(90);
 });
 
-test('the view widens at speed, and stays so through a dip', () => {
-  const spanAfter = (...speeds) =>
-    drive(eastwardTrack(speeds.length - 1, { speedAt: (tSec) => speeds[tSec] })).spanM;
-  expect([spanAfter(20), spanAfter(25), spanAfter(25, 20), spanAfter(25, 10)]).toEqual([
-    500, 1400, 1400, 500,
-  ]);
+test('the view widens with speed, closes in on a turn, and holds while the car stands', () => {
+  const aheadM = (speedAt, turnInM) =>
+    Math.round(
+      eastwardTrack(30, { speedAt }).reduce(
+        (before, fix) => follow(before, { ...fix, atSec: fix.tSec }, turnInM),
+        null,
+      ).aheadM,
+    );
+  expect([5, 14, 33, 60].map((speedMps) => aheadM(() => speedMps))).toEqual([250, 392, 924, 1200]);
+  expect([2000, 200, 20].map((turnInM) => aheadM(() => 14, turnInM))).toEqual([392, 300, 168]);
+  expect(aheadM((tSec) => (tSec < 10 ? 14 : 0))).toBe(392);
 });
 
 test.each([0, 170])(

@@ -5,6 +5,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon-set';
 import { Radius, type ThemeColor } from '@/constants/theme';
+import { ManeuverArrow } from '@/features/guidance/maneuver-arrow';
+import type { RouteInstruction } from '@/features/routing/routing.types';
 import { useTheme } from '@/hooks/use-theme';
 
 export const CAR_PX = 32;
@@ -38,6 +40,22 @@ export function IconFace({ icon, themeColor = 'text', size = 22 }: IconFaceProps
         { backgroundColor: theme.background, borderColor: theme[themeColor] },
       ]}>
       <Icon name={icon} size={size * 0.55} themeColor={themeColor} />
+    </View>
+  );
+}
+
+type TurnFaceProps = { instruction: RouteInstruction; size: number };
+
+/** The banner's arrow, at the place of its turn. */
+export function TurnFace({ instruction, size }: TurnFaceProps): ReactElement {
+  const { onFill, blueFill } = useTheme();
+  return (
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: onFill, borderColor: blueFill },
+      ]}>
+      <ManeuverArrow instruction={instruction} size={size * 0.7} themeColor="blueFill" />
     </View>
   );
 }

@@ -1,14 +1,15 @@
 import { act, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { pass, press, renderApp } from '#test/app';
 import { clipRow } from '#test/clips';
 import { fakeMaps } from '#test/fakes/react-native-maps';
 import { gesture, layOut, MAP_SIZE, openClip, saveClip } from '#test/playback';
 import { eastwardTrack, M_PER_DEG } from '#test/tracks';
+import { measureLine } from '@/features/guidance/route-line';
 import { CoreContext } from '@/features/use-core';
+import { systemClock } from '@/utils/clock';
 import { createObservable } from '@/utils/observable';
 
 import { FollowMap } from './follow-map';
@@ -34,18 +35,25 @@ async function openTrack(track = TRACK) {
   await openClip();
 }
 
+/** Its result shows a fix, on `route` if there is one, and lets a second pass. */
 async function mountFollowMap() {
   jest.useFakeTimers();
-  const core = { settings: createObservable({ units: 'kmh' }) };
-  const wrapper = ({ children }) => (
-    <GestureHandlerRootView>
-      <CoreContext value={core}>{children}</CoreContext>
-    </GestureHandlerRootView>
-  );
-  render(<FollowMap position={null} route={null} />, { wrapper });
+  const core = { settings: createObservable({ units: 'kmh' }), clock: systemClock };
+  const wrapper = ({ children }) => <CoreContext value={core}>{children}</CoreContext>;
+  render(<FollowMap position={null} directions={null} />, { wrapper });
   await layOut(screen.getByLabelText('Map: waiting for GPS'), { width: 200, height: 200 });
-  return (fix, route = null) =>
-    screen.rerender(<FollowMap position={fix && { ...fix, atSec: fix.tSec }} route={route} />);
+  return async (fix, route = null, sec = 1) => {
+    const directions = route && {
+      status: 'onRoute',
+      course: { ...measureLine(route), instructionOffsetsM: [0, 400] },
+      progressM: (fix?.tSec ?? 0) * 10,
+      next: { maneuver: 'right', offsetM: 400 },
+      distanceM: 400,
+    };
+    const position = fix && { ...fix, atSec: systemClock.nowSec() };
+    screen.rerender(<FollowMap position={position} directions={directions} />);
+    await pass(sec, 0.1);
+  };
 }
 
 const elapsed = () => screen.getByTestId('elapsed');
@@ -113,24 +121,27 @@ describe(Platform.OS === 'ios' ? 'on iOS, which needs no key' : 'on Android with
     expect(map.region.longitudeDelta * M_PER_DEG).toBeGreaterThan(590);
   });
 
-  test("Record's map follows the car with a trail and the near part of a long route", async () => {
+  test("Record's map moves with the car between fixes, heading up, and no trail covers a route", async () => {
     const show = await mountFollowMap();
     expect([screen.getByText('Waiting for GPS'), fakeMaps.maps]).toEqual([expect.anything(), []]);
-    const route = eastwardTrack(199_999);
-    for (const fix of route.slice(5000, 5010)) show(fix, route);
-    await pass(0.1);
-    const [map] = fakeMaps.maps;
-    expect([map.region.longitude, fakeMaps.car.coordinate.longitude]).toEqual([
-      route[5009].lon,
-      route[5009].lon,
-    ]);
-    expect(map.props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
-    const [near, trail] = screen
-      .getAllByTestId('polyline')
-      .map(({ props }) => props.coordinates.length);
-    expect([near < 250, trail]).toEqual([true, 10]);
+    const lines = () => screen.getAllByTestId('polyline').map(({ props }) => props.strokeColor);
+    const carM = () => fakeMaps.car.coordinate.longitude * M_PER_DEG;
+    for (const fix of TRACK.slice(0, 3)) await show(fix);
+    expect(lines()).toEqual(['#5F5F66']);
 
-    show(null, route);
+    await show(TRACK[3], TRACK, 0.5);
+    const [map] = fakeMaps.maps;
+    expect([lines(), carM(), fakeMaps.car.rotationDeg]).toEqual([['#0088FF'], expect.closeTo(35, -0.3), 0]);
+    // 280 m of road take the 152 points above the car, which is 52 points below the middle.
+    const mPerPx = 280 / 152;
+    expect(map.camera).toMatchObject({
+      heading: expect.closeTo(90),
+      zoom: expect.closeTo(Math.log2((360 * M_PER_DEG) / 256 / mPerPx)),
+      altitude: expect.closeTo(200 * mPerPx * 1.866, 0),
+    });
+    expect(map.camera.center.longitude * M_PER_DEG - carM()).toBeCloseTo(52 * mPerPx, 0);
+
+    await show(null, TRACK);
     expect(screen.getByText('Waiting for GPS')).toBeVisible();
     expect([fakeMaps.maps, fakeMaps.car]).toEqual([[map], undefined]);
   });
@@ -163,11 +174,17 @@ if (Platform.OS === 'android') {
       screen.unmount();
 
       const show = await mountFollowMap();
-      show(TRACK[3], TRACK);
-      expect(screen.getByTestId('line-blue', HIDDEN)).toBeTruthy();
-      expect(screen.getByTestId('car-marker').props.style[1].transform[0]).toEqual({
-        translateX: 100,
-      });
+      await show(TRACK[3], TRACK, 0.1);
+      const drawn = () => screen.getByTestId('line-blue', HIDDEN).props.d;
+      const slidPx = () => screen.getByTestId('map-drawing', HIDDEN).props.style[1].transform[1].translateY;
+      const [path, startPx] = [drawn(), slidPx()];
+      await pass(0.8, 0.1);
+      expect([drawn(), slidPx() - startPx]).toEqual([path, expect.closeTo(4.3, 0)]);
+      expect(screen.getByTestId('car-marker').props.style[1].transform).toEqual([
+        { translateX: expect.closeTo(100) },
+        { translateY: expect.closeTo(152) },
+        { rotate: '0deg' },
+      ]);
       expect(fakeMaps.maps).toEqual([]);
     });
   });

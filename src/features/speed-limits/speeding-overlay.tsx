@@ -10,9 +10,9 @@ import { useTheme } from '@/hooks/use-theme';
 import { limitInWords, LimitSign } from './limit-sign';
 import { useSpeedWatch } from './use-speed-watch';
 
-const SIGN_SIZE_PT = 112;
+const SIGN_SIZE_PT = 72;
 
-/** Washes the screen red during an alert. Touches go through it. */
+/** Washes any screen red during an alert. Touches go through it, and its words keep off the road. */
 export function SpeedingOverlay(): ReactElement | null {
   const { accentFill } = useTheme();
   const limit = useObservable(useSpeedWatch().alert);
@@ -40,14 +40,17 @@ const styles = StyleSheet.create({
     inset: 0,
     pointerEvents: 'none',
     alignItems: 'center',
-    justifyContent: 'center',
     borderWidth: Spacing.two,
     backgroundColor: Overlay.alert,
   },
   card: {
+    position: 'absolute',
+    top: '56%',
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: Spacing.two,
-    padding: Spacing.four,
+    gap: Spacing.three,
+    paddingVertical: Spacing.two,
+    paddingHorizontal: Spacing.three,
     borderRadius: Radius.sheet,
     backgroundColor: Overlay.black,
   },
