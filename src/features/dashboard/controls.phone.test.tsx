@@ -74,7 +74,10 @@ test('a tap enlarges the map, which keeps the controls, is remembered and gives 
   expect(screen.getByTestId('map-panel')).toHaveTextContent(/paused/);
   act(() => fakePhone.setHeat('fair'));
   await press('Show the camera');
-  expect([screen.queryByTestId('large-map'), app.core.settings.get().largeMap]).toEqual([null, false]);
+  expect([screen.queryByTestId('large-map'), app.core.settings.get().largeMap]).toEqual([
+    null,
+    false,
+  ]);
 });
 
 test('the other tabs leave a recording alone, and an idle camera is switched off', async () => {
@@ -158,7 +161,9 @@ describe('permissions', () => {
     await recording();
     expect(fakeCamera.asked).toEqual([]);
     const interruptionMode = Platform.OS === 'ios' ? 'mixWithOthers' : 'duckOthers';
-    expect(new Set(fakePhone.audioModes.map((mode) => mode.interruptionMode))).toEqual(new Set([interruptionMode]));
+    expect(new Set(fakePhone.audioModes.map((mode) => mode.interruptionMode))).toEqual(
+      new Set([interruptionMode]),
+    );
     expect(fakePhone.audioModes.some((mode) => mode.allowsRecording)).toBe(false);
   });
 

@@ -57,11 +57,16 @@ test('Record shows one notice at a time; the others are a tap away, and a new al
 test('a failure is told in plain words, and its details outlast it', async () => {
   const { notices } = await open();
   act(() => notices.failure('The snapshot failed')(new Error('ENOSPC: /data/snapshots/a.jpg')));
-  expect(shown()).toEqual([expect.stringMatching(/^The snapshot failed\. The phone’s storage is full/)]);
+  expect(shown()).toEqual([
+    expect.stringMatching(/^The snapshot failed\. The phone’s storage is full/),
+  ]);
   expect(screen.queryByText(/ENOSPC/)).toBeNull();
   await press('Details');
   await pass(10);
-  expect([shown(), screen.getByText('ENOSPC: /data/snapshots/a.jpg')]).toEqual([[], expect.anything()]);
+  expect([shown(), screen.getByText('ENOSPC: /data/snapshots/a.jpg')]).toEqual([
+    [],
+    expect.anything(),
+  ]);
 });
 
 test('a notice that ends with the next trip outlasts a resume and a stop', async () => {

@@ -93,9 +93,7 @@ test('acceptance 12: without location, the video is saved, a notice shows and th
   const app = await renderApp();
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   await press('Record anyway');
-  expect(
-    screen.getByText('No location access: clips have no speed or track.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('No location access: clips have no speed or track.')).toBeOnTheScreen();
   act(() => fakeLocation.emit({ lat: 47, lon: 9, speedMps: 10 }));
   await pass(5);
   await press('Stop recording');

@@ -39,21 +39,24 @@ function framesOf(course, guided) {
   return frames;
 }
 
-test.each([0, 90, 180, 300])('heading %d is up, the car is low, and right is right', (headingDeg) => {
-  const car = { lat: 47, lon: 9 };
-  const view = viewOf({ ...car, headingDeg, aheadM: 400 }, SIZE, OPEN);
-  expect(toPixel(view, car)).toEqual({ x: expect.closeTo(180), y: expect.closeTo(416) });
-  const top = toPlace(view, { x: 180, y: OPEN.y });
-  expect(haversineM(car, top)).toBeCloseTo(400, 0);
+test.each([0, 90, 180, 300])(
+  'heading %d is up, the car is low, and right is right',
+  (headingDeg) => {
+    const car = { lat: 47, lon: 9 };
+    const view = viewOf({ ...car, headingDeg, aheadM: 400 }, SIZE, OPEN);
+    expect(toPixel(view, car)).toEqual({ x: expect.closeTo(180), y: expect.closeTo(416) });
+    const top = toPlace(view, { x: 180, y: OPEN.y });
+    expect(haversineM(car, top)).toBeCloseTo(400, 0);
 
-  const towards = (deg) => ({
-    lat: 47 + 0.001 * Math.cos((deg * Math.PI) / 180),
-    lon: 9 + (0.001 * Math.sin((deg * Math.PI) / 180)) / Math.cos((47 * Math.PI) / 180),
-  });
-  const [ahead, right] = [0, 90].map((deg) => toPixel(view, towards(headingDeg + deg)));
-  expect([ahead.x, right.y]).toEqual([expect.closeTo(180, 1), expect.closeTo(416, 1)]);
-  expect([ahead.y < 416, right.x > 180]).toEqual([true, true]);
-});
+    const towards = (deg) => ({
+      lat: 47 + 0.001 * Math.cos((deg * Math.PI) / 180),
+      lon: 9 + (0.001 * Math.sin((deg * Math.PI) / 180)) / Math.cos((47 * Math.PI) / 180),
+    });
+    const [ahead, right] = [0, 90].map((deg) => toPixel(view, towards(headingDeg + deg)));
+    expect([ahead.x, right.y]).toEqual([expect.closeTo(180, 1), expect.closeTo(416, 1)]);
+    expect([ahead.y < 416, right.x > 180]).toEqual([true, true]);
+  },
+);
 
 test.each([
   [true, 0],
@@ -90,9 +93,9 @@ test('without a new fix the car goes no further than two seconds', () => {
 });
 
 test('the line starts just before the last turn, and is short on a long route', () => {
-  expect(routeAhead({ course: cornerAt(0), progressM: 250 }).map(({ lat }) => lat * M_PER_DEG)).toEqual([
-    expect.closeTo(30), 0, 0,
-  ]);
+  expect(
+    routeAhead({ course: cornerAt(0), progressM: 250 }).map(({ lat }) => lat * M_PER_DEG),
+  ).toEqual([expect.closeTo(30), 0, 0]);
   const points = Array.from({ length: 200_000 }, (_, index) => at(index * 10, 0));
   const course = courseThrough(points, [1_999_990]);
   const line = routeAhead({ course, progressM: 1_000_100 });

@@ -52,7 +52,9 @@ export function glide(
   const offDeg = turnDeg(start.headingDeg ?? 0, shown.headingDeg ?? 0);
   return (nowSec) => {
     const { lat, lon, headingDeg } = expected(nowSec);
-    const [shiftLeft, turnLeft] = [SHIFT_SEC, TURN_SEC].map((sec) => clamp(1 - (nowSec - startSec) / sec, 0, 1));
+    const [shiftLeft, turnLeft] = [SHIFT_SEC, TURN_SEC].map((sec) =>
+      clamp(1 - (nowSec - startSec) / sec, 0, 1),
+    );
     return {
       lat: lat + (shown.lat - start.lat) * shiftLeft,
       lon: turnDeg(0, lon + turnDeg(start.lon, shown.lon) * shiftLeft),

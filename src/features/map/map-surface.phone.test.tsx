@@ -131,7 +131,11 @@ describe(Platform.OS === 'ios' ? 'on iOS, which needs no key' : 'on Android with
 
     await show(TRACK[3], TRACK, 0.5);
     const [map] = fakeMaps.maps;
-    expect([lines(), carM(), fakeMaps.car.rotationDeg]).toEqual([['#0088FF'], expect.closeTo(35, -0.3), 0]);
+    expect([lines(), carM(), fakeMaps.car.rotationDeg]).toEqual([
+      ['#0088FF'],
+      expect.closeTo(35, -0.3),
+      0,
+    ]);
     // 280 m of road take the 152 points above the car, which is 52 points below the middle.
     const mPerPx = 280 / 152;
     expect(map.camera).toMatchObject({
@@ -176,7 +180,8 @@ if (Platform.OS === 'android') {
       const show = await mountFollowMap();
       await show(TRACK[3], TRACK, 0.1);
       const drawn = () => screen.getByTestId('line-blue', HIDDEN).props.d;
-      const slidPx = () => screen.getByTestId('map-drawing', HIDDEN).props.style[1].transform[1].translateY;
+      const slidPx = () =>
+        screen.getByTestId('map-drawing', HIDDEN).props.style[1].transform[1].translateY;
       const [path, startPx] = [drawn(), slidPx()];
       await pass(0.8, 0.1);
       expect([drawn(), slidPx() - startPx]).toEqual([path, expect.closeTo(4.3, 0)]);
