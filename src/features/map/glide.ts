@@ -1,4 +1,4 @@
-import { MOVING_MPS } from '@/features/timeline/timeline';
+import { STANDING_MPS } from '@/features/telemetry/car-limits';
 import { haversineM, turnDeg } from '@/utils/geo';
 import { clamp } from '@/utils/numbers';
 
@@ -40,7 +40,7 @@ export function glide(
   onRoute: RoutePosition | null,
 ): (nowSec: number) => Shot {
   const { fix, aheadM } = following;
-  const speedMps = fix.speedMps !== null && fix.speedMps >= MOVING_MPS ? fix.speedMps : 0;
+  const speedMps = fix.speedMps !== null && fix.speedMps >= STANDING_MPS ? fix.speedMps : 0;
   const poseAfter = wayOn(following, onRoute);
   const expected = (nowSec: number): Shot => ({
     ...poseAfter(speedMps * clamp(nowSec - fix.atSec, 0, CARRY_SEC)),
