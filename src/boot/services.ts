@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 // By its alias, which is what Metro swaps for the demo.
 import { edition } from '@/boot/edition';
 import type { CameraCheck } from '@/features/camera-check/camera-check';
+import { remindToRecord } from '@/features/dashboard/recording-reminder';
 import { askAboutRecycling } from '@/features/storage/recycling-question';
 import { createNotices } from '@/utils/notices';
 
@@ -29,6 +30,7 @@ async function startServices(): Promise<Services> {
   const { core, recording } = started;
 
   askAboutRecycling(core);
+  remindToRecord(core, recording);
 
   const queries = new QueryClient();
   core.database.changes.subscribe(async (subject) => {

@@ -1,6 +1,6 @@
 import type { Course } from '@/features/guidance/course';
 import { edgesNear, indexAt, type RouteLine } from '@/features/guidance/route-line';
-import { between } from '@/features/timeline/timeline';
+import { between } from '@/features/timeline/track';
 import { bearingDeg, type LatLon, turnDeg } from '@/utils/geo';
 import { clamp } from '@/utils/numbers';
 
