@@ -1,9 +1,15 @@
+import { Colors } from '@/constants/theme';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { Display } from './display.types';
 
 /** A page cannot set the brightness, so the black overlay is all the dimming there is. */
 export function createDisplay(): Display {
+  // A computer's scroll bars would be white on the screens that are always dark.
+  document.documentElement.style.setProperty(
+    'scrollbar-color',
+    `${Colors.light.border} transparent`,
+  );
   const queue = createSerialQueue();
   let wanted = false;
   let lock: WakeLockSentinel | null = null;

@@ -30,13 +30,13 @@ type Props = { state: CheckState; onBack(): void };
 
 /** Lets the preview behind the screens show through, so it has no background of its own. */
 export function AimView({ state, onBack }: Props): ReactElement {
-  const { holdAwake } = useCore();
+  const { holdAwake, telemetry } = useCore();
   const recording = useRecordingService();
   const focused = useIsFocused();
   const landscape = useLandscape();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const tilt = useTilt();
-  const advice = adviceFor(tilt);
+  const advice = adviceFor(tilt, useObservable(telemetry.position)?.speedMps ?? 0);
 
   useEffect(() => {
     const releases = [recording.holdPreview(), holdAwake()];
@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
   },
   advice: { flexDirection: 'row', alignItems: 'center', gap: Spacing.two },
   sentence: { flex: 1 },
-  action: { paddingHorizontal: Spacing.three, paddingBottom: Spacing.three },
+  action: { padding: Spacing.three, paddingTop: Spacing.one },
 });

@@ -31,3 +31,7 @@ test.each([
 test('without a sensor, nothing is called level', () => {
   expect(adviceFor(null)).toEqual({ level: false, text: expect.stringContaining('horizon') });
 });
+
+test('a car that pulls away is not taken for a camera that looks up', () => {
+  expect(adviceFor(tiltOf(reading(90, -10)), 4).text).toMatch(/^Park/);
+});

@@ -5,6 +5,7 @@ const LEVEL_WITHIN_DEG = 3;
 /** Looking down a little shows the bonnet, and keeps the sky from darkening the road. */
 const MOST_DOWN_DEG = 12;
 const MOST_UP_DEG = 6;
+const PARKED_BELOW_MPS = 1.5;
 
 /** How the phone sits, in whole degrees. */
 export type Tilt = {
@@ -28,9 +29,11 @@ export function tiltOf({ x, y, z }: Omit<Acceleration, 'atSec'>): Tilt {
 }
 
 /** The one thing to do next. `tilt` is null where no sensor answers. */
-export function adviceFor(tilt: Tilt | null): Advice {
+export function adviceFor(tilt: Tilt | null, speedMps = 0): Advice {
   const mend = (text: string): Advice => ({ level: false, text });
   if (!tilt) return mend('Aim so that the horizon lies between the two marks.');
+  // The sensor cannot tell a tilt from braking or a bend.
+  if (speedMps > PARKED_BELOW_MPS) return mend('Park to aim. Driving sways the line.');
   const { rollDeg, downDeg, sideways } = tilt;
   if (downDeg > MOST_DOWN_DEG) return mend(`Aim the camera higher. It looks ${downDeg}° down.`);
   if (downDeg < -MOST_UP_DEG) return mend(`Aim the camera lower. It looks ${-downDeg}° up.`);

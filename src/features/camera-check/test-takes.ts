@@ -8,6 +8,7 @@ import { attempt, type Outcome } from './outcome';
 export const TAKE_SEC = 15;
 const SNAPSHOT_AT_SEC = 5;
 const ANSWER_SEC = 15;
+const TAKEN_AWAY = 'The camera was taken away. Try again.';
 
 export type TestTake = { path: string; startSec: number };
 
@@ -48,7 +49,9 @@ export async function recordTestTakes(
   const unlessBrokenOff = <T>(work: Promise<T>): Promise<T> =>
     Promise.race([work, brokenOff.then((cause) => Promise.reject(cause))]);
   signal.addEventListener('abort', () => breakOff(new Error('the test was stopped')));
-  const stopListening = camera.lost.subscribe(breakOff);
+  const stopListening = camera.lost.subscribe((cause) =>
+    breakOff(new PlainError(TAKEN_AWAY, { cause })),
+  );
 
   const rolled: Rolling[] = [];
   let closing = false;
@@ -64,7 +67,7 @@ export async function recordTestTakes(
           if (rolling.over) return;
           rolling.over = true;
           if (end.kind === 'failed') breakOff(end.error);
-          else if (end.kind === 'stopped') breakOff(new PlainError('The camera was taken away.'));
+          else if (end.kind === 'stopped') breakOff(new PlainError(TAKEN_AWAY));
           else if (next && !closing) roll(next);
           onEnd(end.kind);
         })
