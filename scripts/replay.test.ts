@@ -45,7 +45,7 @@ test('a drive is recorded into clips that hold each of its samples once', () => 
     ]),
   ).toEqual([
     [0, 60, 'length', false],
-    [60, 60, 'length', false],
+    [60, 60, 'length', true],
     [120, 60, 'length', true],
     [180, 20, 'stop', true],
   ]);

@@ -20,6 +20,11 @@ export const fakePhone = {
   /** Control Centre on iOS, a permission dialog on Android. */
   cover: () => setAppState(Platform.OS === 'ios' ? 'inactive' : 'background'),
   comeBack: () => setAppState('active'),
+  /** The uptime and the wall clock go on; the app's timers and `performance.now` do not. */
+  sleep(sec) {
+    uptime.baseSec += sec;
+    jest.setSystemTime(Date.now() + sec * 1000);
+  },
   setCall: (inCall) => setConditions({ inCall }),
   /** 'nominal', 'fair', 'serious' or 'critical'. */
   setHeat: (heat) => setConditions({ heat }),

@@ -149,3 +149,33 @@ test('auto-start acts again when the app is opened in a process that Android kep
   await pass(2);
   expect(await app.clips()).toMatchObject([{ state: 'saved' }, { state: 'recording' }]);
 });
+
+test.each([
+  [29, 1],
+  [31, 2],
+])(
+  'back after %i minutes away with no trip open, auto-start has made %i clips',
+  async (minutes, count) => {
+    const app = await renderApp({ settings: { autoStartOnLaunch: true } });
+    await pass(2);
+    await press('Stop recording');
+    await happen(fakePhone.leave);
+    fakePhone.sleep(minutes * 60);
+    await happen(fakePhone.comeBack);
+    expect(await app.clips()).toHaveLength(count);
+  },
+);
+
+test.each([
+  ['goes on by itself', { autoResume: true }],
+  ['goes on with auto-start', { autoResume: false, autoStartOnLaunch: true }],
+])('a trip that a kill cut off %s', async (_, settings) => {
+  await renderApp();
+  await press('Start recording');
+  await pass(3);
+  fakeCamera.recorder = null;
+  const app = await renderApp({ settings });
+  await pass(2);
+  expectRecording();
+  expect(new Set((await app.clips()).map((clip) => clip.tripId)).size).toBe(1);
+});

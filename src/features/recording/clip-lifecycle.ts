@@ -18,8 +18,8 @@ import type { Trip } from './trip';
 const KEPT_OPEN_SEC = 30 * 60;
 /** A take waits no longer than this for its row: the video matters more. */
 const ROW_WAIT_SEC = 2;
-/** A take that was ended this soon, and whose file does not play, never got to write a frame. */
-const FRAMELESS_SEC = 1;
+/** A file that does not play, from a take this short, is only a header. Android's is 0.4 MB. */
+const FRAMELESS = { sec: 1, bytes: 1e6 };
 
 export type Ending =
   | { reason: Exclude<Clip['endReason'], 'interruption'> }
@@ -111,10 +111,13 @@ export function createClipLifecycle(needs: Needs): ClipLifecycle {
       .filter(({ endSec }) => endSec <= clip.endSec)
       .at(-1);
     // The split that ended the clip before turns out to have led to nothing.
-    if (before?.row.endReason === 'length') before.set(endingColumns(ending));
+    const wasItsSequel = before && (clip.startSec < Infinity || !followerOf(trip, before));
+    if (wasItsSequel && before.row.endReason === 'length') before.set(endingColumns(ending));
     if (recentOf(trip).length === 0 && trip.cutOffSec === null) trip.zeroUptimeSec = null;
-    await files.remove(clip.row.filePath);
-    await writer.discard(clip);
+    await files
+      .remove(clip.row.filePath)
+      .then(() => writer.discard(clip))
+      .catch(notices.failure('An empty clip could not be removed'));
     await writer.flush();
   }
 
@@ -128,7 +131,7 @@ export function createClipLifecycle(needs: Needs): ClipLifecycle {
       startedAt,
       durationSec: ranSec,
     });
-    const isHeaderOnly = !plays && clip.startSec < Infinity && ranSec < FRAMELESS_SEC;
+    const isHeaderOnly = !plays && ranSec < FRAMELESS.sec && facts.sizeBytes < FRAMELESS.bytes;
     if (mayDrop && isHeaderOnly) return drop(trip, clip, ending);
 
     clip.set({ ...facts, pending: false, state: plays ? 'saved' : 'corrupt' });

@@ -15,7 +15,7 @@ export type RunNeeds = Pick<Core, 'camera' | 'clock' | 'notices' | 'settings' | 
   clips: ClipLifecycle;
   wantedConfig(): CameraConfig;
   /** False when there is no room to record, and none can be made. */
-  makeRoom(): Promise<boolean>;
+  makeRoom(midTrip: boolean): Promise<boolean>;
   /** The camera has confirmed a clip. */
   onClip(clip: OpenClip, maxSec: number): void;
   /** Called once, as soon as the end is decided. With `length`, a new run must go on. */
@@ -66,7 +66,8 @@ export class ClipRun {
     const { clips, clock, keeper, makeRoom, settings, wantedConfig } = this.needs;
     const unsubscribe = settings.subscribe(() => this.prepareNext());
     try {
-      if (!this.ending && !(await makeRoom())) this.end({ reason: 'storage' });
+      if (!this.ending && !(await makeRoom(this.trip.zeroUptimeSec !== null)))
+        this.end({ reason: 'storage' });
       if (!this.ending) await keeper.open((this.config = wantedConfig()));
       if (!this.ending) this.next = await this.prepare(0);
       for (
@@ -173,7 +174,7 @@ export class ClipRun {
     const end = result?.end;
     if (end?.kind === 'failed') {
       // A camera that runs out of disk reports an error like any other.
-      this.end((await makeRoom()) ? cameraFault(end.error) : { reason: 'storage' });
+      this.end((await makeRoom(true)) ? cameraFault(end.error) : { reason: 'storage' });
     } else if (end?.kind === 'stopped')
       this.end(cameraFault(new Error('the camera was taken away')));
     const ending = rolling.successor ? null : this.ending;

@@ -46,7 +46,7 @@ export function handleIncidents(needs: Needs): Pick<Recording, 'protect'> {
       urgency: 'urgent',
       alarm: 'impact',
       ends: 'nextTrip',
-      text: `Impact of ${peakG.toFixed(1)} g at ${time}. The ${PROTECTED_SPAN_TEXT} before and after it are protected.`,
+      text: `Impact detected: ${peakG.toFixed(1)} g at ${time}. Its clips are protected.`,
       action: stored && { label: 'Open clip', href: `/clip/${stored.clipId}?t=${stored.tSec}` },
     });
   }

@@ -26,11 +26,13 @@ export function keepPreview(needs: Needs): Recording['holdPreview'] {
 
   function report(error: unknown): void {
     if (isSpokenFor() || !system.foreground.get()) return;
+    // The error seldom says which of the two it was.
+    const what = keeper.setup.get()?.hasAudio ? 'The camera or the microphone' : 'The camera';
     void keeper.close();
     notices.post({
       id: NOTICE_ID,
       action: { label: 'Try again', run: follow },
-      ...failureMessage('The camera is not available', error),
+      ...failureMessage(`${what} is not available`, error),
     });
   }
 

@@ -4,8 +4,7 @@ import type { Cancel, Observable } from '@/utils/observable';
 
 /** Follows the camera, not the button: `recording` only after a confirmed start. */
 export type RecordingStatus =
-  /** `stoppedAtSec` is when the driver ended the last trip; null if anything else ended it. */
-  | { kind: 'idle'; stoppedAtSec: number | null }
+  | { kind: 'idle' }
   | { kind: 'starting' }
   /** `recordedSec` is the trip's footage before this clip, without its breaks. */
   | {

@@ -1,4 +1,6 @@
-import { clipsOf, noticesOf, rolling } from '#test/rig';
+import { clipsOf, drive, noticesOf, rolling, rowsOf } from '#test/rig';
+import { trackPoints } from '@/db/schema';
+import { startRig } from '@/dev/virtual/rig';
 
 const statusOf = (rig) => rig.recording.status.get();
 
@@ -275,4 +277,74 @@ test('a break counts the time that the phone slept', async () => {
   rig.foreground.set(true);
   await rig.clock.advance(1);
   expect((await clipsOf(rig))[1].gapSec).toBe(1808);
+});
+
+test('heat between trips claims no recording and waits; on a trip it is heard', async () => {
+  const rig = await startRig();
+  rig.heat.set('critical');
+  expect([noticesOf(rig), rig.alarms]).toEqual([[expect.not.stringMatching(/recording/i)], []]);
+  await rig.recording.start();
+  await rig.clock.advance(1);
+  expect([(await clipsOf(rig))[0].resolution, rig.alarms]).toEqual(['low', ['warning']]);
+});
+
+describe('the camera is not blamed for the microphone', () => {
+  const withBusyMicrophone = (said) =>
+    startRig({
+      settings: { audio: true },
+      devices: ({ camera }) => ({
+        camera: {
+          ...camera,
+          open: (config) => (config.audio ? Promise.reject(new Error(said)) : camera.open(config)),
+        },
+      }),
+    });
+
+  test.each([
+    ['Could not start audio source', 'Recording is interrupted. The microphone is not available.'],
+    ['561017449', 'Recording is interrupted: the camera or the microphone failed.'],
+  ])('when a start fails with "%s"', async (said, text) => {
+    const rig = await withBusyMicrophone(said);
+    await rig.recording.start();
+    await rig.clock.advance(0.1);
+    expect(rig.core.notices.standing.get()).toMatchObject([{ text, cause: new Error(said) }]);
+  });
+
+  test('in the preview, which goes on without it', async () => {
+    const rig = await withBusyMicrophone('561017449');
+    rig.recording.holdPreview();
+    await rig.clock.advance(0);
+    expect([rig.recording.cameraSetup.get().hasAudio, noticesOf(rig)]).toEqual([false, []]);
+  });
+});
+
+test('a listener that throws reaches neither the sensor nor the others, and is told once', async () => {
+  const rig = await rolling();
+  const cause = new Error('guidance is broken');
+  rig.core.telemetry.fixes.subscribe(() => {
+    throw cause;
+  });
+  const later = jest.fn();
+  rig.core.telemetry.fixes.subscribe(later);
+  await drive(rig, 20);
+  await rig.recording.stop();
+  expect(later).toHaveBeenCalledTimes(20);
+  expect(await rowsOf(rig, trackPoints)).toHaveLength(20);
+  expect([rig.core.notices.standing.get(), rig.alarms]).toMatchObject([
+    [{ text: 'A part of the app failed. The recording was not stopped.', cause }],
+    ['warning'],
+  ]);
+});
+
+test('a start waits for a borrowed camera, which the preview leaves alone', async () => {
+  const rig = await startRig();
+  rig.recording.holdPreview();
+  await rig.clock.advance(0);
+  void rig.recording.borrowCamera(() => new Promise((resolve) => rig.clock.after(5, resolve)));
+  await rig.core.settings.update({ resolution: 'high' });
+  await rig.recording.start();
+  await rig.clock.advance(4);
+  expect([rig.camera.config, statusOf(rig).kind]).toEqual([null, 'starting']);
+  await rig.clock.advance(1);
+  expect(statusOf(rig).kind).toBe('recording');
 });

@@ -31,7 +31,7 @@ export type TripControl = {
 export function createTripControl(needs: Needs): TripControl {
   const { camera, clips, clock, database, keeper, newId, notices, overheated } = needs;
   const { permissions, settings, system } = needs;
-  let phase: TripPhase = { kind: 'idle', stoppedAtSec: null };
+  let phase: TripPhase = { kind: 'idle' };
   let cancelResume: Cancel | undefined;
   const status = createObservable(statusOf(phase));
 
@@ -172,13 +172,12 @@ export function createTripControl(needs: Needs): TripControl {
   async function finish(reason: 'stop' | 'storage'): Promise<void> {
     const before = phase;
     if (!('trip' in before)) return allSaved();
-    const stoppedAtSec = reason === 'stop' ? clock.nowSec() : null;
     const stopping: TripPhase = { kind: 'stopping' };
     enter(stopping);
     notices.withdraw(NOTICE_ID);
     if ('run' in before) before.run.end({ reason });
     await Promise.all([rememberOpenTrip(null), allSaved()]);
-    if (phase === stopping) enter({ kind: 'idle', stoppedAtSec });
+    if (phase === stopping) enter({ kind: 'idle' });
   }
 
   system.foreground.subscribe((foreground) => {

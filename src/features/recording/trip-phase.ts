@@ -11,7 +11,7 @@ type OnTrip = { trip: Trip; faults: number };
 
 /** All of the recorder's state. `docs/development/recorder.md` draws the ways between them. */
 export type TripPhase =
-  | { kind: 'idle'; stoppedAtSec: number | null }
+  | { kind: 'idle' }
   /** `after` is the pause that this run ends by itself, if it does. */
   | ({ kind: 'starting'; run: ClipRun; after: Pause | null } & OnTrip)
   | ({
@@ -26,8 +26,6 @@ export type TripPhase =
 
 export function statusOf(phase: TripPhase): RecordingStatus {
   switch (phase.kind) {
-    case 'idle':
-      return phase;
     case 'recording':
       return { kind: phase.kind, ...phase.clip };
     case 'interrupted': {

@@ -6,15 +6,23 @@ import { Button } from '@/components/button';
 import { Spacing } from '@/constants/theme';
 import { RANGES, type Settings } from '@/features/preferences/settings';
 import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
-import { capDurationText, unchosenText } from '@/features/storage/recycling-question';
+import { useRecordingService } from '@/features/recording/use-recording-service';
+import {
+  capDurationText,
+  costsMore,
+  outlookText,
+  preview,
+  unchosenText,
+} from '@/features/storage/recycling-preview';
 import { useCore } from '@/features/use-core';
 import { useStored } from '@/features/use-stored';
+import { useObservable } from '@/hooks/use-observable';
 import { failureText } from '@/utils/errors';
 
 import { SettingsGroup } from './settings-group';
 import { NoteRow, SwitchRow, WarningRow } from './settings-row';
 import { StepperRow } from './stepper-row';
-import { costOfChange, outlook, smallCapWarning } from './storage-forecast';
+import { smallCapWarning } from './storage-forecast';
 import { StorageMeter } from './storage-meter';
 
 const UNKNOWN_COST = 'It is not known yet which clips this would delete.';
@@ -25,8 +33,10 @@ export function StorageSettings(): ReactElement {
   const change = useChangeSettings();
   const { library } = useCore();
   const { data: summary, error, refetch } = useStored(['clips', 'summary'], library.summary);
+  const midTrip = useObservable(useRecordingService().busy);
   const [draft, setDraft] = useState<Partial<Settings> | null>(null);
   const shown = { ...applied, ...draft };
+  const current = summary && preview(summary, applied, midTrip);
 
   useFocusEffect(
     useCallback(() => {
@@ -37,8 +47,9 @@ export function StorageSettings(): ReactElement {
   );
 
   function costOf(next: Settings): string | null {
-    if (summary) return costOfChange(summary, applied, next);
-    return next.recycle ? UNKNOWN_COST : null;
+    if (!summary || !current) return next.recycle ? UNKNOWN_COST : null;
+    const changed = preview(summary, next, midTrip);
+    return costsMore(changed.plan, current.plan) ? outlookText(changed, next) : null;
   }
 
   function apply(edits: Partial<Settings>): void {
@@ -54,7 +65,7 @@ export function StorageSettings(): ReactElement {
   }
 
   const smallCap = smallCapWarning(shown);
-  const standing = summary && outlook(summary, applied);
+  const standing = current && outlookText(current, applied);
   const hasUnchosen = applied.recycle && applied.unchosenLimits.length > 0;
 
   return (
@@ -96,7 +107,7 @@ export function StorageSettings(): ReactElement {
         onChange={(minFreeGB) => edit({ minFreeGB })}
       />
       {draft ? (
-        <WarningRow text={`Not applied yet. ${costOf(shown) ?? 'It deletes no clip.'}`}>
+        <WarningRow text={`Not applied yet. ${costOf(shown) ?? 'It costs no more clips.'}`}>
           <View style={styles.answers}>
             <Button
               compact

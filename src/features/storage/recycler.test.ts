@@ -194,3 +194,104 @@ test('no clip is recycled for the temporary file of an export', async () => {
   );
   expect([await rig.left(), rig.recording.status.get().kind]).toEqual([['a', 'b'], 'recording']);
 });
+
+test('a wall clock that falls back changes nothing of the order', async () => {
+  const rig = await rolling({ settings: { recycle: true, capGB: 1 } });
+  await rig.clock.advance(16 * 60);
+  rig.clock.setWallClock(Date.UTC(2020, 0, 1));
+  await rig.clock.advance(10 * 60 + 1);
+  const kept = (await clipsOf(rig)).map(({ tripSec }) => tripSec / 60).sort((a, b) => a - b);
+  expect(kept).toEqual(Array.from({ length: 17 }, (_, index) => index + 10));
+});
+
+test('missing videos do not count against the cap', async () => {
+  const gone = { protected: true };
+  const rig = await recordWith(
+    { a: {}, b: {}, c: gone, d: gone, e: gone, f: {} },
+    { before: ({ disk }) => [...'cdef'].forEach((id) => disk.entries.delete(`clips/${id}.mp4`)) },
+  );
+  expect([await rig.left(), rig.recording.status.get().kind]).toEqual([[...'abcdef'], 'recording']);
+  expect((await rig.core.library.summary()).clipBytes).toBe(800 * MB);
+});
+
+describe('a start', () => {
+  const backlog = Object.fromEntries(Array.from({ length: 10 }, (_, n) => [`old${n}`, {}]));
+  /** Each video takes a second to delete. */
+  const devices = ({ files, clock }) => ({
+    files: {
+      ...files,
+      async remove(path) {
+        if (path.endsWith('.mp4')) await new Promise((resolve) => clock.after(1, resolve));
+        return files.remove(path);
+      },
+    },
+  });
+
+  test('does not wait for a backlog, nor does a resume', async () => {
+    const rig = await recordWith(backlog, { devices });
+    expect(rig.recording.status.get().kind).toBe('recording');
+    rig.inCall.set(true);
+    rig.inCall.set(false);
+    await rig.clock.advance(0);
+    expect(rig.recording.status.get().kind).toBe('recording');
+    await rig.clock.advance(9);
+    expect(await rig.left()).toEqual(['old8', 'old9']);
+  });
+
+  test('waits for 500 MB, and no longer', async () => {
+    const rig = await recordWith(backlog, {
+      devices,
+      diskMB: 4200,
+      settings: { minFreeGB: 3, capGB: 64 },
+    });
+    expect(rig.recording.status.get().kind).toBe('starting');
+    await rig.clock.advance(1);
+    expect(rig.recording.status.get().kind).toBe('recording');
+  });
+
+  test('may take the newest clip for free space, which a resume may not', async () => {
+    const rig = await recordWith({ huge: { megabytes: 3000 } }, { diskMB: 3400 });
+    expect([await rig.left(), rig.recording.status.get().kind]).toEqual([[], 'recording']);
+    await rig.clock.advance(59);
+    rig.inCall.set(true);
+    await rig.clock.advance(1);
+    rig.disk.capacityBytes = 1058 * MB;
+    rig.inCall.set(false);
+    await rig.clock.advance(1);
+    expect([await clipsOf(rig), rig.recording.status.get().kind]).toMatchObject([
+      [{ durationSec: 59 }],
+      'idle',
+    ]);
+  });
+
+  test('is followed by a backlog that ends as soon as the cap is raised', async () => {
+    const rig = await recordWith(backlog, { devices });
+    await rig.clock.advance(2.5);
+    await rig.core.settings.update({ capGB: 8 });
+    await rig.clock.advance(20);
+    expect(await rig.left()).toHaveLength(7);
+  });
+});
+
+test('a clip whose protection cannot be written yet is not recycled', async () => {
+  const isProtecting = (text) => /^update "clips" set .*"protected"/.test(text);
+  const rig = await rolling({
+    settings: { recycle: true, capGB: 1 },
+    devices: ({ sql }) => ({
+      sql: {
+        ...sql,
+        query: (text, params) =>
+          isProtecting(text) ? Promise.reject(new Error('I/O error')) : sql.query(text, params),
+      },
+    }),
+  });
+  await rig.clock.advance(70);
+  const [runUp] = await clipsOf(rig);
+  crash(rig);
+  await addClip(rig, 'newer', { megabytes: 990, seq: 1000 });
+  await rig.clock.advance(200);
+  expect((await clipsOf(rig)).find(({ id }) => id === runUp.id)).toMatchObject({
+    protected: false,
+  });
+  expect(rig.disk.entries.has(runUp.filePath)).toBe(true);
+});

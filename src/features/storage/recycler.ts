@@ -26,7 +26,7 @@ export type Recycler = {
   /** How a recording would fare now. Deletes nothing. */
   assess(): Promise<Assessment>;
   /** Deletes only what a start must wait for. Null when it needs nothing. */
-  makeRoom(): Promise<Assessment | null>;
+  makeRoom(midTrip: boolean): Promise<Assessment | null>;
   /** Carries out the whole plan, sparing the run-up. */
   recycle(): Promise<Assessment>;
 };
@@ -54,10 +54,10 @@ export function createRecycler(needs: Needs): Recycler {
     ...undeletable,
   ];
 
-  function judge(survey: StorageSurvey, starting: boolean): Assessment {
+  function judge(survey: StorageSurvey, midTrip: boolean): Assessment {
     const situation: StorageSituation = {
       ...survey,
-      clipLeftSec: starting ? null : (needs.clipLeftSec() ?? settings.get().clipMinutes * 60),
+      clipLeftSec: midTrip ? (needs.clipLeftSec() ?? settings.get().clipMinutes * 60) : null,
       heldIds: heldIds(),
       runUpIds: protection.runUpIds(),
       afterImpact: protection.covers(clock.nowSec()),
@@ -88,22 +88,22 @@ export function createRecycler(needs: Needs): Recycler {
     }
   }
 
-  async function carryOut(starting: boolean): Promise<Assessment> {
+  async function carryOut(due: 'beforeStart' | 'all', midTrip: boolean): Promise<Assessment> {
     let expectedFreeBytes = -Infinity;
     let refusals = 0;
     for (;;) {
       const { clips, freeBytes } = await survey();
       // A system may report freed space late; believing it would recycle every clip.
       expectedFreeBytes = Math.max(freeBytes ?? Infinity, expectedFreeBytes);
-      const assessment = judge({ clips, freeBytes: expectedFreeBytes }, starting);
+      const assessment = judge({ clips, freeBytes: expectedFreeBytes }, midTrip);
       const { remove: planned, beforeStart } = assessment.plan;
-      const dueCount = starting ? beforeStart : planned.length;
+      const dueCount = due === 'all' ? planned.length : beforeStart;
       const roundCount = Math.max(REPLAN_AFTER_CLIPS, clips.length * REPLAN_AFTER_SHARE);
       const plannedWith = settings.get();
 
       let done = 0;
       for (; done < Math.min(dueCount, roundCount) && settings.get() === plannedWith; done++) {
-        if (refusals >= MOST_REFUSALS || (!starting && startsWaiting > 0)) return assessment;
+        if (refusals >= MOST_REFUSALS || (due === 'all' && startsWaiting > 0)) return assessment;
         if (!(await remove(planned[done]))) {
           refusals++;
           break;
@@ -121,20 +121,20 @@ export function createRecycler(needs: Needs): Recycler {
   }
 
   return {
-    assess: async () => judge(await survey(), false),
+    assess: async () => judge(await survey(), true),
 
-    async makeRoom() {
+    async makeRoom(midTrip) {
       undeletable.clear();
       if (await hasRoomAlready()) return null;
       startsWaiting++;
-      return queue(() => carryOut(true)).finally(() => startsWaiting--);
+      return queue(() => carryOut('beforeStart', midTrip)).finally(() => startsWaiting--);
     },
 
     recycle: coalesce(async () => {
       const clips = settings.get().recycle ? known.clips : [];
-      const glance = clips && judge({ clips, freeBytes: await usableBytes(needs) }, false);
+      const glance = clips && judge({ clips, freeBytes: await usableBytes(needs) }, true);
       const isSettled = glance?.plan.remove.length === 0 && glance.plan.level === 'enough';
-      return glance && isSettled ? glance : carryOut(false);
+      return glance && isSettled ? glance : carryOut('all', true);
     }, queue),
   };
 }

@@ -24,7 +24,7 @@ export type StorageSettings = Pick<
 >;
 
 export type StorageSituation = StorageSurvey & {
-  /** Of the clip that is being recorded; null before a start. */
+  /** Of the clip that is being recorded, or is about to be. Null before a trip's first. */
   clipLeftSec: number | null;
   /** Playing, being exported, or otherwise not to be taken. */
   heldIds?: string[];
@@ -94,7 +94,7 @@ function planWithin(
     ? clips.filter((clip) => !clip.protected && !clip.corrupt && !held.has(clip.id))
     : [];
   const older = recyclable.filter(({ id }) => !runUp.has(id));
-  // Only a start takes the run-up, and only for free space.
+  // Only a trip's start takes the run-up, and only for free space.
   const takeable = starting ? recyclable : older;
 
   const free = freeBytes ?? Infinity;
@@ -108,7 +108,7 @@ function planWithin(
   let freedBytes = 0;
   let beforeStart = 0;
   for (const clip of takeable) {
-    const isShort = free + freedBytes < minFreeBytes;
+    const isShort = free + freedBytes < minFreeBytes + neededSec * bytesPerSec(settings);
     if (!isShort && (clipBytes - freedBytes <= capBytes || runUp.has(clip.id))) break;
     remove.push(clip);
     if (runUp.has(clip.id) || free + freedBytes < LEAST_FREE_BYTES) beforeStart = remove.length;

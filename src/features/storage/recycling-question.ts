@@ -1,15 +1,14 @@
 import type { Core } from '@/features/core';
 import { RANGES, type Settings } from '@/features/preferences/settings';
-import { bytesText, countText, wallTime } from '@/utils/format';
 import { createToggle } from '@/utils/holds';
 import { clamp } from '@/utils/numbers';
 import { coalesce } from '@/utils/serial-queue';
 import { BYTES_PER_GB } from '@/utils/units';
 
 import type { StorageSummary } from './library.types';
-import { bytesPerSec, planRecycling, type RecyclingPlan } from './recycling-plan';
+import { isWorse } from './recycling-plan';
+import { capDurationText, deletionText, preview, unchosenText } from './recycling-preview';
 import { STORAGE_SETTINGS_HREF } from './storage-advice';
-import { totalsOf } from './survey';
 
 const QUESTION_ID = 'recycle-question';
 const UNCHOSEN_ID = 'unchosen-limit';
@@ -19,11 +18,6 @@ const USUAL_MOST_CAP_GB = 32;
 const ROOMY_GB = 16;
 
 type Proposal = Pick<Settings, 'capGB' | 'minFreeGB'>;
-
-const LIMIT_NAMES: Record<keyof Proposal, string> = {
-  capGB: 'storage cap',
-  minFreeGB: 'minimum free space',
-};
 
 /** Half of the room that clips could have, or more where the stored ones need it and it fits. */
 export function proposeLimits(
@@ -37,26 +31,6 @@ export function proposeLimits(
   const wantedGB = Math.max(Math.min(roomGB / 2, USUAL_MOST_CAP_GB), Math.ceil(clipGB) + 1);
   const { min, max } = RANGES.capGB;
   return { minFreeGB, capGB: clamp(Math.floor(Math.min(wantedGB, roomGB)), min, max) };
-}
-
-/** How much driving fits under the cap: "17 min", "2.2 h". */
-export function capDurationText(settings: Pick<Settings, 'capGB' | 'resolution'>): string {
-  const minutes = (settings.capGB * BYTES_PER_GB) / bytesPerSec(settings) / 60;
-  return minutes < 90 ? `${Math.round(minutes)} min` : `${Number((minutes / 60).toFixed(1))} h`;
-}
-
-/** What would become of the stored clips under these settings, at the next recording. */
-export function previewPlan(summary: StorageSummary, settings: Settings): RecyclingPlan {
-  return planRecycling({ ...summary, clipLeftSec: null }, settings);
-}
-
-/** Null when the plan deletes nothing. */
-export function deletionText({ remove }: RecyclingPlan): string | null {
-  const last = remove.at(-1);
-  if (!last) return null;
-  const when = wallTime(Date.parse(last.startedAt), last.utcOffsetMin).format('D MMM YYYY, HH:mm');
-  const size = bytesText(totalsOf(remove).clipBytes);
-  return `Recording deletes ${countText(remove.length, 'old clip')} (${size}), up to that of ${when}.`;
 }
 
 /**
@@ -84,16 +58,13 @@ export function askAboutRecycling({
     if (!summary || !isOpen()) return;
     const proposal = { ...proposeLimits(summary, settings.get()), recycle: true };
     const proposed = { ...settings.get(), ...proposal, unchosenLimits: [] };
-    const plan = previewPlan(summary, proposed);
-    if (plan.level === 'full') return notices.withdraw(QUESTION_ID);
+    const { plan } = preview(summary, proposed, true);
+    if (isWorse(plan.level, 'low')) return notices.withdraw(QUESTION_ID);
+    const cap = `${proposal.capGB} GB (${capDurationText(proposed)} of driving)`;
     notices.post({
       id: QUESTION_ID,
       tone: 'info',
-      text: [
-        `Recycle the oldest clips past ${proposal.capGB} GB (${capDurationText(proposed)} of driving),`,
-        `or when under ${proposal.minFreeGB} GB is free? Protected clips stay.`,
-        ...(deletionText(plan) ? [deletionText(plan)] : []),
-      ].join(' '),
+      text: `Recycle the oldest clips past ${cap}, or when under ${proposal.minFreeGB} GB is free? ${deletionText(plan) ?? 'Protected clips always stay.'}`,
       action: answer('Recycle', proposal),
       decline: answer('Keep all', {}),
     });
@@ -101,9 +72,11 @@ export function askAboutRecycling({
 
   const setAsking = createToggle(() => {
     void ask();
-    const cancels = [database.changes, settings, system.foreground].map((source) =>
-      source.subscribe(ask),
-    );
+    const cancels = [
+      database.changes.subscribe((subject) => subject === 'clips' && ask()),
+      settings.subscribe(ask),
+      system.foreground.subscribe(ask),
+    ];
     return () => {
       cancels.forEach((cancel) => cancel());
       notices.withdraw(QUESTION_ID);
@@ -127,9 +100,4 @@ export function askAboutRecycling({
   }
   settings.subscribe(follow);
   follow();
-}
-
-export function unchosenText(limits: Settings['unchosenLimits']): string {
-  const names = limits.map((name) => LIMIT_NAMES[name]).join(' and ');
-  return `Your ${names} could not be read. No clip is deleted for a limit until you choose it again.`;
 }

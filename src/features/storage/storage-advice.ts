@@ -3,7 +3,7 @@ import { bytesText } from '@/utils/format';
 import { BYTES_PER_GB } from '@/utils/units';
 
 import type { Assessment } from './recycler';
-import { isWorse, planRecycling, type StorageSettings } from './recycling-plan';
+import { isWorse, limitsOf, planRecycling, type StorageSettings } from './recycling-plan';
 import { totalsOf } from './survey';
 
 /** A raised cap holds the clips that must stay this many times over. */
@@ -24,7 +24,7 @@ export function adviseOn({ situation, plan }: Assessment, settings: StorageSetti
   const { capGB, minFreeGB, recycle } = settings;
   const { clipBytes, protectedBytes, corruptBytes } = totalsOf(situation.clips);
   const kept =
-    corruptBytes > protectedBytes
+    corruptBytes > protectedBytes && protectedBytes <= limitsOf(settings).capBytes
       ? `Damaged clips take ${bytesText(corruptBytes)}`
       : `Protected clips take ${bytesText(protectedBytes)}`;
 

@@ -17,7 +17,7 @@ const WARN_AGAIN_AFTER_SEC = 15 * 60;
 
 export type StorageWatch = {
   /** Before a run of clips. False, and the driver is told why, when there is no room to be had. */
-  makeRoom(): Promise<boolean>;
+  makeRoom(midTrip: boolean): Promise<boolean>;
   /** Recycles, and warns in time. False, and the driver is told why, when a recording must stop. */
   check(): Promise<boolean>;
   noteTripEnd(): void;
@@ -113,7 +113,7 @@ export function watchStorage(needs: Needs): StorageWatch {
   notices.standing.subscribe(() => setReviewing(standing(FULL_ID) !== undefined));
 
   return {
-    makeRoom: async () => allows(await recycler.makeRoom().catch(checkFailed)),
+    makeRoom: async (midTrip) => allows(await recycler.makeRoom(midTrip).catch(checkFailed)),
 
     async check() {
       const assessment = await recycler.recycle().catch(checkFailed);
