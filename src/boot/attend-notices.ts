@@ -1,5 +1,6 @@
 import type { Sound } from '@/device/sound/sound.types';
 import type { RecordingStatus } from '@/features/recording/recording.types';
+import { isOnTrip } from '@/features/recording/trip-phase';
 import { failureMessage, type Notices } from '@/utils/notices';
 import type { Observable } from '@/utils/observable';
 
@@ -22,8 +23,8 @@ export function soundAlarms(notices: Notices, sound: Sound): void {
 /** A trip that is resumed is not a new one. */
 export function endNoticesAtTripStart(notices: Notices, status: Observable<RecordingStatus>): void {
   let onTrip = false;
-  status.subscribe(({ kind }) => {
-    if (!onTrip && kind === 'starting') notices.noteTripStart();
-    onTrip = kind !== 'idle' && kind !== 'stopping';
+  status.subscribe((now) => {
+    if (!onTrip && now.kind === 'starting') notices.noteTripStart();
+    onTrip = isOnTrip(now);
   });
 }

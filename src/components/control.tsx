@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Opacity } from '@/constants/theme';
 
@@ -26,6 +26,7 @@ export function Control({ label, hint, pressedOpacity, style, ...pressable }: Pr
       aria-label={label}
       accessibilityHint={hint}
       style={({ pressed }) => [
+        styles.control,
         style,
         pressed && { opacity: pressedOpacity },
         pressable.disabled && { opacity: Opacity.disabled },
@@ -33,3 +34,8 @@ export function Control({ label, hint, pressedOpacity, style, ...pressable }: Pr
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A browser would select the label at a double tap.
+  control: { userSelect: 'none' },
+});

@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { OVERLAY_FONT_SCALE, Radius, Spacing, Target, type ThemeColor } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import type { Message, Tone } from '@/utils/notices';
 
+import { Button } from './button';
 import { DetailsButton, hasDetails } from './error-details';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { ThemedText } from './themed-text';
+
+const ICON_SIZE = 20;
 
 const TONE_COLORS: Record<Tone, ThemeColor> = {
   info: 'blueText',
@@ -25,9 +28,13 @@ type Props = Message & {
   children?: ReactNode;
 };
 
-/** A message that is also announced. The children are its buttons. */
+/**
+ * A message that is also announced. The children are its buttons. Where it is short of room, its
+ * text scrolls and its buttons stay.
+ */
 export function MessageCard({ text, tone, cause, loud, onClose, children }: Props): ReactElement {
   const theme = useTheme();
+  const hasButtons = Boolean(children) || hasDetails(cause);
   useAnnouncement(text);
   return (
     <View
@@ -37,26 +44,33 @@ export function MessageCard({ text, tone, cause, loud, onClose, children }: Prop
         loud && [styles.loud, { borderColor: theme[TONE_COLORS[tone]] }],
       ]}>
       <View style={styles.line}>
-        <Icon name={tone} size={loud ? 24 : 18} themeColor={TONE_COLORS[tone]} />
-        <ThemedText
-          role="alert"
-          type={loud ? 'headline' : 'subheadline'}
-          maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
-          style={[styles.text, !onClose && styles.last]}>
-          {text}
-        </ThemedText>
-        {onClose && (
-          <IconButton
-            icon="close"
-            label="Dismiss"
-            size={18}
-            themeColor="textSecondary"
-            onPress={onClose}
-          />
+        <View style={styles.icon}>
+          <Icon name={tone} size={ICON_SIZE} themeColor={TONE_COLORS[tone]} />
+        </View>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+          <ThemedText
+            role="alert"
+            type="subheadline"
+            maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
+            style={loud && styles.strong}>
+            {text}
+          </ThemedText>
+        </ScrollView>
+        {onClose && !hasButtons && (
+          <View style={styles.close}>
+            <IconButton
+              icon="close"
+              label="Dismiss"
+              size={18}
+              themeColor="textSecondary"
+              onPress={onClose}
+            />
+          </View>
         )}
       </View>
-      {(children || hasDetails(cause)) && (
+      {hasButtons && (
         <View style={styles.buttons}>
+          {onClose && <Button compact look="plain" label="Dismiss" onPress={onClose} />}
           <DetailsButton cause={cause} />
           {children}
         </View>
@@ -66,23 +80,25 @@ export function MessageCard({ text, tone, cause, loud, onClose, children }: Prop
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: Radius.button, borderWidth: StyleSheet.hairlineWidth },
+  card: { flexShrink: 1, borderRadius: Radius.button, borderWidth: StyleSheet.hairlineWidth },
   loud: { borderWidth: 2 },
   line: {
+    flexShrink: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: Spacing.two,
     minHeight: Target.min,
-    paddingLeft: Spacing.three,
+    paddingHorizontal: Spacing.two + Spacing.one,
   },
-  text: { flex: 1, paddingVertical: Spacing.two },
-  last: { paddingRight: Spacing.three },
+  icon: { justifyContent: 'center' },
+  words: { flexGrow: 1, justifyContent: 'center', paddingVertical: Spacing.two },
+  strong: { fontWeight: '600' },
+  close: { justifyContent: 'center', marginHorizontal: -Spacing.two },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    gap: Spacing.two,
-    padding: Spacing.two,
+    gap: Spacing.one,
+    padding: Spacing.one,
     paddingTop: 0,
   },
 });

@@ -7,7 +7,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Radius, RAISED_SHADOW, Spacing } from '@/constants/theme';
@@ -32,7 +32,7 @@ type SlotProps = {
   otherwise?: ReactNode;
 };
 
-/** A screen's own place for notices. It scrolls rather than push a control off the screen. */
+/** A screen's own place for notices. It shrinks rather than push a control off the screen. */
 export function NoticeSlot(props: SlotProps): ReactElement | null {
   const covered = use(NoticeSlotsCovered);
   useLayoutEffect(() => (covered ? undefined : placed.take()), [covered]);
@@ -100,9 +100,7 @@ function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
     <>
       {!message && otherwise}
       {message && (
-        <ScrollView
-          pointerEvents={notice || buttons.length > 0 ? 'auto' : 'none'}
-          style={styles.slot}>
+        <View pointerEvents={notice || buttons.length > 0 ? 'auto' : 'none'} style={styles.slot}>
           <MessageCard
             text={message.text}
             tone={message.tone}
@@ -110,7 +108,7 @@ function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
             onClose={notice && !notice.decline ? () => notices.withdraw(notice.id) : undefined}>
             {buttons.length > 0 && buttons}
           </MessageCard>
-        </ScrollView>
+        </View>
       )}
       {details !== null && <DetailsDialog cause={details} onClose={() => setDetails(null)} />}
     </>
@@ -129,7 +127,7 @@ function ActionButton({ action, leading }: { action: Action; leading?: boolean }
 }
 
 const styles = StyleSheet.create({
-  slot: { flexGrow: 0, flexShrink: 1, borderRadius: Radius.button, boxShadow: RAISED_SHADOW },
+  slot: { flexShrink: 1, borderRadius: Radius.button, boxShadow: RAISED_SHADOW },
   layer: {
     position: 'absolute',
     alignItems: 'center',

@@ -27,7 +27,11 @@ export function RoundControl({
     <Control
       {...control}
       pressedOpacity={Opacity.pressedControl}
-      style={[styles.control, { width: size, height: size }]}>
+      style={[
+        styles.control,
+        caption !== undefined && styles.captioned,
+        { width: size, height: size },
+      ]}>
       {isLiquidGlassAvailable() ? (
         <GlassView
           glassEffectStyle="clear"
@@ -38,7 +42,7 @@ export function RoundControl({
       ) : (
         <View style={[styles.disc, { backgroundColor: Overlay.label }]} />
       )}
-      <Icon name={icon} size={caption ? size * 0.39 : size * 0.45} themeColor="onFill" />
+      <Icon name={icon} size={caption ? size * 0.37 : size * 0.45} themeColor="onFill" />
       {caption && (
         <ThemedText type="caption2" themeColor="onFill" allowFontScaling={false}>
           {caption}
@@ -49,7 +53,9 @@ export function RoundControl({
 }
 
 const styles = StyleSheet.create({
-  control: { alignItems: 'center', justifyContent: 'center', gap: Spacing.half },
+  control: { alignItems: 'center', justifyContent: 'center' },
+  // Lifts the word to where the disc is wider.
+  captioned: { gap: 1, paddingBottom: Spacing.one + Spacing.half },
   disc: {
     position: 'absolute',
     inset: 0,

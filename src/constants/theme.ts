@@ -72,8 +72,6 @@ export const Colors = { light, dark };
 export const Overlay = {
   text: '#FFFFFF',
   black: '#000000',
-  /** Behind icons. */
-  control: 'rgba(0,0,0,0.5)',
   /** Round a control, so that it shows against the night or the dimmed screen. */
   rim: 'rgba(255,255,255,0.25)',
   /** Behind text. */

@@ -46,7 +46,7 @@ function Upright({ rail, map }: Props): ReactElement {
       <Instruments />
       <View style={[layout.fill, layout.row]}>
         <View style={layout.column}>
-          <View style={styles.corner}>{map}</View>
+          <View style={layout.fill}>{map}</View>
           <NoticeSlot />
           {!tall && controls}
         </View>
@@ -67,7 +67,7 @@ function Sideways({ rail, map }: Props): ReactElement {
       </View>
       <View style={layout.column}>
         <TripTimer />
-        <View style={[styles.corner, styles.rightwards]}>{map}</View>
+        <View style={layout.fill}>{map}</View>
         <NoticeSlot />
       </View>
       <SideControls rail={rail} />
@@ -90,7 +90,7 @@ function SmallSideways({ rail, map }: Props): ReactElement {
       <View style={styles.gauges}>
         <TripTimer narrow />
         <SpeedAndLimit />
-        <View style={[styles.corner, styles.rightwards]}>{map}</View>
+        <View style={layout.fill}>{map}</View>
       </View>
       <SideControls rail={rail} />
     </View>
@@ -109,8 +109,6 @@ function SideControls({ rail }: Pick<Props, 'rail'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  corner: { flex: 1, justifyContent: 'flex-end' },
-  rightwards: { alignItems: 'flex-end' },
   lower: { flex: 1, justifyContent: 'flex-end', gap: Spacing.two },
   gauges: { width: 140, gap: Spacing.two },
   rail: {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RoundControl } from '@/components/round-control';
 import { useRecordingService } from '@/features/recording/use-recording-service';
+import { PROTECTED_SPAN_TEXT } from '@/features/storage/protection';
 import { useObservable } from '@/hooks/use-observable';
 
 import { Shutter } from './shutter';
@@ -16,7 +17,9 @@ export function ProtectControl(): ReactElement {
       icon="protected"
       caption="Protect"
       label="Protect this moment"
-      hint={idle ? 'Start recording first' : 'Keeps the 2 minutes before and after now'}
+      hint={
+        idle ? 'Start recording first' : `Keeps the ${PROTECTED_SPAN_TEXT} before and after now`
+      }
       size={LARGE_SIZE}
       disabled={idle}
       onPress={recording.protect}

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   roomy: { flexShrink: 1, padding: Spacing.two, paddingRight: Spacing.three },
   small: { paddingHorizontal: Spacing.half, paddingVertical: Spacing.one },
   low: { alignSelf: 'flex-start', maxWidth: '100%', gap: Spacing.three, padding: Spacing.two },
-  facts: { flexShrink: 1, minWidth: 116, gap: Spacing.half },
+  facts: { flexShrink: 1, minWidth: 110, gap: Spacing.half },
 });

@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Control } from '@/components/control';
 import { Icon } from '@/components/icon';
-import { Opacity, Overlay, Radius, Spacing, Target } from '@/constants/theme';
+import { Opacity, Overlay, Radius, Spacing } from '@/constants/theme';
 import { useGuidance } from '@/features/guidance/use-guidance';
 import { FollowMap } from '@/features/map/follow-map';
 import type { Area } from '@/features/map/glide';
 import { useCore } from '@/features/use-core';
+import { useNotices } from '@/hooks/use-notices';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -16,34 +17,51 @@ import { OverlayText } from './overlay-text';
 /** Of the screen's shorter side. */
 const PANEL_SHARE = 0.46;
 const LARGEST_PANEL = 280;
+/** Above a notice, a larger one would reach the middle of the picture. */
+const SMALL_PANEL = 112;
+const LEAST_PANEL = 72;
 
 type Props = { paused: boolean; onEnlarge(): void };
 
+/** Fills its parent, and sits in a lower corner of it as far as there is room. */
 export function MapPanel({ paused, onEnlarge }: Props): ReactElement {
   const { backgroundElement } = useTheme();
   const { width, height } = useWindowDimensions();
-  const size = Math.min(LARGEST_PANEL, Math.round(Math.min(width, height) * PANEL_SHARE));
+  const crowded = useObservable(useNotices().standing).length > 0;
+  const [room, setRoom] = useState({ width: Infinity, height: Infinity });
+  const size = Math.min(
+    crowded ? SMALL_PANEL : LARGEST_PANEL,
+    Math.round(Math.min(width, height) * PANEL_SHARE),
+    room.width,
+    room.height,
+  );
   return (
     <View
-      testID="map-panel"
-      style={[styles.panel, { width: size, maxHeight: size, backgroundColor: backgroundElement }]}>
-      {paused ? (
-        <OverlayText type="footnote" themeColor="textSecondary" style={styles.paused}>
-          The map is paused while the phone is hot
-        </OverlayText>
-      ) : (
-        <>
-          <LiveMap />
-          <Control
-            label="Enlarge the map"
-            onPress={onEnlarge}
-            pressedOpacity={Opacity.pressedCard}
-            style={styles.target}>
-            <View style={styles.mark}>
-              <Icon name="fit" size={14} themeColor="onFill" />
-            </View>
-          </Control>
-        </>
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      style={[styles.room, width > height && styles.rightwards]}>
+      {size >= LEAST_PANEL && (
+        <View
+          testID="map-panel"
+          style={[styles.panel, { width: size, height: size, backgroundColor: backgroundElement }]}>
+          {paused ? (
+            <OverlayText type="footnote" themeColor="textSecondary" style={styles.paused}>
+              The map is paused while the phone is hot
+            </OverlayText>
+          ) : (
+            <>
+              <LiveMap />
+              <Control
+                label="Enlarge the map"
+                onPress={onEnlarge}
+                pressedOpacity={Opacity.pressedCard}
+                style={styles.target}>
+                <View style={styles.mark}>
+                  <Icon name="fit" size={14} themeColor="onFill" />
+                </View>
+              </Control>
+            </>
+          )}
+        </View>
       )}
     </View>
   );
@@ -56,15 +74,18 @@ export function LiveMap({ open }: { open?: Area }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Takes the height that a notice leaves it.
+  room: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
+  rightwards: { alignItems: 'flex-end' },
   panel: {
-    flex: 1,
-    maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: Radius.card,
     overflow: 'hidden',
   },
   paused: { padding: Spacing.two, textAlign: 'center' },
-  target: { flex: 1, minHeight: Target.min, alignItems: 'flex-end', padding: Spacing.one },
-  mark: { padding: Spacing.two, borderRadius: Radius.control, backgroundColor: Overlay.label },
+  target: { flex: 1, alignItems: 'flex-end', padding: Spacing.one },
+  mark: {
+    padding: Spacing.one + Spacing.half,
+    borderRadius: Radius.control,
+    backgroundColor: Overlay.label,
+  },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Control } from '@/components/control';
 import { Opacity, Overlay, Radius, Spacing, Target } from '@/constants/theme';
+import { isOnTrip } from '@/features/recording/trip-phase';
 import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
@@ -16,8 +17,9 @@ export function Shutter(): ReactElement {
   const { clock } = useCore();
   const recording = useRecordingService();
   const { accent, warning } = useTheme();
-  const { kind } = useObservable(recording.status);
-  const onTrip = kind !== 'idle' && kind !== 'stopping';
+  const status = useObservable(recording.status);
+  const { kind } = status;
+  const onTrip = isOnTrip(status);
   const lastPressSec = useRef(-Infinity);
 
   function press(): void {
