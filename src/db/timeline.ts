@@ -82,7 +82,7 @@ export function readTripClips(database: Database, tripId: string): Promise<TripC
   });
   return readPacked(
     database,
-    sql`select ${item} as item from ${clips} where ${isOfTrip(tripId)} order by ${clips.seq}`,
+    sql`select ${item} as item from ${clips} where ${isOfTrip(tripId)} order by ${clips.tripSec}, ${clips.seq}`,
   );
 }
 

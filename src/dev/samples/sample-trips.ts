@@ -63,6 +63,9 @@ async function addClip({ database, files }: Needs, job: Job, onFrame: () => void
     ...facts,
     id,
     tripId: script.id,
+    // They are made newest first, and must come before every clip that was really recorded.
+    seq: Math.floor(startMs / 1000) - 2 ** 32,
+    tripSec: fromSec,
     filePath,
     thumbPath,
     startedAt: new Date(startMs).toISOString(),

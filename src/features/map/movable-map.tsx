@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
-import { Radius, Spacing } from '@/constants/theme';
+import { Radius, Spacing, Target } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { MapSurface } from './map-surface';
@@ -11,6 +11,8 @@ import type { MapCamera } from './use-map-camera';
 import { isInView, toPixel, zoomed } from './viewport';
 
 const ZOOM_STEP = 2;
+/** A lower map has room for the two zoom buttons only. */
+const THREE_BUTTONS_PX = 3 * Target.min + 2 * Spacing.two;
 
 type Props = Omit<SurfaceProps, 'viewport' | 'onMove'> & {
   label: string;
@@ -52,7 +54,9 @@ export function MovableMap({ label, camera, style, ...surface }: Props): ReactEl
           size={18}
           onPress={() => zoom(1 / ZOOM_STEP)}
         />
-        <IconButton icon="map" label="Fit the map" size={18} onPress={refit} />
+        {!(viewport && viewport.height < THREE_BUTTONS_PX) && (
+          <IconButton icon="map" label="Fit the map" size={18} onPress={refit} />
+        )}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ThemedText } from '@/components/themed-text';
@@ -23,6 +23,7 @@ type Props = {
   clip: TripClip;
   timeline: Timeline | null;
   events: TripEvent[];
+  onLayout(event: LayoutChangeEvent): void;
   above: ReactNode;
   below: ReactNode;
 };
@@ -33,6 +34,7 @@ export function ClipPanel({
   clip,
   timeline,
   events,
+  onLayout,
   above,
   below,
 }: Props): ReactElement {
@@ -50,6 +52,8 @@ export function ClipPanel({
     <>
       <FlatList
         testID="clip-panel"
+        onLayout={onLayout}
+        style={styles.list}
         data={listed}
         renderItem={({ item }) =>
           timeline && (
@@ -106,6 +110,7 @@ export function ClipPanel({
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1, marginTop: Spacing.one },
   content: { paddingHorizontal: Spacing.three, paddingBottom: Spacing.four },
   group: { gap: Spacing.two },
   heading: { marginTop: Spacing.two },

@@ -6,6 +6,7 @@ import { Failure } from '@/components/failure';
 import { Spacing } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
 import { ExportControl } from '@/features/export/export-control';
+import { useSize } from '@/features/map/use-size';
 import type { Trip } from '@/features/timeline/trip';
 import { useLandscape } from '@/hooks/use-landscape';
 import { useTheme } from '@/hooks/use-theme';
@@ -27,8 +28,8 @@ import type { ClipActions } from './use-clip-actions';
 import { useMoment, useTimeline } from './use-timeline';
 import { useRest, useTransport } from './use-transport';
 
-/** The lowest holds the map's three buttons, and leaves room below it to scroll by on a small phone. */
-const MAP_PX = { least: 150, most: 320 };
+/** The map takes every drag, so it leaves much of the panel to scroll by. The least holds its buttons. */
+const MAP = { share: 0.58, leastPx: 104, mostPx: 360 };
 const SIDE_PX = { least: 236, most: 380 };
 
 type Props = {
@@ -51,6 +52,7 @@ export function ClipPlayer(props: Props): ReactElement {
   const { background } = useTheme();
   const landscape = useLandscape();
   const { width, height } = useWindowDimensions();
+  const [panel, onPanelLayout] = useSize();
   const [enlarged, setEnlarged] = useState(false);
   const index = trip.clips.findIndex(({ id }) => id === clip.id);
   const tripClip = trip.clips[index];
@@ -131,6 +133,7 @@ export function ClipPlayer(props: Props): ReactElement {
             clip={tripClip}
             timeline={timeline}
             events={events}
+            onLayout={onPanelLayout}
             above={
               <>
                 {error ? (
@@ -141,7 +144,7 @@ export function ClipPlayer(props: Props): ReactElement {
                     clip={tripClip}
                     timeline={timeline}
                     events={events}
-                    height={clamp(height * (landscape ? 0.4 : 0.235), MAP_PX.least, MAP_PX.most)}
+                    height={clamp((panel?.height ?? 0) * MAP.share, MAP.leastPx, MAP.mostPx)}
                   />
                 )}
                 <ActionRow clip={clip} actions={actions}>

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { getStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
 import { pass, press, renderApp } from '#test/app';
@@ -10,7 +10,11 @@ import { gesture, layOutClip, saveClip, SCRUBBER_PX } from '#test/playback';
 import { eastwardTrack } from '#test/tracks';
 
 const expectShown = (testId, text) => expect(screen.getByTestId(testId)).toHaveTextContent(text);
-const touch = (...xs) => gesture('scrub', xs.map((x) => ({ x, translationX: x - xs[0] })));
+const touch = (...xs) =>
+  gesture(
+    'scrub',
+    xs.map((x) => ({ x, translationX: x - xs[0] })),
+  );
 
 /** Three minutes from 14:03: a split, after which the clock is 30 s on, then a call and a crash. */
 const TRIP = [
@@ -44,7 +48,9 @@ test("the trip's impact is one tap from any of its clips, with its speed, G and 
   await layOutClip();
   expectShown('readout-speed', '50 km/h');
   expectShown('readout-impact', '4.20 g');
-  expect(screen.getByRole('button', { name: 'Impact at 00:30, 4.20 g, about 50 km/h' })).toBeVisible();
+  expect(
+    screen.getByRole('button', { name: 'Impact at 00:30, 4.20 g, about 50 km/h' }),
+  ).toBeVisible();
   expect(fakeVideo.open).toMatchObject([{ uri: expect.stringContaining('/c/'), shownSec: 30.9 }]);
 
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -57,7 +63,9 @@ test("the trip's impact is one tap from any of its clips, with its speed, G and 
 test('the scrubber covers the trip: a tap near a mark lands on its event, and a break has no video', async () => {
   await open('/clip/b');
   expect(screen.getAllByTestId('scrubber-break')).toHaveLength(1);
-  const [markX, impactX] = screen.getAllByTestId('scrubber-mark').map(({ props }) => props.style[1].left);
+  const [markX, impactX] = screen
+    .getAllByTestId('scrubber-mark')
+    .map(({ props }) => props.style[1].left);
   await touch(impactX + 12, impactX + 14);
   expectShown('elapsed', '00:30.90');
   await touch(markX - 12, markX - 12);
@@ -72,7 +80,9 @@ test('the scrubber covers the trip: a tap near a mark lands on its event, and a 
 test('going on to the next clip tells of a changed clock, and of a break', async () => {
   await open('/clip/a');
   await press('Next clip');
-  expect(screen.getByRole('alert')).toHaveTextContent("Gap of 0.00 s. The phone's clock was put forward 30 seconds");
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    "Gap of 0.00 s. The phone's clock was put forward 30 seconds",
+  );
   expect(screen.getByText(/put forward 30 seconds before this clip/)).toBeVisible();
   await press('Next clip');
   expect(screen.getByRole('alert')).toHaveTextContent('Break of 10:00: a phone call');
@@ -84,9 +94,14 @@ test.each([
   ['/clip/b?t=soon', '14:04:30', 0],
   ['/clip/b?t=-5', '14:04:30', 0],
 ])('%s opens at %s', async (path, time, shownSec) => {
-  await open(path, [...TRIP, ['twin', '13:04:30', { tripSec: 60, state: 'corrupt', recoveredAs: 'b' }]]);
+  await open(path, [
+    ...TRIP,
+    ['twin', '13:04:30', { tripSec: 60, state: 'corrupt', recoveredAs: 'b' }],
+  ]);
   expectShown('readout-time', time);
-  expect(fakeVideo.open).toMatchObject([{ uri: expect.stringContaining('/b/'), shownSec, playing: false }]);
+  expect(fakeVideo.open).toMatchObject([
+    { uri: expect.stringContaining('/b/'), shownSec, playing: false },
+  ]);
 });
 
 test.each(['Export', 'Delete'])('%s pauses, and names its clip to the second', async (action) => {
@@ -112,7 +127,11 @@ test('a wrong clock and estimated times are shown beside the clock, and explaine
   expect(screen.getByText('Estimated time')).toBeVisible();
   await press('Next clip');
   expect(screen.getByText('Clock differs from GPS')).toBeVisible();
-  expect(screen.getByText(/2 hours ahead of GPS time\. By GPS, this clip began on Sat 14 Mar 2026, 12:04:00/)).toBeVisible();
+  expect(
+    screen.getByText(
+      /2 hours ahead of GPS time\. By GPS, this clip began on Sat 14 Mar 2026, 12:04:00/,
+    ),
+  ).toBeVisible();
 });
 
 test('of 2,000 events the impact is listed and marked, and the rest are a tap away', async () => {
@@ -139,7 +158,11 @@ test("an upright picture that is zoomed stays in sight, by its thumbnail's shape
   const thumbnail = screen.getByTestId('picture thumbnails/a.jpg', { includeHiddenElements: true });
   const loaded = { source: { width: 1080, height: 1920 } };
   fireEvent(thumbnail, 'load', { ...loaded, nativeEvent: loaded });
-  await gesture('picture-pinch', [1, 1, 3].map((scale) => ({ scale, focalX: 0, focalY: 100 })));
-  const [{ translateX }, , { scale }] = screen.getByTestId('zoomed-picture').props.style[1].transform;
+  await gesture(
+    'picture-pinch',
+    [1, 1, 3].map((scale) => ({ scale, focalX: 0, focalY: 100 })),
+  );
+  const [{ translateX }, , { scale }] =
+    screen.getByTestId('zoomed-picture').props.style[1].transform;
   expect([translateX, scale]).toEqual([0, 3]);
 });

@@ -120,9 +120,10 @@ const CAPTION = {
   maxFontSizeMultiplier: OVERLAY_FONT_SCALE,
 } as const;
 
-function tripText({ clips }: Trip): string {
+function tripText({ clips, fromSec, toSec }: Trip): string {
   const last = clips[clips.length - 1];
-  return `Trip ${clockAt(clips[0]).format('HH:mm')}–${clockAt(last, last.durationSec).format('HH:mm')}`;
+  const format = toSec - fromSec < 600 ? 'HH:mm:ss' : 'HH:mm';
+  return `${clockAt(clips[0]).format(format)}–${clockAt(last, last.durationSec).format(format)}`;
 }
 
 type TimeProps = Pick<Props, 'transport' | 'trip'>;
@@ -140,6 +141,8 @@ function Slider({ transport, trip, children }: TimeProps & { children: ReactNode
     onKeyDown: ({ key }: KeyboardEvent) => {
       const sec = KEY_STEPS[key];
       if (sec) transport.skip(sec);
+      else if (key === 'Home' || key === 'End')
+        transport.seek(key === 'Home' ? trip.fromSec : trip.toSec);
     },
   };
   return (
