@@ -56,7 +56,9 @@ export function FloatingNotice(): ReactElement | null {
 function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
   const notices = useNotices();
   const flashed = useObservable(notices.flashed);
-  const waiting = useObservable(notices.standing).filter((each) => !urgentOnly || isUrgent(each));
+  const waiting = useObservable(notices.standing).filter(
+    (each) => !urgentOnly || (isUrgent(each) && !each.followed),
+  );
   /** A new first notice ends the paging. */
   const [paged, setPaged] = useState<{ fromId: string; toId: string } | null>(null);
   /** Kept here, so that it outlasts the message that it came from. */
@@ -90,9 +92,14 @@ function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
         onPress={() => setDetails(message?.cause)}
       />
     ),
-    notice?.decline && <ActionButton key="decline" action={notice.decline} />,
+    notice?.decline && <ActionButton key="decline" id={notice.id} action={notice.decline} />,
     notice?.action && (
-      <ActionButton key="action" action={notice.action} leading={Boolean(notice.decline)} />
+      <ActionButton
+        key="action"
+        id={notice.id}
+        action={notice.action}
+        leading={Boolean(notice.decline)}
+      />
     ),
   ].filter(Boolean);
 
@@ -115,14 +122,17 @@ function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
   );
 }
 
-function ActionButton({ action, leading }: { action: Action; leading?: boolean }): ReactElement {
+type ActionProps = { id: string; action: Action; leading?: boolean };
+
+function ActionButton({ id, action, leading }: ActionProps): ReactElement {
+  const notices = useNotices();
+  function act(): void {
+    if ('run' in action) return action.run();
+    notices.noteFollowed(id);
+    router.navigate(action.href);
+  }
   return (
-    <Button
-      compact
-      look={leading ? 'primary' : 'secondary'}
-      label={action.label}
-      onPress={() => ('run' in action ? action.run() : router.navigate(action.href))}
-    />
+    <Button compact look={leading ? 'primary' : 'secondary'} label={action.label} onPress={act} />
   );
 }
 

@@ -29,9 +29,10 @@ const REASONS: [said: RegExp, reason: string][] = [
   [/microphone|audio (source|session|input)/i, 'The microphone is not available.'],
   [/camera.*in.?use|video source/i, 'Another app is using the camera.'],
   [
-    /EACCES|EPERM|permission|not authorized/i,
+    /EACCES|EPERM|permission|not authorized|user denied/i,
     'Access was refused. Allow it in the system settings.',
   ],
+  [/location services are disabled/i, 'Location is switched off on this phone.'],
   [/failed to fetch|network request failed|offline/i, 'There is no connection.'],
 ];
 

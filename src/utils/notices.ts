@@ -40,6 +40,8 @@ export type Notice = Message & {
   action?: Action;
   /** Makes it a question: this answer stands beside `action`, and there is no close button. */
   decline?: Action;
+  /** Set by `noteFollowed`, until it sounds again. */
+  followed?: boolean;
 };
 
 /** How every part of the app speaks to the driver. Nothing here blocks. */
@@ -55,6 +57,8 @@ export type Notices = {
   failure(what: string): (error: unknown) => void;
   /** Each sound that a notice or a flash asks for. */
   alarms: Listenable<Alarm>;
+  /** The driver has gone where the notice leads, so it must not cover that screen. */
+  noteFollowed(id: string): void;
   /** Withdraws what was to end with the next trip. */
   noteTripStart(): void;
 };
@@ -105,7 +109,9 @@ export function createNotices(clock: Pick<Clock, 'after'> = systemClock): Notice
     // One that is only brought up to date keeps its place.
     const posted =
       before && !sounds
-        ? standing.get().map((each) => (each === before ? notice : each))
+        ? standing
+            .get()
+            .map((each) => (each === before ? { followed: before.followed, ...notice } : each))
         : [notice, ...others(id)];
     standing.set(posted.sort((a, b) => rankOf(a) - rankOf(b)));
     if (!sounds) return;
@@ -131,6 +137,13 @@ export function createNotices(clock: Pick<Clock, 'after'> = systemClock): Notice
       if (alarm) alarms.emit(alarm);
     },
     failure: (what) => (error) => show(failureMessage(what, error)),
+    noteFollowed(id) {
+      const notice = find(id);
+      if (notice)
+        standing.set(
+          standing.get().map((each) => (each === notice ? { ...notice, followed: true } : each)),
+        );
+    },
     noteTripStart() {
       for (const { id, ends } of standing.get()) if (ends === 'nextTrip') withdraw(id);
     },

@@ -14,6 +14,7 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import type { Clock } from '@/utils/clock';
+import { PlainError } from '@/utils/errors';
 import type { Cancel } from '@/utils/observable';
 import { createSerialQueue } from '@/utils/serial-queue';
 
@@ -54,7 +55,8 @@ const taskQueue = createSerialQueue();
 
 /** With its Location switch off, Android starts without complaint and then delivers nothing. */
 async function checkSwitch(): Promise<void> {
-  if (!(await hasServicesEnabledAsync())) throw new Error('Location is switched off on this phone');
+  if (!(await hasServicesEnabledAsync()))
+    throw new PlainError('Location is switched off on this phone.');
 }
 
 function alignTask(): Promise<void> {

@@ -2,6 +2,7 @@ import { Accelerometer } from 'expo-sensors';
 import { AppState, Platform } from 'react-native';
 
 import type { Clock } from '@/utils/clock';
+import { PlainError } from '@/utils/errors';
 
 import type { MotionSource } from './motion.types';
 import { createSensorTime } from './sensor-time';
@@ -42,7 +43,7 @@ export function createMotionSource(clock: Clock): MotionSource {
         subscription = listen();
       });
       Accelerometer.isAvailableAsync().then((available) => {
-        if (!available) onError(new Error('This phone has no accelerometer'));
+        if (!available) onError(new PlainError('This phone has no accelerometer.'));
       }, onError);
       return () => {
         stopLooking();

@@ -50,8 +50,12 @@ test('Record shows one notice at a time; the others are a tap away, and a new al
   post({ ...URGENT, action: { label: 'See the clips', href: '/history' } });
   expect(shown()).toEqual(['Act now']);
   await press('See the clips');
-  await press('Dismiss');
+  post({ ...URGENT, text: 'Act soon' });
   expect([screen.getByText(/^No clips yet/), shown()]).toEqual([expect.anything(), []]);
+  await openTab('Record');
+  expect(shown()).toEqual(['Act soon']);
+  await press('Dismiss');
+  expect(shown()).toEqual(['Some time']);
 });
 
 test('a failure is told in plain words, and its details outlast it', async () => {
@@ -105,5 +109,6 @@ test('an interrupted trip does not look as if it recorded, and its timer leaves 
   act(fakePhone.comeBack);
   await pass(2);
   expect(screen.getByRole('timer', { name: /^Recording, 00:1[12]$/ })).toBeOnTheScreen();
-  expect(shown().join()).not.toMatch(/interrupted/i);
+  await pass(5);
+  expect(shown()).toEqual([]);
 });

@@ -40,7 +40,7 @@ export function FollowMap({ position, directions, open }: Props): ReactElement {
   const [size, onLayout] = useSize();
   const [following, setFollowing] = useState<Following | null>(null);
   if (position && position.atSec !== following?.fix.atSec) {
-    const turnInM = directions?.status === 'onRoute' ? directions.distanceM : undefined;
+    const turnInM = directions?.situation.kind === 'turn' ? directions.distanceM : undefined;
     setFollowing(follow(following, position, turnInM));
   }
 
@@ -92,7 +92,7 @@ function Surroundings({
 }: SurroundingsProps): ReactElement {
   const { framesPerSec, pinPx, ...sizes } = open ? LARGE : PANEL;
   const whole = useMemo(() => ({ x: 0, y: 0, ...size }), [size]);
-  const onRoute = directions?.status === 'onRoute' ? directions : null;
+  const onRoute = directions?.situation.kind === 'turn' ? directions : null;
   const moving = useGlide({ following, onRoute, located, size, open: open ?? whole, framesPerSec });
   return (
     <DrivingSurface
@@ -115,15 +115,15 @@ function linesOf(following: Following, directions: Directions | null, size: Size
   return parts.map((points) => ({ color: 'blue', points }));
 }
 
-function pinsOf({ course, status, next }: Directions, size: number): MapPin[] {
+function pinsOf({ course, situation, next }: Directions, size: number): MapPin[] {
   const pins: MapPin[] = [
     {
       key: `destination ${size}`,
-      place: course.points[course.points.length - 1],
+      place: course.pin,
       face: <IconFace icon="flag" size={size} />,
     },
   ];
-  if (status === 'onRoute' && next.maneuver !== 'arrive') {
+  if (situation.kind === 'turn' && next.maneuver !== 'arrive') {
     pins.push({
       key: `turn ${size} ${next.offsetM}`,
       place: pointAt(course, next.offsetM),

@@ -1,5 +1,5 @@
 import type { Core } from '@/features/core';
-import { messageOf } from '@/utils/errors';
+import { failureMessage } from '@/utils/notices';
 import type { Cancel } from '@/utils/observable';
 
 const RETRY_SEC = 5;
@@ -35,7 +35,7 @@ export function keepWatching<T>(
     if (ended) return notices.failure(failureText)(error);
     // Posted once, so that a notice the driver has closed stays closed.
     if (!failing) {
-      notices.post({ id: noticeId, tone: 'warning', text: `${failureText}: ${messageOf(error)}` });
+      notices.post({ id: noticeId, ...failureMessage(failureText, error, 'warning') });
     }
     failing = true;
     cancelRetry ??= clock.after(RETRY_SEC, () => {

@@ -111,7 +111,7 @@ test('a failed watcher is restarted after a pause, with a notice until fixes ret
   const { hold, seen, noticeTexts } = setUp();
   await hold('display');
   fakeLocation.failWatchers('Cannot obtain current location');
-  expect(noticeTexts()).toEqual(['GPS problem: Cannot obtain current location']);
+  expect(noticeTexts()).toEqual(['GPS is not working.']);
   await pass(5);
   expect(await running()).toMatchObject({ watchers: 1 });
   expect(noticeTexts()).toHaveLength(1);

@@ -75,7 +75,7 @@ export function createTelemetry(needs: Needs): Telemetry {
       {
         // One notice serves both watches, as they mostly fail for the same cause.
         noticeId: 'location-failed',
-        failureText: 'GPS problem',
+        failureText: 'GPS is not working',
         watch: (...callbacks) => location.watch({ background }, ...callbacks),
       },
       onRawFix,
