@@ -19,7 +19,7 @@ const ROUNDING = 1e-9;
 export function bandOf(units: Units, speedMps: number | null): SpeedBand {
   if (speedMps === null) return 'unknown';
   const speed = speedIn(units, speedMps);
-  const [low, high] = BAND_LIMITS[units];
-  if (speed < low - ROUNDING) return 'slow';
-  return speed > high + ROUNDING ? 'fast' : 'medium';
+  const limits = BAND_LIMITS[units];
+  if (speed < limits[0] - ROUNDING) return 'slow';
+  return speed > limits[1] + ROUNDING ? 'fast' : 'medium';
 }

@@ -6,7 +6,7 @@ import type { LatLon } from '@/utils/geo';
 import type { Units } from '@/utils/units';
 
 import { BAND_COLORS, bandOf } from './speed-bands';
-import { type Pixel, toPixel, type Viewport } from './viewport';
+import { type Pixel, projectionOf, type Viewport } from './viewport';
 
 /** An unbroken line in one colour. One of a single point is a dot. */
 export type MapLine = { color: ThemeColor; points: LatLon[] };
@@ -46,12 +46,13 @@ function visibleParts(pixels: Pixel[], { width, height }: Viewport): Pixel[][] {
   const parts: Pixel[][] = [];
   let open: Pixel[] | null = null;
   for (let index = Math.min(1, pixels.length - 1); index < pixels.length; index++) {
-    const [from, to] = [pixels[Math.max(0, index - 1)], pixels[index]];
+    const to = pixels[index];
+    const from = index > 0 ? pixels[index - 1] : to;
     const outside =
-      Math.max(from.x, to.x) < -OVERDRAW_PX ||
-      Math.max(from.y, to.y) < -OVERDRAW_PX ||
-      Math.min(from.x, to.x) > width + OVERDRAW_PX ||
-      Math.min(from.y, to.y) > height + OVERDRAW_PX;
+      (from.x < -OVERDRAW_PX && to.x < -OVERDRAW_PX) ||
+      (from.y < -OVERDRAW_PX && to.y < -OVERDRAW_PX) ||
+      (from.x > width + OVERDRAW_PX && to.x > width + OVERDRAW_PX) ||
+      (from.y > height + OVERDRAW_PX && to.y > height + OVERDRAW_PX);
     if (outside) open = null;
     else if (open) open.push(to);
     else parts.push((open = [from, to]));
@@ -65,9 +66,10 @@ export function pathData(pixels: Pixel[]): string {
 
 /** The lines as the view shows them, simplified and gathered into one stroke a colour. */
 export function strokesOf(lines: MapLine[], viewport: Viewport): Stroke[] {
+  const project = projectionOf(viewport);
   const paths = new Map<ThemeColor, string>();
   for (const { color, points } of lines) {
-    const pixels = points.map((point) => toPixel(viewport, point));
+    const pixels = points.map(project);
     for (const part of visibleParts(pixels, viewport)) {
       paths.set(color, (paths.get(color) ?? '') + pathData(simplify(part, TOLERANCE_PX)));
     }

@@ -44,14 +44,21 @@ export function rotated({ x, y }: Pixel, deg = 0): Pixel {
   return { x: x * cos - y * sin, y: x * sin + y * cos };
 }
 
-export function toPixel(viewport: Viewport, place: LatLon): Pixel {
+/** `toPixel` for many places. */
+export function projectionOf(viewport: Viewport): (place: LatLon) => Pixel {
   const { center, scale, width, height, bearingDeg = 0 } = viewport;
-  const northUp = {
-    x: turnDeg(center.lon, place.lon) * scale,
-    y: (northing(center.lat) - northing(place.lat)) * scale,
+  const centerNorth = northing(center.lat);
+  const cos = scale * Math.cos(bearingDeg * RAD_PER_DEG);
+  const sin = scale * Math.sin(bearingDeg * RAD_PER_DEG);
+  return (place) => {
+    const east = turnDeg(center.lon, place.lon);
+    const south = centerNorth - northing(place.lat);
+    return { x: width / 2 + east * cos + south * sin, y: height / 2 - east * sin + south * cos };
   };
-  const { x, y } = rotated(northUp, -bearingDeg);
-  return { x: width / 2 + x, y: height / 2 + y };
+}
+
+export function toPixel(viewport: Viewport, place: LatLon): Pixel {
+  return projectionOf(viewport)(place);
 }
 
 export function toPlace(viewport: Viewport, pixel: Pixel): LatLon {

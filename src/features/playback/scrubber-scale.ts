@@ -46,7 +46,8 @@ function scaleOver(span: Span, breaks: Span[], width: number): Scale {
     const keys = knots.map((knot) => knot[from]);
     return (value: number): number => {
       const index = clamp(countUpTo(keys, value), 1, knots.length - 1);
-      const [left, right] = [knots[index - 1], knots[index]];
+      const left = knots[index - 1];
+      const right = knots[index];
       const share = clamp((value - left[from]) / (right[from] - left[from] || 1), 0, 1);
       return left[to] + (right[to] - left[to]) * share;
     };
@@ -73,7 +74,8 @@ export type Mark = { event: TripEvent; x: number };
 export function marksOf(events: TripEvent[], { xOf }: Scale): Mark[] {
   const cells = new Map<number, Mark & { weight: number }>();
   for (const event of events) {
-    const [x, weight] = [xOf(event.tripSec), weightOf(event)];
+    const x = xOf(event.tripSec);
+    const weight = weightOf(event);
     const cell = Math.floor(x / MARK_PX);
     if (weight > (cells.get(cell)?.weight ?? -Infinity)) cells.set(cell, { event, x, weight });
   }

@@ -139,7 +139,8 @@ export function createTrack(
 
   return (tripSec, reachSec) => {
     const after = fixesUpTo(fixes, tripSec);
-    let [from, to] = [fixAt(after - 1), fixAt(after)];
+    let from = fixAt(after - 1);
+    let to = fixAt(after);
     const coming = countUpTo(impactSecs, tripSec + CONTACT_SEC);
     const passedSec = impactSecs[coming - 1];
 
