@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.DASHCAM_APP_ID || 'app.dashcam.recorder';
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
+const withoutEngine = process.env.DASHCAM_ROUTE_ENGINE === 'off';
 
 /** The app opens on Record, which is dark in both themes. */
 const BLACK = '#000000';
@@ -21,7 +22,7 @@ const config: ExpoConfig = {
     infoPlist: {
       NSCameraUsageDescription: 'The camera records the road ahead.',
       NSLocalNetworkUsageDescription:
-        'Navigation reaches your own routing server, if it is on this network.',
+        'Regions and directions come from your own computer, if it is on this network.',
       UIBackgroundModes: ['audio'],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -59,6 +60,7 @@ const config: ExpoConfig = {
     './plugins/with-no-device-transfer',
     './plugins/with-every-mount',
     './plugins/with-current-shortcut',
+    ...(withoutEngine ? ['./plugins/without-route-engine'] : []),
     [
       'expo-build-properties',
       {

@@ -22,7 +22,7 @@ import type { Valhalla } from './valhalla';
 import { encodeMap } from './write-map';
 
 /** Raise it when a build's files change their meaning. */
-const BUILD_FORMAT = 3;
+const BUILD_FORMAT = 4;
 const PLACES_FILE = 'places.sqlite';
 const GRAPH_FOLDER = 'tiles';
 const MANIFEST_FILE = 'region.json';

@@ -1,10 +1,10 @@
 import Database from 'better-sqlite3';
 
 import { PLACE_INDEX_SCHEMA } from '@/features/routing/place-index';
-import type { LatLon } from '@/utils/geo';
+import type { Box, LatLon } from '@/utils/geo';
 
 import { indexWords } from './index-words';
-import type { Box, OsmObject } from './osm.types';
+import type { OsmObject } from './osm.types';
 import { isCarRoad, namesOf, placeOf, rankOf, stateNamesOf } from './place-kinds';
 import { tidyPlaces } from './tidy-places';
 

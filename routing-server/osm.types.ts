@@ -11,5 +11,3 @@ export type OsmRelation = {
 
 /** A map lists its nodes, then its ways, then its relations. */
 export type OsmObject = OsmNode | OsmWay | OsmRelation;
-
-export type { Box } from '@/utils/geo';

@@ -3,11 +3,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { ROUTING_META_NAME } from '@/dev/routing-meta';
+import { ROUTING_META_NAME, TOWN_REGION_FILE } from '@/dev/routing-meta';
 
 import { exitOnSignals, parsePort } from '../routing-server/terminal';
 import { EngineUnavailable } from '../routing-server/valhalla';
-import { serveTown } from './demo/town-server';
+import { packTown, serveTown } from './demo/town-server';
 import { runCommand } from './lib/command';
 import { serveFolder } from './lib/serve';
 import { buildWeb } from './lib/web-build';
@@ -42,9 +42,10 @@ runCommand('demo', async (args) => {
   cpSync(buildWeb('demo'), folder, { recursive: true });
   const routingUrl = await serveTown().catch((error) => {
     if (!(error instanceof EngineUnavailable)) throw error;
-    console.warn(`Navigation is off; everything else works. ${error.message}`);
+    console.warn(`Navigation and streets are off; everything else works. ${error.message}`);
     return '';
   });
+  if (routingUrl) await packTown(join(folder, TOWN_REGION_FILE));
   const page = join(folder, 'index.html');
   const meta = `<meta name="${ROUTING_META_NAME}" content="${routingUrl}">`;
   writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${meta}</head>`));

@@ -3,7 +3,7 @@ import { basename, dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { installedBytes, MAX_NAME_CHARS } from '@/features/regions/region-format';
-import { regionLink } from '@/features/regions/region-link';
+import { regionLink, SERVED_PATH } from '@/features/regions/region-link';
 
 import { parseCountry } from '../routing-server/country';
 import { packRegion } from '../routing-server/pack-region';
@@ -17,7 +17,7 @@ import {
 import { runCommand } from './lib/command';
 import { cachePath, userPath } from './lib/paths';
 import { qrCodeText } from './region/qr-code';
-import { SERVED_PATH, serveFile } from './region/serve-file';
+import { serveFile } from './region/serve-file';
 
 const USAGE =
   'Usage: npm run region -- MAP.osm.pbf OUT.zip [--name NAME] [--country C] [--serve [--host H] [--port N]] [--cache FOLDER]';

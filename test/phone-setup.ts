@@ -4,6 +4,7 @@ import './fake-phone';
 import { cleanUpFakes, resetFakes } from './reset';
 
 jest.mock('../modules/ffmpeg-runner', () => jest.requireActual('./fakes/ffmpeg-runner'));
+jest.mock('../modules/route-engine', () => jest.requireActual('./fakes/route-engine'));
 // Expo's preset mocks these too, and would hide the fakes.
 jest.unmock('expo-file-system');
 jest.unmock('expo-file-system/legacy');

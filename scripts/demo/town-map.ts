@@ -3,7 +3,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { type Point, toLatLon } from '@/dev/town/plane';
 import { BUILDINGS } from '@/dev/town/scenery';
 import { coarseLine, ROADS } from '@/dev/town/streets';
-import { type Junction, ROUNDABOUT, type Setting, TOWN_NAME } from '@/dev/town/town';
+import { type Junction, ROUNDABOUT, type Setting, type Spot, TOWN_NAME } from '@/dev/town/town';
 
 import type { OsmObject, Tags } from '../../routing-server/osm.types';
 import { encodeMap } from '../../routing-server/write-map';
@@ -15,6 +15,66 @@ const HIGHWAYS: Record<Setting, string> = {
   homes: 'tertiary',
   country: 'primary',
 };
+
+/** Outlines, anticlockwise, which for a coastline puts the land inside. All keep clear of the streets. */
+const GROUNDS: [tags: Tags, corners: Spot[]][] = [
+  [
+    { natural: 'coastline' },
+    [
+      [-420, 240],
+      [-300, -260],
+      [300, -330],
+      [900, -200],
+      [1560, -190],
+      [1640, 250],
+      [1560, 680],
+      [860, 640],
+      [560, 690],
+      [520, 530],
+      [380, 530],
+      [330, 720],
+      [-260, 700],
+    ],
+  ],
+  [
+    { leisure: 'park' },
+    [
+      [60, 30],
+      [280, 35],
+      [275, 145],
+      [50, 130],
+    ],
+  ],
+  [
+    { natural: 'water' },
+    [
+      [130, 60],
+      [220, 55],
+      [225, 110],
+      [150, 110],
+    ],
+  ],
+  [
+    { landuse: 'forest' },
+    [
+      [780, 110],
+      [1050, 50],
+      [1330, 130],
+      [1300, 380],
+      [1020, 340],
+      [800, 410],
+    ],
+  ],
+];
+
+/** Cuts an outline's corners, again and again. */
+function rounded(corners: Spot[], times = 3): Spot[] {
+  const cut = corners.flatMap(([x, y], index) => {
+    const [nextX, nextY] = corners[(index + 1) % corners.length];
+    return [0.25, 0.75].map((share): Spot => [x + (nextX - x) * share, y + (nextY - y) * share]);
+  });
+  return times > 1 ? rounded(cut, times - 1) : cut;
+}
 
 function townObjects(): OsmObject[] {
   const objects: OsmObject[] = [];
@@ -43,6 +103,11 @@ function townObjects(): OsmObject[] {
       junction: ring ? 'roundabout' : undefined,
     };
     objects.push({ type: 'way', id: objects.length + 1, refs, tags });
+  }
+
+  for (const [tags, corners] of GROUNDS) {
+    const refs = rounded(corners).map(([x, y]) => addNode({ x, y }));
+    objects.push({ type: 'way', id: objects.length + 1, refs: [...refs, refs[0]], tags });
   }
 
   addNode({ x: ROUNDABOUT.x - 120, y: ROUNDABOUT.y }, { place: 'town', name: TOWN_NAME });

@@ -1,23 +1,34 @@
-import { TOWN_COUNTRY } from '@/dev/town/town';
+import { TOWN_COUNTRY, TOWN_NAME } from '@/dev/town/town';
 
 import { writeTownMap } from './town-map';
+import type { BuildOptions } from '../../routing-server/build-region';
 import { parseCountry } from '../../routing-server/country';
+import { packRegion } from '../../routing-server/pack-region';
 import { startRoutingServer } from '../../routing-server/server';
 import { createProgressLines } from '../../routing-server/terminal';
 import { cachePath } from '../lib/paths';
 
-/** Starts the real routing server on the demo's town, on a free loopback port, and gives its address. */
-export async function serveTown(): Promise<string> {
-  const country = parseCountry(TOWN_COUNTRY);
+async function withTown<T>(step: string, work: (options: BuildOptions) => Promise<T>): Promise<T> {
   const progress = createProgressLines();
-  const { port } = await startRoutingServer({
+  return work({
     map: await writeTownMap(),
     cache: cachePath('routing'),
-    country,
-    progress: () => progress.show('Building the town’s road map'),
-    host: '127.0.0.1',
-    port: 0,
-    allowedNames: [],
+    country: parseCountry(TOWN_COUNTRY),
+    progress: () => progress.show(step),
   }).finally(progress.end);
+}
+
+/** Starts the real routing server on the demo's town, on a free loopback port, and gives its address. */
+export async function serveTown(): Promise<string> {
+  const { port } = await withTown('Building the town’s road map', (options) =>
+    startRoutingServer({ ...options, host: '127.0.0.1', port: 0, allowedNames: [] }),
+  );
   return `http://127.0.0.1:${port}`;
+}
+
+/** Writes the town's region file, as the `region` command would. */
+export async function packTown(out: string): Promise<void> {
+  await withTown('Drawing the town’s streets', (options) =>
+    packRegion({ ...options, name: TOWN_NAME, out }),
+  );
 }

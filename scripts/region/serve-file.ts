@@ -4,9 +4,9 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream';
 
-import { listenFailure } from '../../routing-server/terminal';
+import { SERVED_PATH } from '@/features/regions/region-link';
 
-export const SERVED_PATH = '/region.zip';
+import { listenFailure } from '../../routing-server/terminal';
 
 /** Serves one file and nothing else, until the process ends. Returns the port. */
 export async function serveFile(file: string, host: string, port: number): Promise<number> {

@@ -5,9 +5,11 @@ import { CameraCheckContext } from '@/features/camera-check/use-camera-check';
 import { ExportQueueContext } from '@/features/export/use-export-queue';
 import { GuidanceContext } from '@/features/guidance/use-guidance';
 import { RecordingContext } from '@/features/recording/use-recording-service';
+import { RegionsContext } from '@/features/regions/use-regions';
 import { SpeedWatchContext } from '@/features/speed-limits/use-speed-watch';
 import { CoreContext } from '@/features/use-core';
 import { NoticesContext } from '@/hooks/use-notices';
+import { OnlineContext } from '@/hooks/use-online';
 
 import type { Services } from './services';
 
@@ -26,7 +28,11 @@ export function Providers({
             <GuidanceContext value={services.guidance}>
               <ExportQueueContext value={services.exportQueue}>
                 <SpeedWatchContext value={services.speedWatch}>
-                  <CameraCheckContext value={services.cameraCheck}>{children}</CameraCheckContext>
+                  <CameraCheckContext value={services.cameraCheck}>
+                    <RegionsContext value={services.regions}>
+                      <OnlineContext value={services.online}>{children}</OnlineContext>
+                    </RegionsContext>
+                  </CameraCheckContext>
                 </SpeedWatchContext>
               </ExportQueueContext>
             </GuidanceContext>

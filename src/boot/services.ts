@@ -2,20 +2,26 @@ import { QueryClient } from '@tanstack/react-query';
 
 // By its alias, which is what Metro swaps for the demo.
 import { edition } from '@/boot/edition';
+import { watchConnection } from '@/device/network/network';
 import type { CameraCheck } from '@/features/camera-check/camera-check';
 import { remindToRecord } from '@/features/dashboard/recording-reminder';
+import type { Regions } from '@/features/regions/regions';
 import { askAboutRecycling } from '@/features/storage/recycling-question';
 import { createNotices } from '@/utils/notices';
+import type { Observable } from '@/utils/observable';
 
 import { openDevices } from './open-devices';
 import { startCameraCheck } from './start-camera-check';
 import { startCore, type StartedCore } from './start-core';
 import { startExportQueue } from './start-export-queue';
 import { startGuidance } from './start-guidance';
+import { startRegions } from './start-regions';
 import { startSpeedWatch } from './start-speed-watch';
 
 export type Services = StartedCore & {
   queries: QueryClient;
+  online: Observable<boolean>;
+  regions: Regions;
   guidance: Awaited<ReturnType<typeof startGuidance>>;
   exportQueue: Awaited<ReturnType<typeof startExportQueue>>;
   speedWatch: Awaited<ReturnType<typeof startSpeedWatch>>;
@@ -39,12 +45,14 @@ async function startServices(): Promise<Services> {
     await queries.invalidateQueries({ queryKey: [subject] });
   });
 
+  const online = watchConnection(notices.failure('The connection cannot be watched'));
+  const regions = startRegions(core, recording);
   const [guidance, exportQueue, speedWatch] = await Promise.all([
-    startGuidance(core),
+    startGuidance(core, regions, online),
     startExportQueue(core, recording),
     startSpeedWatch(core, recording),
   ]);
-  const features = { ...started, queries, guidance, exportQueue, speedWatch };
+  const features = { ...started, queries, online, regions, guidance, exportQueue, speedWatch };
   const services = { ...features, cameraCheck: startCameraCheck(devices, features) };
   await edition.onStarted?.(services);
   return services;

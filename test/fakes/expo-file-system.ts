@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -17,6 +18,10 @@ beforeEachTest(() => {
   for (const name of ['Documents', 'Caches']) fs.mkdirSync(path.join(fakeDisk.root, name));
 
   fakeDisk.freeBytes = 100e9;
+  /** The bare path of the file that the driver picks. */
+  fakeDisk.picked = null;
+  /** The bytes at each address. */
+  fakeDisk.served = {};
   /** The bare path of a file in the app's media folder. */
   fakeDisk.media = (relative) => path.join(fakeDisk.root, 'Documents/media', relative);
 }, removeRoot);
@@ -55,6 +60,28 @@ const statOf = (at) => fs.statSync(at, { throwIfNoEntry: false });
 export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r' };
 
 export class File extends Entry {
+  static async pickFileAsync() {
+    const result = fakeDisk.picked && new File(pathToFileURL(fakeDisk.picked).href);
+    return { result, canceled: !result };
+  }
+  static async downloadFileAsync(url, destination, { signal, onProgress }) {
+    const bytes = fakeDisk.served[url];
+    if (!bytes) throw new Error('response has status 404');
+    if (destination.exists) throw new Error('Destination already exists');
+    for (const bytesWritten of [bytes.length >> 1, bytes.length]) {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      if (signal.aborted) throw Object.assign(new Error('Aborted'), { name: 'AbortError' });
+      destination.write(bytes.subarray(0, bytesWritten));
+      onProgress({ bytesWritten, totalBytes: bytes.length });
+    }
+    return destination;
+  }
+  async copy(destination) {
+    fs.copyFileSync(this.path, destination.path, fs.constants.COPYFILE_EXCL);
+  }
+  get md5() {
+    return this.exists ? createHash('md5').update(fs.readFileSync(this.path)).digest('hex') : null;
+  }
   get uri() {
     return pathToFileURL(this.path).href;
   }

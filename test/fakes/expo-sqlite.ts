@@ -1,4 +1,5 @@
 import Sqlite from 'better-sqlite3';
+import { fileURLToPath } from 'node:url';
 
 import { beforeEachTest } from '#test/reset';
 
@@ -15,13 +16,23 @@ beforeEachTest(() => {
   defaultDatabaseDirectory = `${fakeDisk.root}/Documents/SQLite`;
 });
 
-export async function openDatabaseAsync() {
-  const connection = (fakeSqlite.connection ??= new Sqlite(':memory:'));
+/** Only a database in a folder of its own is a file. iOS decodes that folder only if it is a URL. */
+export async function openDatabaseAsync(name, options, folder) {
+  const connection = folder
+    ? new Sqlite(fileURLToPath(`${folder}/${name}`))
+    : (fakeSqlite.connection ??= new Sqlite(':memory:'));
+  let searched = false;
   // Unlike better-sqlite3, the library leaves them off.
   connection.pragma('foreign_keys = OFF');
   return {
     execAsync: async (sql) => void connection.exec(sql),
+    async closeAsync() {
+      if (searched && options?.finalizeUnusedStatementsBeforeClosing !== false)
+        throw new Error('The app crashes: FTS5’s own statements were finalized twice');
+      connection.close();
+    },
     async prepareAsync(sql) {
+      searched ||= sql.includes('MATCH');
       const statement = connection.prepare(sql);
       return {
         async executeForRawResultAsync(params) {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { autolinking, runTool, syntaxErrors } from './programs';
 import { ROOT } from '../../scripts/lib/paths';
 
-const MODULES = ['ffmpeg-runner', 'phone-state'];
+const MODULES = ['ffmpeg-runner', 'phone-state', 'route-engine'];
 const PATCHED_MAP =
   'node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapView.java';
 const PATCHED_SPEECH =

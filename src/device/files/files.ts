@@ -8,7 +8,7 @@ import type { MediaFiles } from './files.types';
 // the app's container can move between launches.
 const mediaFolder = (): Directory => new Directory(Paths.document, 'media');
 
-function fileAt(path: string): File {
+export function fileAt(path: string): File {
   return new File(mediaFolder(), path);
 }
 

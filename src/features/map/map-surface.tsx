@@ -2,20 +2,32 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { useStreetMap } from '@/features/regions/use-regions';
+import { useOnline } from '@/hooks/use-online';
+
 import { DrivingPlainMap } from './driving-plain-map';
 import { DrivingTileMap } from './driving-tile-map';
 import type { DrivingSurfaceProps, SurfaceProps } from './map-surface.types';
 import { PlainMap } from './plain-map';
 import { TileMap } from './tile-map';
+import type { Viewport } from './viewport';
 
 /** Google's map crashes the app when it mounts without a key. Apple's needs none. */
-const hasTiles = (): boolean =>
+const hasTileMap = (): boolean =>
   Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
 
+/** With no network the phone's own map goes blank, so a region's streets take its place. */
+function useTiles({ center }: Viewport): boolean {
+  const online = useOnline();
+  const streets = useStreetMap();
+  return hasTileMap() && (online || !streets.covers(center));
+}
+
 export function MapSurface(props: SurfaceProps): ReactElement {
-  return hasTiles() ? <TileMap {...props} /> : <PlainMap {...props} />;
+  return useTiles(props.viewport) ? <TileMap {...props} /> : <PlainMap {...props} />;
 }
 
 export function DrivingSurface(props: DrivingSurfaceProps): ReactElement {
-  return hasTiles() ? <DrivingTileMap {...props} /> : <DrivingPlainMap {...props} />;
+  const tiles = useTiles(props.viewport.get());
+  return tiles ? <DrivingTileMap {...props} /> : <DrivingPlainMap {...props} />;
 }

@@ -8,14 +8,16 @@ import type { Observable } from '@/utils/observable';
 import { CAR_PX, CarFace } from './map-faces';
 import type { MapPin, Pose, SurfaceProps } from './map-surface.types';
 import { OWN_LAYER } from './own-layer';
+import { StreetCredit } from './street-layers';
 import { isInView, toPixel, type Viewport } from './viewport';
 
 type Props = Pick<SurfaceProps, 'viewport' | 'pins' | 'car'> & { carPx?: number };
 
-/** The pins and the car, above a drawn map. */
+/** The streets' credit, the pins and the car, above a drawn map. */
 export function PlainMarkers({ viewport, pins, car, carPx = CAR_PX }: Props): ReactElement {
   return (
     <>
+      <StreetCredit viewport={viewport} />
       {pins
         ?.filter(({ place }) => isInView(viewport, place, -Target.min / 2))
         .map((pin) => (

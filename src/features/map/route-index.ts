@@ -1,80 +1,40 @@
+import Flatbush from 'flatbush';
+
 import { type LatLon, turnDeg } from '@/utils/geo';
 
 import { toPlace, type Viewport } from './viewport';
 
-const LEAF_POINTS = 32;
+const PIECE_POINTS = 32;
 
-/** The points `from` to `to` and their box. Longitudes count east of the route's start. */
-type Branch = {
-  from: number;
-  to: number;
-  west: number;
-  east: number;
-  south: number;
-  north: number;
-  halves: [Branch, Branch] | null;
-};
+const indexes = new WeakMap<LatLon[], Flatbush>();
 
-type RouteIndex = (viewport: Viewport) => LatLon[][];
-
-function branchOf(route: LatLon[], from: number, to: number): Branch {
-  if (to - from > LEAF_POINTS) {
-    const middle = (from + to) >> 1;
-    const [one, other] = [branchOf(route, from, middle), branchOf(route, middle, to)];
-    return {
-      from,
-      to,
-      west: Math.min(one.west, other.west),
-      east: Math.max(one.east, other.east),
-      south: Math.min(one.south, other.south),
-      north: Math.max(one.north, other.north),
-      halves: [one, other],
-    };
+/** The box of each piece of a route. Longitudes count east of its start, across the date line too. */
+function indexRoute(route: LatLon[]): Flatbush {
+  const index = new Flatbush(Math.ceil(route.length / PIECE_POINTS));
+  for (let from = 0; from < route.length; from += PIECE_POINTS) {
+    const points = route.slice(from, from + PIECE_POINTS + 1);
+    const lats = points.map(({ lat }) => lat);
+    const lons = points.map(({ lon }) => turnDeg(route[0].lon, lon));
+    index.add(Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats));
   }
-  const points = route.slice(from, to + 1);
-  const lats = points.map(({ lat }) => lat);
-  const lons = points.map(({ lon }) => turnDeg(route[0].lon, lon));
-  return {
-    from,
-    to,
-    west: Math.min(...lons),
-    east: Math.max(...lons),
-    south: Math.min(...lats),
-    north: Math.max(...lats),
-    halves: null,
-  };
-}
-
-function indexRoute(route: LatLon[]): RouteIndex {
-  if (!route.length) return () => [];
-  const root = branchOf(route, 0, route.length - 1);
-  return (viewport) => {
-    // A view's width to spare on each side covers the map while it glides there.
-    const { center, width, height, scale } = viewport;
-    const [north, south] = [-height, 2 * height].map((y) => toPlace(viewport, { x: 0, y }).lat);
-    const eastward = turnDeg(route[0].lon, center.lon);
-    const reachDeg = (1.5 * width) / scale;
-    const spans: { from: number; to: number }[] = [];
-
-    function visit(branch: Branch): void {
-      if (branch.south > north || branch.north < south) return;
-      if (branch.west > eastward + reachDeg || branch.east < eastward - reachDeg) return;
-      const last = spans[spans.length - 1];
-      if (branch.halves) branch.halves.forEach(visit);
-      else if (last?.to === branch.from) last.to = branch.to;
-      else spans.push({ from: branch.from, to: branch.to });
-    }
-
-    visit(root);
-    return spans.map(({ from, to }) => route.slice(from, to + 1));
-  };
-}
-
-const indexes = new WeakMap<LatLon[], RouteIndex>();
-
-/** The parts of a route that may cross a view. Only a route's first look-up walks all of it. */
-export function routeNear(route: LatLon[], viewport: Viewport): LatLon[][] {
-  const index = indexes.get(route) ?? indexRoute(route);
+  index.finish();
   indexes.set(route, index);
-  return index(viewport);
+  return index;
+}
+
+/** The parts of a route that may cross a north-up view. Only a route's first look-up walks all of it. */
+export function routeNear(route: LatLon[], viewport: Viewport): LatLon[][] {
+  if (route.length === 0) return [];
+  // A view's width to spare on each side covers the map while it glides there.
+  const { center, width, height, scale } = viewport;
+  const [north, south] = [-height, 2 * height].map((y) => toPlace(viewport, { x: 0, y }).lat);
+  const [eastward, reachDeg] = [turnDeg(route[0].lon, center.lon), (1.5 * width) / scale];
+  const pieces = (indexes.get(route) ?? indexRoute(route))
+    .search(eastward - reachDeg, south, eastward + reachDeg, north)
+    .sort((a, b) => a - b);
+  const starts = pieces.filter((piece, at) => pieces[at - 1] !== piece - 1);
+  const ends = pieces.filter((piece, at) => pieces[at + 1] !== piece + 1);
+  return starts.map((start, at) =>
+    route.slice(start * PIECE_POINTS, (ends[at] + 1) * PIECE_POINTS + 1),
+  );
 }

@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 
 import type { SqlDriver } from '@/db/database';
-import type { Box } from '@/utils/geo';
+import { type Box, holds, type LatLon } from '@/utils/geo';
 import { createPacer } from '@/utils/pacing';
 import { createSerialQueue } from '@/utils/serial-queue';
 
@@ -12,6 +12,8 @@ export type Tile = TileContent & { x: number; y: number };
 
 /** The streets of all regions. */
 export type StreetMap = {
+  isEmpty: boolean;
+  covers(place: LatLon): boolean;
   /** The tiles that touch a part of the world square. Where regions meet, there is one of each. */
   tilesIn(rect: Rect, zoom: number): Promise<Tile[]>;
 };
@@ -49,6 +51,8 @@ export function createStreetMap(files: MapFile[]): StreetMap {
   }
 
   return {
+    isEmpty: files.length === 0,
+    covers: (place) => files.some(({ bounds }) => holds(bounds, place)),
     async tilesIn(rect, zoom) {
       const count = 2 ** zoom;
       const wanted: Promise<Tile | null>[] = [];

@@ -27,7 +27,7 @@ export const CREDITS: Credit[] = [
   {
     title: 'OpenStreetMap',
     paragraphs: [
-      'Routes and places come from your own server, whose map data is © OpenStreetMap contributors, under the Open Database License.',
+      'Streets, routes and places come from your own regions or server, whose map data is © OpenStreetMap contributors, under the Open Database License.',
     ],
     links: [{ label: 'OpenStreetMap copyright', url: 'https://www.openstreetmap.org/copyright' }],
   },
@@ -51,7 +51,7 @@ export const CREDITS: Credit[] = [
   {
     title: 'Native components',
     paragraphs: [
-      'The libraries below bring native components of their own. Among them are TensorFlow Lite and LiteRT, AndroidX with CameraX and Media3, Kotlin, OkHttp and Folly (Apache 2.0), Hermes and SDWebImage (MIT), and SQLite (public domain).',
+      'The libraries below bring native components of their own. Among them are TensorFlow Lite and LiteRT, AndroidX with CameraX and Media3, Kotlin, Moshi, OkHttp, Zip4j and Folly (Apache 2.0), Valhalla, valhalla-mobile, Hermes, SDWebImage and SSZipArchive (MIT), and SQLite (public domain).',
       'The map is Apple Maps on iOS and Google Maps on Android, each under its maker’s terms.',
     ],
     links: [],

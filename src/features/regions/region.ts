@@ -1,0 +1,70 @@
+import type { MediaFiles } from '@/device/files/files.types';
+import type { RegionDatabase, RegionDevice } from '@/device/regions/region-device.types';
+import { readPlaceAnswer } from '@/features/routing/place-answer';
+import { createPlaceSearch, type PlaceSearch } from '@/features/routing/place-search';
+import type { Place } from '@/features/routing/routing.types';
+import type { LatLon } from '@/utils/geo';
+
+import { type Manifest, MAP_FILE, PLACES_FILE } from './region-format';
+import type { MapFile } from './street-map';
+
+export const REGIONS_FOLDER = 'regions';
+export const MAX_RESULTS = 12;
+
+export type RegionFiles = Pick<
+  MediaFiles,
+  'size' | 'write' | 'readText' | 'remove' | 'list' | 'freeBytes'
+>;
+
+/** An unpacked region. Its databases open when they are first needed. */
+export type Region = MapFile & {
+  id: string;
+  folder: string;
+  manifest: Manifest;
+  search(text: string, near?: LatLon): Promise<Place[]>;
+  close(): Promise<void>;
+};
+
+export const folderOf = (id: string): string => `${REGIONS_FOLDER}/${id}`;
+
+export function openRegion(device: RegionDevice, id: string, manifest: Manifest): Region {
+  const folder = folderOf(id);
+  const databases = new Map<string, Promise<RegionDatabase>>();
+  const queries = new Set<Promise<unknown>>();
+  let closed = false;
+
+  const database = (file: string): Pick<RegionDatabase, 'query'> => ({
+    async query(sql, params) {
+      // A view or an export may still hold a region that has been removed.
+      if (closed) return [];
+      const opened = databases.get(file) ?? device.openDatabase(`${folder}/${file}`);
+      databases.set(file, opened);
+      const rows = opened.then(
+        ({ query }) => query(sql, params),
+        (error) => {
+          databases.delete(file);
+          throw error;
+        },
+      );
+      queries.add(rows);
+      return rows.finally(() => queries.delete(rows));
+    },
+  });
+
+  const countryNames = manifest.countries.flatMap(({ names }) => names);
+  const find: PlaceSearch = createPlaceSearch(database(PLACES_FILE), countryNames);
+  return {
+    id,
+    folder,
+    manifest,
+    bounds: manifest.bounds,
+    tiles: database(MAP_FILE),
+    search: async (text, near) => readPlaceAnswer(await find(text, { limit: MAX_RESULTS, near })),
+    async close() {
+      closed = true;
+      await Promise.allSettled(queries);
+      for (const opened of databases.values()) await (await opened).close();
+      databases.clear();
+    },
+  };
+}
