@@ -8,7 +8,10 @@ import { fakeMaps } from '#test/fakes/react-native-maps';
 import { gesture, layOut, MAP_SIZE, openClip, saveClip } from '#test/playback';
 import { eastwardTrack, M_PER_DEG } from '#test/tracks';
 import { measureLine } from '@/features/guidance/route-line';
+import { createStreetMap } from '@/features/regions/street-map';
+import { RegionsContext } from '@/features/regions/use-regions';
 import { CoreContext } from '@/features/use-core';
+import { OnlineContext } from '@/hooks/use-online';
 import { systemClock } from '@/utils/clock';
 import { createObservable } from '@/utils/observable';
 
@@ -39,7 +42,15 @@ async function openTrack(track = TRACK) {
 async function mountFollowMap() {
   jest.useFakeTimers();
   const core = { settings: createObservable({ units: 'kmh' }), clock: systemClock };
-  const wrapper = ({ children }) => <CoreContext value={core}>{children}</CoreContext>;
+  const regions = { streets: createObservable(createStreetMap([])) };
+  const online = createObservable(true);
+  const wrapper = ({ children }) => (
+    <CoreContext value={core}>
+      <RegionsContext value={regions}>
+        <OnlineContext value={online}>{children}</OnlineContext>
+      </RegionsContext>
+    </CoreContext>
+  );
   render(<FollowMap position={null} directions={null} />, { wrapper });
   await layOut(screen.getByLabelText('Map: waiting for GPS'), { width: 200, height: 200 });
   return async (fix, route = null, sec = 1) => {
