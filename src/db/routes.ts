@@ -1,7 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+
+import { paced, type Pausable } from '@/utils/pacing';
 
 import type { Database } from './database';
 import { routeProgress, routes } from './schema';
+
+const POINTS_A_SLICE = 1000;
 
 type RouteRow = typeof routes.$inferSelect;
 export type SavedProgress = Omit<typeof routeProgress.$inferSelect, 'routeId'>;
@@ -16,6 +20,15 @@ export async function loadRoute({
   return saved;
 }
 
+function* jsonOf(points: RouteRow['points']): Pausable<string> {
+  const slices: string[] = [];
+  for (let from = 0; from < points.length; from += POINTS_A_SLICE) {
+    if (from > 0) yield;
+    slices.push(JSON.stringify(points.slice(from, from + POINTS_A_SLICE)).slice(1, -1));
+  }
+  return `[${slices.join(',')}]`;
+}
+
 export function replaceRoute(
   database: Database,
   route: RouteRow,
@@ -23,7 +36,7 @@ export function replaceRoute(
 ): Promise<void> {
   return database.transaction(async (tx) => {
     await tx.delete(routes);
-    await tx.insert(routes).values(route);
+    await tx.insert(routes).values({ ...route, points: sql`${await paced(jsonOf(route.points))}` });
     await tx.insert(routeProgress).values({ ...progress, routeId: route.id });
   });
 }

@@ -18,36 +18,6 @@ const UNMARKED = new RegExp(
   'g',
 );
 
-const PAIR = String.raw`(-?\d+\.\d+)[,/ +]+(-?\d+\.\d+)`;
-
-/** Where map links keep a position: the place itself first, the middle of the view last. */
-const IN_LINK = [
-  /!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/,
-  /[?&]mlat=(-?\d+\.\d+)&mlon=(-?\d+\.\d+)/,
-  ...[
-    '[?&](?:q|query|daddr|destination|coordinate)=(?:loc:)?',
-    '/(?:place|search)/',
-    '[?&]ll=',
-    '^geo:(?!0\\.0+,0\\.0+)',
-    '/maps/@',
-    '#map=\\d+/',
-  ].map((lead) => new RegExp(lead + PAIR)),
-];
-
-export function isLink(text: string): boolean {
-  return /^\s*(https?:\/\/|www\.|geo:)\S/i.test(text);
-}
-
-function pairInLink(link: string): string {
-  const text = link
-    .trim()
-    .toLowerCase()
-    .replaceAll('%2c', ',')
-    .replace(/%20|%2b/g, ' ');
-  const found = IN_LINK.map((pattern) => pattern.exec(text)).find(Boolean);
-  return found ? `${found[1]}, ${found[2]}` : '';
-}
-
 function withMarks(text: string): string {
   if (!/[NS]/.test(text)) return text;
   return text.replace(UNMARKED, (_, lead, deg, min, sec = '') => `${lead}${deg}°${min}'${sec}`);
@@ -66,11 +36,11 @@ function angleOf(parts: (string | undefined)[], sideLeads: boolean): Angle {
 }
 
 /**
- * Pasted coordinates, in decimal degrees, degrees and minutes or a map's link. Null means that
+ * Pasted coordinates, in decimal degrees or in degrees and minutes. Null means that
  * the text is something else. Whole numbers are taken for an address or a road's name.
  */
 export function readCoordinates(typed: string): Place | 'outOfRange' | null {
-  const plain = (isLink(typed) ? pairInLink(typed) : typed)
+  const plain = typed
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .toUpperCase()
     .replace(/\s+/g, ' ')

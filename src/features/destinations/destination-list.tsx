@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Failure } from '@/components/failure';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/components/icon-set';
 import { MessageCard } from '@/components/message-card';
@@ -13,8 +14,7 @@ import type { Place } from '@/features/routing/routing.types';
 import { useCore } from '@/features/use-core';
 import { useStored } from '@/features/use-stored';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { messageOf } from '@/utils/errors';
-import { haversineM } from '@/utils/geo';
+import { haversineM, type LatLon } from '@/utils/geo';
 
 import { PlaceRow } from './place-row';
 import type { PlaceSearch } from './use-place-search';
@@ -37,15 +37,26 @@ function Hint({ icon, title, text }: HintProps): ReactElement {
   );
 }
 
-type Props = { search: PlaceSearch; routingTo: Place | undefined; onChoose(place: Place): void };
+function Label({ text }: { text: string }): ReactElement {
+  return (
+    <ThemedText role="heading" type="subheadline" themeColor="textSecondary" style={styles.label}>
+      {text}
+    </ThemedText>
+  );
+}
+
+type Props = {
+  search: PlaceSearch;
+  here: LatLon | null;
+  routingTo: Place | undefined;
+  onChoose(place: Place): void;
+};
 
 /** The search's results, or the recent destinations while nothing is typed. */
-export function DestinationList({ search, routingTo, onChoose }: Props): ReactElement | null {
-  const { database, notices, telemetry } = useCore();
+export function DestinationList({ search, here, routingTo, onChoose }: Props): ReactElement | null {
+  const { database, notices } = useCore();
   const { units } = useSettings();
   const recent = useStored(['destinations'], () => listDestinations(database));
-  // Read once: distances that tick would redraw the list under the driver's finger.
-  const [here] = useState(telemetry.position.get);
 
   const rowOf = (place: Place, index: number): ReactElement => (
     <PlaceRow
@@ -67,24 +78,31 @@ export function DestinationList({ search, routingTo, onChoose }: Props): ReactEl
   if (search.phase === 'refused') return <MessageCard tone="warning" text={search.reason} />;
   if (search.phase === 'found' && !search.places.length) {
     return (
-      <Hint icon="search" title="No places match" text="Check the spelling, or add the town." />
+      <Hint
+        icon="search"
+        title="No places match"
+        text="Try fewer words, or another name for it. The map may not reach that far."
+      />
     );
   }
-  if (search.phase !== 'blank') return <>{search.places.map(rowOf)}</>;
-  if (recent.error) {
-    const text = `Recent destinations could not be read: ${messageOf(recent.error)}`;
-    return <MessageCard tone="error" text={text} />;
+  if (search.phase !== 'blank') {
+    return (
+      <>
+        {search.places[0]?.match === 'partial' && <Label text="No exact match. The closest are:" />}
+        {search.places.map(rowOf)}
+      </>
+    );
   }
+  if (recent.error)
+    return <Failure what="Recent destinations were not read" error={recent.error} />;
   if (!recent.data) return null;
   if (!recent.data.length) {
-    const text = 'Type a place or an address, or paste coordinates.';
+    const text = 'Type a place or an address, or paste a map link, coordinates or a plus code.';
     return <Hint icon="navigate" title="Where to?" text={text} />;
   }
   return (
     <>
-      <ThemedText role="heading" type="subheadline" themeColor="textSecondary" style={styles.label}>
-        Recent
-      </ThemedText>
+      <Label text="Recent" />
       {recent.data.map(rowOf)}
     </>
   );

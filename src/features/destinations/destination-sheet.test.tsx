@@ -114,6 +114,8 @@ test('the next turn stays while dimmed, and the route outlasts a relaunch', asyn
   await press('Dim the screen');
   expect(screen.getByText('Turn right onto Road 1')).toBeOnTheScreen();
   await renderApp();
+  expect(screen.getByText('Position unknown. Waiting for GPS.')).toBeOnTheScreen();
+  await beAt(0, 0);
   expect(screen.getByText('Turn right onto Road 1')).toBeOnTheScreen();
 });
 
@@ -126,8 +128,39 @@ test('a recent destination can be chosen again, and removed', async () => {
   await choose(/^Mill/);
   expect(screen.getByText('Turn right onto Road 1')).toBeOnTheScreen();
   await press('Navigate');
+  expect(screen.getByLabelText('Next: 600 m, Turn right onto Road 1')).toBeOnTheScreen();
   await press('Remove Mill from recent destinations');
   expect(screen.getByText('Where to?')).toBeOnTheScreen();
+});
+
+test('distances appear once a fix comes, and a shortcut searches for its kind', async () => {
+  await openSheet();
+  await press('Fuel nearby');
+  await pass(1, 0.1);
+  await type('mus');
+  expect(screen.getByText('High Street, Zürich')).toBeOnTheScreen();
+  await beAt(0, 0);
+  expect(screen.getByText('1.3 km · High Street, Zürich')).toBeOnTheScreen();
+  expect(requests.map((request) => request.text)).toEqual(['Fuel', 'mus', 'mus']);
+});
+
+test('the banner shows lanes near their junction, and the loss of GPS beside "Then"', async () => {
+  const lanes = [false, true].map((valid) => ({
+    indications: [valid ? 'right' : 'straight'],
+    valid,
+  }));
+  routeAnswer.data = madeUpAnswer([
+    { through: [[0, 300]] },
+    { through: [[50, 300]], modifier: 'right', lanes },
+    { through: [[600, 1200]], modifier: 'left' },
+  ]);
+  await openSheet();
+  await type('mus');
+  await choose(/^Museum/);
+  expect(screen.getByLabelText('Use lane 2 of 2, from the left')).toBeOnTheScreen();
+  await pass(4);
+  expect(screen.getByText('No GPS: estimated')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Then: Turn left onto Road 2.')).toBeOnTheScreen();
 });
 
 test('quick typing makes one request, and a late answer is ignored', async () => {
@@ -190,7 +223,7 @@ test('no match, no road and a route that ends far short each have their message'
   routeAnswer = { status: 400, data: { code: 'NoRoute' } };
   await type('m');
   await choose(/^Mill/);
-  expect(screen.getByText('No road leads there.')).toBeOnTheScreen();
+  expect(screen.getByText(/^No road leads there/)).toBeOnTheScreen();
 
   routeAnswer = working;
   await choose(/^Mountain hut/);

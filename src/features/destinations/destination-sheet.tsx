@@ -9,18 +9,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/icon-button';
 import { ThemedText } from '@/components/themed-text';
 import { CONTENT_WIDTH, Spacing, Target } from '@/constants/theme';
+import { NextTurnStrip } from '@/features/guidance/next-turn-strip';
+import { useGuidance } from '@/features/guidance/use-guidance';
 import { useSettings } from '@/features/preferences/use-settings';
 import { hasFault, noServer } from '@/features/routing/routing-error';
 import type { Place } from '@/features/routing/routing.types';
 import { serversOf } from '@/features/routing/servers';
 import { useLandscape } from '@/hooks/use-landscape';
+import { useObservable } from '@/hooks/use-observable';
 
 import { DestinationList } from './destination-list';
+import { KindShortcuts } from './kind-shortcuts';
 import { RoutingTrouble } from './routing-trouble';
 import { SearchField } from './search-field';
 import { SheetBackdrop, SheetGround, SheetHandle } from './sheet-parts';
 import { useChoice } from './use-choice';
 import { usePlaceSearch } from './use-place-search';
+import { useRoughPosition } from './use-rough-position';
 
 const SNAP_POINTS = ['100%'];
 
@@ -31,8 +36,10 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
   const hasServer = serversOf(useSettings()).routingUrl !== '';
   const list = useRef<BottomSheetScrollViewMethods>(null);
   const [text, setText] = useState('');
-  const search = usePlaceSearch(hasServer ? text : '');
+  const here = useRoughPosition();
+  const search = usePlaceSearch(hasServer ? text : '', here);
   const choice = useChoice(onClose);
+  const guiding = useObservable(useGuidance().route) !== null;
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -88,6 +95,7 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
         onAccessibilityEscape={onClose}
         style={styles.fill}>
         <View style={[column, styles.header]}>
+          {!landscape && <NextTurnStrip />}
           {!landscape && (
             <View style={styles.row}>
               <ThemedText role="heading" type="title1" numberOfLines={1} style={styles.fill}>
@@ -101,6 +109,7 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
               <SearchField
                 text={text}
                 busy={search.phase === 'searching'}
+                autoFocus={hasServer}
                 onEscape={onClose}
                 onChange={(typed) => {
                   choice.drop();
@@ -108,6 +117,11 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
                 }}
               />
             </View>
+            {landscape && guiding && (
+              <View style={styles.fill}>
+                <NextTurnStrip />
+              </View>
+            )}
             {landscape && close}
           </View>
           <ThemedText type="caption2" themeColor="textSecondary" style={styles.credit}>
@@ -120,9 +134,18 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}>
           <View style={[column, styles.list]}>
             {shown && <RoutingTrouble {...shown} onLeave={onClose} />}
+            {hasServer && search.phase === 'blank' && (
+              <KindShortcuts
+                onPick={(kind) => {
+                  Keyboard.dismiss();
+                  setText(kind);
+                }}
+              />
+            )}
             {hasServer && (
               <DestinationList
                 search={search}
+                here={here}
                 routingTo={choice.pending ? choice.place : undefined}
                 onChoose={choose}
               />

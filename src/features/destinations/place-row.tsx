@@ -8,6 +8,8 @@ import { Radius, Spacing, Target } from '@/constants/theme';
 import type { Place } from '@/features/routing/routing.types';
 import { useTheme } from '@/hooks/use-theme';
 
+import { iconOf } from './place-icons';
+
 type Props = {
   place: Place;
   /** As the crow flies, where the position is known. */
@@ -44,7 +46,7 @@ export function PlaceRow({ place, distance, routing, onPress, onForget }: Props)
             <ActivityIndicator aria-label="Finding a route" color={theme.accent} />
           ) : (
             <Icon
-              name={onForget ? 'recent' : 'place'}
+              name={onForget ? 'recent' : iconOf(place)}
               size={22}
               themeColor={onForget ? 'textSecondary' : 'accent'}
             />

@@ -7,7 +7,7 @@ import { MessageCard } from '@/components/message-card';
 import { ThemedText } from '@/components/themed-text';
 import { Spacing } from '@/constants/theme';
 import { hasFault, RoutingError } from '@/features/routing/routing-error';
-import { messageOf } from '@/utils/errors';
+import { PlainError, reasonOf } from '@/utils/errors';
 
 type Props = {
   error: Error;
@@ -23,11 +23,14 @@ export function RoutingTrouble({ error, onRetry, onLeave }: Props): ReactElement
   const blamesServer = hasFault(error, 'noServer', 'unreachable', 'badAnswer');
   const openSettings = (): void => {
     onLeave();
-    router.navigate('/settings');
+    router.navigate('/settings?show=navigation');
   };
   return (
-    <MessageCard tone="warning" text={messageOf(error)}>
-      {(canRetry || blamesServer) && (
+    <MessageCard
+      tone="warning"
+      text={reasonOf(error) ?? 'That did not work.'}
+      cause={error instanceof PlainError ? error.cause : error}>
+      {(canRetry || blamesServer || detail) && (
         <>
           {detail && (
             <View style={styles.detail}>

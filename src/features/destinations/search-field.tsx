@@ -17,9 +17,15 @@ function focusAtOnce(field?: { focus(options: FocusOptions): void } | null): voi
   field?.focus({ preventScroll: true });
 }
 
-type Props = { text: string; busy: boolean; onChange(text: string): void; onEscape(): void };
+type Props = {
+  text: string;
+  busy: boolean;
+  autoFocus: boolean;
+  onChange(text: string): void;
+  onEscape(): void;
+};
 
-export function SearchField({ text, busy, onChange, onEscape }: Props): ReactElement {
+export function SearchField({ text, busy, autoFocus, onChange, onEscape }: Props): ReactElement {
   const theme = useTheme();
   return (
     <View style={[styles.box, { backgroundColor: theme.backgroundSelected }]}>
@@ -31,12 +37,12 @@ export function SearchField({ text, busy, onChange, onEscape }: Props): ReactEle
         )}
       </View>
       <Field
-        ref={isWeb ? focusAtOnce : undefined}
-        autoFocus={!isWeb}
+        ref={isWeb && autoFocus ? focusAtOnce : undefined}
+        autoFocus={!isWeb && autoFocus}
         disableFullscreenUI
         role="searchbox"
         aria-label="Search for a destination"
-        placeholder="Place, address or coordinates"
+        placeholder="Place, address or map link"
         placeholderTextColor={theme.textSecondary}
         keyboardAppearance={useScheme()}
         autoCorrect={false}

@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 
 import { useGuidance } from '@/features/guidance/use-guidance';
 import type { Place } from '@/features/routing/routing.types';
+import type { LatLon } from '@/utils/geo';
 
-import { isLink, readCoordinates } from './coordinates';
+import { findPlaces, readAtOnce } from './pasted-place';
 
-const MAX_SEARCH_CHARACTERS = 200;
 const TYPING_PAUSE_MS = 250;
 
 export type PlaceSearch =
@@ -16,29 +16,17 @@ export type PlaceSearch =
   /** While `searching`, the places are those for the text before. */
   | { phase: 'searching' | 'found'; places: Place[] };
 
-/** What can be said about the text without asking the server. */
 function answerAtOnce(text: string): PlaceSearch | null {
   if (!text) return { phase: 'blank' };
-  const link = isLink(text);
-  if (!link && [...text].length > MAX_SEARCH_CHARACTERS) {
-    return { phase: 'refused', reason: `Search for at most ${MAX_SEARCH_CHARACTERS} characters.` };
-  }
-  const pasted = readCoordinates(text);
-  if (link && !pasted) {
-    return {
-      phase: 'refused',
-      reason: 'This link holds no coordinates. Type the place’s name or address.',
-    };
-  }
-  if (pasted !== 'outOfRange') return pasted && { phase: 'found', places: [pasted] };
-  return {
-    phase: 'refused',
-    reason: 'Latitude comes first and goes up to 90; longitude up to 180.',
-  };
+  const reading = readAtOnce(text);
+  if (!reading) return null;
+  return 'place' in reading
+    ? { phase: 'found', places: [reading.place] }
+    : { phase: 'refused', reason: reading.refusal };
 }
 
 /** Searches as the driver types. Each text is a query of its own, so a late answer is ignored. */
-export function usePlaceSearch(typed: string): PlaceSearch {
+export function usePlaceSearch(typed: string, here: LatLon | null): PlaceSearch {
   const guidance = useGuidance();
   const text = typed.normalize().replace(/\s+/g, ' ').trim();
   const [settled, setSettled] = useState(text);
@@ -48,8 +36,10 @@ export function usePlaceSearch(typed: string): PlaceSearch {
   }, [text]);
 
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['places', settled],
-    queryFn: ({ signal }) => (answerAtOnce(settled) ? [] : guidance.search(settled, signal)),
+    // The first fix changes which places are near.
+    queryKey: ['places', settled, here !== null],
+    queryFn: ({ signal }) =>
+      answerAtOnce(settled) ? [] : findPlaces(guidance.search, settled, here, signal),
     placeholderData: keepPreviousData,
     // The request decides whether there is a connection: the server may be on a local network.
     networkMode: 'always',

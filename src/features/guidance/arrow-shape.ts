@@ -3,6 +3,7 @@ import { RAD_PER_DEG } from '@/utils/geo';
 import { clamp } from '@/utils/numbers';
 
 export const ARROW_VIEW_BOX = '-1 -1 50 50';
+export const LANE_VIEW_BOX = '-2 -2 52 52';
 const MIDDLE = 24;
 const HEAD_LENGTH = 11;
 const HEAD_HALF_WIDTH = 9;
@@ -67,6 +68,15 @@ function roundabout({ bendDeg = 0, exit, leftHandTraffic }: RouteInstruction): A
     head: headAt(base, outDeg, 0.68),
     others: `M${bottom}${arc} 0 0 ${top}${arc} 0 0 ${bottom}`,
   };
+}
+
+/** Every arrow of a lane rises from the same stem. */
+export function laneShape(bendDeg: number): ArrowShape {
+  const pivot: Point = [MIDDLE, bendDeg ? 29 : 24];
+  const headDeg = Math.abs(bendDeg) === 180 ? bendDeg * 0.85 : bendDeg;
+  const base = step(pivot, headDeg, 13);
+  const corner = `V${pivot[1] + 7}Q${at(pivot)} ${at(step(pivot, headDeg, 7))}`;
+  return { way: `M${MIDDLE} 46${corner}L${at(base)}`, head: headAt(base, headDeg, 0.85) };
 }
 
 export function isRoundabout({ maneuver }: RouteInstruction): boolean {

@@ -2,25 +2,45 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
+import type { IconName } from '@/components/icon-set';
 import type { ThemeColor } from '@/constants/theme';
 
 import type { Directions } from './directions';
 import { ManeuverArrow } from './maneuver-arrow';
+import type { Situation } from './situation';
 
-type Props = { directions: Directions; size: number; themeColor?: ThemeColor };
+type Props = { directions: Directions; size: number };
 
-/** The next maneuver's arrow, or off the route the reason that there is none. */
-export function DirectionMark({ directions, size, themeColor }: Props): ReactElement {
-  if (directions.status !== 'offRoute') {
-    return <ManeuverArrow instruction={directions.next} size={size} themeColor={themeColor} />;
+const ICONS: Record<Exclude<Situation['kind'], 'turn'>, [IconName, ThemeColor]> = {
+  unknown: ['locationOff', 'warning'],
+  offRoute: ['navigate', 'warning'],
+  ferry: ['ferry', 'onFill'],
+  toStart: ['street', 'onFill'],
+  toPin: ['place', 'onFill'],
+  arrived: ['flag', 'onFill'],
+  parked: ['flag', 'onFill'],
+  roadEnd: ['warning', 'onFill'],
+};
+
+/** The next maneuver's arrow, or the reason that there is none. */
+export function DirectionMark({ directions, size }: Props): ReactElement {
+  const { situation, rerouting, headingDeg, next } = directions;
+  if (situation.kind === 'turn') return <ManeuverArrow instruction={next} size={size} />;
+
+  let [icon, themeColor] = ICONS[situation.kind];
+  let turnDeg = 0;
+  if (situation.kind === 'offRoute' && rerouting === 'offline') icon = 'offline';
+  // Once the car moves, the mark points across the open ground.
+  if ('bearingDeg' in situation && headingDeg !== null) {
+    [icon, themeColor, turnDeg] = ['navigate', 'onFill', situation.bearingDeg - headingDeg];
   }
   return (
-    <View style={[styles.box, { width: size, height: size }]}>
-      <Icon
-        name={directions.rerouting === 'offline' ? 'offline' : 'navigate'}
-        size={size * 0.65}
-        themeColor="warning"
-      />
+    <View
+      style={[
+        styles.box,
+        { width: size, height: size, transform: [{ rotate: `${Math.round(turnDeg)}deg` }] },
+      ]}>
+      <Icon name={icon} size={size * 0.7} themeColor={themeColor} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/icon-button';
 import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE, Radius, Spacing } from '@/constants/theme';
 import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
+import type { RouteInstruction } from '@/features/routing/routing.types';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
 import { useTheme } from '@/hooks/use-theme';
@@ -12,40 +13,43 @@ import { wallTime } from '@/utils/format';
 
 import { DirectionMark } from './direction-mark';
 import type { Directions } from './directions';
-import { durationText, headlineOf } from './headline';
+import { durationText, headlineOf, isOnCourse } from './headline';
+import { LaneArrows } from './lane-arrows';
 import { ManeuverArrow } from './maneuver-arrow';
 import { shownDistance } from './turn-distance';
 import { useGuidance } from './use-guidance';
 
 const capped = { maxFontSizeMultiplier: OVERLAY_FONT_SCALE, numberOfLines: 1 } as const;
 
-function Aside({
-  directions: { status, estimated, then },
-}: {
-  directions: Directions;
-}): ReactElement | null {
+function Then({ instruction }: { instruction: RouteInstruction }): ReactElement {
   const { backgroundElement } = useTheme();
-  if (status !== 'onRoute' || (!then && !estimated)) return null;
-  const label = [estimated && 'No GPS: the distance is an estimate.', then && `Then: ${then.text}`];
   return (
     <View
       accessible
       role="img"
-      aria-label={label.filter(Boolean).join(' ')}
+      aria-label={`Then: ${instruction.text}`}
       style={[styles.aside, { backgroundColor: backgroundElement }]}>
       <ThemedText {...capped} type="subheadline" style={styles.strong}>
-        {then ? 'Then' : 'No GPS'}
+        Then
       </ThemedText>
-      {then && <ManeuverArrow instruction={then} size={22} themeColor="text" />}
+      <ManeuverArrow instruction={instruction} size={22} themeColor="text" />
     </View>
   );
 }
 
+/** Lanes take the summary's place near their junction, so that nothing below the banner moves. */
 function Summary({ directions }: { directions: Directions }): ReactElement {
   const { clock } = useCore();
   const { units } = useSettings();
-  const { status, arrivalMs, remainingSec, remainingM, course } = directions;
-  if (status !== 'onRoute') {
+  const { status, estimated, lanes, arrivalMs, remainingSec, remainingM, course } = directions;
+  if (lanes && !estimated) {
+    return (
+      <View style={styles.fill}>
+        <LaneArrows lanes={lanes} size={36} />
+      </View>
+    );
+  }
+  if (status === 'arrived' || !isOnCourse(directions)) {
     return (
       <ThemedText {...capped} type="subheadline" themeColor="textSecondary" style={styles.fill}>
         {status === 'arrived' ? 'Guidance has ended' : `To ${course.destName}`}
@@ -56,8 +60,13 @@ function Summary({ directions }: { directions: Directions }): ReactElement {
   const left = `${durationText(remainingSec)} · ${shownDistance(units, remainingM)}`;
   return (
     <View style={styles.fill}>
-      <ThemedText {...capped} tabular type="subheadline" style={styles.strong}>
-        {`Arrive ${arrival}`}
+      <ThemedText
+        {...capped}
+        tabular
+        type="subheadline"
+        themeColor={estimated ? 'warningText' : 'text'}
+        style={styles.strong}>
+        {estimated ? 'No GPS: estimated' : `Arrive ${arrival}`}
       </ThemedText>
       <ThemedText {...capped} tabular type="footnote" themeColor="textSecondary">
         {left}
@@ -75,12 +84,15 @@ export function GuidanceBanner(): ReactElement | null {
   if (!directions) return null;
 
   const { lead, detail } = headlineOf(directions, units);
-  const fill = directions.status === 'offRoute' ? theme.backgroundSelected : theme.blueFill;
+  const fill = isOnCourse(directions) ? theme.blueFill : theme.backgroundSelected;
   return (
     <View
       role="region"
       aria-label="Guidance"
-      style={[styles.banner, { backgroundColor: theme.backgroundElement }]}>
+      style={[
+        styles.banner,
+        { backgroundColor: theme.backgroundElement, borderColor: theme.border },
+      ]}>
       <View style={[styles.turn, { backgroundColor: fill }]}>
         <DirectionMark directions={directions} size={60} />
         <View style={styles.fill}>
@@ -88,7 +100,7 @@ export function GuidanceBanner(): ReactElement | null {
             <ThemedText {...capped} tabular type="title1" themeColor="onFill" style={styles.lead}>
               {lead}
             </ThemedText>
-            <Aside directions={directions} />
+            {directions.then && <Then instruction={directions.then} />}
           </View>
           <ThemedText
             {...capped}
@@ -123,7 +135,11 @@ export function GuidanceBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: Radius.button, overflow: 'hidden' },
+  banner: {
+    borderRadius: Radius.button,
+    borderWidth: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+  },
   turn: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -46,6 +46,11 @@ export function headlineOf(directions: Directions, units: Units): Headline {
   }
 }
 
+/** False while the banner has no direction to give, which its colour shows. */
+export function isOnCourse({ situation: { kind } }: Directions): boolean {
+  return kind !== 'offRoute' && kind !== 'unknown';
+}
+
 /** "4 min", "1 h 5 min". */
 export function durationText(sec: number): string {
   const minutes = Math.max(1, Math.round(sec / 60));

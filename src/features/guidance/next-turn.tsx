@@ -8,6 +8,7 @@ import { useObservable } from '@/hooks/use-observable';
 
 import { DirectionMark } from './direction-mark';
 import { headlineOf } from './headline';
+import { LaneArrows } from './lane-arrows';
 import { useGuidance } from './use-guidance';
 
 /** For the dimmed screen. It is white because the backlight is at its lowest. */
@@ -19,24 +20,22 @@ export function NextTurn(): ReactElement | null {
   return (
     <View style={styles.turn}>
       <View style={styles.row}>
-        <DirectionMark directions={directions} size={56} />
-        <ThemedText tabular type="largeTitle" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
+        <DirectionMark directions={directions} size={72} />
+        <ThemedText tabular type="largeTitle" maxFontSizeMultiplier={1} style={styles.lead}>
           {lead}
         </ThemedText>
       </View>
-      <ThemedText
-        type="headline"
-        numberOfLines={2}
-        maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
-        style={styles.detail}>
+      <ThemedText type="title2" maxFontSizeMultiplier={OVERLAY_FONT_SCALE} style={styles.detail}>
         {detail}
       </ThemedText>
+      {directions.lanes && <LaneArrows lanes={directions.lanes} size={44} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  turn: { alignItems: 'center', gap: Spacing.one, maxWidth: 420 },
+  turn: { alignItems: 'center', gap: Spacing.one },
   row: { flexDirection: 'row', alignItems: 'center', gap: Spacing.two },
+  lead: { fontSize: 44, lineHeight: 52 },
   detail: { textAlign: 'center' },
 });
