@@ -1,6 +1,7 @@
 import { M_PER_DEG } from '#test/tracks';
 import { measureLine } from '@/features/guidance/route-line';
 import { haversineM, turnDeg } from '@/utils/geo';
+import { atOnce } from '@/utils/pacing';
 
 import { follow } from './following';
 import { glide, viewOf } from './glide';
@@ -16,7 +17,7 @@ const at = (eastM, northM, lon = 0) => ({
   lon: turnDeg(0, lon + eastM / M_PER_DEG),
 });
 const courseThrough = (points, turnsM) => ({
-  ...measureLine(points),
+  ...atOnce(measureLine(points)),
   instructionOffsetsM: [0, ...turnsM],
 });
 /** South for 200 m, then a right turn to the west. */
