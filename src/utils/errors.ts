@@ -10,7 +10,7 @@ export class PlainError extends Error {}
 /** What the phone, the browser and their libraries say, and what a driver makes of it. First wins. */
 const REASONS: [said: RegExp, reason: string][] = [
   [
-    /ENOSPC|SQLITE_FULL|no space left|disk is full|(enough|insufficient) (free )?(space|storage)|out of space|quota/i,
+    /ENOSPC|SQLITE_FULL|no space left|disk (is )?full|(enough|insufficient) (free )?(space|storage)|out of space|quota/i,
     'The phone’s storage is full. Delete some clips or other files.',
   ],
   [
@@ -25,7 +25,7 @@ const REASONS: [said: RegExp, reason: string][] = [
     /MEDIA_E|DEMUXER_|moov atom|invalid data found|no supported source|cannot open$|source error/i,
     'The video file is damaged, or of a kind that this phone cannot play.',
   ],
-  [/ENOENT|no such file|could not be found|does not exist/i, 'A file is missing.'],
+  [/ENOENT|no such file|could not be found|does not exist|is missing$/i, 'A file is missing.'],
   [/microphone|audio (source|session|input)/i, 'The microphone is not available.'],
   [/camera.*in.?use|video source/i, 'Another app is using the camera.'],
   [

@@ -80,7 +80,7 @@ test('a notice that ends with the next trip outlasts a resume and a stop', async
   act(fakePhone.leave);
   await pass(1);
   act(fakePhone.comeBack);
-  await pass(1);
+  await pass(5);
   await press('Stop recording');
   expect(shown()).toEqual(['Some time']);
   await press('Start recording');

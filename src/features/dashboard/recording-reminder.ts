@@ -6,7 +6,7 @@ const DRIVING_MPS = 6;
 const DRIVING_SEC = 5;
 /** Standing for this long ends a drive. */
 const PARKED_SEC = 180;
-const SHOWN_SEC = 60;
+const SHOWN_SEC = 20;
 const NOTICE_ID = 'not-recording';
 
 /**

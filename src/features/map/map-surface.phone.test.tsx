@@ -14,6 +14,7 @@ import { CoreContext } from '@/features/use-core';
 import { OnlineContext } from '@/hooks/use-online';
 import { systemClock } from '@/utils/clock';
 import { createObservable } from '@/utils/observable';
+import { atOnce } from '@/utils/pacing';
 
 import { FollowMap } from './follow-map';
 
@@ -56,7 +57,8 @@ async function mountFollowMap() {
   return async (fix, route = null, sec = 1) => {
     const directions = route && {
       status: 'onRoute',
-      course: { ...measureLine(route), instructionOffsetsM: [0, 400] },
+      situation: { kind: 'turn' },
+      course: { ...atOnce(measureLine(route)), instructionOffsetsM: [0, 400], pin: route.at(-1) },
       progressM: (fix?.tSec ?? 0) * 10,
       next: { maneuver: 'right', offsetM: 400 },
       distanceM: 400,

@@ -274,7 +274,7 @@ test('a change that cannot be stored is shown', async () => {
   await openSettings();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
   await press('Speed alert', 'switch');
-  expect(screen.getByText('The setting was not saved: disk full')).toBeVisible();
+  expect(screen.getByText(/^The setting was not saved\. .* storage is full/)).toBeVisible();
 });
 
 test('the battery advice and the routing server’s address are there', async () => {
