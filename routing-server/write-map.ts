@@ -6,6 +6,7 @@ import { PbfWriter } from 'pbf';
 import type { OsmObject } from './osm.types';
 
 const UNITS_PER_DEG = 1e7;
+const BLOCK_OBJECTS = 8000;
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 
 function encode(message: ProtoMessage, value: object): Uint8Array {
@@ -26,8 +27,7 @@ function deltas(values: number[]): number[] {
   return values.map((value, index) => value - (values[index - 1] ?? 0));
 }
 
-/** A small map, in one block, as the bytes of a .osm.pbf file. */
-export function encodeMap(objects: OsmObject[]): Buffer {
+function encodeBlock(objects: OsmObject[]): Buffer {
   const strings = new Map([['', 0]]);
   const stringId = (text: string): number =>
     strings.get(text) ?? strings.set(text, strings.size).size - 1;
@@ -41,18 +41,17 @@ export function encodeMap(objects: OsmObject[]): Buffer {
     vals: tagIds(object).map(([, value]) => value),
   });
 
-  const sorted = [...objects].sort((a, b) => a.id - b.id);
-  const nodes = sorted.filter((object) => object.type === 'node');
+  const nodes = objects.filter((object) => object.type === 'node');
   const dense = {
     id: deltas(nodes.map((node) => node.id)),
     lat: deltas(nodes.map((node) => Math.round(node.lat * UNITS_PER_DEG))),
     lon: deltas(nodes.map((node) => Math.round(node.lon * UNITS_PER_DEG))),
     keys_vals: nodes.flatMap((node) => [...tagIds(node).flat(), 0]),
   };
-  const ways = sorted
+  const ways = objects
     .filter((object) => object.type === 'way')
     .map((way) => ({ ...tagged(way), refs: deltas(way.refs) }));
-  const relations = sorted
+  const relations = objects
     .filter((object) => object.type === 'relation')
     .map((relation) => ({
       ...tagged(relation),
@@ -61,10 +60,21 @@ export function encodeMap(objects: OsmObject[]): Buffer {
       types: relation.members.map((member) => MEMBER_TYPES.indexOf(member.type)),
     }));
 
-  const header = encode(HeaderBlock, { required_features: ['OsmSchema-V0.6', 'DenseNodes'] });
   const data = encode(PrimitiveBlock, {
     stringtable: { s: [...strings.keys()].map((text) => Buffer.from(text)) },
     primitivegroup: [{ dense }, { ways }, { relations }],
   });
-  return Buffer.concat([frame('OSMHeader', header), frame('OSMData', data)]);
+  return frame('OSMData', data);
+}
+
+/** A map that fits in memory, as the bytes of a .osm.pbf file. */
+export function encodeMap(objects: OsmObject[]): Buffer {
+  const rank = ({ type }: OsmObject): number => MEMBER_TYPES.indexOf(type);
+  const sorted = [...objects].sort((a, b) => rank(a) - rank(b) || a.id - b.id);
+  const header = encode(HeaderBlock, { required_features: ['OsmSchema-V0.6', 'DenseNodes'] });
+  const frames = [frame('OSMHeader', header)];
+  for (let from = 0; from < sorted.length; from += BLOCK_OBJECTS) {
+    frames.push(encodeBlock(sorted.slice(from, from + BLOCK_OBJECTS)));
+  }
+  return Buffer.concat(frames);
 }

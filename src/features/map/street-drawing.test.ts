@@ -87,7 +87,7 @@ test('no two names touch, none leaves the view, and none is upside down', async 
   const property = fc.asyncProperty(
     fc.array(label, { minLength: 30, maxLength: 60 }),
     async (all) => {
-      const placed = await placeLabels(all, SIZE, createPacer());
+      const placed = await placeLabels([() => all], SIZE, createPacer());
       placed.forEach((one, index) => {
         expect(Math.abs(uprightDeg(one.angleRad))).toBeLessThanOrEqual(90);
         expect(spine(one).every(({ x, y }) => Math.min(x, y, 400 - x, 400 - y) > 5)).toBe(true);
@@ -106,8 +106,9 @@ test('no two names touch, none leaves the view, and none is upside down', async 
 });
 
 test('a name stays text in markup', () => {
-  const labels = [{ x: 9, y: 9, angleRad: 0, kind: 'street', text: '</text><script>"A & B"' }];
+  const labels = [{ x: 9, y: 9, angleRad: 0, kind: 'street', text: ']]></text><script>"A & B"' }];
   const { names } = streetMarkup({ transform: '', paths: [], labels }, Colors.light);
   expect(names).not.toContain('<script');
+  expect(names).toContain('A & B');
   expect(() => new Resvg(svgOf(names), { font: { loadSystemFonts: false } })).not.toThrow();
 });

@@ -41,6 +41,8 @@ const TUNNEL_OPACITY = 0.45;
 const OVERDRAW_PX = 16;
 const STREET_NAMES_MAX_M_PER_PX = 7;
 const TOWN_NAMES_MIN_M_PER_PX = 2;
+/** Above every street's. */
+const TOWN_RANK = 100;
 
 /** The tiles of one zoom as one plane, in their units, from the corner of the first in view. */
 type Plane = { zoom: number; first: Point; inView: Rect; matrix: number[]; unitPx: number };
@@ -132,11 +134,7 @@ export async function drawStreets(
   const mPerPx = metresPerPx(viewport);
   const data = new Map<string, string>();
   const append = (key: string, d: string): unknown => data.set(key, (data.get(key) ?? '') + d);
-  /** By rank: towns, then the classes of line from the top down. */
-  const candidates: Label[][] = Array.from(
-    { length: MAX_ZOOM + LINE_CLASSES.length + 1 },
-    () => [],
-  );
+  const names: { rank: number; labels(): Label[] }[] = [];
 
   for (const tile of tiles) {
     const { inView, pathOf, pixelOf } = placementOf(plane, tile);
@@ -144,25 +142,29 @@ export async function drawStreets(
     for (const { name, class: townClass, points } of tile.towns) {
       if (mPerPx < TOWN_NAMES_MIN_M_PER_PX) break;
       const label: Label = { ...pixelOf(points[0]), text: name, kind: 'town', angleRad: 0 };
-      candidates[TOWN_ZOOMS[townClass]].push(label);
+      names.push({ rank: TOWN_RANK - TOWN_ZOOMS[townClass], labels: () => [label] });
     }
     for (const line of tile.lines) {
       if (!overlap(inView, line) || mPerPx > (LINE_STYLES[line.class].maxMPerPx ?? Infinity))
         continue;
       if (pacer.due()) await pacer.rest();
       append(line.tunnel ? `${line.class} tunnel` : line.class, pathOf(line));
-      if (!line.name || line.tunnel || mPerPx > STREET_NAMES_MAX_M_PER_PX) continue;
-      const spanPx = Math.hypot(line.right - line.left, line.bottom - line.top) * plane.unitPx;
-      if (spanPx < labelWidthPx(line.name, 'street') / 2) continue;
-      const rank = MAX_ZOOM + LINE_CLASSES.length - LINE_CLASSES.indexOf(line.class);
-      candidates[rank].push(...labelsAlong(line.points.map(pixelOf), line.name));
+      const { name, points } = line;
+      if (!name || line.tunnel || mPerPx > STREET_NAMES_MAX_M_PER_PX) continue;
+      const span = Math.hypot(line.right - line.left, line.bottom - line.top);
+      if (span * plane.unitPx < labelWidthPx(name, 'street') / 2) continue;
+      // By class, and within one the longest first.
+      const rank = LINE_CLASSES.indexOf(line.class) + span / (2 * EXTENT);
+      names.push({ rank, labels: () => labelsAlong(points.map(pixelOf), name) });
     }
   }
 
+  await pacer.rest();
+  const groups = names.sort((a, b) => b.rank - a.rank).map(({ labels }) => labels);
   return {
     viewport,
     transform: `matrix(${plane.matrix.map((value) => value.toFixed(6)).join(' ')})`,
     paths: pathsOf(data, mPerPx, plane.unitPx),
-    labels: await placeLabels(candidates.flat(), viewport, pacer),
+    labels: await placeLabels(groups, viewport, pacer),
   };
 }

@@ -14,7 +14,9 @@ export const LABEL_FONTS: Record<LabelKind, { px: number; weight: '500' | '700' 
   town: { px: 14, weight: '700' },
 };
 
-const MAX_LABELS = 40;
+/** A view has at most one label for each square of this side. */
+const LABEL_SHARE_PX = 120;
+const FEWEST_ALLOWED = 6;
 /** A street counts as straight while it keeps this close to a line. */
 const STRAIGHT_PX = 5;
 /** The share of a name that must lie on the straight. */
@@ -78,25 +80,32 @@ function collide(a: Footprint, b: Footprint): boolean {
   );
 }
 
-/** Takes each candidate in turn that lies wholly in view, touches no other and is no near repeat. */
+/**
+ * Takes each candidate in turn that lies wholly in view, touches no other and is no near repeat.
+ * They come in groups, which are only worked out while there is room for more.
+ */
 export async function placeLabels(
-  candidates: Label[],
+  groups: (() => Label[])[],
   { width, height }: Size,
   pacer: Pacer,
 ): Promise<Label[]> {
+  const most = Math.max(FEWEST_ALLOWED, (width * height) / LABEL_SHARE_PX ** 2);
   const placed: Footprint[] = [];
   const outside = ({ x, y }: Pixel, px: number): boolean =>
     Math.min(x, y, width - x, height - y) < px;
-  for (const label of candidates) {
-    if (placed.length === MAX_LABELS) break;
-    if (outside(label, 0)) continue;
+  const repeats = (label: Label): boolean =>
+    placed.some(({ label: old }) => old.text === label.text && closer(old, label, REPEAT_PX));
+
+  for (const group of groups) {
+    if (placed.length >= most) break;
     if (pacer.due()) await pacer.rest();
-    if (placed.some(({ label: old }) => old.text === label.text && closer(old, label, REPEAT_PX))) {
-      continue;
+    for (const label of group()) {
+      if (outside(label, 0) || repeats(label)) continue;
+      if (pacer.due()) await pacer.rest();
+      const room = footprintOf(label);
+      if (room.discs.some((disc) => outside(disc, room.radiusPx))) continue;
+      if (!placed.some((other) => collide(room, other))) placed.push(room);
     }
-    const room = footprintOf(label);
-    if (room.discs.some((disc) => outside(disc, room.radiusPx))) continue;
-    if (!placed.some((other) => collide(room, other))) placed.push(room);
   }
   return placed.map(({ label }) => label);
 }

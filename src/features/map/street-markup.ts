@@ -35,8 +35,9 @@ export function labelAttributes({ kind, x, y, angleRad }: Label, theme: Theme): 
   ];
 }
 
-const escaped = (text: string): string =>
-  text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
+/** react-native-svg's parser decodes no entities, but takes CDATA, which only a ">" could end. */
+const asText = (text: string): string =>
+  `<![CDATA[${text.replaceAll('<', '‹').replaceAll('>', '›')}]]>`;
 
 function element(name: string, attributes: Attributes, content = ''): string {
   const written = Object.entries(attributes).map(
@@ -52,7 +53,7 @@ export function streetMarkup(
 ): { ground: string; names: string } {
   const paths = pathAttributes(drawing, theme).map((path) => element('path', path));
   const texts = drawing.labels.flatMap((label) =>
-    labelAttributes(label, theme).map((text) => element('text', text, escaped(label.text))),
+    labelAttributes(label, theme).map((text) => element('text', text, asText(label.text))),
   );
   return {
     ground: element('g', { transform: drawing.transform }, paths.join('')),

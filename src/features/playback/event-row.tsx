@@ -7,6 +7,8 @@ import { ThemedText } from '@/components/themed-text';
 import { Opacity, Radius, Spacing, Target } from '@/constants/theme';
 import { SaveSnapshotButton } from '@/features/export/save-snapshot-button';
 import { useSettings } from '@/features/preferences/use-settings';
+import { placeText } from '@/features/regions/place-names';
+import { usePlaceName } from '@/features/regions/use-regions';
 import type { Timeline, TripEvent } from '@/features/timeline/timeline';
 import type { TripClip } from '@/features/timeline/trip';
 import { useTheme } from '@/hooks/use-theme';
@@ -42,10 +44,12 @@ function factsOf({ event, clip, timeline }: Props, units: Units): string[] {
 }
 
 export function EventRow(props: Props): ReactElement {
-  const { event, onGo, onShow } = props;
+  const { event, timeline, onGo, onShow } = props;
   const { backgroundElement } = useTheme();
   const { title, icon, color } = EVENT_LOOKS[event.kind];
-  const facts = factsOf(props, useSettings().units);
+  const name = usePlaceName(event.kind === 'impact' ? timeline.motionAt(event.tripSec) : null);
+  const place = name && placeText(name);
+  const facts = [...factsOf(props, useSettings().units), ...(place ? [place] : [])];
   return (
     <View style={[styles.card, { backgroundColor: backgroundElement }]}>
       <Control

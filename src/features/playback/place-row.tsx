@@ -6,6 +6,8 @@ import { Control } from '@/components/control';
 import { ThemedText } from '@/components/themed-text';
 import { Opacity, Radius, Spacing, Target } from '@/constants/theme';
 import { mapsMayBeMissing, openInMaps } from '@/device/system/open-place';
+import { placeText } from '@/features/regions/place-names';
+import { usePlaceName, useStreetMap } from '@/features/regions/use-regions';
 import type { Moment } from '@/features/timeline/timeline';
 import { useCore } from '@/features/use-core';
 import { useTheme } from '@/hooks/use-theme';
@@ -15,6 +17,9 @@ import type { LatLon } from '@/utils/geo';
 import type { Observable } from '@/utils/observable';
 
 import { useDerived } from './use-derived';
+import { useThrottled } from './use-throttled';
+
+const NAME_EVERY_SEC = 0.3;
 
 type Props = { moment: Observable<Moment | null>; onPause(): void };
 
@@ -45,6 +50,7 @@ export function PlaceRow({ moment, onPause }: Props): ReactElement {
 
   return (
     <View style={[styles.card, { backgroundColor: backgroundElement }]}>
+      <StreetAndTown moment={moment} />
       <PlaceWords moment={moment} />
       <View style={styles.links}>
         <Link
@@ -61,6 +67,18 @@ export function PlaceRow({ moment, onPause }: Props): ReactElement {
       </View>
     </View>
   );
+}
+
+function StreetAndTown({ moment }: Pick<Props, 'moment'>): ReactElement | null {
+  const position = useThrottled(moment, NAME_EVERY_SEC)?.motion ?? null;
+  const name = usePlaceName(position, { steady: true });
+  const hasStreets = !useStreetMap().isEmpty;
+  // The line stays where a name is unsure, so that nothing below it jumps.
+  return hasStreets ? (
+    <ThemedText testID="place-name" type="headline" numberOfLines={1} style={styles.name}>
+      {(name && placeText(name)) ?? '\u00a0'}
+    </ThemedText>
+  ) : null;
 }
 
 function PlaceWords({ moment }: Pick<Props, 'moment'>): ReactElement {
@@ -97,6 +115,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: Spacing.one,
     borderRadius: Radius.card,
+  },
+  name: {
+    width: '100%',
+    paddingTop: Spacing.two,
+    paddingHorizontal: Spacing.two,
+    marginBottom: -Spacing.two,
   },
   words: {
     flexGrow: 1,

@@ -27,10 +27,11 @@ type Needs = Pick<Core, 'clock' | 'database' | 'newId' | 'notices' | 'telemetry'
 };
 
 /** Stores, protects and tells impacts and presses of Protect. One in a break stays with the clip before. */
-export function handleIncidents(needs: Needs): Pick<Recording, 'protect'> {
+export function handleIncidents(needs: Needs): Pick<Recording, 'protect' | 'namePlacesWith'> {
   const { clips, clock, database, newId, notices, protection, status, telemetry, writer } = needs;
   let lastImpactId: string | null = null;
   let told: GExcursion | null = null;
+  let nameOf: Parameters<Recording['namePlacesWith']>[0] | undefined;
 
   /** The notice leads to the hardest blow of an incident, whatever knocks follow it. */
   function tell(impact: GExcursion, stored: GEvent | undefined): void {
@@ -40,14 +41,22 @@ export function handleIncidents(needs: Needs): Pick<Recording, 'protect'> {
     if (sinceToldSec > SAME_CRASH_SEC) notices.withdraw(NOTICE_ID);
     told = impact;
     const time = wallTime(instantAt(clock, atSec).epochMs, clock.utcOffsetMin()).format('HH:mm:ss');
-    notices.post({
-      id: NOTICE_ID,
-      tone: 'warning',
-      urgency: 'urgent',
-      alarm: 'impact',
-      ends: 'nextTrip',
-      text: `Impact detected: ${peakG.toFixed(1)} g at ${time}. Its clips are protected.`,
-      action: stored && { label: 'Open clip', href: `/clip/${stored.clipId}?t=${stored.tSec}` },
+    const post = (where = ''): void =>
+      notices.post({
+        id: NOTICE_ID,
+        tone: 'warning',
+        urgency: 'urgent',
+        alarm: 'impact',
+        ends: 'nextTrip',
+        text: `Impact detected: ${peakG.toFixed(1)} g at ${time}${where}. Its clips are protected.`,
+        action: stored && { label: 'Open clip', href: `/clip/${stored.clipId}?t=${stored.tSec}` },
+      });
+    post();
+    const position = telemetry.position.get();
+    if (!position) return;
+    void nameOf?.(position).then((place) => {
+      const stands = told === impact && notices.standing.get().some(({ id }) => id === NOTICE_ID);
+      if (place && stands) post(`, ${place}`);
     });
   }
 
@@ -75,6 +84,7 @@ export function handleIncidents(needs: Needs): Pick<Recording, 'protect'> {
   });
 
   return {
+    namePlacesWith: (namer) => void (nameOf = namer),
     async protect() {
       const atSec = clock.nowSec();
       const clip = clips.clipAt(atSec, PROTECTED_SPAN_SEC);

@@ -1,5 +1,6 @@
 import type { Interruption, SpeedLimitEvent } from '@/db/schema';
 import type { CameraSetup } from '@/device/camera/camera.types';
+import type { RawFix } from '@/device/sensors/location.types';
 import type { Cancel, Observable } from '@/utils/observable';
 
 /** Follows the camera, not the button: `recording` only after a confirmed start. */
@@ -38,6 +39,8 @@ export type Recording = {
   /** Marks this moment, and protects the clips around it as an impact does. */
   protect(): Promise<void>;
   snapshot(): Promise<void>;
+  /** Has an impact's notice say where it happened. `nameOf` never rejects, and is null where unsure. */
+  namePlacesWith(nameOf: (position: RawFix) => Promise<string | null>): void;
   /** Stored in the clip that holds `atSec`. Each with `exceeded` adds one to its `speedingCount`. */
   noteSpeedLimit(
     event: Pick<SpeedLimitEvent, 'limitKmh' | 'confidence' | 'exceeded'> & { atSec: number },
