@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { openPlayer, playerSilencesRecording } from '@/device/player/player';
 import { useRecordingService } from '@/features/recording/use-recording-service';
@@ -38,7 +38,7 @@ export function useTransport(trip: Trip, clip: TripClip, tSec: number): Transpor
 
   useEffect(() => transport.start(), [transport]);
   useEffect(() => transport.setTrip(trip), [transport, trip]);
-  useFocusEffect(useCallback(() => transport.pause, [transport]));
+  useRest(transport, !useIsFocused());
   useEffect(
     () =>
       transport.crossed.subscribe((seam) => {

@@ -131,10 +131,6 @@ export function createTimeline(
   };
 }
 
-export function forcesOf(database: Database, tripId: string): ForceLog {
-  return createForceLog((span) => readForces(database, tripId, span));
-}
-
 /** Reads a span a part at a time. The rest of a long break, which holds no samples, is one part. */
 async function readAll<T>(
   trip: Trip,
@@ -158,7 +154,7 @@ export async function loadTimeline(
   database: Database,
   trip: Trip,
   span: Span = trip,
-  forces = forcesOf(database, trip.id),
+  forces = createForceLog((part) => readForces(database, trip.id, part)),
 ): Promise<Timeline> {
   const wide = { fromSec: span.fromSec - MARGIN_SEC, toSec: span.toSec + MARGIN_SEC };
   const [fixes, events] = await Promise.all([
