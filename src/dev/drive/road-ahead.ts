@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/numbers';
+
 import { type Itinerary, legTowards } from './itinerary';
 import { apartM, between, curve, moved, type Pose, turnRad } from '../town/plane';
 import { JUNCTION_REACH_M, LANE_WIDTH_M, type Leg, legsAfter, SIGN_AT_M } from '../town/streets';
@@ -118,7 +120,7 @@ export function createRoadAhead(first: Itinerary, startM: number): RoadAhead {
     isDestination: ({ pass, legM }) =>
       itinerary.stopM !== undefined &&
       pass.step === itinerary.legs.length - 1 &&
-      legM === Math.min(Math.max(itinerary.stopM, JUNCTION_REACH_M), laneEndM(pass.leg)),
+      legM === clamp(itinerary.stopM, JUNCTION_REACH_M, laneEndM(pass.leg)),
     follow(next, keepM) {
       itinerary = next;
       dropBeyond(keepM);

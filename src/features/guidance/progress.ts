@@ -1,5 +1,6 @@
 import type { RawFix } from '@/device/sensors/location.types';
 import { haversineM, type LatLon } from '@/utils/geo';
+import { clamp } from '@/utils/numbers';
 
 import { ARRIVAL_M, parksAtPin, reachesEnd, type Rest, restAfter } from './arrival';
 import type { Course } from './course';
@@ -114,7 +115,7 @@ export function estimate(course: Course, state: Progress, atSec: number): Progre
   }
   if (sec > MAX_ESTIMATE_SEC || !isFirm(course, anchor)) return { ...state, basis: 'unknown' };
   const { offsetM, speedMps } = reckon(anchor, atSec);
-  const reckonedM = Math.max(progressM, Math.min(course.totalM, offsetM));
+  const reckonedM = clamp(offsetM, progressM, course.totalM);
   return { ...state, basis: 'estimate', progressM: reckonedM, speedMps };
 }
 

@@ -1,4 +1,5 @@
 import { haversineM, type LatLon } from '@/utils/geo';
+import { clamp } from '@/utils/numbers';
 
 /** What the plausibility rule reads of a fix. */
 export type Sighting = LatLon & {
@@ -48,7 +49,7 @@ export function stepBetween({ fix: from, paceMps }: Paced, to: Sighting): Step |
   const toMps = to.speedMps ?? 0;
   const fromMps = Math.max(from.speedMps ?? 0, paceMps ?? (from.speedMps ? 0 : toMps));
   const isUnknown = paceMps === null && fromMps === 0;
-  const fastestMps = Math.max(fromMps, Math.min(toMps, fromMps + HARDEST_MPS2 * spanSec));
+  const fastestMps = clamp(toMps, fromMps, fromMps + HARDEST_MPS2 * spanSec);
   const errorM = (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
   if (lengthM > longestStepM(isUnknown ? TOP_SPEED_MPS : fastestMps, spanSec, errorM)) return null;
   const likelyM = (from.speedMps || fromMps) * spanSec;
