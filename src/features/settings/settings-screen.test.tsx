@@ -197,6 +197,8 @@ test('a change that would delete clips shows the plan, and waits for Apply', asy
     await press(answer);
     expect((await stored()).capGB).toBe(capGB);
   }
+  // Past the run-up, which is spared.
+  fakePhone.sleep(120);
   await recordClip();
   expect(await app.clips()).toHaveLength(2);
 });
