@@ -107,8 +107,13 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'groupBy', 'fromAsync'].map((property) => ({
+        ...['toSorted', 'fromAsync'].map((property) => ({
           property,
+          message: 'Hermes lacks it.',
+        })),
+        ...['Object', 'Map'].map((object) => ({
+          object,
+          property: 'groupBy',
           message: 'Hermes lacks it.',
         })),
       ],
