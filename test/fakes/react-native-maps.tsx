@@ -101,14 +101,24 @@ export class Marker extends Component {
 
   redraw() {}
 
+  hideCallout() {
+    this.showsCallout = false;
+  }
+
   /** The map hears nothing of it. */
   tap() {
+    this.showsCallout = Boolean(this.props.title);
     this.props.onPress?.({ nativeEvent: { action: 'marker-press', coordinate: this.coordinate } });
   }
 
   render() {
-    const { testID, accessibilityLabel, onPress, children } = this.props;
-    return <View {...{ testID, accessibilityLabel, onPress }}>{children}</View>;
+    // The native marker is one element to a screen reader, named by its title alone.
+    const { testID, title, children } = this.props;
+    return (
+      <View testID={testID} accessibilityLabel={title} onPress={() => this.tap()}>
+        {children}
+      </View>
+    );
   }
 }
 

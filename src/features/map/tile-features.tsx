@@ -92,9 +92,14 @@ function PinMarker({ pin: { place, face, press }, onTap }: PinProps): ReactEleme
       coordinate={latLng(place)}
       anchor={CENTRED}
       tracksViewChanges={false}
-      accessibilityLabel={press?.label}
+      // Neither map hands `accessibilityLabel` to a screen reader. Both read out the title.
+      title={press?.label}
       // Google's map gives a tap on a marker to that marker alone.
-      onPress={press ? press.run : () => onTap?.(place)}>
+      onPress={() => {
+        if (!press) return onTap?.(place);
+        marker.current?.hideCallout();
+        press.run();
+      }}>
       <Face marker={marker}>{face}</Face>
     </Marker>
   );
