@@ -10,7 +10,7 @@ const fakes = Object.fromEntries(
 );
 
 const ES_MODULE_PACKAGES =
-  '(@?react-native|@?expo|standard-navigation|supercluster|kdbush|flatbush|flatqueue|pbf|quick-lru|lineclip|@mapbox/(vector-tile|point-geometry)|@maplibre|@noble|@rapideditor|osm-pbf-parser-node|@litertjs)';
+  '(@?react-native|@?expo|standard-navigation|kdbush|@shopify|flatbush|flatqueue|pbf|quick-lru|lineclip|@mapbox/(vector-tile|point-geometry)|@maplibre|@noble|@rapideditor|osm-pbf-parser-node|@litertjs)';
 
 const shared = {
   // Looking a global up through Jest's sandbox is slow, and the numeric suites do little else.

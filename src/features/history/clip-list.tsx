@@ -1,73 +1,130 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@/components/themed-text';
 import { Spacing } from '@/constants/theme';
-import { PAGE_CLIPS, type PageCursor, readClipPage } from '@/db/history';
-import { useClipActions } from '@/features/playback/use-clip-actions';
-import { useCore } from '@/features/use-core';
-import { STORED_QUERY } from '@/features/use-stored';
+import type { Cursor } from '@/db/history';
+import type { Scope } from '@/db/history-scope';
+import type { ClipActions } from '@/features/playback/use-clip-actions';
+import { useTheme } from '@/hooks/use-theme';
+import { createObservable, type Writable } from '@/utils/observable';
 
 import { ClipRow } from './clip-row';
-import { daySections } from './day-sections';
 import { NotLoaded } from './history-states';
+import { type ListItem, topIndexFor } from './list-items';
+import { TripLine } from './trip-line';
+import { useClipPages } from './use-clip-pages';
+import type { Selection } from './use-selection';
+
+/** In heights of the list. */
+const READ_AHEAD = 1.5;
+
+export type ListStart = Cursor & { id: string };
 
 type Props = {
-  /** Only these clips. */
-  among?: string[];
+  /** Mount it anew for another scope or start. */
+  scope: Scope;
+  /** The clip to open at, in place of the newest. */
+  start?: ListStart;
+  isShown: boolean;
+  actions: ClipActions;
+  selection: Selection | null;
   empty: ReactElement;
   onOpen(clipId: string): void;
 };
 
-export function ClipList({ among, empty, onOpen }: Props): ReactElement {
-  const { database } = useCore();
-  const [actions, question] = useClipActions();
-  const isShown = useIsFocused();
-  const { data, error, refetch, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...STORED_QUERY,
-    // Out of sight, each split of a recording would read every loaded page again.
-    enabled: isShown,
-    queryKey: ['clips', 'pages', among],
-    queryFn: ({ pageParam }) => readClipPage(database, pageParam, among),
-    initialPageParam: null as PageCursor | null,
-    getNextPageParam: (page): PageCursor | undefined => page[PAGE_CLIPS - 1],
-  });
-  const [pagesWanted, setPagesWanted] = useState(1);
-  // Waits for a read that is under way: a next page would cancel it and leave stale rows.
-  const readsOn =
-    isShown && hasNextPage && !isFetching && !error && (data?.pages.length ?? 0) < pagesWanted;
-  useEffect(() => {
-    if (readsOn) void fetchNextPage();
-  }, [readsOn, fetchNextPage]);
+/** The item at the top of the list, and how far it is scrolled out. */
+type Place = { key: string; outPx: number };
 
-  if (!data || error) return <NotLoaded error={error} onRetry={() => void refetch()} />;
-  if (!data.pages[0].length) return empty;
+export function ClipList({ scope, start, isShown, empty, ...row }: Props): ReactElement | null {
+  const { items, error, retry, readOn } = useClipPages(scope, start, isShown);
+  const [place] = useState(() => createObservable<Place | null>(null));
+  const isFocused = useIsFocused();
+  if (!items || error) return <NotLoaded error={error} onRetry={retry} />;
+  if (!items.length) return empty;
+  // A browser lays a covered screen out at zero, so there the list is built anew at its place.
+  if (Platform.OS === 'web' && !isFocused) return null;
+  return <Items items={items} start={start} place={place} readOn={readOn} row={row} />;
+}
+
+type ItemsProps = Pick<Props, 'start'> & {
+  items: ListItem[];
+  place: Writable<Place | null>;
+  readOn(side: 'older' | 'newer'): void;
+  row: Pick<Props, 'actions' | 'selection' | 'onOpen'>;
+};
+
+function Items({ items, start, place, readOn, row }: ItemsProps): ReactElement {
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const [opening] = useState(() => {
+    const left = place.get();
+    const index = items.findIndex(({ key }) => key === left?.key);
+    if (left && index >= 0) return { index, outPx: left.outPx };
+    return start && { index: topIndexFor(items, start.id), outPx: 0 };
+  });
+
+  function notePlace(scrolledPx: number): void {
+    const topIndex = list.current?.getFirstVisibleIndex() ?? 0;
+    // A clip's key outlasts new pages, which a line's does not.
+    const index = items.findIndex(({ kind }, at) => at >= topIndex && kind === 'clip');
+    const layout = scrolledPx > 0 && index >= 0 && list.current?.getLayout(index);
+    place.set(layout ? { key: items[index].key, outPx: scrolledPx - layout.y } : null);
+  }
+
+  function renderItem({ item, target }: { item: ListItem; target: string }): ReactElement {
+    if (item.kind === 'day')
+      return <DayLine title={item.title} stuck={target === 'StickyHeader'} />;
+    return (
+      <View style={styles.gutter}>
+        {item.kind === 'trip' ? (
+          <TripLine trip={item.trip} selection={row.selection} />
+        ) : (
+          <ClipRow clip={item.clip} {...row} />
+        )}
+      </View>
+    );
+  }
 
   return (
-    <>
-      <SectionList
-        testID="clip-list"
-        sections={daySections(data.pages.flat())}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ClipRow clip={item} actions={actions} onOpen={onOpen} />}
-        renderSectionHeader={({ section }) => (
-          <ThemedText type="headline" role="heading" style={styles.day}>
-            {section.title}
-          </ThemedText>
-        )}
-        stickySectionHeadersEnabled={false}
-        windowSize={7}
-        onEndReached={() => setPagesWanted(data.pages.length + 1)}
-        contentContainerStyle={styles.content}
-      />
-      {question}
-    </>
+    <FlashList
+      ref={list}
+      testID="clip-list"
+      data={items}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={renderItem}
+      stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
+      initialScrollIndex={opening?.index}
+      initialScrollIndexParams={{ viewOffset: opening?.outPx }}
+      onScroll={({ nativeEvent }) => notePlace(nativeEvent.contentOffset.y)}
+      onStartReached={() => readOn('newer')}
+      onStartReachedThreshold={READ_AHEAD}
+      onEndReached={() => readOn('older')}
+      onEndReachedThreshold={READ_AHEAD}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+/** The one that is stuck is a copy, which a screen reader has no use for. */
+function DayLine({ title, stuck }: { title: string; stuck: boolean }): ReactElement {
+  const { background } = useTheme();
+  return (
+    <View
+      testID={stuck ? 'stuck-date' : undefined}
+      aria-hidden={stuck}
+      style={[styles.gutter, styles.day, { backgroundColor: background }]}>
+      <ThemedText type="title3" role="heading">
+        {title}
+      </ThemedText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: Spacing.three, paddingBottom: Spacing.three },
-  day: { paddingVertical: Spacing.two },
+  content: { paddingBottom: Spacing.three },
+  gutter: { paddingHorizontal: Spacing.three },
+  day: { paddingVertical: Spacing.one },
 });

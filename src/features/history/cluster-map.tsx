@@ -1,73 +1,122 @@
-import { type ReactElement, useMemo } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Radius, Spacing, Target } from '@/constants/theme';
-import type { ClipStart } from '@/db/history';
-import { IconFace } from '@/features/map/map-faces';
+import { outlineOf, readStartGroups, type StartGroup } from '@/db/history-places';
+import type { Area, ClipFilter } from '@/db/history-scope';
 import type { MapPin } from '@/features/map/map-surface.types';
 import { MovableMap } from '@/features/map/movable-map';
 import { fitBesideButtons, useMapCamera } from '@/features/map/use-map-camera';
-import { clockAt, DAY_FORMAT } from '@/features/timeline/clip-time';
+import { DAY_FORMAT } from '@/features/timeline/clip-time';
+import { useCore } from '@/features/use-core';
+import { STORED_QUERY } from '@/features/use-stored';
 import { useTheme } from '@/hooks/use-theme';
-import { countText } from '@/utils/format';
+import { countText, wallTime } from '@/utils/format';
+import type { LatLon } from '@/utils/geo';
 
-import { clusterStarts, type Spot } from './clusters';
+import { clusterGroups, datesText, gridFor, isOnePlace } from './clusters';
+import { NotLoaded } from './history-states';
 
-const PADDING_PX = 44;
-const CLIP_FACE_PX = 36;
+const PADDING_PX = 48;
+/** A tap on a cluster always gets this much closer. */
+const MIN_ZOOM_FACTOR = 2;
+const EDGE_DEG = 1e-9;
 
 type Props = {
-  /** At least one. */
-  starts: ClipStart[];
+  filter: ClipFilter;
+  /** Places that span the clips, at least one. */
+  outline: LatLon[];
+  isShown: boolean;
   onOpen(clipId: string): void;
-  onList(clipIds: string[]): void;
+  onList(area: Area): void;
 };
 
-export function ClusterMap({ starts, onOpen, onList }: Props): ReactElement {
-  const camera = useMapCamera(starts, PADDING_PX);
-  // Indexing 10,000 clips for each step of a pan must not hang on what the compiler caches.
-  const spotsIn = useMemo(() => clusterStarts(starts), [starts]);
+function labelOf({ count, firstSec, lastSec, hasImpact }: StartGroup): string {
+  const [first, last] = [firstSec, lastSec].map((sec) => wallTime(sec * 1000, 0));
+  const days = [...new Set([first, last].map((start) => start.format(DAY_FORMAT)))].join(' to ');
+  const what =
+    count === 1
+      ? `Clip of ${days}, ${first.format('HH:mm')}`
+      : `${countText(count, 'clip')}, ${days}`;
+  return hasImpact ? `${what}, with an impact` : what;
+}
 
-  function pinOf(spot: Spot): MapPin {
-    const { key, place } = spot;
-    if ('clip' in spot) {
-      const label = `Clip of ${clockAt(spot.clip).format(`${DAY_FORMAT}, HH:mm`)}`;
-      const face = <IconFace icon="record" themeColor="accentText" size={CLIP_FACE_PX} />;
-      return { key, place, face, press: { label, run: () => onOpen(spot.clip.id) } };
-    }
-    const run = (): void => {
-      const members = spot.members();
-      const splitScale = spot.splitScale();
-      if (splitScale === null) return onList(members.map(({ id }) => id));
-      camera.move((view) => {
-        const fitted = fitBesideButtons(members, view, PADDING_PX);
-        return { ...fitted, scale: Math.max(fitted.scale, splitScale) };
+export function ClusterMap({ filter, outline, isShown, onOpen, onList }: Props): ReactElement {
+  const { database } = useCore();
+  const camera = useMapCamera(outline, PADDING_PX);
+  const grid = camera.viewport && gridFor(camera.viewport);
+  const { data, error, refetch } = useQuery({
+    ...STORED_QUERY,
+    enabled: isShown,
+    placeholderData: keepPreviousData,
+    queryKey: ['clips', 'clusters', filter, grid],
+    queryFn: async () =>
+      grid ? clusterGroups(await readStartGroups(database, filter, grid), grid) : [],
+  });
+  if (error) return <NotLoaded error={error} onRetry={() => void refetch()} />;
+
+  function choose(cluster: StartGroup): void {
+    const { south, north, west, east } = cluster;
+    if (cluster.count === 1) return onOpen(cluster.clipId);
+    // The corners come through JSON, which drops a double's last digits.
+    if (isOnePlace(cluster))
+      return onList({
+        south: south - EDGE_DEG,
+        north: north + EDGE_DEG,
+        west: west - EDGE_DEG,
+        east: east + EDGE_DEG,
       });
+    camera.move((view) => {
+      const fitted = fitBesideButtons(outlineOf(cluster), view, PADDING_PX);
+      return { ...fitted, scale: Math.max(fitted.scale, view.scale * MIN_ZOOM_FACTOR) };
+    });
+  }
+
+  function pinOf(cluster: StartGroup): MapPin {
+    const label = labelOf(cluster);
+    return {
+      key: `${cluster.clipId} ${label}`,
+      place: cluster,
+      face: <ClusterFace cluster={cluster} />,
+      press: { label, run: () => choose(cluster) },
     };
-    const face = <CountFace count={spot.count} />;
-    return { key, place, face, press: { label: countText(spot.count, 'clip'), run } };
   }
 
   return (
     <MovableMap
       label="Map of where clips start"
       camera={camera}
-      pins={camera.viewport ? spotsIn(camera.viewport).map(pinOf) : []}
+      pins={data?.map(pinOf)}
       style={styles.map}
     />
   );
 }
 
-function CountFace({ count }: { count: number }): ReactElement {
-  const { accentFill, onFill } = useTheme();
+/** A lone clip's time, or a count, over the date. */
+function ClusterFace({ cluster }: { cluster: StartGroup }): ReactElement {
+  const { accentFill, background, onFill } = useTheme();
+  const { count, firstSec, hasImpact } = cluster;
+  const [fill, rim, ink] =
+    count === 1
+      ? [background, accentFill, 'text' as const]
+      : [accentFill, onFill, 'onFill' as const];
   return (
-    <View style={[styles.count, { backgroundColor: accentFill, borderColor: onFill }]}>
-      <ThemedText
-        type={count < 1000 ? 'headline' : 'caption1'}
-        themeColor="onFill"
-        allowFontScaling={false}>
-        {count}
+    <View style={[styles.face, { backgroundColor: fill, borderColor: rim }]}>
+      <View style={styles.top}>
+        {hasImpact && (
+          <Icon name="impact" size={12} themeColor={count === 1 ? 'accentText' : ink} />
+        )}
+        <ThemedText type="footnote" themeColor={ink} allowFontScaling={false} style={styles.count}>
+          {count === 1
+            ? wallTime(firstSec * 1000, 0).format('HH:mm')
+            : count.toLocaleString('en-US')}
+        </ThemedText>
+      </View>
+      <ThemedText type="caption2" themeColor={ink} allowFontScaling={false} numberOfLines={1}>
+        {datesText(cluster)}
       </ThemedText>
     </View>
   );
@@ -75,12 +124,14 @@ function CountFace({ count }: { count: number }): ReactElement {
 
 const styles = StyleSheet.create({
   map: { flex: 1, marginHorizontal: Spacing.three, marginBottom: Spacing.two },
-  count: {
-    width: Target.min,
+  face: {
+    width: 68,
     height: Target.min,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: Radius.pill,
+    borderRadius: Radius.control,
     borderWidth: 2,
   },
+  top: { flexDirection: 'row', alignItems: 'center', gap: Spacing.half },
+  count: { fontWeight: '700' },
 });

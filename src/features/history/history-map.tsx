@@ -1,74 +1,58 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/empty-state';
-import { IconButton } from '@/components/icon-button';
 import { ThemedText } from '@/components/themed-text';
 import { Spacing } from '@/constants/theme';
-import { readClipStarts } from '@/db/history';
+import { readStartExtent } from '@/db/history-places';
+import type { Area, ClipFilter } from '@/db/history-scope';
 import { useCore } from '@/features/use-core';
 import { STORED_QUERY } from '@/features/use-stored';
-import { useTheme } from '@/hooks/use-theme';
 import { countText } from '@/utils/format';
 
-import { ClipList } from './clip-list';
 import { ClusterMap } from './cluster-map';
 import { NoClips, NotLoaded } from './history-states';
 
-export function HistoryMap({ onOpen }: { onOpen(clipId: string): void }): ReactElement {
+type Props = {
+  filter: ClipFilter;
+  isShown: boolean;
+  onOpen(clipId: string): void;
+  /** The clips of one place were chosen. */
+  onList(area: Area): void;
+};
+
+export function HistoryMap(props: Props): ReactElement {
+  const { filter, isShown } = props;
   const { database } = useCore();
-  const { background } = useTheme();
   const { data, error, refetch } = useQuery({
     ...STORED_QUERY,
-    // Out of sight, each split of a recording would read and cluster every clip again.
-    enabled: useIsFocused(),
-    queryKey: ['clips', 'starts'],
-    queryFn: () => readClipStarts(database),
+    // Out of sight, each split of a recording would count every clip again.
+    enabled: isShown,
+    placeholderData: keepPreviousData,
+    queryKey: ['clips', 'extent', filter],
+    queryFn: () => readStartExtent(database, filter),
   });
-  const [listed, setListed] = useState<string[] | null>(null);
   if (!data || error) return <NotLoaded error={error} onRetry={() => void refetch()} />;
 
-  const { starts, withoutPosition } = data;
+  const { outline, withoutPosition } = data;
   const unplaced = `${countText(withoutPosition, 'clip')} without a position`;
-  if (!starts.length) {
-    if (!withoutPosition) return <NoClips />;
+  if (!outline.length) {
+    if (!withoutPosition) return <NoClips filter={filter} />;
     return <EmptyState icon="locationOff" title={unplaced} hint="Choose List to see every clip." />;
   }
   return (
-    <View style={styles.fill}>
-      {/* The map stays mounted under the list, so that it is found as it was left. */}
-      <View style={[styles.fill, listed && styles.hidden]}>
-        <ClusterMap starts={starts} onOpen={onOpen} onList={setListed} />
-        {withoutPosition > 0 && (
-          <ThemedText type="footnote" themeColor="textSecondary" style={styles.note}>
-            {`${unplaced}: see List.`}
-          </ThemedText>
-        )}
-      </View>
-      {listed && (
-        <View style={[styles.fill, { backgroundColor: background }]}>
-          <View style={styles.header}>
-            <IconButton icon="back" label="Back to the map" onPress={() => setListed(null)} />
-            <ThemedText type="headline" role="heading" style={styles.fill}>
-              Clips from this place
-            </ThemedText>
-          </View>
-          <ClipList
-            among={listed}
-            onOpen={onOpen}
-            empty={<EmptyState icon="place" title="No clips are left from this place." />}
-          />
-        </View>
+    <>
+      <ClusterMap {...props} outline={outline} />
+      {withoutPosition > 0 && (
+        <ThemedText type="footnote" themeColor="textSecondary" style={styles.note}>
+          {`${unplaced}: see List.`}
+        </ThemedText>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  hidden: { display: 'none' },
   note: { textAlign: 'center', paddingHorizontal: Spacing.three, paddingBottom: Spacing.two },
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: Spacing.one },
 });

@@ -7,6 +7,7 @@ import { fakeDisk } from '#test/fakes/expo-file-system';
 import { fakeMaps } from '#test/fakes/react-native-maps';
 import { gesture, layOut, MAP_SIZE, saveClip } from '#test/playback';
 import * as historyQueries from '@/db/history';
+import * as placeQueries from '@/db/history-places';
 
 const swipe = (id, px = 120) =>
   gesture(
@@ -20,7 +21,8 @@ const minutesAgo = (minutes) =>
 
 async function openHistory(...clips) {
   const app = await renderApp();
-  for (const clip of clips) await saveClip(app, clip);
+  // Listed newest first, and so recorded in reverse.
+  for (const clip of clips.reverse()) await saveClip(app, ...[clip].flat());
   await openTab('History');
   return app;
 }
@@ -66,11 +68,11 @@ test('a clip that is protected while the question is open is kept', async () => 
 
 test('a failed deletion names its cause', async () => {
   const { core } = await openHistory(clipRow('clip'));
-  jest.spyOn(core.files, 'remove').mockRejectedValue(new Error('Read-only file system'));
+  jest.spyOn(core.files, 'remove').mockRejectedValue(new Error('EACCES: read-only'));
   await swipe('clip');
   await press('Delete clip');
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'The clip was not deleted: Read-only file system',
+    'The clip was not deleted. Access was refused. Allow it in the system settings.',
   );
   expect(rows()).toHaveLength(1);
 });
@@ -83,6 +85,7 @@ test('a long press protects, and a screen reader can unprotect and delete', asyn
   async function choose(label) {
     const { name } = rows()[0].props.accessibilityActions.find((action) => action.label === label);
     fireEvent(rows()[0], 'accessibilityAction', { nativeEvent: { actionName: name } });
+    await pass(0.1);
     await press(`${label} clip`);
   }
   await choose('Unprotect');
@@ -97,6 +100,7 @@ test('rows show their facts and badges under the day of their own clock', async 
       ...driven,
       durationSec: 299.97,
       maxSpeedMps: 25,
+      sizeBytes: 3e8,
       protected: true,
       speedingCount: 2,
     }),
@@ -105,15 +109,17 @@ test('rows show their facts and badges under the day of their own clock', async 
     clipRow('d', { startedAt: '2026-03-14T06:50:00.000Z', utcOffsetMin: -420 }),
   );
   expect(labels()).toEqual([
-    'Clip at 14:03, 05:00, 4.2 km, max 90 km/h, Protected, Speeding',
-    'Clip at 13:58, 01:00, 4.2 km, Recovered',
+    'Clip at 14:03, 5 min, 4.2 km, max 90 km/h, 300 MB, Protected, Speeding',
+    'Clip at 13:58, 1 min, 4.2 km, Cut off, Recovered',
     'Clip at 13:53, The video does not play, Corrupt',
-    'Clip at 23:50, 01:00, No GPS',
+    'Clip at 23:50, 1 min, No GPS',
   ]);
   expect(screen.getAllByText(/Mar 2026/).map(({ props }) => props.children)).toEqual([
     'Sat 14 Mar 2026',
     'Fri 13 Mar 2026',
   ]);
+  expect(screen.getByText('Trip, 14:03 – 14:07')).toBeVisible();
+  expect(screen.getByText('5 min · 4.2 km · 1 clip · 300 MB')).toBeVisible();
 });
 
 test('the clip being recorded shows as such, cannot be deleted, and plays once saved', async () => {
@@ -136,11 +142,12 @@ test('the list reads one page, draws part of it, and reads on at its end', async
       clipRow(`${index}`, { startedAt: minutesAgo(index) }),
     ),
   );
-  const loaded = () => screen.getByTestId('clip-list').props.data[0].data.length;
+  const list = () => screen.UNSAFE_getByProps({ testID: 'clip-list' });
+  const loaded = () => list().props.data.filter(({ kind }) => kind === 'clip').length;
   const counts = [loaded()];
   expect(rows().length).toBeLessThan(20);
   for (let page = 0; page < 3; page++) {
-    fireEvent(screen.getByTestId('clip-list'), 'endReached');
+    act(list().props.onEndReached);
     await pass(0.2, 0.1);
     counts.push(loaded());
   }
@@ -165,13 +172,63 @@ test('on the map a cluster zooms in, clips from one place are listed, and a sing
     fireEvent.press(screen.getByLabelText(label));
     await pass(1, 0.2);
   }
-  await tapPin('3 clips');
+  await tapPin('3 clips, Sat 14 Mar 2026');
   expect(fakeMaps.maps[0].region.latitudeDelta).toBeLessThan(0.05);
-  await tapPin('2 clips');
+  await tapPin('2 clips, Sat 14 Mar 2026');
   expect(labels()).toEqual([expect.stringMatching(/14:03/), expect.stringMatching(/14:02/)]);
   await press('Back to the map');
+  expect(fakeMaps.markers.filter(({ showsCallout }) => showsCallout)).toEqual([]);
+
+  // Neither a switch nor a rotation changes the view.
+  const { region } = fakeMaps.maps[0];
+  await press('List', 'radio');
+  await press('Map', 'radio');
+  await layOut(screen.getByLabelText('Map of where clips start'), { width: 600, height: 240 });
+  await pass(1, 0.2);
+  expect(fakeMaps.maps.map((map) => map.region)).toEqual([region]);
   await tapPin('Clip of Sat 14 Mar 2026, 14:01');
   expect(screen.getByTestId('readout-time')).toHaveTextContent('14:01:00');
+});
+
+const crash = { events: [{ id: 'crash', kind: 'impact', tSec: 12, peakG: 4.2 }] };
+
+test('the filters show impacts or protected clips, and say when there are none', async () => {
+  await openHistory(clipRow('plain'), [clipRow('hit', { startedAt: minutesAgo(5) }), crash]);
+  await press('Impacts', 'radio');
+  expect(labels()).toEqual(['Clip at 13:58, 1 min, No GPS, Impact 4.2 g']);
+  await press('Protected', 'radio');
+  expect(screen.getByText('No protected clips')).toBeVisible();
+});
+
+test('a trip is unprotected and deleted with one question each, which names its impact', async () => {
+  const part = (minutes, more) =>
+    clipRow(`${minutes}`, { tripId: 'trip', startedAt: minutesAgo(minutes), ...more });
+  const app = await openHistory(
+    ...Array.from({ length: 48 }, (_, minutes) => part(minutes)),
+    [part(48, { protected: true }), crash],
+    part(49, { protected: true }),
+    clipRow('other', { startedAt: minutesAgo(300) }),
+  );
+  async function chooseTrip() {
+    await press('Select clips');
+    await press(/^Trip, 13:14 – 14:04/, 'checkbox');
+    expect(screen.getByText('50 selected')).toBeVisible();
+  }
+  const impact = /4\.2 g on Sat 14 Mar 2026, 13:15:12/;
+  await chooseTrip();
+  await press('Unprotect');
+  expect(screen.getByText(impact)).toBeVisible();
+  await press('Unprotect 2 clips');
+
+  await chooseTrip();
+  await press(/^Clip at 14:03/, 'checkbox');
+  expect(screen.getByRole('checkbox', { name: /^Trip, 13:14/ })).toBePartiallyChecked();
+  await press('Delete');
+  expect(screen.getByText(impact)).toBeVisible();
+  await press('Delete 49 clips');
+  expect(screen.getByText('49 clips deleted')).toBeVisible();
+  expect((await app.clips()).map(({ id }) => id)).toEqual(['other', '0']);
+  expect(rows()).toHaveLength(2);
 });
 
 test('an address of a clip that is gone leads back to History', async () => {
@@ -183,18 +240,26 @@ test('an address of a clip that is gone leads back to History', async () => {
 });
 
 test.each([
-  ['List', 'readClipPage', () => expect(rows()).toHaveLength(2)],
-  ['Map', 'readClipStarts', () => expect(screen.getByText(/^2 clips without/)).toBeVisible()],
-])('out of sight the %s reads nothing, and it catches up on return', async (view, query, check) => {
-  const app = await openHistory(clipRow('old', { startedAt: minutesAgo(5) }));
-  await press(view, 'radio');
-  await openTab('Settings');
-  const read = jest.spyOn(historyQueries, query);
-  await saveClip(app, clipRow('new'));
-  await pass(0.5, 0.1);
-  expect(read).not.toHaveBeenCalled();
-  await openTab('History');
-  expect(read).toHaveBeenCalledTimes(1);
-  check();
-  read.mockRestore();
-});
+  ['List', historyQueries, 'readClipPage', () => expect(rows()).toHaveLength(2)],
+  [
+    'Map',
+    placeQueries,
+    'readStartExtent',
+    () => expect(screen.getByText(/^2 clips without/)).toBeVisible(),
+  ],
+])(
+  'out of sight the %s reads nothing, and it catches up on return',
+  async (view, queries, query, check) => {
+    const app = await openHistory(clipRow('old', { startedAt: minutesAgo(5) }));
+    await press(view, 'radio');
+    await openTab('Settings');
+    const read = jest.spyOn(queries, query);
+    await saveClip(app, clipRow('new'));
+    await pass(0.5, 0.1);
+    expect(read).not.toHaveBeenCalled();
+    await openTab('History');
+    expect(read).toHaveBeenCalledTimes(1);
+    check();
+    read.mockRestore();
+  },
+);

@@ -15,7 +15,7 @@ async function openWhileRecording() {
     events: [{ id: 'brake', tSec: 20, kind: 'hardBrake', peakG: 0.5 }],
   });
   await press('Start recording');
-  await openClip(/^Clip at 14:03, 01:00/);
+  await openClip(/^Clip at 14:03, 1 min/);
   return app;
 }
 
