@@ -14,7 +14,7 @@ import { createSensorTime } from '@/device/sensors/sensor-time';
 import { PlainError } from '@/utils/errors';
 
 import { frameWorklet, loadModel, makeResizer, type Reports } from './frame-engine';
-import type { FrameReaderOptions } from './frame-reader.types';
+import { type FrameReaderOptions, MOST_FAILURES } from './frame-reader.types';
 
 /**
  * The best first. The resizer takes only `yuv` on iOS. Android's `yuv` buffers are made for the
@@ -22,9 +22,6 @@ import type { FrameReaderOptions } from './frame-reader.types';
  */
 const PIXEL_FORMATS: TargetVideoPixelFormat[] =
   Platform.OS === 'android' ? ['native', 'yuv'] : ['yuv'];
-
-/** After this many failed frames in a row, reading rests until the camera opens again. */
-const MOST_FAILURES = 10;
 
 type Tap = { output: CameraFrameOutput; run(worklet?: (frame: Frame) => void): void };
 

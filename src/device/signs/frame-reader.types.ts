@@ -3,6 +3,9 @@ import type { Observable } from '@/utils/observable';
 
 import type { SignReading } from './sign-pipeline';
 
+/** After this many failed frames in a row, reading rests until the camera opens again. */
+export const MOST_FAILURES = 10;
+
 /** Everything read in one frame. */
 export type FrameReadings = { atSec: number; readings: SignReading[] };
 

@@ -4,7 +4,7 @@ import { Asset } from 'expo-asset';
 import type { CameraFeed } from '@/device/camera/camera.types';
 import { watch } from '@/utils/observable';
 
-import type { FrameReaderOptions } from './frame-reader.types';
+import { type FrameReaderOptions, MOST_FAILURES } from './frame-reader.types';
 import type { WorkerAnswer, WorkerJob } from './frame-worker';
 import { MODEL_FILES } from './model-files';
 import type { SignReading } from './sign-pipeline';
@@ -44,12 +44,14 @@ export async function readFrames(
   const video = Object.assign(document.createElement('video'), { muted: true, playsInline: true });
   let read: ReturnType<typeof startWorker> | undefined;
   let busy = false;
+  let failures = 0;
   let dueSec = -Infinity;
 
   async function readPicture(atSec: number) {
     read ??= startWorker();
     const picture = await createImageBitmap(video);
     const readings = await read(picture).finally(() => picture.close());
+    failures = 0;
     onFrame({ atSec, readings }, (clock.nowSec() - atSec) * 1000);
   }
 
@@ -57,17 +59,21 @@ export async function readFrames(
   function onVideoFrame() {
     video.requestVideoFrameCallback(onVideoFrame);
     const nowSec = clock.nowSec();
-    if (busy || nowSec < dueSec) return;
+    if (busy || nowSec < dueSec || failures >= MOST_FAILURES) return;
     busy = true;
     dueSec = nowSec + intervalSec.get();
     readPicture(nowSec)
-      .catch(onError)
+      .catch((error) => {
+        failures++;
+        onError(error);
+      })
       .finally(() => (busy = false));
   }
 
   video.requestVideoFrameCallback(onVideoFrame);
   watch(feed.stream, (stream) => {
     video.srcObject = stream;
+    failures = 0;
     if (!stream) return;
     video.play().catch((error) => {
       // A newer stream aborts the play of the one before.
