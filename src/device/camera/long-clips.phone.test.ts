@@ -6,8 +6,8 @@ import { clipsOf } from '#test/rig';
 import { startRig } from '@/dev/virtual/rig';
 import { openMediaFiles } from '@/device/files/files';
 import { createFootageReader } from '@/device/footage/footage';
+import { deviceClock } from '@/device/system/clock';
 import { CLIP_MINUTES } from '@/features/preferences/settings';
-import { systemClock } from '@/utils/clock';
 
 import { createCamera } from './camera';
 
@@ -20,7 +20,7 @@ async function record(settings) {
   const rig = await startRig({
     settings,
     devices: () => ({
-      clock: systemClock,
+      clock: deviceClock,
       camera: createCamera(files),
       files,
       footage: createFootageReader(files),
