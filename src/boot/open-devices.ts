@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { bundledMigrations, connect } from '@/db/connection';
+import { bundledMigrations, openSqlFiles } from '@/db/connection';
+import { openDatabaseFile } from '@/db/database-file';
 import { createCamera } from '@/device/camera/camera';
 import { createDisplay } from '@/device/display/display';
 import { openMediaFiles } from '@/device/files/files';
@@ -13,26 +14,27 @@ import { createSound } from '@/device/sound/sound';
 import { deviceClock } from '@/device/system/clock';
 import { readRegion } from '@/device/system/region';
 import { createSystemState } from '@/device/system/system';
-import { messageOf } from '@/utils/errors';
-import type { Notices } from '@/utils/notices';
+import { failureMessage, type Notices } from '@/utils/notices';
 
 import type { Devices } from './devices';
 
 export async function openDevices(notices: Notices): Promise<Devices> {
   // No screen is up yet to show a passing message, so these stand on Record.
   const warn = (what: string) => (error: unknown) =>
-    notices.post({ id: what, tone: 'warning', text: `${what}: ${messageOf(error)}` });
+    notices.post({ id: what, ...failureMessage(what, error, 'warning') });
   const onBackupError = warn('Your trips may be included in cloud backups');
 
   const system = createSystemState(warn('Calls, heat or power cannot be followed'));
   const sound = createSound();
-  const [sql, files, permissions] = await Promise.all([
-    connect(onBackupError),
+  const [sqlFiles, files, permissions] = await Promise.all([
+    openSqlFiles(onBackupError),
     openMediaFiles(onBackupError),
     loadPermissions(system.foreground, warn('Permissions could not be read')),
     // Until a mode is set, iOS stops the driver's music for any sound, and is mute when locked.
     sound.prepare({ microphone: false }).catch(warn('Sound could not be set up')),
   ]);
+  const onError = warn('Storage could not be looked after');
+  const sql = await openDatabaseFile({ sqlFiles, files, clock: deviceClock, onError });
   return {
     ...readRegion(),
     sql,

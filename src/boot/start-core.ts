@@ -1,5 +1,4 @@
 import { openDatabase } from '@/db/database';
-import { markOpenClipsCorrupt } from '@/db/recovery';
 import type { Core } from '@/features/core';
 import { loadSettings } from '@/features/preferences/settings';
 import { createRecording } from '@/features/recording/recording';
@@ -7,12 +6,11 @@ import type { Recording } from '@/features/recording/recording.types';
 import { keepFocusOnRoad } from '@/features/recording/road-focus';
 import { createLibrary } from '@/features/storage/library';
 import { loadProtection } from '@/features/storage/protection';
-import { recoverFootage } from '@/features/storage/recovery';
+import { startRecovery } from '@/features/storage/recovery';
 import { judgeStoredTracks } from '@/features/telemetry/stored-tracks';
 import { createTelemetry } from '@/features/telemetry/telemetry';
-import { messageOf } from '@/utils/errors';
 import { createHolds } from '@/utils/holds';
-import type { Notices } from '@/utils/notices';
+import { failureMessage, type Notices } from '@/utils/notices';
 
 import { endNoticesAtTripStart, soundAlarms } from './attend-notices';
 import type { Devices } from './devices';
@@ -30,20 +28,21 @@ export async function startCore(devices: Devices, notices: Notices): Promise<Sta
     devices;
   soundAlarms(notices, sound);
   const database = await openDatabase(devices.sql, devices.migrations);
-  // On a full disk this write can fail, and the driver must still reach History to make room.
-  await markOpenClipsCorrupt(database).catch((error) =>
-    notices.post({
-      id: 'recovery-fault',
-      tone: 'error',
-      text: `Clips that were cut off could not be checked: ${messageOf(error)}.`,
-    }),
-  );
+  const library = createLibrary({ database, files });
+  const recovery = await startRecovery({
+    clock,
+    database,
+    files,
+    footage,
+    library,
+    newId,
+    notices,
+  });
   const protection = await loadProtection({ clock, database, notices });
   const settings = await loadSettings(devices.storage, devices.units, (error) =>
     notices.post({
       id: 'settings',
-      tone: 'warning',
-      text: `Your settings could not be read, so the defaults apply: ${messageOf(error)}`,
+      ...failureMessage('Your settings could not be read, so the defaults apply', error, 'warning'),
     }),
   );
 
@@ -67,10 +66,10 @@ export async function startCore(devices: Devices, notices: Notices): Promise<Sta
     system,
     setDimmed: display.setDimmed,
     holdAwake: awake.take,
-    library: createLibrary({ database, files }),
+    library,
     telemetry: createTelemetry({ ...devices, notices }),
   };
-  const recovered = recoverFootage({ ...core, footage }).then(() =>
+  const recovered = recovery.finished.then(() =>
     judgeStoredTracks(database).catch(
       notices.failure('Older clips were not checked for GPS errors'),
     ),

@@ -1,17 +1,13 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { createEmitter, type Emitter } from '@/utils/observable';
+import { createEmitter, createObservable, type Emitter, type Observable } from '@/utils/observable';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-export type SqlValue = string | number | null;
+import { salvage } from './salvage';
+import { setUp } from './set-up';
+import { inTransaction, isDamage, mayBeFullDisk, type SqlDriver } from './sql-driver';
 
-/** One SQLite connection: expo-sqlite in the app, better-sqlite3 in Node. */
-export type SqlDriver = {
-  /** Runs one statement and returns its rows, each an array of columns. */
-  query(sql: string, params: SqlValue[]): Promise<SqlValue[][]>;
-  /** Runs several statements. */
-  exec(sql: string): Promise<void>;
-};
+export type { SqlDriver, SqlValue } from './sql-driver';
 
 export type Queries = SqliteRemoteDatabase;
 
@@ -20,10 +16,12 @@ export type Subject = 'clips' | 'exports' | 'destinations';
 export type Database = {
   /** Single statements. They wait for a running transaction, so never use this inside one. */
   db: Queries;
-  /** Commits all of `work` or none of it. */
+  /** Commits all of `work` or none of it. After damage or a full disk, `work` is run again. */
   transaction<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
   /** Query files emit the subject that they changed, after the commit. */
   changes: Emitter<Subject>;
+  /** The damage for which the file was last replaced in this launch. Rows may be missing since. */
+  damage: Observable<{ cause: unknown } | null>;
 };
 
 function queriesOver(query: SqlDriver['query']): Queries {
@@ -33,39 +31,40 @@ function queriesOver(query: SqlDriver['query']): Queries {
   });
 }
 
-/** Opens the database and applies the migrations that it lacks, each one whole or not at all. */
+/**
+ * Opens the database, migrated. Whichever statement meets a full disk or a damaged page, now or
+ * later, the driver's remedy is applied and the statement is run again.
+ */
 export async function openDatabase(driver: SqlDriver, migrations: string[]): Promise<Database> {
   const queue = createSerialQueue();
   const tx = queriesOver(driver.query);
+  const damage = createObservable<{ cause: unknown } | null>(null);
+  const { remedies } = driver;
+  /** A replacement that fails, or does not help, is not tried again before the next launch. */
+  let mayReplace = true;
 
-  const transaction: Database['transaction'] = (work) =>
-    queue(async () => {
-      await driver.exec('BEGIN IMMEDIATE');
-      try {
-        const result = await work(tx);
-        await driver.exec('COMMIT');
-        return result;
-      } catch (error) {
-        // A full disk has rolled back already and ROLLBACK then fails; the first error is the cause.
-        await Promise.allSettled([driver.exec('ROLLBACK')]);
-        throw error;
-      }
-    });
-
-  await driver.exec('PRAGMA journal_mode = WAL');
-  const version = Number((await driver.query('PRAGMA user_version', []))[0][0]);
-  if (version > migrations.length) {
-    throw new Error('These recordings were saved by a newer version. Update the app to open them.');
+  async function withRemedies<T>(work: () => Promise<T>): Promise<T> {
+    try {
+      return await work();
+    } catch (cause) {
+      if (mayBeFullDisk(cause) && (await remedies?.makeRoom())) return withRemedies(work);
+      if (!remedies || !isDamage(cause) || !mayReplace) throw cause;
+      mayReplace = false;
+      await withRemedies(() => remedies.replace((fresh, path) => salvage(fresh, path, migrations)))
+        // The connection is a new one, to whichever file.
+        .finally(() => withRemedies(() => setUp(driver, migrations)));
+      damage.set({ cause });
+      const result = await withRemedies(work);
+      mayReplace = true;
+      return result;
+    }
   }
-  for (let next = version; next < migrations.length; next++) {
-    await transaction(() => driver.exec(`${migrations[next]}\nPRAGMA user_version = ${next + 1}`));
-  }
-  // Only now: a migration that rebuilds a table would otherwise cascade into its children.
-  await driver.exec('PRAGMA foreign_keys = ON');
 
+  await withRemedies(() => setUp(driver, migrations));
   return {
-    db: queriesOver((sql, params) => queue(() => driver.query(sql, params))),
-    transaction,
+    db: queriesOver((sql, params) => queue(() => withRemedies(() => driver.query(sql, params)))),
+    transaction: (work) => queue(() => withRemedies(() => inTransaction(driver, () => work(tx)))),
     changes: createEmitter<Subject>(),
+    damage,
   };
 }

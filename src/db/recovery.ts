@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
 import {
@@ -7,6 +7,7 @@ import {
   gEvents,
   gSamples,
   type NewClip,
+  protectMarks,
   snapshots,
   speedLimitEvents,
   trackPoints,
@@ -24,42 +25,66 @@ export async function markOpenClipsCorrupt({ db }: Database): Promise<void> {
     .where(inArray(clips.state, ['recording', 'finalizing']));
 }
 
-export async function corruptClipsWithFootage({ db }: Database): Promise<Clip[]> {
-  return db
-    .select()
-    .from(clips)
-    .where(and(eq(clips.state, 'corrupt'), eq(clips.deleting, false), isNull(clips.recoveredAs)));
+const newestFirst = ({ db }: Database, condition: SQL | undefined) =>
+  db.select().from(clips).where(condition).orderBy(desc(clips.seq));
+
+/** Corrupt clips that still have their file, and recovered ones whose file is not repaired yet. */
+export function clipsToRescue(database: Database): Promise<Clip[]> {
+  const isCutOff = or(
+    and(eq(clips.state, 'corrupt'), isNull(clips.recoveredAs)),
+    eq(clips.awaitsRepair, true),
+  );
+  return newestFirst(database, and(isCutOff, eq(clips.deleting, false)));
 }
 
-export async function allVideoPaths({ db }: Database): Promise<Set<string>> {
-  const rows = await db.select({ path: clips.filePath }).from(clips);
-  return new Set(rows.map((row) => row.path));
+export function clipWithVideo(database: Database, filePath: string): Promise<Clip | undefined> {
+  return newestFirst(database, eq(clips.filePath, filePath)).get();
+}
+
+/** The last clip before it in its trip that the camera made with the same settings. */
+export function clipLike(database: Database, clip: Clip): Promise<Clip | undefined> {
+  const isLike = and(
+    eq(clips.tripId, clip.tripId),
+    lt(clips.seq, clip.seq),
+    eq(clips.state, 'saved'),
+    eq(clips.resolution, clip.resolution),
+    eq(clips.hasAudio, clip.hasAudio),
+  );
+  return newestFirst(database, isLike).limit(1).get();
+}
+
+/** Each video's path, with its clip's id. */
+export async function clipIdsByVideo({ db }: Database): Promise<Map<string, string>> {
+  const rows = await db.values<[string, string]>(
+    sql`select ${clips.filePath}, ${clips.id} from ${clips}`,
+  );
+  return new Map(rows);
 }
 
 /** Hands a corrupt clip's files and child rows to a new clip. False if it was deleted meanwhile. */
 export async function moveToRecoveredClip(
   database: Database,
   corruptId: string,
-  recovered: NewClip,
+  change: Partial<NewClip> & { id: string },
 ): Promise<boolean> {
   const moved = await database.transaction(async (tx) => {
-    const emptied = await tx
+    const isCorrupt = and(eq(clips.id, corruptId), eq(clips.deleting, false));
+    const corrupt = await tx.select().from(clips).where(isCorrupt).get();
+    if (!corrupt) return false;
+    await tx
       .update(clips)
       .set({
-        recoveredAs: recovered.id,
+        recoveredAs: change.id,
         filePath: '',
         thumbPath: '',
         sizeBytes: 0,
         speedingCount: 0,
         pending: false,
       })
-      .where(and(eq(clips.id, corruptId), eq(clips.deleting, false)))
-      .returning({ id: clips.id });
-    if (emptied.length === 0) return false;
-    await tx.insert(clips).values(recovered);
-    for (const table of [trackPoints, gSamples, gEvents, speedLimitEvents, snapshots]) {
-      await tx.update(table).set({ clipId: recovered.id }).where(eq(table.clipId, corruptId));
-    }
+      .where(isCorrupt);
+    await tx.insert(clips).values({ ...corrupt, ...change });
+    for (const table of [trackPoints, gSamples, gEvents, protectMarks, speedLimitEvents, snapshots])
+      await tx.update(table).set({ clipId: change.id }).where(eq(table.clipId, corruptId));
     return true;
   });
   database.changes.emit('clips');

@@ -10,6 +10,9 @@ let running = null;
 /** Stands in for modules/ffmpeg-runner. */
 export const fakeFfmpeg = {};
 
+// A run that an earlier test left open would hold up the app's queue.
+beforeEachTest(() => running?.abort());
+
 beforeEachTest(() =>
   Object.assign(fakeFfmpeg, {
     /** Runs the desktop's programs. Otherwise a run lasts until `finish` or a cancel. */

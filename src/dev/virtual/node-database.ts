@@ -1,8 +1,9 @@
 import Sqlite from 'better-sqlite3';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { type Database, openDatabase, type SqlDriver, type SqlValue } from '@/db/database';
+import type { SqlFiles } from '@/db/database-file';
 
 // npm runs every command and test in the project's root.
 const MIGRATIONS_FOLDER = resolve('drizzle');
@@ -22,6 +23,22 @@ export function nodeSqlDriver(connection: Sqlite.Database = new Sqlite(':memory:
     },
     async exec(sql) {
       connection.exec(sql);
+    },
+  };
+}
+
+/** Database files in a folder, as the phone keeps them. */
+export function nodeSqlFiles(folder: string): SqlFiles {
+  return {
+    async open(name) {
+      const path = resolve(folder, name);
+      // This library alone is defensive by default, which would keep a damaged file shut.
+      const connection = new Sqlite(path).unsafeMode();
+      return { ...nodeSqlDriver(connection), path, close: async () => void connection.close() };
+    },
+    async remove(name) {
+      for (const suffix of ['-wal', '-shm', ''])
+        rmSync(resolve(folder, name + suffix), { force: true });
     },
   };
 }

@@ -1,9 +1,16 @@
 import type { MediaFiles } from '@/device/files/files.types';
-import type { FootageReader } from '@/device/footage/footage.types';
+import type { FootageReader, VideoFormat } from '@/device/footage/footage.types';
 import { BYTES_PER_GB } from '@/utils/units';
 
-/** `footageSec` is what of a video plays; a file without it does not. */
-export type VirtualFile = { size: number; footageSec?: number; text?: string };
+export type VirtualFile = {
+  size: number;
+  /** What of a video plays; a file without it does not. */
+  footageSec?: number;
+  /** What lies past the index of a video that was cut off. */
+  hiddenSec?: number;
+  format?: VideoFormat;
+  text?: string;
+};
 
 export type VirtualDisk = MediaFiles &
   FootageReader & { entries: Map<string, VirtualFile>; capacityBytes: number };
@@ -50,6 +57,17 @@ export function createVirtualDisk(capacityBytes = 256 * BYTES_PER_GB): VirtualDi
       const footageSec = entries.get(path)?.footageSec;
       if (!footageSec) throw new Error('the file does not play');
       return footageSec;
+    },
+    async format(path) {
+      await disk.durationSec(path);
+      return entries.get(path)?.format ?? { longPx: 1920, hasAudio: false };
+    },
+    async repair(path, outPath) {
+      const { hiddenSec, footageSec = 0, ...file } = entries.get(path) ?? { size: 0 };
+      if (!footageSec && !hiddenSec) throw new Error('the file holds no video');
+      if (!hiddenSec) return null;
+      entries.set(outPath, { ...file, footageSec: footageSec + hiddenSec });
+      return { estimatedFromSec: footageSec };
     },
     async writeThumbnail(path, thumbPath) {
       await disk.durationSec(path);

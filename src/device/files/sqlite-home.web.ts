@@ -1,3 +1,5 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+
 /** After a reload, the page before may take a moment to let go. */
 const WAIT_MS = 2000;
 
@@ -18,4 +20,8 @@ export function claimDatabaseHome(_onError: (error: unknown) => void): Promise<v
         ),
       );
   });
+}
+
+export async function removeDatabase(name: string): Promise<void> {
+  for (const suffix of ['-journal', '']) await deleteDatabaseAsync(name + suffix);
 }

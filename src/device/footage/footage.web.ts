@@ -1,10 +1,12 @@
 import type { MediaFiles } from '@/device/files/files.types';
-import { whenClosed } from '@/device/files/opfs';
+import { fileHandle, whenClosed } from '@/device/files/opfs';
 
 import type { FootageReader } from './footage.types';
 import { jpegOf, withVideo } from './video-still';
 
 const THUMBNAIL_WIDTH_PX = 480;
+
+const fileAt = async (path: string): Promise<File> => (await fileHandle(path)).getFile();
 
 export function createFootageReader(files: MediaFiles): FootageReader {
   async function read<T>(
@@ -21,6 +23,16 @@ export function createFootageReader(files: MediaFiles): FootageReader {
         if (!Number.isFinite(duration)) throw new Error('the file states no length');
         return duration;
       }),
+    // Loaded only after a kill, as the library is large.
+    format: async (path) => (await import('./remux')).formatOf(await fileAt(path)),
+    async repair(path, outPath) {
+      const { isFragmented, remux } = await import('./remux');
+      const file = await fileAt(path);
+      if (!(await isFragmented(file))) return null;
+      const out = await fileHandle(outPath, true);
+      await remux(file, { stream: await out.createWritable(), read: () => out.getFile() });
+      return { estimatedFromSec: null };
+    },
     async writeThumbnail(path, thumbPath) {
       const jpeg = await read(path, async (video) => {
         // Until it has been sought, a video that was never played may draw as black.

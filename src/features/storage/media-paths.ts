@@ -18,7 +18,7 @@ export function startMsOf(video: string): number | null {
   return digits ? Number(digits[1]) : null;
 }
 
-// Both follow from the video's name, so deletion finds them even if no row came to name them.
+// These follow from the video's name, so deletion finds them even if no row came to name them.
 
 export function thumbnailPath(video: string): string {
   return `thumbnails/${stemOf(video)}.jpg`;
@@ -26,4 +26,9 @@ export function thumbnailPath(video: string): string {
 
 export function snapshotFolder(video: string): string {
   return `snapshots/${stemOf(video)}`;
+}
+
+/** What brings the clip back as it was, should the database be lost. */
+export function sidecarPath(video: string): string {
+  return `${VIDEO_FOLDER}/${stemOf(video)}.json`;
 }

@@ -1,97 +1,114 @@
-import { changeClip, putClip } from '@/db/clip-writes';
-import { clipsMarkedForDeletion, deleteClipRow } from '@/db/clips';
-import { allVideoPaths, corruptClipsWithFootage, moveToRecoveredClip } from '@/db/recovery';
-import type { Clip } from '@/db/schema';
-import type { Core } from '@/features/core';
-import { messageOf } from '@/utils/errors';
-import { countText } from '@/utils/format';
+import { clipsMarkedForDeletion } from '@/db/clips';
+import { clipsToRescue, markOpenClipsCorrupt } from '@/db/recovery';
+import { bytesText, countText } from '@/utils/format';
+import { failureMessage, type Notice, type Notices } from '@/utils/notices';
+import { coalesce, createSerialQueue } from '@/utils/serial-queue';
 
-import { type FootageNeeds, inspectFootage } from './inspect-footage';
 import { finishDeletion } from './library';
-import { startMsOf, VIDEO_FOLDER } from './media-paths';
+import { settleEarlierRepairs } from './repair-clip';
+import { type Rescue, rescueClip, type RescueNeeds } from './rescue-clip';
+import { matchClipsToFiles, restoreAfterDamage } from './restore-clips';
+import { writeSidecars } from './sidecars';
 
-export type RecoveryNeeds = FootageNeeds & Pick<Core, 'database' | 'newId' | 'notices'>;
+const RETRY_SEC = 60;
+const OPEN_HISTORY: Notice['action'] = { label: 'Open History', href: '/history' };
 
-const VIDEO_NAME = /\.(mov|mp4)$/i;
-
-/** Probes a corrupt clip's file. True when its footage now lives in a new, protected clip. */
-async function salvage(needs: RecoveryNeeds, clip: Clip): Promise<boolean> {
-  const { database, files, newId } = needs;
-  if (clip.pending && !(await files.size(clip.filePath))) {
-    // The take was prepared and never began.
-    await files.remove(clip.filePath);
-    await deleteClipRow(database, clip.id);
-    return false;
-  }
-  const { plays, facts } = await inspectFootage(needs, clip);
-  if (plays) {
-    const recovered = {
-      ...clip,
-      ...facts,
-      id: newId(),
-      pending: false,
-      protected: true,
-      recovered: true,
-    };
-    return moveToRecoveredClip(database, clip.id, { ...recovered, state: 'saved' });
-  }
-  await changeClip(database.db, clip.id, { sizeBytes: facts.sizeBytes, pending: false });
-  database.changes.emit('clips');
-  return false;
-}
-
-/** Gives a corrupt row to each video file that has none, so that it is probed like the others. */
-async function adoptStrayVideos({ clock, database, files, newId }: RecoveryNeeds): Promise<void> {
-  // Listed first: a file made after this has had its row written before it.
-  const names = await files.list(VIDEO_FOLDER);
-  const known = await allVideoPaths(database);
-  for (const name of names) {
-    const filePath = `${VIDEO_FOLDER}/${name}`;
-    if (known.has(filePath) || !VIDEO_NAME.test(name)) continue;
-    const startedAt = new Date(startMsOf(filePath) ?? clock.epochMs()).toISOString();
-    await putClip(database.db, {
-      id: newId(),
-      tripId: newId(),
-      filePath,
-      startedAt,
-      endedAt: startedAt,
-      utcOffsetMin: clock.utcOffsetMin(),
-      resolution: 'medium',
-      state: 'corrupt',
-      interruptedBy: 'shutdown',
-      pending: true,
-    });
-  }
-}
-
-/**
- * Finishes the deletions and rescues the footage that a kill left behind. Every step can be cut
- * short and run again, and one that fails does not hold up the rest.
- */
-export async function recoverFootage(needs: RecoveryNeeds): Promise<void> {
-  const { database, notices } = needs;
-  const report = (error: unknown): void =>
+const reportTo =
+  (notices: Notices) =>
+  (error: unknown): void =>
     notices.post({
       id: 'recovery-fault',
-      tone: 'error',
-      text: `Checking the stored clips failed: ${messageOf(error)}. The next launch tries again.`,
+      ...failureMessage('Some clips could not be checked; the next launch tries again', error),
     });
 
-  try {
-    for (const clip of await clipsMarkedForDeletion(database))
-      await finishDeletion(needs, clip).catch(report);
-    await adoptStrayVideos(needs).catch(report);
-    let rescued = 0;
-    for (const clip of await corruptClipsWithFootage(database)) {
-      if (await salvage(needs, clip).catch(report)) rescued++;
-    }
-    if (rescued === 0) return;
+/** The footage is called safe only when all of it is back. */
+function tellRescued(notices: Notices, rescues: Rescue[]): void {
+  const isWhole = ({ repair }: Rescue): boolean => ['repaired', 'unneeded'].includes(repair.kind);
+  const whole = rescues.filter((each) => each.recovered && isWhole(each)).length;
+  if (whole > 0) {
     notices.post({
       id: 'recovered',
       tone: 'success',
-      text: `Recording was cut off, but the footage is safe: ${countText(rescued, 'clip')} recovered and protected in History.`,
+      text: `Recording was cut off, but the footage is safe: ${countText(whole, 'clip')} recovered and protected in History.`,
+      action: OPEN_HISTORY,
     });
-  } catch (error) {
-    report(error);
   }
+  for (const { recovered, repair } of rescues) {
+    if (!recovered || repair.kind !== 'failed') continue;
+    notices.post({
+      id: 'repair-failed',
+      tone: 'warning',
+      text: 'Recording was cut off. The clip is protected, but its end could not be repaired and may be missing. The next launch tries again.',
+      cause: repair.cause,
+      action: OPEN_HISTORY,
+    });
+  }
+}
+
+/** Rescues the cut-off clips, or those of them at `videos`. Those that lack room are tried again. */
+async function rescueClips(needs: RescueNeeds, videos?: string[]): Promise<void> {
+  const { clock, database, notices } = needs;
+  const report = reportTo(notices);
+  const rescues: Rescue[] = [];
+  const waiting: string[] = [];
+  let missingBytes = 0;
+  for (const clip of await clipsToRescue(database)) {
+    if (videos && !videos.includes(clip.filePath)) continue;
+    const rescue = await rescueClip(needs, clip).catch(report);
+    if (!rescue) continue;
+    // The driver was told that this one waits, and so is told how it ended.
+    const wasAwaited = videos !== undefined && clip.state === 'saved';
+    rescues.push({ ...rescue, recovered: rescue.recovered || wasAwaited });
+    if (rescue.repair.kind !== 'noRoom') continue;
+    waiting.push(clip.filePath);
+    missingBytes = Math.max(missingBytes, rescue.repair.missingBytes);
+  }
+  tellRescued(notices, rescues);
+
+  if (waiting.length === 0) return notices.withdraw('repair-room');
+  clock.after(RETRY_SEC, () => rescueClips(needs, waiting).catch(report));
+  if (videos) return;
+  notices.post({
+    id: 'repair-room',
+    tone: 'warning',
+    text: `Recording was cut off. The clip is kept, but its end shows only after a repair. Free ${bytesText(missingBytes)} and it is repaired by itself.`,
+    action: OPEN_HISTORY,
+  });
+}
+
+/** Keeps the sidecars current from now on, and restores from them whenever the database is replaced. */
+async function reconcileWithFiles(needs: RescueNeeds): Promise<void> {
+  const { database, notices } = needs;
+  const report = reportTo(notices);
+  // One queue, so that a row which came back out of date never overwrites a newer sidecar.
+  const queue = createSerialQueue();
+  const restore = (): Promise<void> => {
+    const damage = database.damage.get();
+    return queue(async () => (damage ? restoreAfterDamage(needs, damage.cause) : undefined));
+  };
+  database.damage.subscribe(() => restore().catch(report));
+  await restore().catch(report);
+  await queue(() => matchClipsToFiles(needs)).catch(report);
+  const write = coalesce(() => writeSidecars(needs), queue);
+  database.changes.subscribe((subject) => subject === 'clips' && write());
+  await queue(() => markOpenClipsCorrupt(database)).catch(report);
+  void write();
+}
+
+async function finishEarlierWork(needs: RescueNeeds): Promise<void> {
+  const report = reportTo(needs.notices);
+  for (const clip of await clipsMarkedForDeletion(needs.database))
+    await finishDeletion(needs, clip).catch(report);
+  await settleEarlierRepairs(needs);
+  await rescueClips(needs);
+}
+
+/**
+ * Resolves once every video has a row and no row claims to be recording, which a new recording must
+ * wait for. Deletions and repairs then go on behind it, until `finished`. Every step can be cut short
+ * and run again, and none keeps the app from opening.
+ */
+export async function startRecovery(needs: RescueNeeds): Promise<{ finished: Promise<void> }> {
+  await reconcileWithFiles(needs);
+  return { finished: finishEarlierWork(needs).catch(reportTo(needs.notices)) };
 }
