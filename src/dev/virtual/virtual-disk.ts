@@ -67,7 +67,7 @@ export function createVirtualDisk(capacityBytes = 256 * BYTES_PER_GB): VirtualDi
       if (!footageSec && !hiddenSec) throw new Error('the file holds no video');
       if (!hiddenSec) return null;
       entries.set(outPath, { ...file, footageSec: footageSec + hiddenSec });
-      return { estimatedFromSec: footageSec };
+      return { durationSec: footageSec + hiddenSec, estimatedFromSec: footageSec };
     },
     async writeThumbnail(path, thumbPath) {
       await disk.durationSec(path);

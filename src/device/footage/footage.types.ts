@@ -1,5 +1,8 @@
 export type VideoFormat = { longPx: number; hasAudio: boolean };
 
+/** From `estimatedFromSec` on, the frames' times are estimates; null when none are. */
+export type RepairedVideo = { durationSec: number; estimatedFromSec: number | null };
+
 /** Reads recorded files without a player, which on iOS would silence a running recording. */
 export type FootageReader = {
   /** Waits until the file is closed. Rejects when it does not play. */
@@ -10,11 +13,7 @@ export type FootageReader = {
    * it. Null when `path` is finished already. `likePath` is a clip from the
    * same camera settings. Rejects rather than leave any footage out.
    */
-  repair(
-    path: string,
-    outPath: string,
-    likePath?: string,
-  ): Promise<{ estimatedFromSec: number | null } | null>;
+  repair(path: string, outPath: string, likePath?: string): Promise<RepairedVideo | null>;
   /** Writes a JPEG of the opening picture. */
   writeThumbnail(path: string, thumbPath: string): Promise<void>;
 };

@@ -30,8 +30,11 @@ export function createFootageReader(files: MediaFiles): FootageReader {
       const file = await fileAt(path);
       if (!(await isFragmented(file))) return null;
       const out = await fileHandle(outPath, true);
-      await remux(file, { stream: await out.createWritable(), read: () => out.getFile() });
-      return { estimatedFromSec: null };
+      const durationSec = await remux(file, {
+        stream: await out.createWritable(),
+        read: () => out.getFile(),
+      });
+      return { durationSec, estimatedFromSec: null };
     },
     async writeThumbnail(path, thumbPath) {
       const jpeg = await read(path, async (video) => {

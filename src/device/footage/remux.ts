@@ -72,11 +72,11 @@ async function openLanes(input: Input, output: Output): Promise<Lane[]> {
 
 const timeOf = (lane: Lane): number => lane.next?.timestamp ?? Infinity;
 
-/** Copies every whole packet of a fragmented recording into an ordinary MP4, and counts them there. */
+/** Copies every whole packet of a fragmented recording into an ordinary MP4, counts them there, and gives its length. */
 export async function remux(
   file: Blob,
   out: { stream: WritableStream<StreamTargetChunk>; read(): Promise<Blob> },
-): Promise<void> {
+): Promise<number> {
   const target = new StreamTarget(out.stream, { chunked: true, chunkSize: 2 ** 20 });
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target });
   const pacer = createPacer();
@@ -100,6 +100,7 @@ export async function remux(
   }
 
   const written = await inputOf(await out.read()).getPrimaryVideoTrack();
-  if ((await written?.computePacketStats())?.packetCount !== lanes[0].count)
+  if (!written || (await written.computePacketStats()).packetCount !== lanes[0].count)
     throw new Error('The repaired file does not hold all that was found');
+  return written.computeDuration();
 }

@@ -2,6 +2,7 @@ import { clipsOf, drive, fixAt, noticesOf, rolling, rowsOf } from '#test/rig';
 import { snapshots, speedLimitEvents, trackPoints } from '@/db/schema';
 import { startRig } from '@/dev/virtual/rig';
 import { CLIP_MINUTES } from '@/features/preferences/settings';
+import { sidecarPath } from '@/features/storage/media-paths';
 
 const lengthsOf = async (rig) => (await clipsOf(rig)).map((clip) => clip.durationSec);
 
@@ -36,7 +37,11 @@ describe('splitting', () => {
     await rig.recording.stop();
     const [clip] = await clipsOf(rig);
     expect(await rig.core.database.db.values('select id from clips')).toEqual([[clip.id]]);
-    expect([...rig.disk.entries.keys()]).toEqual([clip.filePath, clip.thumbPath]);
+    expect([...rig.disk.entries.keys()]).toEqual([
+      clip.filePath,
+      sidecarPath(clip.filePath),
+      clip.thumbPath,
+    ]);
   });
 
   test('changed settings apply from the next clip', async () => {

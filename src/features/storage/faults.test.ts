@@ -11,6 +11,7 @@ import { messageOf } from '@/utils/errors';
 
 const FAULTS = ['kill before', 'kill after', 'error'];
 const settings = { recycle: true, capGB: 1, clipMinutes: 1 };
+const isVideo = (path) => /^clips.*mp4$/.test(path);
 const never = new Promise(() => {});
 
 /** Numbers every disk, database and camera call, and strikes the one at `plan.step`. */
@@ -38,8 +39,8 @@ function createSaboteur(plan) {
     ...Object.fromEntries(names.map((name) => [name, guard(name, device[name])])),
   });
   const devices = ({ files, footage, sql, camera }) => ({
-    files: wrap(files, ['size', 'remove', 'list', 'freeBytes']),
-    footage: wrap(footage, ['durationSec', 'writeThumbnail']),
+    files: wrap(files, ['size', 'remove', 'list', 'freeBytes', 'write', 'readText', 'move']),
+    footage: wrap(footage, ['durationSec', 'writeThumbnail', 'format', 'repair']),
     sql: wrap(sql, ['query', 'exec']),
     camera: wrap(
       {
@@ -62,6 +63,7 @@ async function usedPhone() {
     await addClip(rig, id, { hoursAgo: 8 - index, megabytes: 300 });
   await addClip(rig, 'half-deleted', { hoursAgo: 4, deleting: true });
   await addClip(rig, 'cut-off', { hoursAgo: 3, state: 'recording', endedAt: null, sizeBytes: 0 });
+  rig.disk.entries.get('clips/cut-off.mp4').hiddenSec = 12;
   rig.disk.entries.set('clips/stray.mp4', { size: 37 * MB, footageSec: 37 });
   return { image: connection.serialize(), entries: rig.disk.entries };
 }
@@ -93,7 +95,7 @@ async function runWithFault(phone, script, plan) {
   const facts = { deleted: ['clips/half-deleted.mp4'] };
   const { remove } = disk;
   disk.remove = (path) => {
-    if (disk.entries.get(path)?.footageSec) facts.deleted.push(path);
+    if (isVideo(path) && disk.entries.get(path)?.footageSec) facts.deleted.push(path);
     return remove(path);
   };
 
@@ -136,12 +138,13 @@ async function runWithFault(phone, script, plan) {
     devices: () => ({ sql }),
   });
   await rig.recovered;
+  await rig.clock.advance(0);
   return { rig, facts, protectedPaths, steps: state.steps, completed: plan?.fault === 'error' };
 }
 
 async function expectWhole({ rig, facts, protectedPaths, completed }) {
   const rows = await rowsOf(rig, clips);
-  const videos = [...rig.disk.entries].filter(([path]) => path.startsWith('clips/'));
+  const videos = [...rig.disk.entries].filter(([path]) => isVideo(path));
   const rowOf = (path) => rows.filter((clip) => clip.filePath === path);
 
   const mustBeProtected = [
@@ -157,6 +160,15 @@ async function expectWhole({ rig, facts, protectedPaths, completed }) {
   }
   for (const [path, file] of videos)
     expect(rowOf(path)).toMatchObject([{ state: file.footageSec ? 'saved' : 'corrupt' }]);
+  expect(rowOf('clips/cut-off.mp4')).toMatchObject([
+    { durationSec: 72, estimatedFromSec: 60, awaitsRepair: false },
+  ]);
+  const sidecars = [...rig.disk.entries].filter(([path]) => path.endsWith('.json'));
+  expect(sidecars).toHaveLength(videos.length);
+  for (const [, { text }] of sidecars) {
+    const { id, filePath, protected: isProtected } = JSON.parse(text).clip;
+    expect(rowOf(filePath)).toMatchObject([{ id, protected: isProtected }]);
+  }
   for (const path of facts.deleted) {
     expect(path).toMatch(/half-deleted|oldest|older|unwanted/);
     expect([rowOf(path), rig.disk.entries.has(path)]).toEqual([[], false]);

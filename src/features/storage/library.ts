@@ -11,7 +11,7 @@ import type { Core } from '@/features/core';
 import { coalesce } from '@/utils/serial-queue';
 
 import type { ClipLibrary } from './library.types';
-import { snapshotFolder, thumbnailPath } from './media-paths';
+import { originalPath, sidecarPath, snapshotFolder, thumbnailPath } from './media-paths';
 import { surveyStorage, totalsOf } from './survey';
 
 /** Clips that leave History together. Their rows are built in one go on the JS thread. */
@@ -22,7 +22,7 @@ type Needs = Pick<Core, 'database' | 'files'>;
 /** Removes a marked clip's files, then its row. Safe to run again after a kill. */
 export async function finishDeletion({ database, files }: Needs, clip: Clip): Promise<void> {
   const derived = clip.filePath
-    ? [thumbnailPath(clip.filePath), snapshotFolder(clip.filePath)]
+    ? [originalPath, sidecarPath, thumbnailPath, snapshotFolder].map((of) => of(clip.filePath))
     : [];
   const paths = new Set([
     clip.filePath,

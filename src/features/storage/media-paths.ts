@@ -32,3 +32,14 @@ export function snapshotFolder(video: string): string {
 export function sidecarPath(video: string): string {
   return `${VIDEO_FOLDER}/${stemOf(video)}.json`;
 }
+
+/** Where a video that a repair has replaced lies, until the repair is safely on disk. */
+export function originalPath(video: string): string {
+  return `${REPAIR_FOLDER}/${video.replace(/^.*\//, '')}.original`;
+}
+
+/** For a name in the repair folder: the video that it is the original of, or null for a working file. */
+export function videoOfOriginal(name: string): string | null {
+  const video = /^(.*)\.original$/.exec(name)?.[1];
+  return video ? `${VIDEO_FOLDER}/${video}` : null;
+}

@@ -4,6 +4,8 @@ import { createManualClock } from '@/dev/virtual/manual-clock';
 import { nodeSqlDriver } from '@/dev/virtual/node-database';
 import { startRig } from '@/dev/virtual/rig';
 
+import { sidecarPath } from './media-paths';
+
 /** Runs `life` in one launch, abandons it as a kill would, and launches again. */
 async function killAfter(life, start = rolling) {
   const sql = nodeSqlDriver();
@@ -18,6 +20,7 @@ async function killAfter(life, start = rolling) {
       clock: createManualClock(first.clock.epochMs() + 600_000),
     });
     await rig.recovered;
+    await rig.clock.advance(0);
     return Object.assign(rig, { relaunch });
   };
   return relaunch();
@@ -60,7 +63,11 @@ describe('recovery at launch', () => {
     const rig = await killAfter((first) => drive(first, 5));
     const [corrupt, recovered] = await rowsOf(rig, clips);
     expect(await rig.core.library.remove(corrupt.id)).toBe('deleted');
-    expect([...rig.disk.entries.keys()]).toEqual([recovered.filePath, recovered.thumbPath]);
+    expect([...rig.disk.entries.keys()]).toEqual([
+      recovered.filePath,
+      sidecarPath(recovered.filePath),
+      recovered.thumbPath,
+    ]);
   });
 
   test('a file that does not play is kept, under a corrupt row, until it is deleted', async () => {
@@ -77,14 +84,22 @@ describe('recovery at launch', () => {
     expect(rig.disk.entries.size).toBe(0);
   });
 
-  test('a video that has lost its row is rescued, with the date in its name', async () => {
-    const rig = await killAfter(async (first) => {
-      await drive(first, 5);
-      await first.recording.stop();
-      await first.core.database.db.delete(clips);
-    });
-    expect((await clipsOf(rig)).filter((clip) => clip.state === 'saved')).toMatchObject([
-      { recovered: true, protected: true, durationSec: 5, startedAt: '2027-01-04T08:00:00.000Z' },
+  test('a video with neither row nor sidecar is probed and protected, with the date in its name', async () => {
+    const format = { longPx: 1280, hasAudio: true };
+    const rig = await killAfter(({ disk }) => {
+      disk.entries.set('clips/1799049600000_a.mp4', { size: MB, footageSec: 5, format });
+      disk.entries.set('clips/1799049600000_a.json', { size: 9, text: '{"clip":{' });
+    }, startRig);
+    expect(await rowsOf(rig, clips)).toMatchObject([
+      {
+        state: 'saved',
+        recovered: true,
+        protected: true,
+        durationSec: 5,
+        startedAt: '2027-01-04T08:00:00.000Z',
+        resolution: 'low',
+        hasAudio: true,
+      },
     ]);
   });
 
@@ -94,6 +109,77 @@ describe('recovery at launch', () => {
       startRig,
     );
     expect([await rowsOf(rig, clips), rig.disk.entries.size]).toEqual([[], 0]);
+  });
+});
+
+describe('a killed file that hides its end', () => {
+  /** 50 s of its 55 are indexed. */
+  const killedAt55 = (more) => async (first) => {
+    await drive(first, 55);
+    const file = first.disk.entries.get(first.camera.running.path);
+    Object.assign(file, { footageSec: 50, hiddenSec: 5 });
+    more?.(first.disk);
+  };
+  const recoveredOf = async (rig) => (await rowsOf(rig, clips)).find((clip) => clip.recovered);
+  const WHOLE = { durationSec: 55, estimatedFromSec: 50, awaitsRepair: false, protected: true };
+
+  test('is repaired, and its original goes a minute later', async () => {
+    const rig = await killAfter(killedAt55());
+    expect(await recoveredOf(rig)).toMatchObject(WHOLE);
+    expect(await rig.disk.list('repairs')).toEqual([expect.stringMatching(/mp4\.original$/)]);
+    await rig.clock.advance(60);
+    expect(await rig.disk.list('repairs')).toEqual([]);
+  });
+
+  test('is repaired again when a power cut loses the result', async () => {
+    const rig = await killAfter(killedAt55());
+    rig.disk.entries.set((await recoveredOf(rig)).filePath, { size: 0 });
+    const again = await rig.relaunch();
+    expect(await recoveredOf(again)).toMatchObject({ ...WHOLE, sizeBytes: 55 * MB });
+    expect(await again.disk.durationSec((await recoveredOf(again)).filePath)).toBe(55);
+  });
+
+  test('with no room plays as far as it can, says so, and is repaired once there is room', async () => {
+    const rig = await killAfter(killedAt55((disk) => (disk.capacityBytes = 580 * MB)));
+    expect(await recoveredOf(rig)).toMatchObject({ durationSec: 50, awaitsRepair: true });
+    expect(noticesOf(rig)).toContainEqual(expect.stringMatching(/only after a repair. Free 30 MB/));
+    expect(noticesOf(rig).join()).not.toContain('safe');
+
+    rig.disk.capacityBytes = 5000 * MB;
+    await rig.clock.advance(61);
+    expect(await recoveredOf(rig)).toMatchObject(WHOLE);
+    expect(noticesOf(rig).join()).toContain('the footage is safe');
+    expect(noticesOf(rig).join()).not.toContain('after a repair');
+  });
+
+  test('is kept and not called safe when the repair fails, and the next launch repairs it', async () => {
+    const cause = new Error('FFmpeg failed');
+    const fail = (disk) => jest.spyOn(disk, 'repair').mockRejectedValueOnce(cause);
+    const rig = await killAfter(killedAt55(fail));
+    expect(await recoveredOf(rig)).toMatchObject({ durationSec: 50, awaitsRepair: true });
+    expect(rig.core.notices.standing.get()).toMatchObject([
+      { text: expect.stringContaining('could not be repaired'), cause },
+    ]);
+    expect(await recoveredOf(await rig.relaunch())).toMatchObject(WHOLE);
+  });
+
+  test('holds up no recording, and stays deleted when the driver deletes it meanwhile', async () => {
+    const rig = await startRig();
+    await addClip(rig, 'cut', { state: 'corrupt' });
+    rig.disk.entries.get('clips/cut.mp4').hiddenSec = 5;
+    const { repair } = rig.disk;
+    let finish;
+    rig.disk.repair = async (...args) => {
+      const result = await repair(...args);
+      return new Promise((resolve) => (finish = () => resolve(result)));
+    };
+    const next = await rolling({ disk: rig.disk });
+    expect(next.camera.running).not.toBeNull();
+    const [cut] = (await rowsOf(next, clips)).filter((clip) => clip.state === 'corrupt');
+    expect(await next.core.library.remove(cut.id)).toBe('deleted');
+    finish();
+    await next.recovered;
+    expect([...rig.disk.entries.keys()].filter((path) => /cut|repairs/.test(path))).toEqual([]);
   });
 });
 
@@ -110,6 +196,7 @@ describe('deletion', () => {
       .values({ clipId: id, mode: 'plain', state: 'done' });
 
     expect(await rig.core.library.remove(id)).toBe('deleted');
+    await rig.clock.advance(0);
     expect(rig.disk.entries.size).toBe(0);
     for (const table of [clips, trackPoints, gSamples, snapshots, exportJobs])
       expect(await rowsOf(rig, table)).toEqual([]);

@@ -99,7 +99,6 @@ async function finishEarlierWork(needs: RescueNeeds): Promise<void> {
   const report = reportTo(needs.notices);
   for (const clip of await clipsMarkedForDeletion(needs.database))
     await finishDeletion(needs, clip).catch(report);
-  await settleEarlierRepairs(needs);
   await rescueClips(needs);
 }
 
@@ -109,6 +108,7 @@ async function finishEarlierWork(needs: RescueNeeds): Promise<void> {
  * and run again, and none keeps the app from opening.
  */
 export async function startRecovery(needs: RescueNeeds): Promise<{ finished: Promise<void> }> {
+  await settleEarlierRepairs(needs).catch(reportTo(needs.notices));
   await reconcileWithFiles(needs);
   return { finished: finishEarlierWork(needs).catch(reportTo(needs.notices)) };
 }

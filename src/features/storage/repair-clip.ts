@@ -2,34 +2,33 @@ import { changeClip } from '@/db/clip-writes';
 import { findClip } from '@/db/clips';
 import { clipLike, clipWithVideo } from '@/db/recovery';
 import type { Clip } from '@/db/schema';
+import type { RepairedVideo } from '@/device/footage/footage.types';
 import type { Core } from '@/features/core';
+import { within } from '@/utils/clock';
 
 import type { FootageNeeds } from './inspect-footage';
-import { REPAIR_FOLDER, VIDEO_FOLDER } from './media-paths';
+import { originalPath, REPAIR_FOLDER, videoOfOriginal } from './media-paths';
 import { LEAST_FREE_BYTES } from './recycling-plan';
 
 /** The phone offers no fsync for these files, and writes them out within about half this time. */
 const ORIGINAL_KEPT_SEC = 60;
-const ORIGINAL_PREFIX = 'original-';
+const READ_SEC = 3;
 
 export type RepairNeeds = FootageNeeds & Pick<Core, 'database' | 'library' | 'notices'>;
 
 export type RepairOutcome =
   | { kind: 'unneeded' }
-  | { kind: 'repaired'; estimatedFromSec: number | null }
+  | ({ kind: 'repaired' } & RepairedVideo)
   | { kind: 'noRoom'; missingBytes: number }
   | { kind: 'failed'; cause: unknown };
 
-const originalPath = (video: string): string =>
-  `${REPAIR_FOLDER}/${ORIGINAL_PREFIX}${video.slice(video.lastIndexOf('/') + 1)}`;
-
 async function removeWorkingFiles({ files }: RepairNeeds): Promise<void> {
   for (const name of await files.list(REPAIR_FOLDER))
-    if (!name.startsWith(ORIGINAL_PREFIX)) await files.remove(`${REPAIR_FOLDER}/${name}`);
+    if (!videoOfOriginal(name)) await files.remove(`${REPAIR_FOLDER}/${name}`);
 }
 
 /** How much more the disk needs for a second copy, with room left over for a recording. */
-export async function bytesMissingForRepair({ files }: RepairNeeds, clip: Clip): Promise<number> {
+async function bytesMissingForRepair({ files }: RepairNeeds, clip: Clip): Promise<number> {
   const needed = ((await files.size(clip.filePath)) ?? 0) + LEAST_FREE_BYTES;
   return Math.max(0, needed - ((await files.freeBytes()) ?? Infinity));
 }
@@ -64,7 +63,7 @@ export async function repairClip(needs: RepairNeeds, clip: Clip): Promise<Repair
     const repair = await footage.repair(clip.filePath, result, likePath);
     if (!repair) return { kind: 'unneeded' };
     await swapIn(needs, clip, result);
-    return { kind: 'repaired', estimatedFromSec: repair.estimatedFromSec };
+    return { kind: 'repaired', ...repair };
   } catch (cause) {
     await removeWorkingFiles(needs);
     // Something else may have taken the room since.
@@ -84,17 +83,20 @@ export function dropOriginalSoon({ clock, files, notices }: RepairNeeds, video: 
 
 /** A repair that a kill or a power cut interrupted is undone, so that it runs again. */
 export async function settleEarlierRepairs(needs: RepairNeeds): Promise<void> {
-  const { database, files, footage } = needs;
+  const { clock, database, files, footage } = needs;
   await removeWorkingFiles(needs);
-  for (const name of await files.list(REPAIR_FOLDER)) {
-    const video = `${VIDEO_FOLDER}/${name.slice(ORIGINAL_PREFIX.length)}`;
+  for (const video of (await files.list(REPAIR_FOLDER)).flatMap(
+    (name) => videoOfOriginal(name) ?? [],
+  )) {
     const clip = await clipWithVideo(database, video);
-    const [reading] = await Promise.allSettled([footage.durationSec(video)]);
-    const isDone = clip?.state === 'saved' && !clip.awaitsRepair && reading.status === 'fulfilled';
-    if (!clip || clip.deleting || isDone) await files.remove(originalPath(video));
-    else {
-      if (clip.state === 'saved') await changeClip(database.db, clip.id, { awaitsRepair: true });
-      await files.move(originalPath(video), video);
+    if (clip?.state === 'saved' && !clip.awaitsRepair) {
+      const reading = within(clock, READ_SEC, 'reading took too long', footage.durationSec(video));
+      if ((await Promise.allSettled([reading]))[0].status === 'fulfilled') {
+        await files.remove(originalPath(video));
+        continue;
+      }
+      await changeClip(database.db, clip.id, { awaitsRepair: true });
     }
+    await files.move(originalPath(video), video);
   }
 }

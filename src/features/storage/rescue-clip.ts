@@ -27,11 +27,12 @@ async function storeFootage(
   repair: RepairOutcome,
 ): Promise<boolean> {
   const { database, newId } = needs;
-  const { plays, facts, fault } = await inspectFootage(needs, clip);
   const isCorrupt = clip.state === 'corrupt';
   const isRepaired = repair.kind === 'repaired';
+  const { durationSec } = isRepaired ? repair : clip;
+  const { plays, facts, fault } = await inspectFootage(needs, { ...clip, durationSec });
   let change: Partial<NewClip> = { sizeBytes: facts.sizeBytes, pending: false };
-  if (plays) {
+  if (plays || isRepaired) {
     change = {
       ...change,
       ...facts,
@@ -46,7 +47,7 @@ async function storeFootage(
   }
   const stored = await changeClip(database.db, clip.id, change);
   database.changes.emit('clips');
-  return stored && plays && isCorrupt;
+  return stored && change.state === 'saved';
 }
 
 /**

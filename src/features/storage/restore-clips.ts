@@ -4,7 +4,6 @@ import type { NewClip } from '@/db/schema';
 import { addSidecarChanges, dropOrphanRows, restoreSidecar, type Sidecar } from '@/db/sidecars';
 import type { Core } from '@/features/core';
 import { countText } from '@/utils/format';
-import { createPacer } from '@/utils/pacing';
 
 import { sidecarPath, startMsOf, VIDEO_FOLDER } from './media-paths';
 import { readSidecar } from './sidecars';
@@ -28,14 +27,12 @@ async function restoreFromSidecars(
   videos: string[],
   ids: Map<string, string>,
 ): Promise<void> {
-  const pacer = createPacer();
   await inBatches(videos, async (batch) => {
     const sidecars: Sidecar[] = [];
     for (const video of batch) {
       const sidecar = await readSidecar(needs, video);
       if (sidecar && (ids.get(video) ?? sidecar.clip.id) === sidecar.clip.id)
         sidecars.push(sidecar);
-      if (pacer.due()) await pacer.rest();
     }
     await needs.database.transaction(async (tx) => {
       for (const sidecar of sidecars) await restoreSidecar(tx, sidecar);

@@ -9,7 +9,6 @@ import {
 } from '@/db/sidecars';
 import type { Core } from '@/features/core';
 import { failureMessage } from '@/utils/notices';
-import { createPacer } from '@/utils/pacing';
 
 import { sidecarPath } from './media-paths';
 
@@ -35,7 +34,7 @@ async function applyChange({ database, files }: Needs, change: SidecarChange): P
   const { clipId, filePath } = change;
   if (!filePath) return;
   const clip = await findClip(database, clipId);
-  if (clip?.filePath === filePath)
+  if (clip?.filePath === filePath && !clip.deleting)
     await files.write(sidecarPath(filePath), JSON.stringify(await sidecarOf(database, clip)));
   else if (!clip && (await files.size(filePath)) === null)
     await files.remove(sidecarPath(filePath));
@@ -47,14 +46,12 @@ async function applyChange({ database, files }: Needs, change: SidecarChange): P
  */
 export async function writeSidecars(needs: Needs & Pick<Core, 'notices'>): Promise<void> {
   const { database, notices } = needs;
-  const pacer = createPacer();
   try {
     for (;;) {
       const changes = await nextSidecarChanges(database, CHANGES_AT_A_TIME);
       if (changes.length === 0) break;
       for (const change of new Map(changes.map((each) => [each.clipId, each])).values()) {
         await applyChange(needs, change);
-        if (pacer.due()) await pacer.rest();
       }
       await clearSidecarChanges(database, changes[changes.length - 1].id);
       if (changes.length < CHANGES_AT_A_TIME) break;
