@@ -1,5 +1,5 @@
 import type { ThemeColor } from '@/constants/theme';
-import type { Outline } from '@/features/regions/decode-tile';
+import { type Outline, pointsOf } from '@/features/regions/decode-tile';
 import type { StreetMap, Tile } from '@/features/regions/street-map';
 import {
   EXTENT,
@@ -82,8 +82,7 @@ function placementOf({ zoom, first, inView, matrix }: Plane, tile: Tile) {
       top: units(inView.top, tile.y),
       bottom: units(inView.bottom, tile.y),
     },
-    pathOf: ({ points, steps }: Outline): string =>
-      `M${points[0].x + dx} ${points[0].y + dy}${steps}`,
+    pathOf: ({ start, steps }: Outline): string => `M${start.x + dx} ${start.y + dy}l${steps}`,
     pixelOf: ({ x, y }: Point): Pixel => ({
       x: a * (x + dx) + c * (y + dy) + e,
       y: b * (x + dx) + d * (y + dy) + f,
@@ -92,13 +91,13 @@ function placementOf({ zoom, first, inView, matrix }: Plane, tile: Tile) {
 }
 
 /** `data` has a path for each class, and one for its tunnels. */
-function pathsOf(data: Map<string, string>, mPerPx: number, unitPx: number): StreetPath[] {
+function pathsOf(data: Map<string, string[]>, mPerPx: number, unitPx: number): StreetPath[] {
   const strokes = (tunnel: boolean, edges: boolean): Partial<StreetPath>[] =>
     LINE_CLASSES.map((lineClass) => {
       const { color, edge, px } = LINE_STYLES[lineClass];
       const widthPx = Math.max(0.8, px * widthFactor(mPerPx));
       return {
-        d: data.get(tunnel ? `${lineClass} tunnel` : lineClass),
+        d: data.get(tunnel ? `${lineClass} tunnel` : lineClass)?.join(''),
         color: edges ? edge : color,
         width: (widthPx + (edges ? 2 * clamp(widthPx / 4, EDGE_PX / 2, EDGE_PX) : 0)) / unitPx,
         ...(tunnel && { opacity: TUNNEL_OPACITY }),
@@ -107,8 +106,8 @@ function pathsOf(data: Map<string, string>, mPerPx: number, unitPx: number): Str
   const fills = strokes(false, false);
   const isRoad = (index: number): boolean => 'edge' in LINE_STYLES[LINE_CLASSES[index]];
   const paths: Partial<StreetPath>[] = [
-    { d: data.get('green'), color: 'mapGreen' },
-    { d: data.get('water'), color: 'mapWater' },
+    { d: data.get('green')?.join(''), color: 'mapGreen' },
+    { d: data.get('water')?.join(''), color: 'mapWater' },
     ...strokes(true, true),
     ...fills.filter((_, index) => !isRoad(index)),
     ...strokes(false, true),
@@ -132,16 +131,16 @@ export async function drawStreets(
   const pacer = createPacer();
   await pacer.rest();
   const mPerPx = metresPerPx(viewport);
-  const data = new Map<string, string>();
-  const append = (key: string, d: string): unknown => data.set(key, (data.get(key) ?? '') + d);
+  const data = new Map<string, string[]>();
+  const append = (key: string, d: string): unknown => data.get(key)?.push(d) ?? data.set(key, [d]);
   const names: { rank: number; labels(): Label[] }[] = [];
 
   for (const tile of tiles) {
     const { inView, pathOf, pixelOf } = placementOf(plane, tile);
     for (const area of tile.areas) if (overlap(inView, area)) append(area.class, pathOf(area));
-    for (const { name, class: townClass, points } of tile.towns) {
+    for (const { name, class: townClass, start } of tile.towns) {
       if (mPerPx < TOWN_NAMES_MIN_M_PER_PX) break;
-      const label: Label = { ...pixelOf(points[0]), text: name, kind: 'town', angleRad: 0 };
+      const label: Label = { ...pixelOf(start), text: name, kind: 'town', angleRad: 0 };
       names.push({ rank: TOWN_RANK - TOWN_ZOOMS[townClass], labels: () => [label] });
     }
     for (const line of tile.lines) {
@@ -149,13 +148,13 @@ export async function drawStreets(
         continue;
       if (pacer.due()) await pacer.rest();
       append(line.tunnel ? `${line.class} tunnel` : line.class, pathOf(line));
-      const { name, points } = line;
+      const { name } = line;
       if (!name || line.tunnel || mPerPx > STREET_NAMES_MAX_M_PER_PX) continue;
       const span = Math.hypot(line.right - line.left, line.bottom - line.top);
       if (span * plane.unitPx < labelWidthPx(name, 'street') / 2) continue;
       // By class, and within one the longest first.
       const rank = LINE_CLASSES.indexOf(line.class) + span / (2 * EXTENT);
-      names.push({ rank, labels: () => labelsAlong(points.map(pixelOf), name) });
+      names.push({ rank, labels: () => labelsAlong(pointsOf(line).map(pixelOf), name) });
     }
   }
 

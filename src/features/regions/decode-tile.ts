@@ -5,23 +5,30 @@ import type { Pacer } from '@/utils/pacing';
 
 import { type Point, type Rect, rectAround, type TileLayers } from './tile-format';
 
-/** In its tile's units. */
+/** In its tile's units. It holds no object for each point: collecting those stalls the thread. */
 export type Outline = Rect & {
-  points: Point[];
-  /** SVG path data for all after the first point. It is relative, so it serves at any offset. */
+  start: Point;
+  /** From each point to the next, as "dx dy dx dy". That is also SVG path data, at any offset. */
   steps: string;
 };
 
 export type TileContent = { [Layer in keyof TileLayers]: (TileLayers[Layer] & Outline)[] };
 
-function stepsOf(points: Point[]): string {
-  let steps = 'l';
+function outlineOf(points: Point[]): Outline {
+  const steps: number[] = [];
   for (let index = 1; index < points.length; index++) {
-    const from = points[index - 1];
-    const to = points[index];
-    steps += `${to.x - from.x} ${to.y - from.y} `;
+    steps.push(points[index].x - points[index - 1].x, points[index].y - points[index - 1].y);
   }
-  return steps;
+  return Object.assign(rectAround(points), { start: points[0], steps: steps.join(' ') });
+}
+
+export function pointsOf({ start, steps }: Outline): Point[] {
+  const numbers = steps.split(' ');
+  const points = [start];
+  for (let { x, y } = start, index = 1; index < numbers.length; index += 2) {
+    points.push({ x: (x += Number(numbers[index - 1])), y: (y += Number(numbers[index])) });
+  }
+  return points;
 }
 
 async function decodeLayer<Tags>(
@@ -35,8 +42,7 @@ async function decodeLayer<Tags>(
     for (const points of feature.loadGeometry()) {
       // Wound against the rest, a hole cancels them in any one path.
       if (feature.properties.hole) points.reverse();
-      const outline = Object.assign(rectAround(points), { points, steps: stepsOf(points) });
-      shapes.push(Object.assign(outline, feature.properties as Tags));
+      shapes.push(Object.assign(outlineOf(points), feature.properties as Tags));
     }
   }
   return shapes;

@@ -1,6 +1,7 @@
 import { EARTH_RADIUS_M, haversineM, type LatLon, RAD_PER_DEG, turnDeg } from '@/utils/geo';
 import { clamp } from '@/utils/numbers';
 
+import { pointsOf } from './decode-tile';
 import type { StreetMap, Tile } from './street-map';
 import {
   EXTENT,
@@ -67,7 +68,7 @@ function streetAt(tiles: Tile[], position: Position, reachM: number, leadM: numb
       if (!overlap(near, line) || !isRoad(line.class)) continue;
       const sideWay = !line.name && (line.class === 'service' || line.class === 'track');
       const metres =
-        distanceTo(line.points, at, position.headingDeg ?? null) * unitM +
+        distanceTo(pointsOf(line), at, position.headingDeg ?? null) * unitM +
         (sideWay ? SIDE_WAY_HANDICAP_M : 0);
       const name = line.name ?? null;
       awayM.set(name, Math.min(metres, awayM.get(name) ?? Infinity));
@@ -82,9 +83,9 @@ function municipalityAt(tiles: Tile[], position: LatLon): string | null {
   for (const tile of tiles) {
     const at = inTile(toWorld(position), tile);
     const turns = new Map<string, number>();
-    for (const { class: areaClass, name, points } of tile.areas) {
-      if (areaClass !== 'municipality' || !name) continue;
-      turns.set(name, (turns.get(name) ?? 0) + winding(points, at));
+    for (const area of tile.areas) {
+      if (area.class !== 'municipality' || !area.name) continue;
+      turns.set(area.name, (turns.get(area.name) ?? 0) + winding(pointsOf(area), at));
     }
     for (const [name, sum] of turns) if (sum !== 0) return name;
   }
@@ -98,7 +99,7 @@ async function townNear(map: StreetMap, position: LatLon): Promise<string | null
   const tiles = await map.tilesIn(rectAround([toWorld(position)], reach), zoom);
   const [first, ...others] = tiles
     .flatMap((tile) =>
-      tile.towns.map(({ name, class: townClass, points: [{ x, y }] }) => {
+      tile.towns.map(({ name, class: townClass, start: { x, y } }) => {
         const centre = {
           x: (tile.x + x / EXTENT) / 2 ** zoom,
           y: (tile.y + y / EXTENT) / 2 ** zoom,
