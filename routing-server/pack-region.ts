@@ -85,7 +85,7 @@ export async function packRegion(options: PackOptions): Promise<Manifest> {
     const blocks = readMap(map, (share) =>
       progress('Reading streets', `${Math.floor(share * 100)}%`),
     );
-    const bounds = await writeTiles({ blocks, belongs, roads }, paths[MAP_FILE], (tiles) =>
+    const extent = await writeTiles({ blocks, belongs, roads }, paths[MAP_FILE], (tiles) =>
       progress('Drawing tiles', tiles.toLocaleString('en')),
     );
 
@@ -95,7 +95,7 @@ export async function packRegion(options: PackOptions): Promise<Manifest> {
       kind: REGION_KIND,
       format: REGION_FORMAT,
       name,
-      bounds,
+      ...extent,
       countries: build.countries.map((country) => ({
         code: country.code,
         names: countryNames(country),
@@ -113,7 +113,7 @@ export async function packRegion(options: PackOptions): Promise<Manifest> {
     };
 
     const zip = new ZipFile();
-    zip.addBuffer(Buffer.from(JSON.stringify(manifest, null, 2)), MANIFEST_FILE);
+    zip.addBuffer(Buffer.from(JSON.stringify(manifest)), MANIFEST_FILE);
     for (const file of DATA_FILES) zip.addFile(paths[file], file);
     zip.end();
     await pipeline(zip.outputStream, createWriteStream(join(work, 'region.zip')));

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { toLatLon } from '@/dev/town/plane';
 
 /** The demo's town, as format 1 packed it. It is never built again. */
-export const TOWN_REGION = join(__dirname, 'fixtures/regions/format-1.zip');
+export const TOWN_REGION = join(__dirname, 'region-fixtures/format-1.zip');
 
 /** A place in the town, by metres east and north of its origin. */
 export const inTown = (x, y) => toLatLon({ x, y });

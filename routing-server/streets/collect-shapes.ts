@@ -1,6 +1,7 @@
 import type Database from 'better-sqlite3';
 
 import {
+  cellOf,
   fromWorld,
   isRoad,
   LINE_ZOOMS,
@@ -42,12 +43,12 @@ function zoomOfArea({ class: areaClass }: TileLayers['areas'], ring: Point[]): n
   return clamp(zoom, areaClass === 'green' ? GREEN_ZOOM : MIN_ZOOM, MAX_ZOOM);
 }
 
-/** Puts the map's streets, water, woods and towns in the store. Returns the extent of its roads. */
+/** Puts the map's streets, water, woods and towns in the store. Returns where its roads are. */
 export async function collectShapes(
   db: Database.Database,
   store: ShapeStore,
   { blocks, belongs, roads }: MapSource,
-): Promise<Rect> {
+): Promise<{ rect: Rect; cells: number[] }> {
   db.exec(`
     CREATE TEMP TABLE nodes (id INTEGER PRIMARY KEY, x REAL, y REAL);
     CREATE TEMP TABLE ways (id INTEGER PRIMARY KEY, refs TEXT);
@@ -62,6 +63,7 @@ export async function collectShapes(
      WHERE ways.id = ?`,
   );
   const coastlines: Point[][] = [];
+  const cells = new Set<number>();
   let roadCorners: Point[] = [];
 
   function lineOfWay(id: number): Point[] | null {
@@ -86,6 +88,7 @@ export async function collectShapes(
     if (!line) return;
     store.add({ layer: 'lines', tags: line, points }, LINE_ZOOMS[line.class]);
     if (!isRoad(line.class)) return;
+    for (const point of points) cells.add(cellOf(point));
     const { left, top, right, bottom } = rectAround([...roadCorners, ...points]);
     roadCorners = [
       { x: left, y: top },
@@ -129,5 +132,5 @@ export async function collectShapes(
   for (const ring of seaRings(coastlines, frame, roads.filter(belongs).map(toWorld))) {
     addArea({ class: 'water' }, ring);
   }
-  return rectAround(roadCorners);
+  return { rect: rectAround(roadCorners), cells: [...cells].sort((a, b) => a - b) };
 }

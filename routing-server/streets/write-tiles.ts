@@ -100,19 +100,19 @@ function encodeTile(shapes: Shape[], { zoom, x, y }: Address): Uint8Array {
 }
 
 /**
- * Writes the map's vector tiles to a new MBTiles file, and returns the bounds of its roads. The
+ * Writes the map's vector tiles to a new MBTiles file, and returns where its roads are. The
  * shapes wait in temporary tables on disk, and one tile's are in memory at a time.
  */
 export async function writeTiles(
   source: MapSource,
   file: string,
   onProgress: (tiles: number) => void,
-): Promise<Box> {
+): Promise<{ bounds: Box; cells: number[] }> {
   const db = new Database(file);
   try {
     db.exec(`${SCHEMA} BEGIN`);
     const store = createShapeStore(db);
-    const roads = await collectShapes(db, store, source);
+    const { rect: roads, cells } = await collectShapes(db, store, source);
 
     const addTile = db.prepare('INSERT INTO tiles VALUES (?, ?, ?, ?)');
     const waiting: Address[] = [{ zoom: 0, x: 0, y: 0 }];
@@ -144,7 +144,7 @@ export async function writeTiles(
     };
     for (const [name, value] of Object.entries(facts)) addFact.run(name, String(value));
     db.exec('COMMIT');
-    return { west, south, east, north };
+    return { bounds: { west, south, east, north }, cells };
   } finally {
     db.close();
   }

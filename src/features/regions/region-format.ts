@@ -1,6 +1,6 @@
 import { z } from 'zod/mini';
 
-/** Raise it when a file's meaning changes, and keep `test/fixtures/regions` opening. */
+/** Raise it when a file's meaning changes, and keep `test/region-fixtures` opening. */
 export const REGION_FORMAT = 1;
 export const REGION_KIND = 'dashcam-region';
 
@@ -28,6 +28,8 @@ export const manifestSchema = z.extend(envelopeSchema, {
     east: degrees(180),
     north: degrees(90),
   }),
+  /** The squares that hold its roads, as `cellOf` numbers them. A box would take in the neighbours. */
+  cells: z.array(z.int()),
   /** `names` are what an address may call the country. */
   countries: z.array(z.object({ code: z.string(), names: z.array(z.string()) })),
   /** Null when the extract does not state it. */

@@ -10,9 +10,8 @@ import { createRegionRouting } from './region-routing';
 const HOME = inTown(100, 183);
 const CAPE = { name: 'Cape', ...inTown(1490, 300) };
 const PARIS = { name: 'Paris', address: '', lat: 48.85, lon: 2.35 };
-/** Inside the region's box, but far from its roads. */
-const widen = (rig) => Object.assign(rig.regions.installed.get()[0].bounds, { east: 3.3 });
-const OFFSHORE = { name: 'Offshore', ...inTown(6000, 300) };
+/** In one of the region's cells, but far from its roads. */
+const OFFSHORE = { name: 'Offshore', ...inTown(2500, 300) };
 
 function routingOf(rig, { answer = () => Promise.reject(noServer()), foreground = true } = {}) {
   const server = { search: jest.fn(answer), route: jest.fn(answer) };
@@ -62,7 +61,6 @@ test('acceptance 11 holds outside every region', async () => {
 
 test('a route that the region cannot finish goes to the server, but never in the background', async () => {
   const rig = await withTown();
-  widen(rig);
   const answer = async () => 'the server’s';
   expect(await routingOf(rig, { answer }).route(HOME, OFFSHORE)).toBe('the server’s');
   const behind = routingOf(rig, { answer, foreground: false });

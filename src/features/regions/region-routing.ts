@@ -4,7 +4,7 @@ import type { Origin, Place, Route, RoutingService } from '@/features/routing/ro
 import { createValhallaRouter } from '@/features/routing/valhalla-router';
 import { within } from '@/utils/clock';
 import { PlainError } from '@/utils/errors';
-import { haversineM, holds, type LatLon } from '@/utils/geo';
+import { haversineM, type LatLon } from '@/utils/geo';
 import type { Observable } from '@/utils/observable';
 
 import { MAX_RESULTS, type Region } from './region';
@@ -37,7 +37,7 @@ export function createRegionRouting(needs: Needs): Required<RoutingService> {
   const usable = (): Region[] =>
     engine ? regions.installed.get().filter(({ routesOff }) => !routesOff) : [];
   const holding = (...places: LatLon[]): Region[] =>
-    usable().filter(({ bounds }) => places.every((place) => holds(bounds, place)));
+    usable().filter(({ covers }) => places.every(covers));
 
   /** With a region installed, "no server is set" alone would not say why one is needed. */
   function explainNoServer(error: unknown): never {
@@ -88,7 +88,7 @@ export function createRegionRouting(needs: Needs): Required<RoutingService> {
       const candidates = holding(from, to);
       if (candidates.length === 0) return server.route(from, to).catch(explainNoServer);
 
-      // Bounds are a box, and may hold places that the map does not.
+      // A region's edge runs through its outer cells.
       let best: Route | undefined;
       let refusal: unknown;
       for (const region of candidates) {

@@ -7,6 +7,7 @@ import type { LatLon } from '@/utils/geo';
 
 import { type Manifest, MAP_FILE, PLACES_FILE } from './region-format';
 import type { MapFile } from './street-map';
+import { cellOf, toWorld } from './tile-format';
 
 export const REGIONS_FOLDER = 'regions';
 export const MAX_RESULTS = 12;
@@ -51,6 +52,7 @@ export function openRegion(device: RegionDevice, id: string, manifest: Manifest)
     },
   });
 
+  const cells = new Set(manifest.cells);
   const countryNames = manifest.countries.flatMap(({ names }) => names);
   const find: PlaceSearch = createPlaceSearch(database(PLACES_FILE), countryNames);
   return {
@@ -58,6 +60,7 @@ export function openRegion(device: RegionDevice, id: string, manifest: Manifest)
     folder,
     manifest,
     bounds: manifest.bounds,
+    covers: (place) => cells.has(cellOf(toWorld(place))),
     tiles: database(MAP_FILE),
     search: async (text, near) => readPlaceAnswer(await find(text, { limit: MAX_RESULTS, near })),
     async close() {

@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 
 import type { SqlDriver } from '@/db/database';
-import { type Box, holds, type LatLon } from '@/utils/geo';
+import type { Box, LatLon } from '@/utils/geo';
 import { createPacer } from '@/utils/pacing';
 import { createSerialQueue } from '@/utils/serial-queue';
 
@@ -18,7 +18,11 @@ export type StreetMap = {
   tilesIn(rect: Rect, zoom: number): Promise<Tile[]>;
 };
 
-export type MapFile = { bounds: Box; tiles: Pick<SqlDriver, 'query'> };
+export type MapFile = {
+  bounds: Box;
+  covers(place: LatLon): boolean;
+  tiles: Pick<SqlDriver, 'query'>;
+};
 
 /** The cache holds up to twice this many, which is several screens. */
 const CACHED_TILES = 24;
@@ -52,7 +56,7 @@ export function createStreetMap(files: MapFile[]): StreetMap {
 
   return {
     isEmpty: files.length === 0,
-    covers: (place) => files.some(({ bounds }) => holds(bounds, place)),
+    covers: (place) => files.some((file) => file.covers(place)),
     async tilesIn(rect, zoom) {
       const count = 2 ** zoom;
       const wanted: Promise<Tile | null>[] = [];

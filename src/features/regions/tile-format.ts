@@ -51,6 +51,13 @@ export function fromWorld({ x, y }: Point): LatLon {
   return { lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RAD_PER_DEG, lon: (x - 0.5) * 360 };
 }
 
+/** Squares of about 13 km, at the latitude of the Alps. */
+const CELLS_A_SIDE = 2 ** 11;
+
+export function cellOf({ x, y }: Point): number {
+  return Math.floor(y * CELLS_A_SIDE) * CELLS_A_SIDE + Math.floor(x * CELLS_A_SIDE);
+}
+
 /** MBTiles counts rows from the south. */
 export function tileRow(zoom: number, y: number): number {
   return 2 ** zoom - 1 - y;
