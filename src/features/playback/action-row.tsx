@@ -78,7 +78,7 @@ function Tile({ icon, label, color, refusal, onPress }: TileProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: Spacing.two },
-  main: { flexGrow: 6, flexBasis: 120, flexDirection: 'row' },
+  main: { flexGrow: 6, flexBasis: 104, flexDirection: 'row' },
   tile: {
     minWidth: 76,
     flexGrow: 1,

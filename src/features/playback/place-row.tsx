@@ -6,6 +6,7 @@ import { Control } from '@/components/control';
 import { ThemedText } from '@/components/themed-text';
 import { Opacity, Radius, Spacing, Target } from '@/constants/theme';
 import { mapsMayBeMissing, openInMaps } from '@/device/system/open-place';
+import { OWN_LAYER } from '@/features/map/own-layer';
 import { placeText } from '@/features/regions/place-names';
 import { usePlaceName, useStreetMap } from '@/features/regions/use-regions';
 import type { Moment } from '@/features/timeline/timeline';
@@ -115,6 +116,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: Spacing.one,
     borderRadius: Radius.card,
+    ...OWN_LAYER,
   },
   name: {
     width: '100%',

@@ -5,6 +5,7 @@ import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { OVERLAY_FONT_SCALE, Spacing } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
+import { OWN_LAYER } from '@/features/map/own-layer';
 import { useSettings } from '@/features/preferences/use-settings';
 import { epochMsAt } from '@/features/timeline/clip-time';
 import type { Moment } from '@/features/timeline/timeline';
@@ -146,6 +147,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: Spacing.three,
     paddingVertical: Spacing.one,
+    ...OWN_LAYER,
   },
   column: {
     width: 128,

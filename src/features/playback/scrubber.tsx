@@ -197,6 +197,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     ...OWN_LAYER,
   },
-  times: { flexDirection: 'row', justifyContent: 'space-between', gap: Spacing.two },
+  times: { flexDirection: 'row', justifyContent: 'space-between', gap: Spacing.two, ...OWN_LAYER },
   extent: { flexShrink: 1 },
 });

@@ -19,7 +19,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { type Observable, watch } from '@/utils/observable';
 import { SPEED_LABELS } from '@/utils/units';
 
-import { EVENT_LOOKS, weightiest } from './event-looks';
+import { EVENT_LOOKS, weightiest, weightOf } from './event-looks';
 import { timeAtTap } from './path-tap';
 import type { Transport } from './transport';
 
@@ -70,7 +70,11 @@ function pinsOf(timeline: Timeline, places: Fix[], events: TripEvent[]): MapPin[
   const pins: MapPin[] = [{ key: 'start', place: places[0], face: <StartFace /> }];
   if (places.length > 1)
     pins.push({ key: 'end', place: places[places.length - 1], face: <IconFace icon="flag" /> });
-  for (const { id, kind, tripSec } of weightiest(events, MOST_PINS)) {
+  // The weightiest last, on top.
+  const pinned = [...weightiest(events, MOST_PINS)].sort(
+    (one, other) => weightOf(one) - weightOf(other),
+  );
+  for (const { id, kind, tripSec } of pinned) {
     const { icon, color } = EVENT_LOOKS[kind];
     const place = timeline.motionAt(tripSec);
     if (place)

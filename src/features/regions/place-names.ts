@@ -116,7 +116,7 @@ async function townNear(map: StreetMap, position: LatLon): Promise<string | null
 /** The street and the town that a position is in. */
 export async function nameOf(map: StreetMap, position: Position): Promise<PlaceName> {
   const accuracyM = position.accuracyM ?? 0;
-  const leadM = Math.max(STREET_LEAD_M, Math.min(accuracyM, WORST_ACCURACY_M));
+  const leadM = clamp(accuracyM, STREET_LEAD_M, WORST_ACCURACY_M);
   const reachM = STREET_REACH_M + leadM;
   const around = rectAround([toWorld(position)], reachM / worldM(position.lat));
   const tiles = await map.tilesIn(around, MAX_ZOOM);
