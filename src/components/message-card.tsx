@@ -6,7 +6,6 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import type { Message, Tone } from '@/utils/notices';
 
-import { Button } from './button';
 import { DetailsButton, hasDetails } from './error-details';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -35,6 +34,15 @@ type Props = Message & {
 export function MessageCard({ text, tone, cause, loud, onClose, children }: Props): ReactElement {
   const theme = useTheme();
   const hasButtons = Boolean(children) || hasDetails(cause);
+  const close = onClose && (
+    <IconButton
+      icon="close"
+      label="Dismiss"
+      size={18}
+      themeColor="textSecondary"
+      onPress={onClose}
+    />
+  );
   useAnnouncement(text);
   return (
     <View
@@ -56,21 +64,11 @@ export function MessageCard({ text, tone, cause, loud, onClose, children }: Prop
             {text}
           </ThemedText>
         </ScrollView>
-        {onClose && !hasButtons && (
-          <View style={styles.close}>
-            <IconButton
-              icon="close"
-              label="Dismiss"
-              size={18}
-              themeColor="textSecondary"
-              onPress={onClose}
-            />
-          </View>
-        )}
+        {close && !hasButtons && <View style={styles.close}>{close}</View>}
       </View>
       {hasButtons && (
         <View style={styles.buttons}>
-          {onClose && <Button compact look="plain" label="Dismiss" onPress={onClose} />}
+          <View style={styles.aside}>{close}</View>
           <DetailsButton cause={cause} />
           {children}
         </View>
@@ -93,6 +91,8 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, justifyContent: 'center', paddingVertical: Spacing.two },
   strong: { fontWeight: '600' },
   close: { justifyContent: 'center', marginHorizontal: -Spacing.two },
+  // Far from the button that acts.
+  aside: { flexGrow: 1, marginLeft: -Spacing.one },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -23,7 +23,7 @@ import { LiveMap } from './map-panel';
 import { Shutter } from './shutter';
 import { TripTimer } from './trip-timer';
 
-/** Apple's and Google's maps sign themselves at the bottom left, and that must stay in view. */
+/** Maps are signed along the bottom edge, and that must stay in view. */
 const SIGNATURE_PX = 24;
 
 /** The map in the camera's place, under all that a driver needs while following it. */
@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   mark: { position: 'absolute', left: 0, bottom: 0 },
   bar: { alignItems: 'center', marginBottom: SIGNATURE_PX - Spacing.two },
   side: { paddingBottom: SIGNATURE_PX - Spacing.two },
-  controls: { alignItems: 'center', justifyContent: 'space-between' },
+  controls: { alignItems: 'center', justifyContent: 'space-between', paddingBottom: Spacing.two },
   buttons: { alignItems: 'center', gap: Spacing.two },
 });

@@ -27,7 +27,9 @@ type Props = { paused: boolean; onEnlarge(): void };
 export function MapPanel({ paused, onEnlarge }: Props): ReactElement {
   const { backgroundElement } = useTheme();
   const { width, height } = useWindowDimensions();
-  const crowded = useObservable(useNotices().standing).length > 0;
+  const { flashed, standing } = useNotices();
+  const flashing = useObservable(flashed) !== null;
+  const crowded = useObservable(standing).length > 0 || flashing;
   const [room, setRoom] = useState({ width: Infinity, height: Infinity });
   const size = Math.min(
     crowded ? SMALL_PANEL : LARGEST_PANEL,
@@ -45,7 +47,7 @@ export function MapPanel({ paused, onEnlarge }: Props): ReactElement {
           style={[styles.panel, { width: size, height: size, backgroundColor: backgroundElement }]}>
           {paused ? (
             <OverlayText type="footnote" themeColor="textSecondary" style={styles.paused}>
-              The map is paused while the phone is hot
+              Map paused for heat
             </OverlayText>
           ) : (
             <>
@@ -81,7 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: Radius.card,
     overflow: 'hidden',
   },
-  paused: { padding: Spacing.two, textAlign: 'center' },
+  paused: { padding: Spacing.one, textAlign: 'center' },
   target: { flex: 1, alignItems: 'flex-end', padding: Spacing.one },
   mark: {
     padding: Spacing.one + Spacing.half,

@@ -11,7 +11,7 @@ import { cornersOf, isInView, toPixel, type Viewport } from './viewport';
 
 /** The drawing reaches past each edge by this share of the view's longer side. */
 const MARGIN_SHARE = 0.16;
-/** A drawing that is stretched further looks soft. */
+/** A drawing that is scaled further looks soft, and its names the wrong size. */
 const MAX_STRETCH = 1.2;
 
 function withMargin(view: Viewport): Viewport {
@@ -21,7 +21,7 @@ function withMargin(view: Viewport): Viewport {
 
 function serves(drawn: Viewport, view: Viewport): boolean {
   return (
-    view.scale / drawn.scale < MAX_STRETCH &&
+    Math.max(view.scale / drawn.scale, drawn.scale / view.scale) < MAX_STRETCH &&
     cornersOf(view).every((corner) => isInView(drawn, corner))
   );
 }

@@ -98,6 +98,7 @@ function Surroundings({
     <DrivingSurface
       {...moving}
       {...sizes}
+      near={following.fix}
       lines={linesOf(following, directions, size)}
       pins={directions ? pinsOf(directions, pinPx) : []}
     />

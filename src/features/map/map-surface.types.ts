@@ -33,6 +33,8 @@ export type SurfaceProps = {
 export type DrivingSurfaceProps = {
   /** Changes many times a second, and moves the map without drawing it anew. */
   viewport: Observable<Viewport>;
+  /** The last fix, for what need not follow each frame. */
+  near: LatLon;
   /** Its heading counts from the top of the view. Null hides it. */
   car: Observable<Pose | null>;
   lines: MapLine[];
