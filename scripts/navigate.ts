@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 
-import { readCoordinates } from '@/features/destinations/coordinates';
+import { findPlaces, readAtOnce, tidied } from '@/features/destinations/pasted-place';
 import { planRoute } from '@/features/guidance/plan-route';
 import { nameOf } from '@/features/regions/place-names';
 import { createRegionRouting } from '@/features/regions/region-routing';
@@ -43,9 +43,9 @@ runCommand('navigate', async (args) => {
   });
   if (positionals.length !== 1 || !values.from || !values.to?.trim()) throw new Error(USAGE);
   const from = parseOrigin(values.from);
-  const text = values.to;
-  const pasted = readCoordinates(text);
-  if (pasted === 'outOfRange') throw new Error('Latitude comes first and goes up to 90.');
+  const text = tidied(values.to);
+  const pasted = readAtOnce(text);
+  if (pasted && 'refusal' in pasted) throw new Error(pasted.refusal);
 
   const regions = await openRegionFile(userPath(positionals[0]), nodeRouteEngine());
   const streets = regions.streets.get();
@@ -59,7 +59,9 @@ runCommand('navigate', async (args) => {
     server: { search: async () => [], route: (_, to) => Promise.reject(outside(to.name)) },
   });
 
-  const [place] = pasted ? [pasted] : await routing.search(text, { near: from });
+  const [place] = pasted
+    ? [pasted.place]
+    : await findPlaces((words) => routing.search(words, { near: from }), text, from);
   if (!place) throw new Error(`The region has no place that matches "${text}".`);
   const route = await planRoute(routing, from, place);
   return { place, route, ...(await nameOf(streets, from)) };

@@ -1,41 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Failure } from '@/components/failure';
-import { Icon } from '@/components/icon';
-import type { IconName } from '@/components/icon-set';
 import { MessageCard } from '@/components/message-card';
 import { ThemedText } from '@/components/themed-text';
-import { Spacing } from '@/constants/theme';
 import { forgetDestination, listDestinations } from '@/db/destinations';
 import { shownDistance } from '@/features/guidance/turn-distance';
 import { useSettings } from '@/features/preferences/use-settings';
 import type { Place } from '@/features/routing/routing.types';
 import { useCore } from '@/features/use-core';
 import { useStored } from '@/features/use-stored';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { haversineM, type LatLon } from '@/utils/geo';
 
+import { Hint } from './hint';
 import { PlaceRow } from './place-row';
 import type { PlaceSearch } from './use-place-search';
-
-type HintProps = { icon: IconName; title: string; text: string };
-
-/** Sits at the top of the list, where the keyboard does not cover it. */
-function Hint({ icon, title, text }: HintProps): ReactElement {
-  useAnnouncement(title);
-  return (
-    <View style={styles.hint}>
-      <Icon name={icon} size={40} themeColor="textSecondary" />
-      <ThemedText type="title3" style={styles.centred}>
-        {title}
-      </ThemedText>
-      <ThemedText type="subheadline" themeColor="textSecondary" style={styles.centred}>
-        {text}
-      </ThemedText>
-    </View>
-  );
-}
 
 function Label({ text }: { text: string }): ReactElement {
   return (
@@ -109,7 +88,5 @@ export function DestinationList({ search, here, routingTo, onChoose }: Props): R
 }
 
 const styles = StyleSheet.create({
-  hint: { alignItems: 'center', gap: Spacing.two, padding: Spacing.four },
-  centred: { textAlign: 'center' },
   label: { fontWeight: '600' },
 });

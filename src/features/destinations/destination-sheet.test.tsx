@@ -235,6 +235,8 @@ test('no match, no road and a route that ends far short each have their message'
 test('with no server the sheet leads to Settings, which cleans, refuses and tests addresses', async () => {
   const app = await openSheet({ recycleAnswered: true });
   expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add a region' })).toBeOnTheScreen();
+  expect(field().props.autoFocus).toBe(false);
   await press('Open Settings');
 
   fireEvent.changeText(screen.getByLabelText('Routing server'), 'http://maps.example.org');

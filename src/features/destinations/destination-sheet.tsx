@@ -12,13 +12,15 @@ import { CONTENT_WIDTH, Spacing, Target } from '@/constants/theme';
 import { NextTurnStrip } from '@/features/guidance/next-turn-strip';
 import { useGuidance } from '@/features/guidance/use-guidance';
 import { useSettings } from '@/features/preferences/use-settings';
-import { hasFault, noServer } from '@/features/routing/routing-error';
+import { useHasRegion } from '@/features/regions/use-regions';
+import { hasFault } from '@/features/routing/routing-error';
 import type { Place } from '@/features/routing/routing.types';
 import { serversOf } from '@/features/routing/servers';
 import { useLandscape } from '@/hooks/use-landscape';
 import { useObservable } from '@/hooks/use-observable';
 
 import { DestinationList } from './destination-list';
+import { FirstUse } from './first-use';
 import { KindShortcuts } from './kind-shortcuts';
 import { RoutingTrouble } from './routing-trouble';
 import { SearchField } from './search-field';
@@ -34,10 +36,11 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
   const insets = useSafeAreaInsets();
   const landscape = useLandscape();
   const hasServer = serversOf(useSettings()).routingUrl !== '';
+  const isSetUp = useHasRegion() || hasServer;
   const list = useRef<BottomSheetScrollViewMethods>(null);
   const [text, setText] = useState('');
   const here = useRoughPosition();
-  const search = usePlaceSearch(hasServer ? text : '', here);
+  const search = usePlaceSearch(isSetUp ? text : '', here);
   const choice = useChoice(onClose);
   const guiding = useObservable(useGuidance().route) !== null;
 
@@ -61,7 +64,6 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
 
   function trouble(): { error: Error; onRetry?(): void } | null {
     const { error, place } = choice;
-    if (!hasServer) return { error: noServer() };
     if (error && place)
       return { error, onRetry: () => choose(place, hasFault(error, 'endsShort')) };
     return search.phase === 'failed' ? { error: search.error, onRetry: search.retry } : null;
@@ -69,6 +71,11 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
 
   const shown = trouble();
   const close = <IconButton icon="close" label="Close" size={24} onPress={onClose} />;
+  const nextTurn = guiding && (
+    <View style={styles.fill}>
+      <NextTurnStrip />
+    </View>
+  );
   const column = [
     styles.column,
     { paddingLeft: insets.left + Spacing.three, paddingRight: insets.right + Spacing.three },
@@ -95,12 +102,13 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
         onAccessibilityEscape={onClose}
         style={styles.fill}>
         <View style={[column, styles.header]}>
-          {!landscape && <NextTurnStrip />}
           {!landscape && (
             <View style={styles.row}>
-              <ThemedText role="heading" type="title1" numberOfLines={1} style={styles.fill}>
-                Destination
-              </ThemedText>
+              {nextTurn || (
+                <ThemedText role="heading" type="title1" numberOfLines={1} style={styles.fill}>
+                  Destination
+                </ThemedText>
+              )}
               {close}
             </View>
           )}
@@ -109,7 +117,7 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
               <SearchField
                 text={text}
                 busy={search.phase === 'searching'}
-                autoFocus={hasServer}
+                autoFocus={isSetUp}
                 onEscape={onClose}
                 onChange={(typed) => {
                   choice.drop();
@@ -117,11 +125,7 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
                 }}
               />
             </View>
-            {landscape && guiding && (
-              <View style={styles.fill}>
-                <NextTurnStrip />
-              </View>
-            )}
+            {landscape && nextTurn}
             {landscape && close}
           </View>
           <ThemedText type="caption2" themeColor="textSecondary" style={styles.credit}>
@@ -133,8 +137,9 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}>
           <View style={[column, styles.list]}>
+            {!isSetUp && <FirstUse onLeave={onClose} />}
             {shown && <RoutingTrouble {...shown} onLeave={onClose} />}
-            {hasServer && search.phase === 'blank' && (
+            {isSetUp && search.phase === 'blank' && (
               <KindShortcuts
                 onPick={(kind) => {
                   Keyboard.dismiss();
@@ -142,7 +147,7 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
                 }}
               />
             )}
-            {hasServer && (
+            {isSetUp && (
               <DestinationList
                 search={search}
                 here={here}

@@ -10,7 +10,9 @@ import { plusCodePlace, readPlusCode } from './plus-codes';
 const MAX_SEARCH_CHARACTERS = 200;
 const MAX_LINK_CHARACTERS = 4000;
 
-export type Reading = { place: Place } | { refusal: string };
+type Reading = { place: Place } | { refusal: string };
+
+export const tidied = (typed: string): string => typed.normalize().replace(/\s+/g, ' ').trim();
 
 /** What can be said about the text without a search. A link is never opened or sent. */
 export function readAtOnce(text: string): Reading | null {

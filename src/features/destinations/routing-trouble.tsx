@@ -9,6 +9,8 @@ import { Spacing } from '@/constants/theme';
 import { hasFault, RoutingError } from '@/features/routing/routing-error';
 import { PlainError, reasonOf } from '@/utils/errors';
 
+export const NAVIGATION_SETTINGS = '/settings?show=navigation';
+
 type Props = {
   error: Error;
   /** After `endsShort`, this accepts the route. */
@@ -23,7 +25,7 @@ export function RoutingTrouble({ error, onRetry, onLeave }: Props): ReactElement
   const blamesServer = hasFault(error, 'noServer', 'unreachable', 'badAnswer');
   const openSettings = (): void => {
     onLeave();
-    router.navigate('/settings?show=navigation');
+    router.navigate(NAVIGATION_SETTINGS);
   };
   return (
     <MessageCard

@@ -5,7 +5,7 @@ import { useGuidance } from '@/features/guidance/use-guidance';
 import type { Place } from '@/features/routing/routing.types';
 import type { LatLon } from '@/utils/geo';
 
-import { findPlaces, readAtOnce } from './pasted-place';
+import { findPlaces, readAtOnce, tidied } from './pasted-place';
 
 const TYPING_PAUSE_MS = 250;
 
@@ -28,7 +28,7 @@ function answerAtOnce(text: string): PlaceSearch | null {
 /** Searches as the driver types. Each text is a query of its own, so a late answer is ignored. */
 export function usePlaceSearch(typed: string, here: LatLon | null): PlaceSearch {
   const guidance = useGuidance();
-  const text = typed.normalize().replace(/\s+/g, ' ').trim();
+  const text = tidied(typed);
   const [settled, setSettled] = useState(text);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);

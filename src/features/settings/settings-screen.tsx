@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Spacing } from '@/constants/theme';
@@ -23,15 +23,20 @@ export function SettingsScreen(): ReactElement {
   const recording = useObservable(useRecordingService().busy);
   const regions = useObservable(useRegions().installed).map(({ manifest }) => manifest.name);
   const scroller = useRef<ScrollView>(null);
-  const [storageY, setStorageY] = useState<number>();
-  const { show } = useLocalSearchParams();
+  const [groupY, setGroupY] = useState<Partial<Record<string, number>>>({});
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const shownY = show && groupY[show];
+  const measure =
+    (group: string) =>
+    ({ nativeEvent }: LayoutChangeEvent) =>
+      setGroupY((all) => ({ ...all, [group]: nativeEvent.layout.y }));
 
-  // A storage notice leads straight to its settings.
+  // A notice or a trouble leads straight to its own settings.
   useEffect(() => {
-    if (show !== 'storage' || !storageY) return;
-    scroller.current?.scrollTo({ y: storageY - Spacing.two, animated: false });
+    if (!shownY) return;
+    scroller.current?.scrollTo({ y: shownY - Spacing.two, animated: false });
     router.setParams({ show: undefined });
-  }, [show, storageY]);
+  }, [shownY]);
 
   return (
     <FormPage title="Settings" scroller={scroller}>
@@ -42,23 +47,25 @@ export function SettingsScreen(): ReactElement {
       )}
       <VideoSettings />
       <DrivingSettings />
-      <View onLayout={({ nativeEvent }) => setStorageY(nativeEvent.layout.y)}>
+      <View onLayout={measure('storage')}>
         <StorageSettings />
       </View>
       <SettingsGroup title="Battery">
         <NoteRow icon="battery" text={BATTERY_ADVICE} />
       </SettingsGroup>
-      <SettingsGroup title="Navigation">
-        <PressableRow
-          label="Regions"
-          detail={regions.join(', ') || 'Streets and directions with no signal'}
-          onPress={() => router.push('/regions')}>
-          <Icon name="forward" size={18} themeColor="textSecondary" />
-        </PressableRow>
-        <View style={styles.routing}>
-          <RoutingSettings />
-        </View>
-      </SettingsGroup>
+      <View onLayout={measure('navigation')}>
+        <SettingsGroup title="Navigation">
+          <PressableRow
+            label="Regions"
+            detail={regions.join(', ') || 'Streets and directions with no signal'}
+            onPress={() => router.push('/regions')}>
+            <Icon name="forward" size={18} themeColor="textSecondary" />
+          </PressableRow>
+          <View style={styles.routing}>
+            <RoutingSettings />
+          </View>
+        </SettingsGroup>
+      </View>
       <SettingsGroup
         title="About"
         footer="Clips, tracks and settings stay on this phone, and out of cloud backups.">
