@@ -10,7 +10,7 @@ const fakes = Object.fromEntries(
 );
 
 const ES_MODULE_PACKAGES =
-  '(@?react-native|@?expo|standard-navigation|kdbush|@shopify|flatbush|flatqueue|pbf|quick-lru|lineclip|@mapbox/(vector-tile|point-geometry)|@maplibre|@noble|@rapideditor|osm-pbf-parser-node|@litertjs)';
+  '(@?react-native|@?expo|standard-navigation|kdbush|@shopify|flatbush|flatqueue|pbf|quick-lru|lineclip|@mapbox/(vector-tile|point-geometry)|@maplibre|@gorhom|@noble|@rapideditor|osm-pbf-parser-node|@litertjs)';
 
 const shared = {
   // Looking a global up through Jest's sandbox is slow, and the numeric suites do little else.
@@ -42,6 +42,8 @@ const phone = (platform, testMatch) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/phone-setup.ts'],
   transform: {
+    // A patched library's own source, as Metro takes it.
+    '/@gorhom/.+\\.ts$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
     ...compiledFor({ bundler: 'jest', platform }),
     '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js',
   },

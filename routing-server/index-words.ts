@@ -100,10 +100,12 @@ export function indexWords(db: Database.Database): void {
   }
   const asWords = (names: string[]): string[] =>
     distinct(names.map((name) => wordsOf(name).join(' ')));
+  const town = db.prepare('SELECT 1 FROM towns WHERE letters = ?');
   const facts: IndexFacts = {
     letters: [...letters].join(''),
     states: asWords(db.prepare<[], string>('SELECT name FROM states').pluck().all()),
-    countries: asWords(englishCountryNames()),
+    // In Ohio, Lebanon is a town.
+    countries: asWords(englishCountryNames()).filter((name) => !town.get(name.replaceAll(' ', ''))),
   };
   db.prepare('INSERT INTO facts VALUES (?)').run(JSON.stringify(facts));
   for (const table of ['named', 'houses']) {

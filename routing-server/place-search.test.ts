@@ -121,6 +121,7 @@ describe('as people type', () => {
     named('Springfield', -89, { place: 'town' }),
     named('Vaduz', -89.1, { place: 'town' }),
     named('Schaan', -89.2, { place: 'village' }),
+    named('Lebanon', -88.95, { place: 'village' }),
     named('Illinois', -88, { place: 'state' }),
     ...[
       'Quarry Road',
@@ -183,6 +184,7 @@ describe('as people type', () => {
     ['12 Quarry Rd Springfield IL 62999 USA', '12 Quarry Road'],
     ['12 Quarry Rd Apt 4, Springfield, Illinois 62999-1234, U.S.A.', '12 Quarry Road'],
     ['12 Quarry Road, Vaduz', '12 Quarry Road'],
+    ['12 Quarry Road, Lebanon', '12 Quarry Road'],
     ['Hidden Court', 'Hidden Court'],
     ['hotel in Vaduz', 'Adler'],
     ['hotel adler', 'Adler'],

@@ -64,3 +64,10 @@ export async function launch({ sql = nodeSqlDriver(), epochMs, settings } = {}) 
     directions: guidance.directions.get,
   };
 }
+
+/** Launched, and guiding to the museum. */
+export async function guided(options) {
+  const app = await launch(options);
+  await app.go();
+  return app;
+}

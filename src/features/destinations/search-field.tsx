@@ -42,7 +42,7 @@ export function SearchField({ text, busy, autoFocus, onChange, onEscape }: Props
         disableFullscreenUI
         role="searchbox"
         aria-label="Search for a destination"
-        placeholder="Place, address or map link"
+        placeholder="Place or address"
         placeholderTextColor={theme.textSecondary}
         keyboardAppearance={useScheme()}
         autoCorrect={false}

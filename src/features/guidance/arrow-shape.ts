@@ -3,7 +3,7 @@ import { RAD_PER_DEG } from '@/utils/geo';
 import { clamp } from '@/utils/numbers';
 
 export const ARROW_VIEW_BOX = '-1 -1 50 50';
-export const LANE_VIEW_BOX = '-2 -2 52 52';
+export const LANE_VIEW_BOX = '-3 -3 54 54';
 const MIDDLE = 24;
 const HEAD_LENGTH = 11;
 const HEAD_HALF_WIDTH = 9;
@@ -72,11 +72,15 @@ function roundabout({ bendDeg = 0, exit, leftHandTraffic }: RouteInstruction): A
 
 /** Every arrow of a lane rises from the same stem. */
 export function laneShape(bendDeg: number): ArrowShape {
-  const pivot: Point = [MIDDLE, bendDeg ? 29 : 24];
-  const headDeg = Math.abs(bendDeg) === 180 ? bendDeg * 0.85 : bendDeg;
-  const base = step(pivot, headDeg, 13);
-  const corner = `V${pivot[1] + 7}Q${at(pivot)} ${at(step(pivot, headDeg, 7))}`;
-  return { way: `M${MIDDLE} 46${corner}L${at(base)}`, head: headAt(base, headDeg, 0.85) };
+  if (Math.abs(bendDeg) === 180) {
+    const down = MIDDLE + Math.sign(bendDeg) * 15;
+    const way = `M${MIDDLE} 46V14A7.5 7.5 0 0 ${bendDeg > 0 ? 1 : 0} ${down} 14`;
+    return { way, head: headAt([down, 14], 180, 0.7) };
+  }
+  const pivot: Point = [MIDDLE, bendDeg ? 31 : 24];
+  const base = step(pivot, bendDeg, 12);
+  const corner = `V${pivot[1] + 7}Q${at(pivot)} ${at(step(pivot, bendDeg, 7))}`;
+  return { way: `M${MIDDLE} 46${corner}L${at(base)}`, head: headAt(base, bendDeg, 0.85) };
 }
 
 export function isRoundabout({ maneuver }: RouteInstruction): boolean {

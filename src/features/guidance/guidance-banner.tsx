@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { ThemedText } from '@/components/themed-text';
@@ -21,7 +21,16 @@ import { useGuidance } from './use-guidance';
 
 const capped = { maxFontSizeMultiplier: OVERLAY_FONT_SCALE, numberOfLines: 1 } as const;
 
-function Then({ instruction }: { instruction: RouteInstruction }): ReactElement {
+/** In a narrower banner the word "Then" would cut the distance short. */
+const ROOMY_WIDTH = 300;
+
+function Then({
+  instruction,
+  worded,
+}: {
+  instruction: RouteInstruction;
+  worded: boolean;
+}): ReactElement {
   const { backgroundElement } = useTheme();
   return (
     <View
@@ -29,9 +38,11 @@ function Then({ instruction }: { instruction: RouteInstruction }): ReactElement 
       role="img"
       aria-label={`Then: ${instruction.text}`}
       style={[styles.aside, { backgroundColor: backgroundElement }]}>
-      <ThemedText {...capped} type="subheadline" style={styles.strong}>
-        Then
-      </ThemedText>
+      {worded && (
+        <ThemedText {...capped} type="subheadline" style={styles.strong}>
+          Then
+        </ThemedText>
+      )}
       <ManeuverArrow instruction={instruction} size={22} themeColor="text" />
     </View>
   );
@@ -45,7 +56,7 @@ function Summary({ directions }: { directions: Directions }): ReactElement {
   if (lanes && !estimated) {
     return (
       <View style={styles.fill}>
-        <LaneArrows lanes={lanes} size={36} />
+        <LaneArrows lanes={lanes} size={40} />
       </View>
     );
   }
@@ -81,6 +92,8 @@ export function GuidanceBanner(): ReactElement | null {
   const { units, voiceMuted } = useSettings();
   const changeSettings = useChangeSettings();
   const theme = useTheme();
+  const [width, setWidth] = useState(ROOMY_WIDTH);
+  const textScale = Math.min(useWindowDimensions().fontScale, OVERLAY_FONT_SCALE);
   if (!directions) return null;
 
   const { lead, detail } = headlineOf(directions, units);
@@ -89,6 +102,7 @@ export function GuidanceBanner(): ReactElement | null {
     <View
       role="region"
       aria-label="Guidance"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={[
         styles.banner,
         { backgroundColor: theme.backgroundElement, borderColor: theme.border },
@@ -100,7 +114,9 @@ export function GuidanceBanner(): ReactElement | null {
             <ThemedText {...capped} tabular type="title1" themeColor="onFill" style={styles.lead}>
               {lead}
             </ThemedText>
-            {directions.then && <Then instruction={directions.then} />}
+            {directions.then && (
+              <Then instruction={directions.then} worded={width >= ROOMY_WIDTH * textScale} />
+            )}
           </View>
           <ThemedText
             {...capped}

@@ -8,8 +8,6 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { LANE_VIEW_BOX, laneShape } from './arrow-shape';
 
-const LANE_ASPECT = 0.9;
-
 /** "Use lanes 2 and 3 of 4, from the left". */
 function wordsFor(lanes: Lane[]): string {
   const taken = lanes.flatMap(({ takeDeg }, at) => (takeDeg === undefined ? [] : at + 1));
@@ -26,7 +24,7 @@ export function LaneArrows({ lanes, size }: { lanes: Lane[]; size: number }): Re
           key={at}
           style={[
             styles.lane,
-            { width: size * LANE_ASPECT, height: size },
+            { width: size, height: size },
             at > 0 && [styles.marked, { borderColor: border }],
           ]}>
           <Svg viewBox={LANE_VIEW_BOX} width="100%" height="100%">

@@ -1,5 +1,6 @@
 import type { SqlDriver } from '@/db/database';
 import { haversineM, type LatLon } from '@/utils/geo';
+import { createPacer } from '@/utils/pacing';
 
 import type { PlaceAnswer, PlaceFeature } from './photon.types';
 import { type IndexedPlace, kindTerm, openPlaceIndex, type Table } from './place-index';
@@ -101,7 +102,13 @@ export function createPlaceSearch(
     const tables: Table[] = hasNumber ? ['named', 'houses'] : ['named'];
     const found = await Promise.all(tables.map((table) => candidatesIn(table, words, limit, near)));
     const distinct = new Map(found.flat().map((place) => [place.id, place]));
-    return [...distinct.values()].map((place) => scorePlace(place, words, near));
+    const pacer = createPacer();
+    const scored: ScoredPlace[] = [];
+    for (const place of distinct.values()) {
+      if (pacer.due()) await pacer.rest();
+      scored.push(scorePlace(place, words, near));
+    }
+    return scored;
   }
 
   /** The last town that the words name after the first of them, and the words before it. */
