@@ -8,12 +8,17 @@ export function driverOver(connection: SQLiteDatabase): SqlDriver {
     exec: (sql) => connection.execAsync(sql),
     async query(sql, params) {
       const statement = await connection.prepareAsync(sql);
+      let rows: SqlValue[][];
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
+        rows = await result.getAllAsync();
+      } catch (error) {
+        // Finalizing then fails too, in words that name no cause.
+        await Promise.allSettled([statement.finalizeAsync()]);
+        throw error;
       }
+      await statement.finalizeAsync();
+      return rows;
     },
   };
 }

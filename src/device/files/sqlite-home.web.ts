@@ -1,5 +1,7 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
+import { PlainError } from '@/utils/errors';
+
 /** After a reload, the page before may take a moment to let go. */
 const WAIT_MS = 2000;
 
@@ -15,7 +17,7 @@ export function claimDatabaseHome(_onError: (error: unknown) => void): Promise<v
       .catch((error: Error) =>
         reject(
           error.name === 'TimeoutError'
-            ? new Error('It is already open in another tab. Close that tab, then try again.')
+            ? new PlainError('It is already open in another tab. Close that tab, then try again.')
             : error,
         ),
       );

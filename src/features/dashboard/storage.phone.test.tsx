@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { copyFileSync } from 'node:fs';
 
 import { pass, press, renderApp } from '#test/app';
 import { fakeDisk } from '#test/fakes/expo-file-system';
@@ -73,6 +74,7 @@ test('after a kill, Record says that the footage is safe', async () => {
   await press('Start recording');
   await pass(5);
   fakeCamera.recorder = null;
+  copyFileSync('test/videos/hevc.mp4', fakeCamera.takes[0].filePath);
   const app = await renderApp();
   expect(screen.getByText(/the footage is safe: 1 clip recovered/)).toBeOnTheScreen();
   expect((await app.clips()).map((clip) => [clip.state, clip.recovered]).sort()).toEqual([

@@ -48,7 +48,10 @@ export function ClipFacts({ clip, trip, index }: Props): ReactElement {
     ['After this clip', after ? seamText(after) : trip.ending],
     ['Video', video.join(' · ')],
   ];
-  if (clip.recovered) facts.unshift(['Recovered', 'Rescued from a recording that was cut short']);
+  if (clip.recovered) {
+    const caveat = clip.awaitsRepair ? '. Its end may be missing until it is repaired.' : '';
+    facts.unshift(['Recovered', `Rescued from a recording that was cut short${caveat}`]);
+  }
   return (
     <View style={styles.section}>
       <ThemedText type="title3" role="heading">
