@@ -38,7 +38,7 @@ export async function startCore(devices: Devices, notices: Notices): Promise<Sta
     newId,
     notices,
   });
-  const protection = await loadProtection({ clock, database, notices });
+  const protection = await loadProtection({ clock, database, files, notices });
   const settings = await loadSettings(devices.storage, devices.units, (error) =>
     notices.post({
       id: 'settings',

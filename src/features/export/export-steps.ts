@@ -6,11 +6,11 @@ import type { OverlayKit } from '@/device/overlay/overlay-kit.types';
 import type { Core } from '@/features/core';
 import type { Recording } from '@/features/recording/recording.types';
 import { WORK_FOLDER } from '@/features/storage/media-paths';
-import { LEAST_FREE_BYTES } from '@/features/storage/recycler';
+import { limitsOf } from '@/features/storage/recycling-plan';
 import { loadTimeline } from '@/features/timeline/timeline';
 import { loadTrip, spanOf } from '@/features/timeline/trip';
 import { bytesText, wallTime } from '@/utils/format';
-import { BYTES_PER_GB, BYTES_PER_MB } from '@/utils/units';
+import { BYTES_PER_MB } from '@/utils/units';
 
 import { bitRateFor } from './encoding';
 import { type OverlayOrder, renderOverlay } from './render-overlay';
@@ -50,8 +50,7 @@ async function sizeOf({ files }: ExportDeps, path: string): Promise<number> {
 /** An export must not be what stops a recording. */
 function reserveBytes({ recording, settings }: ExportDeps): number {
   if (!recording.busy.get()) return SPARE_BYTES;
-  const { recycle, minFreeGB } = settings.get();
-  return recycle ? minFreeGB * BYTES_PER_GB : LEAST_FREE_BYTES;
+  return limitsOf(settings.get()).minFreeBytes;
 }
 
 async function requireRoom(deps: ExportDeps, bytes: number): Promise<void> {

@@ -1,5 +1,7 @@
 import { clipsOf, crash, noticesOf, rolling, rowsOf } from '#test/rig';
 import { gEvents } from '@/db/schema';
+import { createManualClock } from '@/dev/virtual/manual-clock';
+import { nodeSqlDriver } from '@/dev/virtual/node-database';
 
 /** Level driving at 50 Hz, with `blowAt(sec)` g along the car. */
 async function shake(rig, seconds, blowAt) {
@@ -50,20 +52,36 @@ test('a long rattle hides no later crash, which is stored, protected and told', 
   expect(rig.alarms.length).toBeLessThanOrEqual(4);
 });
 
-test('the impact is the first statement after a crash and its protection the second, in no transaction', async () => {
-  const statements = [];
-  const noting = (call) => (text, params) => (statements.push(text), call(text, params));
-  const rig = await rolling({
-    devices: ({ sql }) => ({ sql: { ...sql, query: noting(sql.query), exec: noting(sql.exec) } }),
+test('an impact and its protection outlive a kill that a busy database never answered before', async () => {
+  const sql = nodeSqlDriver();
+  let busy = false;
+  const unlessBusy = (call) => (text, params) =>
+    busy ? new Promise(() => {}) : call(text, params);
+  const dead = await rolling({
+    devices: () => ({ sql: { ...sql, query: unlessBusy(sql.query), exec: unlessBusy(sql.exec) } }),
   });
-  await rig.clock.advance(70.5);
-  statements.length = 0;
-  crash(rig);
-  await rig.clock.advance(0);
-  expect(statements.slice(0, 2)).toEqual([
-    expect.stringMatching(/^insert into "g_events"/),
-    expect.stringMatching(/^update "clips" set "protected"/),
+  await dead.clock.advance(70.5);
+  busy = true;
+  await shake(dead, 2, (ticks) => ({ 3600: 2.8, 3601: 12 })[ticks] ?? 0);
+
+  const clock = createManualClock(dead.clock.epochMs() + 5000);
+  const rig = await rolling({ clock, disk: dead.disk, devices: () => ({ sql }) });
+  await rig.recovered;
+  const clips = (await clipsOf(rig)).filter((clip) => !clip.recoveredAs);
+  expect(clips.map((clip) => clip.protected)).toEqual([true, true, true]);
+  expect(await impactsOf(rig)).toMatchObject([
+    { clipId: clips[1].id, tSec: 12, peakG: expect.closeTo(12, 1) },
   ]);
+  expect(await rig.disk.size('incident.json')).toBeNull();
+});
+
+test.each([
+  ['an equal crash is told', 4.2, ['impact', 'impact'], '08:01:02'],
+  ['taking the phone down is not', 2.8, ['impact'], '08:00:02'],
+])('a minute after a crash, %s', async (_, laterG, alarms, time) => {
+  const rig = await rolling();
+  await shake(rig, 65, (ticks) => ({ 100: 4.2, 3100: laterG })[ticks] ?? 0);
+  expect([rig.alarms, noticesOf(rig)]).toEqual([alarms, [expect.stringContaining(time)]]);
 });
 
 test('a knock between trips, as from the mount, protects nothing and says nothing', async () => {

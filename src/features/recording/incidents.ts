@@ -1,4 +1,3 @@
-import { putGEvent } from '@/db/clip-writes';
 import type { GEvent } from '@/db/schema';
 import type { Core } from '@/features/core';
 import {
@@ -18,8 +17,12 @@ import { isOnTrip } from './trip-phase';
 const NOTICE_ID = 'impact';
 /** A harder blow this soon after the one that was told changes the notice without a new sound. */
 const SAME_CRASH_SEC = 5;
+/** Blows this close together are one rattle. */
+const RATTLE_SEC = 20;
+/** Of a crash's size: less is the phone falling, or being taken down. */
+const KNOCK_SHARE = 0.75;
 
-type Needs = Pick<Core, 'clock' | 'database' | 'newId' | 'notices' | 'telemetry'> & {
+type Needs = Pick<Core, 'clock' | 'newId' | 'notices' | 'telemetry'> & {
   clips: ClipLifecycle;
   protection: Protection;
   writer: ClipWriter;
@@ -28,17 +31,23 @@ type Needs = Pick<Core, 'clock' | 'database' | 'newId' | 'notices' | 'telemetry'
 
 /** Stores, protects and tells impacts and presses of Protect. One in a break stays with the clip before. */
 export function handleIncidents(needs: Needs): Pick<Recording, 'protect' | 'namePlacesWith'> {
-  const { clips, clock, database, newId, notices, protection, status, telemetry, writer } = needs;
-  let lastImpactId: string | null = null;
+  const { clips, clock, newId, notices, protection, status, telemetry, writer } = needs;
   let told: GExcursion | null = null;
+  let lastBlowSec = -Infinity;
   let nameOf: Parameters<Recording['namePlacesWith']>[0] | undefined;
 
-  /** The notice leads to the hardest blow of an incident, whatever knocks follow it. */
+  /** The notice leads to the hardest blow of an incident, whatever rattle or knock follows it. */
+  function isWorthTelling({ atSec, peakG }: GExcursion): boolean {
+    if (!told || peakG > told.peakG) return true;
+    if (atSec - lastBlowSec < RATTLE_SEC) return false;
+    const isStanding = notices.standing.get().some(({ id }) => id === NOTICE_ID);
+    const isAftermath = atSec - told.atSec < PROTECTED_SPAN_SEC && peakG < told.peakG * KNOCK_SHARE;
+    return !(isStanding && isAftermath);
+  }
+
   function tell(impact: GExcursion, stored: GEvent | undefined): void {
     const { atSec, peakG } = impact;
-    const sinceToldSec = atSec - (told?.atSec ?? -Infinity);
-    if (told && sinceToldSec < PROTECTED_SPAN_SEC && peakG <= told.peakG) return;
-    if (sinceToldSec > SAME_CRASH_SEC) notices.withdraw(NOTICE_ID);
+    if (told && atSec - told.atSec > SAME_CRASH_SEC) notices.withdraw(NOTICE_ID);
     told = impact;
     const time = wallTime(instantAt(clock, atSec).epochMs, clock.utcOffsetMin()).format('HH:mm:ss');
     const post = (where = ''): void =>
@@ -66,16 +75,14 @@ export function handleIncidents(needs: Needs): Pick<Recording, 'protect' | 'name
     if (!isOnTrip(status.get()) && !clips.clipAt(atSec, 0)) return;
     const clip = clips.clipAt(atSec, PROTECTED_SPAN_SEC);
     const row = clip && { ...event, clipId: clip.row.id, tSec: clip.tSec(atSec) };
+    void protection.protectAround(atSec, row);
     if (clip && row) {
-      // First and alone, as the phone may not outlive the crash by a second. The clip's next flush
-      // stores it again, and so retries and reports a failure.
-      void Promise.allSettled([putGEvent(database.db, row)]);
       clip.holdsEvidence = true;
+      // Its own row may not be in the database yet.
       clip.add('gEvents', row);
     }
-    if (event.id !== lastImpactId) void protection.protectAround(atSec);
-    lastImpactId = event.id;
-    tell(impact, row);
+    if (isWorthTelling(impact)) tell(impact, row);
+    lastBlowSec = atSec;
   }
 
   telemetry.gEvents.subscribe((event) => event.kind === 'impact' && onImpact(event));

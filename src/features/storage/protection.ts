@@ -1,15 +1,10 @@
-import {
-  lastProtectionWindow,
-  newestClips,
-  protectClips,
-  type ProtectionWindow,
-  putProtectionWindow,
-} from '@/db/protection';
+import { lastProtectionWindow, newestClips } from '@/db/protection';
+import type { GEvent } from '@/db/schema';
 import type { Core } from '@/features/core';
 import { instantAt, secondsSince } from '@/utils/clock';
-import { failureMessage } from '@/utils/notices';
-import { type Cancel, createEmitter, type Listenable } from '@/utils/observable';
-import { coalesce } from '@/utils/serial-queue';
+import { createEmitter, type Listenable } from '@/utils/observable';
+
+import { openIncidentStore } from './incident-store';
 
 /** Either side of an impact, or of a press of Protect. */
 export const PROTECTED_SPAN_SEC = 120;
@@ -19,12 +14,10 @@ export const PROTECTED_SPAN_TEXT = `${PROTECTED_SPAN_SEC / 60} minutes`;
 const CLIPS_READ_AT_LAUNCH = PROTECTED_SPAN_SEC;
 /** An impact is reported within this time of its moment. */
 const LATE_SEC = 10;
-const RETRY_SEC = 2;
-const NOTICE_ID = 'protection';
 
 export type Protection = {
-  /** False if it is not on disk yet; it is then tried again until it is. */
-  protectAround(atSec: number): Promise<boolean>;
+  /** Stores `impact` with it. False if the database has not taken it yet; it is tried until it does. */
+  protectAround(atSec: number, impact?: GEvent): Promise<boolean>;
   /** Emits the clips that a moment protects, before they are on disk. */
   protectedIds: Listenable<string[]>;
   /** Whether `atSec` lies within the span after the last protected moment. */
@@ -38,11 +31,11 @@ export type Protection = {
 };
 
 /** Goes by the uptime, so that neither a sleep, a relaunch nor a step of the wall clock misleads it. */
-export async function loadProtection({
-  clock,
-  database,
-  notices,
-}: Pick<Core, 'clock' | 'database' | 'notices'>): Promise<Protection> {
+export async function loadProtection(
+  needs: Pick<Core, 'clock' | 'database' | 'files' | 'notices'>,
+): Promise<Protection> {
+  const { clock, database } = needs;
+  const incidents = await openIncidentStore(needs);
   const protectedIds = createEmitter<string[]>();
   const uptimeAt = (atSec: number): number => instantAt(clock, atSec).uptimeSec;
   const uptimeOfStored = (uptimeSec: number | null, epochMs: number): number =>
@@ -64,56 +57,33 @@ export async function loadProtection({
     ? uptimeOfStored(last.fromUptimeSec, last.fromMs) + 2 * PROTECTED_SPAN_SEC
     : -Infinity;
 
-  const unsaved = new Set<string>();
-  let unsavedWindow: ProtectionWindow | null = null;
-  let cancelRetry: Cancel | undefined;
-
   const idsEndingAfter = (uptimeSec: number): string[] =>
     [...clipEnds].flatMap(([id, endUptimeSec]) => (endUptimeSec >= uptimeSec ? [id] : []));
-
-  const store: () => Promise<boolean> = coalesce(async () => {
-    const [ids, window] = [[...unsaved], unsavedWindow];
-    try {
-      if (ids.length > 0) await protectClips(database, ids);
-      if (window) await putProtectionWindow(database, window);
-    } catch (error) {
-      notices.post({
-        id: NOTICE_ID,
-        urgency: 'urgent',
-        ...failureMessage('Protection is not saved yet, so keep the app open', error),
-      });
-      cancelRetry?.();
-      cancelRetry = clock.after(RETRY_SEC, store);
-      return false;
-    }
-    for (const id of ids) unsaved.delete(id);
-    if (unsavedWindow === window) unsavedWindow = null;
-    notices.withdraw(NOTICE_ID);
-    return true;
-  });
 
   return {
     protectedIds,
     covers: (atSec) => uptimeAt(atSec) <= untilUptimeSec,
     runUpIds: () => idsEndingAfter(clock.uptimeSec() - PROTECTED_SPAN_SEC),
-    unsavedIds: () => [...unsaved],
+    unsavedIds: incidents.unsavedIds,
     noteClipStart(clipId) {
       const kept = idsEndingAfter(clock.uptimeSec() - PROTECTED_SPAN_SEC - LATE_SEC);
       for (const id of clipEnds.keys()) if (!kept.includes(id)) clipEnds.delete(id);
       clipEnds.set(clipId, Infinity);
     },
     noteClipEnd: (clipId, atSec) => void clipEnds.set(clipId, uptimeAt(atSec)),
-    protectAround(atSec) {
+    protectAround(atSec, impact) {
       const from = instantAt(clock, atSec - PROTECTED_SPAN_SEC);
       const ids = idsEndingAfter(from.uptimeSec);
       untilUptimeSec = Math.max(untilUptimeSec, uptimeAt(atSec) + PROTECTED_SPAN_SEC);
-      for (const id of ids) unsaved.add(id);
-      unsavedWindow = {
-        fromUptimeSec: from.uptimeSec,
-        fromMs: from.epochMs,
-        untilMs: from.epochMs + 2 * PROTECTED_SPAN_SEC * 1000,
-      };
-      const stored = store();
+      const stored = incidents.store({
+        clipIds: ids,
+        impacts: impact ? [impact] : [],
+        window: {
+          fromUptimeSec: from.uptimeSec,
+          fromMs: from.epochMs,
+          untilMs: from.epochMs + 2 * PROTECTED_SPAN_SEC * 1000,
+        },
+      });
       protectedIds.emit(ids);
       return stored;
     },

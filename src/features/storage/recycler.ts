@@ -12,8 +12,6 @@ import {
 } from './recycling-plan';
 import { type StorageSurvey, surveyStorage, usableBytes } from './survey';
 
-export { LEAST_FREE_BYTES } from './recycling-plan';
-
 /** A long backlog is planned afresh this often, which keeps the cost of each deletion constant. */
 const REPLAN_AFTER_SHARE = 0.1;
 const REPLAN_AFTER_CLIPS = 50;
