@@ -57,13 +57,13 @@ const dark: Theme = {
   mapGreen: '#1E2C26',
   mapWater: '#15324F',
   mapRail: '#4A4C54',
-  mapStreet: '#41454F',
+  mapStreet: '#4B505B',
   mapEdge: '#2E3138',
-  mapMain: '#5B606C',
+  mapMain: '#666C7A',
   mapMainEdge: '#191A1E',
-  mapMotorway: '#737C90',
+  mapMotorway: '#7F899F',
   mapMotorwayEdge: '#191A1E',
-  mapLabel: '#D0D2D9',
+  mapLabel: '#E2E4EA',
 };
 
 export const Colors = { light, dark };

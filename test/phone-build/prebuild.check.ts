@@ -54,7 +54,7 @@ describe('iOS', () => {
       NSMicrophoneUsageDescription: expect.stringMatching(/while Audio is on/),
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/position and speed/),
       NSPhotoLibraryAddUsageDescription: expect.stringMatching(/that you export/),
-      NSLocalNetworkUsageDescription: expect.stringMatching(/routing server/),
+      NSLocalNetworkUsageDescription: expect.stringMatching(/your own computer/),
     });
   });
 
@@ -189,4 +189,21 @@ describe('Android', () => {
       "applicationId 'org.example.dashcam'",
     );
   });
+});
+
+test('a setting leaves the route engine out of both projects', async () => {
+  const { cwd } = await prebuild('all', { DASHCAM_ROUTE_ENGINE: 'off' });
+  const linking = (folder) =>
+    ['ios/Podfile', 'android/settings.gradle'].map((file) =>
+      readFileSync(join(folder, file), 'utf8'),
+    );
+  const [podfile, settings] = linking(cwd);
+  expect(podfile).toContain("use_expo_modules!(exclude: ['route-engine'])");
+  expect(settings).toContain("exclude = ['route-engine']\nexpoAutolinking.useExpoModules()");
+  expect(linking(build.cwd).join()).not.toContain('route-engine');
+
+  // Both hand that list to this command.
+  const { modules } = autolinking('resolve', '--platform', 'apple', '--exclude', 'route-engine');
+  const linked = modules.map(({ packageName }) => packageName);
+  expect([linked.includes('phone-state'), linked.includes('route-engine')]).toEqual([true, false]);
 });

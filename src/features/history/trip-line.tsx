@@ -7,17 +7,14 @@ import { Opacity, Spacing, Target } from '@/constants/theme';
 import type { TripSummary } from '@/db/history';
 import { durationText } from '@/features/playback/clip-summary';
 import { useSettings } from '@/features/preferences/use-settings';
+import { journeyText } from '@/features/regions/place-names';
+import { usePlaceName } from '@/features/regions/use-regions';
 import { clockAt } from '@/features/timeline/clip-time';
 import { bytesText, countText, distanceText } from '@/utils/format';
 import type { Units } from '@/utils/units';
 
 import { CheckMark } from './check-mark';
 import type { Selection } from './use-selection';
-
-/** What the line calls the trip. Its `from` and `to` are there for naming it by its places. */
-function useTripName(_trip: TripSummary): string {
-  return 'Trip';
-}
 
 function hoursOf({ first, last }: TripSummary): string {
   const ends = [clockAt(first), clockAt(last, last.durationSec)];
@@ -38,7 +35,8 @@ type Props = { trip: TripSummary; selection: Selection | null };
 
 /** Heads a trip's clips, and selects them all. */
 export function TripLine({ trip, selection }: Props): ReactElement {
-  const title = `${useTripName(trip)}, ${hoursOf(trip)}`;
+  const name = journeyText(usePlaceName(trip.from), usePlaceName(trip.to)) ?? 'Trip';
+  const title = `${name}, ${hoursOf(trip)}`;
   const facts = factsOf(trip, useSettings().units);
   const label = [title, ...facts].join(', ');
   const words = (

@@ -124,12 +124,13 @@ export async function drawStreets(
   map: StreetMap,
   viewport: Viewport,
 ): Promise<StreetDrawing | null> {
+  // Before the tiles, so that the time to decode them counts towards its first slice.
+  const pacer = createPacer();
   const plane = planeOf(viewport);
   const tiles = plane ? await map.tilesIn(plane.inView, plane.zoom) : [];
   if (!plane || tiles.length === 0) return null;
 
-  const pacer = createPacer();
-  await pacer.rest();
+  if (pacer.due()) await pacer.rest();
   const mPerPx = metresPerPx(viewport);
   const data = new Map<string, string[]>();
   const append = (key: string, d: string): unknown => data.get(key)?.push(d) ?? data.set(key, [d]);
@@ -158,7 +159,7 @@ export async function drawStreets(
     }
   }
 
-  await pacer.rest();
+  if (pacer.due()) await pacer.rest();
   const groups = names.sort((a, b) => b.rank - a.rank).map(({ labels }) => labels);
   return {
     viewport,

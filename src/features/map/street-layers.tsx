@@ -13,7 +13,9 @@ import { labelAttributes, pathAttributes } from './street-markup';
 import type { Viewport } from './viewport';
 
 /** A browser's SVG would use a serif. */
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({
+  web: '-apple-system, Segoe UI, Roboto, Helvetica, Arial, sans-serif',
+});
 
 type Props = { drawing: StreetDrawing };
 

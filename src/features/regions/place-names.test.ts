@@ -1,6 +1,6 @@
 import { inTown, TOWN_REGION } from '#test/regions';
 
-import { nameOf, placeText } from './place-names';
+import { journeyText, nameOf, placeText } from './place-names';
 import { openRegionFile } from '../../../scripts/lib/node-regions';
 
 let map;
@@ -30,4 +30,18 @@ test.each([
   ['outside every region', { lat: -33.9, lon: 151.2 }, null],
 ])('%s', async (_, position, text) => {
   expect(placeText(await nameOf(map, position))).toBe(text);
+});
+
+const named = (street, town) => ({ street, town });
+
+test.each([
+  [named('Städtle', 'Vaduz'), named('Im Loch', 'Schaan'), 'Vaduz to Schaan'],
+  [named('Städtle', 'Vaduz'), named('Auring', 'Vaduz'), 'Städtle to Auring, Vaduz'],
+  [named(null, 'Vaduz'), named('Auring', 'Vaduz'), 'Vaduz to Vaduz'],
+  [named('A13', null), named(null, 'Vaduz'), 'A13 to Vaduz'],
+  [named('Städtle', 'Vaduz'), null, 'From Vaduz'],
+  [named(null, null), named(null, 'Vaduz'), 'To Vaduz'],
+  [null, named(null, null), null],
+])('a trip from %j to %j is %s', (from, to, text) => {
+  expect(journeyText(from, to)).toBe(text);
 });

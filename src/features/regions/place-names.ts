@@ -130,3 +130,11 @@ export async function nameOf(map: StreetMap, position: Position): Promise<PlaceN
 export function placeText({ street, town }: PlaceName): string | null {
   return [street, town].filter(Boolean).join(', ') || null;
 }
+
+/** From where to where: by towns, or by streets within one town. Null where neither end is known. */
+export function journeyText(from: PlaceName | null, to: PlaceName | null): string | null {
+  const [start, end] = [from, to].map((name) => name?.town ?? name?.street);
+  if (!start || !end) return start ? `From ${start}` : end ? `To ${end}` : null;
+  const byStreets = start === end && from?.street && to?.street && from.street !== to.street;
+  return byStreets ? `${from.street} to ${to.street}, ${start}` : `${start} to ${end}`;
+}

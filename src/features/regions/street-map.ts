@@ -35,20 +35,21 @@ export function createStreetMap(files: MapFile[]): StreetMap {
   const cache = new QuickLRU<string, Promise<Tile | null>>({ maxSize: CACHED_TILES });
   // One at a time, so that decodings never add up to one long stall.
   const inTurn = createSerialQueue();
+  const pacer = createPacer();
 
-  function tileAt(file: number, zoom: number, x: number, y: number): Promise<Tile | null> {
-    const key = [file, zoom, x, y].join();
+  async function read(file: number, zoom: number, x: number, y: number): Promise<Tile | null> {
+    const [row] = await files[file].tiles.query(SELECT_TILE, [zoom, x, tileRow(zoom, y)]);
+    const bytes = row?.[0] as unknown as Uint8Array | undefined;
+    return bytes ? { x, y, ...(await inTurn(() => decodeTile(bytes, pacer))) } : null;
+  }
+
+  function tileAt(...address: Parameters<typeof read>): Promise<Tile | null> {
+    const key = address.join();
     const tile =
       cache.get(key) ??
-      inTurn(async () => {
-        try {
-          const [row] = await files[file].tiles.query(SELECT_TILE, [zoom, x, tileRow(zoom, y)]);
-          const bytes = row?.[0] as unknown as Uint8Array | undefined;
-          return bytes ? { x, y, ...(await decodeTile(bytes, createPacer())) } : null;
-        } catch (error) {
-          cache.delete(key);
-          throw error;
-        }
+      read(...address).catch((error) => {
+        cache.delete(key);
+        throw error;
       });
     cache.set(key, tile);
     return tile;
