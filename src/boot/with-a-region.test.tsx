@@ -97,9 +97,9 @@ test('History and playback name the places, and offline the map shows the region
     headingDeg: [85, 85, 175][at],
     accuracyM: 5,
   }));
-  const gEvents = [{ id: 'blow', clipId: 'clip', tSec: 30, kind: 'impact', peakG: 3 }];
+  const events = [{ id: 'blow', clipId: 'clip', tSec: 30, kind: 'impact', peakG: 3 }];
   const row = clipRow('clip', { startLat: track[0].lat, startLon: track[0].lon });
-  await saveClip(app, row, { track, gEvents });
+  await saveClip(app, row, { track, events });
   await openTab('History');
   await pass(1, 0.1);
   expect(screen.getByText(/^Market Street to Church Street, Larkmoor, \d/)).toBeOnTheScreen();
