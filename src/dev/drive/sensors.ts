@@ -1,5 +1,6 @@
 import type { LocationSource, RawFix } from '@/device/sensors/location.types';
 import type { Acceleration, MotionSource } from '@/device/sensors/motion.types';
+import { STANDING_MPS } from '@/features/telemetry/car-limits';
 import { RAD_PER_DEG } from '@/utils/geo';
 import { createEmitter, createObservable, type Writable } from '@/utils/observable';
 import { MPS2_PER_G } from '@/utils/units';
@@ -11,7 +12,6 @@ import { toLatLon } from '../town/plane';
 const STEPS_PER_FIX = 1 / STEP_SEC;
 const DRIFT_M = 0.8;
 const DRIFT_KEPT = 0.9;
-const MOVING_MPS = 0.5;
 
 export type Sensors = {
   location: LocationSource;
@@ -32,7 +32,7 @@ export function createSensors(car: Car, seed: number): Sensors {
 
   function fixAt(atSec: number, speedMps: number): RawFix {
     const { x, y, headingRad } = car.scene().pose;
-    const moving = speedMps >= MOVING_MPS;
+    const moving = speedMps >= STANDING_MPS;
     drift.x = drift.x * DRIFT_KEPT + noise(DRIFT_M);
     drift.y = drift.y * DRIFT_KEPT + noise(DRIFT_M);
     return {

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ThemedText } from '@/components/themed-text';
 import { Spacing } from '@/constants/theme';
@@ -42,11 +42,13 @@ export function ClipList({ scope, start, isShown, empty, ...row }: Props): React
   const { items, error, retry, readOn } = useClipPages(scope, start, isShown);
   const [place] = useState(() => createObservable<Place | null>(null));
   const isFocused = useIsFocused();
+  // A new width changes every row's height, so the list is built anew at its place.
+  const { width } = useWindowDimensions();
   if (!items || error) return <NotLoaded error={error} onRetry={retry} />;
   if (!items.length) return empty;
-  // A browser lays a covered screen out at zero, so there the list is built anew at its place.
+  // A browser lays a covered screen out at zero, which would lose the place too.
   if (Platform.OS === 'web' && !isFocused) return null;
-  return <Items items={items} start={start} place={place} readOn={readOn} row={row} />;
+  return <Items key={width} items={items} start={start} place={place} readOn={readOn} row={row} />;
 }
 
 type ItemsProps = Pick<Props, 'start'> & {
@@ -124,7 +126,8 @@ function DayLine({ title, stuck }: { title: string; stuck: boolean }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: Spacing.three },
+  /** Clear of the button that leads back to the newest clips. */
+  content: { paddingBottom: Spacing.six },
   gutter: { paddingHorizontal: Spacing.three },
   day: { paddingVertical: Spacing.one },
 });

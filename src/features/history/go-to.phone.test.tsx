@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { openTab, pass, press, renderApp } from '#test/app';
@@ -7,7 +7,8 @@ import { fakePicker } from '#test/fakes/@react-native-community__datetimepicker'
 import { layOutClip, saveClip } from '#test/playback';
 
 async function pick(label, wall) {
-  if (Platform.OS === 'android') await press(label === 'Date' ? /^\d+ \w+ \d{4}$/ : /^\d\d:\d\d$/);
+  if (Platform.OS === 'android')
+    fireEvent.press(screen.getByHintText(`Changes the ${label.toLowerCase()}`));
   act(() => fakePicker.choose(fakePicker.dialog ?? screen.getByLabelText(label).props, wall));
   await pass(0.1);
 }

@@ -1,7 +1,7 @@
 import type { Dayjs } from 'dayjs';
 import { useIsFocused, useRouter } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ChoiceBar } from '@/components/choice-bar';
@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { Page } from '@/components/page';
 import { ThemedText } from '@/components/themed-text';
-import { Spacing, Target } from '@/constants/theme';
+import { Radius, RAISED_SHADOW, Spacing, Target } from '@/constants/theme';
 import type { Area, ClipFilter } from '@/db/history-scope';
 import { useClipActions } from '@/features/playback/use-clip-actions';
 import { useCore } from '@/features/use-core';
@@ -21,19 +21,15 @@ import type { Found } from './go-to';
 import { GoToDialog } from './go-to-dialog';
 import { HistoryMap } from './history-map';
 import { NoClips } from './history-states';
+import { HistoryTools } from './history-tools';
 import { Pane } from './pane';
 import { SelectionBar } from './selection-bar';
+import { useBackButton } from './use-back-button';
 import { useSelection } from './use-selection';
 
 const VIEWS = [
   { value: 'list', label: 'List' },
   { value: 'map', label: 'Map' },
-] as const;
-
-const FILTERS = [
-  { value: 'all', label: 'All' },
-  { value: 'impacts', label: 'Impacts' },
-  { value: 'protected', label: 'Protected' },
 ] as const;
 
 /** Each is a list of its own, even with the same clips as the last. */
@@ -57,6 +53,8 @@ export function HistoryScreen(): ReactElement {
   const stepBack = selection?.end ?? (pane === 'place' ? () => setArea(undefined) : undefined);
   useBackButton(isFocused ? stepBack : undefined);
 
+  const list = (next: Omit<Listing, 'number'>): void => setListing({ ...next, number: number + 1 });
+
   function open(id: string, tSec?: number): void {
     router.navigate({
       pathname: '/clip/[id]',
@@ -73,45 +71,21 @@ export function HistoryScreen(): ReactElement {
   function show({ clip: { id, seq, rowid }, tSec }: Found, within: 'minute' | 'day'): void {
     closeGoTo();
     setView('list');
-    setListing({ number: number + 1, filter: 'all', start: { id, seq, rowid } });
+    list({ filter: 'all', start: { id, seq, rowid } });
     if (within === 'minute') open(id, tSec);
   }
 
-  const tools = selection ? (
-    <>
-      <Button
-        compact
-        look="secondary"
-        label={selection.ids.length ? 'Select none' : 'Select all'}
-        onPress={selection.toggleAll}
-      />
-      {!landscape && <View style={styles.fill} />}
-      <Button compact look="secondary" label="Done" onPress={selection.end} />
-    </>
-  ) : (
-    <>
-      <View style={!landscape && styles.fill}>
-        <ChoiceBar<ClipFilter>
-          label="Show"
-          choices={FILTERS}
-          value={filter}
-          onChange={(next) => setListing({ number: number + 1, filter: next })}
-        />
-      </View>
-      <View style={styles.icons}>
-        <IconButton icon="calendar" label="Go to date and time" size={22} onPress={askForTime} />
-        <IconButton
-          icon="success"
-          label="Select clips"
-          size={22}
-          disabled={pane === 'map'}
-          onPress={beginSelection}
-        />
-      </View>
-    </>
+  const tools = (
+    <HistoryTools
+      filter={filter}
+      selection={selection}
+      onFilter={(next) => list({ filter: next })}
+      onGoTo={askForTime}
+      onSelect={pane === 'map' ? undefined : beginSelection}
+    />
   );
 
-  const list = { actions, selection, onOpen: open };
+  const rows = { actions, selection, onOpen: open };
   return (
     <Page
       title={selection ? `${selection.ids.length.toLocaleString('en-US')} selected` : 'History'}
@@ -136,12 +110,22 @@ export function HistoryScreen(): ReactElement {
         <Pane shown={pane === 'list'}>
           <ClipList
             key={number}
-            {...list}
+            {...rows}
             scope={{ filter }}
             start={start}
             isShown={isFocused && pane === 'list'}
             empty={<NoClips filter={filter} />}
           />
+          {start && !selection && (
+            <Button
+              compact
+              look="secondary"
+              label="Newest"
+              hint="Goes back to the newest clips"
+              onPress={() => list({ filter })}
+              style={styles.newest}
+            />
+          )}
         </Pane>
         <Pane shown={pane === 'map'}>
           <HistoryMap
@@ -166,7 +150,7 @@ export function HistoryScreen(): ReactElement {
             </View>
             <ClipList
               key={filter}
-              {...list}
+              {...rows}
               scope={{ filter, area }}
               isShown={isFocused && pane === 'place'}
               empty={<EmptyState icon="place" title="No such clips are left from this place." />}
@@ -188,18 +172,6 @@ export function HistoryScreen(): ReactElement {
   );
 }
 
-/** Android's Back button does `stepBack`, while there is one, before it leaves the tab. */
-function useBackButton(stepBack: (() => void) | undefined): void {
-  useEffect(() => {
-    if (!stepBack || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      stepBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepBack]);
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   views: { width: 148 },
@@ -213,6 +185,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.three,
     paddingBottom: Spacing.two,
   },
-  icons: { flexDirection: 'row' },
+  newest: {
+    position: 'absolute',
+    right: Spacing.four,
+    bottom: Spacing.two,
+    borderRadius: Radius.pill,
+    boxShadow: RAISED_SHADOW,
+  },
   place: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: Spacing.one },
 });

@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
 import { Spacing } from '@/constants/theme';
@@ -8,12 +10,19 @@ import { useTheme } from '@/hooks/use-theme';
 
 type Props = { ids: string[]; actions: ClipActions };
 
-/** What can be done with the selected clips. */
+/** What can be done with the selected clips. It takes the tab bar's place. */
 export function SelectionBar({ ids, actions }: Props): ReactElement {
   const { border } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: 'none' } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation]);
+
   const shared = { compact: true, disabled: !ids.length, style: styles.action };
   return (
-    <View style={[styles.bar, { borderColor: border }]}>
+    <View style={[styles.bar, { borderColor: border, marginBottom: bottom }]}>
       <Button
         {...shared}
         look="secondary"

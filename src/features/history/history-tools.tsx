@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { ChoiceBar } from '@/components/choice-bar';
+import { IconButton } from '@/components/icon-button';
+import type { ClipFilter } from '@/db/history-scope';
+import { useLandscape } from '@/hooks/use-landscape';
+
+import type { Selection } from './use-selection';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'impacts', label: 'Impacts' },
+  { value: 'protected', label: 'Protected' },
+] as const;
+
+type Props = {
+  filter: ClipFilter;
+  selection: Selection | null;
+  onFilter(filter: ClipFilter): void;
+  onGoTo(): void;
+  /** Missing where there is no list to select from. */
+  onSelect?(): void;
+};
+
+/** A row's children: under the title when upright, and beside it when sideways. */
+export function HistoryTools({
+  filter,
+  selection,
+  onFilter,
+  onGoTo,
+  onSelect,
+}: Props): ReactElement {
+  const stretch = useLandscape() ? undefined : styles.fill;
+  if (selection) {
+    const label = selection.ids.length ? 'Select none' : 'Select all';
+    return (
+      <>
+        <View style={[styles.row, stretch]}>
+          <Button compact look="secondary" label={label} onPress={selection.toggleAll} />
+        </View>
+        <Button compact look="secondary" label="Done" onPress={selection.end} />
+      </>
+    );
+  }
+  return (
+    <>
+      <View style={stretch}>
+        <ChoiceBar<ClipFilter> label="Show" choices={FILTERS} value={filter} onChange={onFilter} />
+      </View>
+      <View style={styles.row}>
+        <IconButton icon="calendar" label="Go to date and time" size={22} onPress={onGoTo} />
+        <IconButton
+          icon="success"
+          label="Select clips"
+          size={22}
+          disabled={!onSelect}
+          onPress={() => onSelect?.()}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: 'row' } });
