@@ -67,6 +67,12 @@ test('a long press protects, a swipe deletes, and lifting a finger presses no bu
     database.changes.emit('clips');
   });
   await expect(row(page, '17:45')).toContainText('Impact');
+  await page.getByTestId('clip-list').evaluate((list, { x, y }) => {
+    const isOnRow = (byPx) =>
+      document.elementFromPoint(x, y + byPx).closest('[aria-label^="Clip at"]');
+    while (!(isOnRow(-10) && isOnRow(0) && isOnRow(10))) list.scrollTop += 5;
+  }, spot);
+  await page.waitForTimeout(300);
   const touch = await page.context().newCDPSession(page);
   await touch.send('Emulation.setTouchEmulationEnabled', { enabled: true });
   await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [spot] });

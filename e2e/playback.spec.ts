@@ -2,12 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import fc from 'fast-check';
 
 import { button, expect, openApp, query, startRecording, stopRecording, test } from './app';
-import {
-  insertRows,
-  savedClip,
-  storeDrive,
-  windingTrack,
-} from '../scripts/bench/playback/stored-clips';
+import { savedClip, storeDrive, windingTrack } from '../scripts/bench/playback/stored-clips';
 import { COUNTER_BITS, counterVideo } from '../scripts/bench/playback/videos';
 
 const START = '2026-03-14T09:00:00.000Z';

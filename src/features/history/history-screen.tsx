@@ -13,7 +13,6 @@ import { Radius, RAISED_SHADOW, Spacing, Target } from '@/constants/theme';
 import type { Area, ClipFilter } from '@/db/history-scope';
 import { useClipActions } from '@/features/playback/use-clip-actions';
 import { useCore } from '@/features/use-core';
-import { useLandscape } from '@/hooks/use-landscape';
 import { wallTime } from '@/utils/format';
 
 import { ClipList, type ListStart } from './clip-list';
@@ -21,7 +20,7 @@ import type { Found } from './go-to';
 import { GoToDialog } from './go-to-dialog';
 import { HistoryMap } from './history-map';
 import { NoClips } from './history-states';
-import { HistoryTools } from './history-tools';
+import { HistoryTools, useToolsFitBesideTitle } from './history-tools';
 import { Pane } from './pane';
 import { SelectionBar } from './selection-bar';
 import { useBackButton } from './use-back-button';
@@ -39,7 +38,7 @@ export function HistoryScreen(): ReactElement {
   const router = useRouter();
   const { clock } = useCore();
   const isFocused = useIsFocused();
-  const landscape = useLandscape();
+  const isOneRow = useToolsFitBesideTitle();
   const [view, setView] = useState<'list' | 'map'>('list');
   const [{ number, filter, start }, setListing] = useState<Listing>({ number: 0, filter: 'all' });
   /** The place on the map whose clips are listed. */
@@ -91,9 +90,9 @@ export function HistoryScreen(): ReactElement {
       title={selection ? `${selection.ids.length.toLocaleString('en-US')} selected` : 'History'}
       accessory={
         <>
-          {landscape && tools}
+          {isOneRow && tools}
           {!selection && (
-            <View style={landscape ? styles.narrowViews : styles.views}>
+            <View style={isOneRow ? styles.narrowViews : styles.views}>
               <ChoiceBar<typeof view>
                 label="View"
                 choices={VIEWS}
@@ -105,7 +104,7 @@ export function HistoryScreen(): ReactElement {
           {selection && <View style={styles.strut} />}
         </>
       }>
-      {!landscape && <View style={styles.tools}>{tools}</View>}
+      {!isOneRow && <View style={styles.tools}>{tools}</View>}
       <View style={styles.fill}>
         <Pane shown={pane === 'list'}>
           <ClipList

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ChoiceBar } from '@/components/choice-bar';
 import { IconButton } from '@/components/icon-button';
 import type { ClipFilter } from '@/db/history-scope';
-import { useLandscape } from '@/hooks/use-landscape';
 
 import type { Selection } from './use-selection';
 
@@ -14,6 +13,14 @@ const FILTERS = [
   { value: 'impacts', label: 'Impacts' },
   { value: 'protected', label: 'Protected' },
 ] as const;
+
+/** What the title, the tools and the choice of view need in one row, at the usual text size. */
+const ONE_ROW_PX = 560;
+
+export function useToolsFitBesideTitle(): boolean {
+  const { width, height, fontScale } = useWindowDimensions();
+  return width > height && width >= ONE_ROW_PX * fontScale;
+}
 
 type Props = {
   filter: ClipFilter;
@@ -24,7 +31,7 @@ type Props = {
   onSelect?(): void;
 };
 
-/** A row's children: under the title when upright, and beside it when sideways. */
+/** A row's children: under the title, or beside it where height is scarce and they fit. */
 export function HistoryTools({
   filter,
   selection,
@@ -32,7 +39,7 @@ export function HistoryTools({
   onGoTo,
   onSelect,
 }: Props): ReactElement {
-  const stretch = useLandscape() ? undefined : styles.fill;
+  const stretch = useToolsFitBesideTitle() ? undefined : styles.fill;
   if (selection) {
     const label = selection.ids.length ? 'Select none' : 'Select all';
     return (
