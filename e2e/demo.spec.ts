@@ -34,6 +34,7 @@ test('the controls reach the real recorder: a crash, lost GPS, a call and heat',
 }) => {
   await openApp(page, demo.url, { resolution: 'medium' });
   await expect(page.getByText('Simulated drive')).toBeVisible();
+  await expect(page.getByTestId('street-names')).toContainText('Market Street');
   await startRecording(page);
 
   await cause(page, 'Crash');

@@ -42,7 +42,9 @@ runCommand('demo', async (args) => {
   cpSync(buildWeb('demo'), folder, { recursive: true });
   const routingUrl = await serveTown().catch((error) => {
     if (!(error instanceof EngineUnavailable)) throw error;
-    console.warn(`Navigation and streets are off; everything else works. ${error.message}`);
+    console.warn(
+      `Navigation is off and the maps have no streets; everything else works. ${error.message}`,
+    );
     return '';
   });
   if (routingUrl) await packTown(join(folder, TOWN_REGION_FILE));

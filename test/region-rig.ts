@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { createRegions } from '@/features/regions/regions';
+import { createHolds } from '@/utils/holds';
 import { createNotices } from '@/utils/notices';
 import { createObservable } from '@/utils/observable';
 
@@ -20,6 +21,7 @@ export async function regionRig({ engine = nodeRouteEngine() } = {}) {
   const rig = {
     root,
     freeBytes: 100e9,
+    awake: createHolds(),
     recording: createObservable(false),
     device: deviceIn(root, engine),
     files: { ...filesIn(root), freeBytes: async () => rig.freeBytes },
@@ -33,7 +35,7 @@ export async function regionRig({ engine = nodeRouteEngine() } = {}) {
     }),
     async launch() {
       rig.notices = createNotices({ after: () => () => {} });
-      rig.regions = createRegions({ ...rig, newId: randomUUID });
+      rig.regions = createRegions({ ...rig, newId: randomUUID, holdAwake: rig.awake.take });
       await rig.regions.loaded;
       return rig;
     },

@@ -120,6 +120,7 @@ export async function openRegionFile(
   const regions = createRegions({
     notices,
     newId: randomUUID,
+    holdAwake: () => () => {},
     files: filesIn(root),
     device: deviceIn(root, engine),
     recording: createObservable(false),

@@ -1,8 +1,9 @@
 import type { MediaFiles } from '@/device/files/files.types';
 import type { RegionDatabase, RegionDevice } from '@/device/regions/region-device.types';
 import { readPlaceAnswer } from '@/features/routing/place-answer';
-import { createPlaceSearch, type PlaceSearch } from '@/features/routing/place-search';
+import { createPlaceSearch } from '@/features/routing/place-search';
 import type { Place } from '@/features/routing/routing.types';
+import { PlainError } from '@/utils/errors';
 import type { LatLon } from '@/utils/geo';
 
 import { type Manifest, MAP_FILE, PLACES_FILE } from './region-format';
@@ -54,7 +55,7 @@ export function openRegion(device: RegionDevice, id: string, manifest: Manifest)
 
   const cells = new Set(manifest.cells);
   const countryNames = manifest.countries.flatMap(({ names }) => names);
-  const find: PlaceSearch = createPlaceSearch(database(PLACES_FILE), countryNames);
+  const find = createPlaceSearch(database(PLACES_FILE), countryNames);
   return {
     id,
     folder,
@@ -62,7 +63,12 @@ export function openRegion(device: RegionDevice, id: string, manifest: Manifest)
     bounds: manifest.bounds,
     covers: (place) => cells.has(cellOf(toWorld(place))),
     tiles: database(MAP_FILE),
-    search: async (text, near) => readPlaceAnswer(await find(text, { limit: MAX_RESULTS, near })),
+    search: (text, near) =>
+      find(text, { limit: MAX_RESULTS, near }).then(readPlaceAnswer, (cause) => {
+        throw new PlainError(`${manifest.name} could not be searched. Install it again.`, {
+          cause,
+        });
+      }),
     async close() {
       closed = true;
       await Promise.allSettled(queries);

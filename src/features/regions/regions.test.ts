@@ -96,6 +96,14 @@ describe('a file that is refused changes nothing', () => {
   });
 });
 
+test('the screen stays awake for as long as an import takes', async () => {
+  const rig = await regionRig();
+  const held = [];
+  rig.awake.held.subscribe((on) => held.push(on));
+  await rig.install(Buffer.alloc(0));
+  expect(held).toEqual([true, false]);
+});
+
 test('entries that the manifest does not name are never unpacked', async () => {
   const rig = await regionRig();
   const extras = { off: () => '', '__MACOSX/x': () => 'x' };

@@ -35,7 +35,7 @@ export type Regions = Omit<RegionStore, 'add'> & {
   dismiss(): void;
 };
 
-type Needs = Pick<Core, 'newId' | 'notices'> & {
+type Needs = Pick<Core, 'holdAwake' | 'newId' | 'notices'> & {
   device: RegionDevice;
   files: RegionFiles;
   /** A clip is being written, or one may begin by itself. */
@@ -74,6 +74,8 @@ export function createRegions(needs: Needs): Regions {
       outcome = { step: 'failed', error };
       job.abort();
     };
+    // A locked phone suspends the app, and the download with it.
+    const letSleep = needs.holdAwake();
     const stopWatching = recording.subscribe(yieldToRecording);
     yieldToRecording(recording.get());
     importing.set({ step: 'fetching', share: null });
@@ -93,6 +95,7 @@ export function createRegions(needs: Needs): Regions {
       outcome = { step: 'failed', error };
     }
     stopWatching();
+    letSleep();
     running = null;
     importing.set(outcome);
   }
