@@ -90,7 +90,7 @@ export function writeKilled(path: string, source: Encoded, options: KillOptions)
   for (const [number, sample] of samples.entries()) {
     const { data } = sample;
     if (at + data.length >= roomEnd) {
-      const growth = Math.min(1e9, Math.max(leastGrowth, Math.floor(0.2 * at)));
+      const growth = Math.max(leastGrowth, Math.min(1e9, Math.floor(0.2 * at)));
       writeIndexAt(Math.max(roomEnd + growth + data.length, fileEnd), true);
     }
     put(at, number === torn ? data.subarray(0, Math.floor(data.length * tear)) : data);

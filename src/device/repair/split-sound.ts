@@ -6,7 +6,8 @@ import type { OpenFile, Span, Track } from './repair.types';
 
 /** Some seconds of sound. Between two pictures there are one or two frames. */
 const LONGEST_RUN_BYTES = 2 ** 18;
-const MOST_FALSE_CUTS = 16;
+/** A frame in five holds a false cut. These bound the work on sound that is full of them. */
+const [MOST_FALSE_CUTS, STARTS_PER_ROUND, MOST_ROUNDS] = [32, 8, 12];
 const LAST_FRAME_STARTS = 4;
 const TRIALS_PER_PROBE = 6000;
 const TRIAL_TICKS = 1024;
@@ -61,16 +62,19 @@ async function tryFrames(
   }
 }
 
-/** Each longer frame that could start at a cut whose piece did not decode. */
-function longerTrials({ cuts }: Run, ends: Map<number, number>): Span[] {
-  let failures = 0;
+/** Longer frames, from the first few cuts of each stretch that did not decode and is not `tried` yet. */
+function longerTrials({ cuts }: Run, ends: Map<number, number>, tried: Set<number>): Span[] {
+  let [readTo, starts] = [0, 0];
   return cuts.flatMap((start, index) => {
-    failures = ends.has(start) ? 0 : failures + 1;
-    if (failures === 0 || failures > MOST_FALSE_CUTS) return [];
+    if (start < readTo) return [];
+    const end = ends.get(start);
+    if (end) [readTo, starts] = [end, 0];
+    if (end || tried.has(start) || ++starts > STARTS_PER_ROUND) return [];
+    tried.add(start);
     return cuts
       .slice(index + 2, index + 2 + MOST_FALSE_CUTS)
-      .filter((end) => end - start <= LARGEST_FRAME_BYTES)
-      .map((end) => ({ start, end }));
+      .filter((cut) => cut - start <= LARGEST_FRAME_BYTES)
+      .map((cut) => ({ start, end: cut }));
   });
 }
 
@@ -105,9 +109,14 @@ export async function splitSound(needs: SoundNeeds, sound: Track, gaps: Span[]):
 
   const ends = new Map<number, number>();
   await tryFrames(needs, sound, pieces, ends);
-  const longer = runs.slice(-1).flatMap((run) => lastFrameTrials(file, run, ends));
-  await pacedLoop(pacer, runs.length, (index) => longer.push(...longerTrials(runs[index], ends)));
-  await tryFrames(needs, sound, longer, ends);
+  const tried = new Set<number>();
+  for (let round = 0, known = -1; round < MOST_ROUNDS && ends.size > known; round++) {
+    known = ends.size;
+    const last = round === 0 ? runs.slice(-1) : [];
+    const trials = last.flatMap((run) => lastFrameTrials(file, run, ends));
+    await pacedLoop(pacer, runs.length, (n) => trials.push(...longerTrials(runs[n], ends, tried)));
+    await tryFrames(needs, sound, trials, ends);
+  }
 
   const frames: Span[] = [];
   await pacedLoop(pacer, runs.length, (index) => {

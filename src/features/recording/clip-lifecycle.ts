@@ -20,6 +20,8 @@ const KEPT_OPEN_SEC = 30 * 60;
 const ROW_WAIT_SEC = 2;
 /** A file that does not play, from a take this short, is only a header. Android's is 0.4 MB. */
 const FRAMELESS = { sec: 1, bytes: 1e6 };
+/** A file this much shorter than its take may not have been closed, and hide its end. */
+const SHORT_FILE_SEC = 2;
 
 export type Ending =
   | { reason: Exclude<Clip['endReason'], 'interruption'> }
@@ -134,7 +136,8 @@ export function createClipLifecycle(needs: Needs): ClipLifecycle {
     const isHeaderOnly = !plays && ranSec < FRAMELESS.sec && facts.sizeBytes < FRAMELESS.bytes;
     if (mayDrop && isHeaderOnly) return drop(trip, clip, ending);
 
-    clip.set({ ...facts, pending: false, state: plays ? 'saved' : 'corrupt' });
+    const awaitsRepair = plays && ranSec - facts.durationSec > SHORT_FILE_SEC;
+    clip.set({ ...facts, awaitsRepair, pending: false, state: plays ? 'saved' : 'corrupt' });
     setLength(trip, clip, facts.durationSec, ranSec);
     await writer.flush();
     if (!plays) reportCorrupt(fault);

@@ -131,6 +131,16 @@ describe('a killed file that hides its end', () => {
     expect(await rig.disk.list('repairs')).toEqual([]);
   });
 
+  test('is repaired too when the camera failed to close it and the app lived on', async () => {
+    const rig = await killAfter(async (first) => {
+      await killedAt55()(first);
+      first.camera.frozen = true;
+      first.camera.running.end({ kind: 'failed', error: new Error('ERROR_ENCODING_FAILED') });
+      await first.recording.stop();
+    });
+    expect((await clipsOf(rig))[0]).toMatchObject({ ...WHOLE, protected: false });
+  });
+
   test('is repaired again when a power cut loses the result', async () => {
     const rig = await killAfter(killedAt55());
     rig.disk.entries.set((await recoveredOf(rig)).filePath, { size: 0 });
