@@ -13,7 +13,9 @@ let folder;
 beforeEach(() => {
   folder = mkdtempSync(join(tmpdir(), 'overlay '));
   makeVideo(join(folder, VIDEO), { args: ['-metadata', 'creation_time=2026-05-01T10:20:30Z'] });
-  const rows = eastwardTrack(30).map(({ tSec, lon }) => `${tSec},0,${lon},10,90,5\n`);
+  const rows = eastwardTrack(30, { startLon: 9 }).map(
+    ({ tSec, lon }) => `${tSec},0,${lon},10,90,5\n`,
+  );
   mkdirSync(join(folder, 'drive'));
   const header = 't_s,lat,lon,speed_mps,heading_deg,accuracy_m\n';
   writeFileSync(join(folder, 'drive/gps.csv'), header + rows.join(''));

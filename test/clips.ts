@@ -15,6 +15,7 @@ export function clipRow(id, fields = {}) {
     startedAt: '2026-03-14T13:03:00.000Z',
     utcOffsetMin: 60,
     durationSec: 60,
+    tripSec: 0,
     filePath: `clips/${id}/video.mov`,
     resolution: 'medium',
     state: 'saved',

@@ -12,6 +12,12 @@ const REPORT = {
   streams: [{ codec_type: 'video', width: 320, height: 180 }],
 };
 
+// Paced work rests by real time, which the manual clock cannot wait for.
+jest.mock('@/utils/pacing', () => ({
+  ...jest.requireActual('@/utils/pacing'),
+  createPacer: () => ({ due: () => false }),
+}));
+
 async function setUp() {
   const rig = await startRig();
   const { core, recording, disk } = rig;

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import fs from 'node:fs';
 
 import { pass, press, renderApp } from '#test/app';
@@ -26,6 +27,19 @@ test('a clip that is being closed reads as saving, not as recording', async () =
   await saveClip(await renderApp(), clipRow('clip', { state: 'finalizing' }));
   await openClip('Clip at 14:03, Plays once it is saved, Saving');
   expect(screen.getByText('This clip is being saved')).toBeVisible();
+});
+
+test('a link into the clip that is being recorded offers to stop, and then opens its moment', async () => {
+  const app = await renderApp();
+  await press('Start recording');
+  await pass(5);
+  const [{ id }] = await app.clips();
+  act(() => router.push(`/clip/${id}?t=3`));
+  await pass(1, 0.2);
+  await press('Stop recording and watch');
+  await layOutClip();
+  await layOutClip();
+  expect(fakeVideo.open).toMatchObject([{ shownSec: 3, playing: false }]);
 });
 
 test('the video does not play on behind a snapshot', async () => {

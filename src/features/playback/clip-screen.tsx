@@ -9,6 +9,7 @@ import { Failure } from '@/components/failure';
 import { Page } from '@/components/page';
 import type { Clip } from '@/db/schema';
 import { readLinkedClip } from '@/db/timeline';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { clockAt, DAY_FORMAT } from '@/features/timeline/clip-time';
 import { loadTrip } from '@/features/timeline/trip';
 import { useCore } from '@/features/use-core';
@@ -93,6 +94,7 @@ export function ClipScreen(): ReactElement {
 }
 
 function Unplayable({ clip, actions }: { clip: Clip; actions: ClipActions }): ReactElement {
+  const recording = useRecordingService();
   const words =
     clip.state === 'corrupt'
       ? ({
@@ -107,6 +109,9 @@ function Unplayable({ clip, actions }: { clip: Clip; actions: ClipActions }): Re
         } as const);
   return (
     <EmptyState {...words}>
+      {clip.state === 'recording' && (
+        <Button label="Stop recording and watch" onPress={() => void recording.stop()} />
+      )}
       <ActionRow clip={clip} actions={actions} />
     </EmptyState>
   );
