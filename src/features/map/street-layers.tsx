@@ -46,10 +46,10 @@ export function StreetNames({ drawing }: Props): ReactElement {
   );
 }
 
-/** The map's licence asks for it wherever its streets are shown. */
+/** The map's licence asks for it wherever its streets may be shown. */
 export function StreetCredit({ viewport }: { viewport: Viewport }): ReactElement | null {
   const { mapLand } = useTheme();
-  if (!useStreetMap().covers(viewport.center)) return null;
+  if (useStreetMap().isEmpty) return null;
   return (
     <ThemedText
       aria-hidden

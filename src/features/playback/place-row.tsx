@@ -76,7 +76,12 @@ function StreetAndTown({ moment }: Pick<Props, 'moment'>): ReactElement | null {
   const hasStreets = !useStreetMap().isEmpty;
   // The line stays where a name is unsure, so that nothing below it jumps.
   return hasStreets ? (
-    <ThemedText testID="place-name" type="headline" numberOfLines={1} style={styles.name}>
+    <ThemedText
+      testID="place-name"
+      type="subheadline"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      style={styles.name}>
       {(name && placeText(name)) ?? '\u00a0'}
     </ThemedText>
   ) : null;
@@ -119,6 +124,7 @@ const styles = StyleSheet.create({
     ...OWN_LAYER,
   },
   name: {
+    fontWeight: '600',
     width: '100%',
     paddingTop: Spacing.two,
     paddingHorizontal: Spacing.two,
