@@ -126,7 +126,7 @@ test('a drive with a missed turn and a lost connection arrives, and no clip is d
     await button(page, 'Dim the screen').click();
     await expect(banner).toBeHidden();
     await expect(page.getByText(/^Turn (left|right) onto/)).toBeVisible({ timeout: 60_000 });
-    await page.mouse.click(195, 700);
+    await button(page, 'Wake the screen').click();
     await expect(banner).toContainText('Arrived', { timeout: 180_000 });
     await expect(banner).toContainText('Library');
   });
