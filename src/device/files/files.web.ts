@@ -1,5 +1,6 @@
 import type { MediaFiles } from './files.types';
-import { fileHandle, folderHandle } from './opfs';
+import { writeFile } from './opfs';
+import { fileHandle, folderHandle } from './opfs-handles';
 
 // TypeScript's DOM library does not declare this yet.
 type MovableFile = FileSystemFileHandle & {
@@ -43,11 +44,7 @@ export async function openMediaFiles(onError: (error: unknown) => void): Promise
       return url;
     },
     size: async (path) => (await read(path))?.size ?? null,
-    async write(path, content) {
-      const stream = await (await fileHandle(path, true)).createWritable();
-      await stream.write(content as Uint8Array<ArrayBuffer> | string);
-      await stream.close();
-    },
+    write: writeFile,
     readText: async (path) => (await read(path))?.text() ?? null,
     async move(from, to) {
       const names = to.split('/');

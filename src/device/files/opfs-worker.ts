@@ -1,13 +1,13 @@
 import { messageOf } from '@/utils/errors';
 import { createSerialQueue } from '@/utils/serial-queue';
 
+import { fileHandle } from './opfs-handles';
+
 /** Appends the chunk; without one, closes the file. */
-export type WriteRequest = {
-  id: number;
-  path: string;
-  file: FileSystemFileHandle;
-  chunk: Blob | null;
-};
+type Append = { path: string; chunk: Blob | null };
+type Replace = { path: string; content: Uint8Array | string };
+
+export type WriteRequest = Append | Replace;
 export type WriteResult = { id: number; error?: string };
 
 // TypeScript declares this in its worker library, which cannot be loaded beside the DOM's.
@@ -22,21 +22,29 @@ type WorkerFile = FileSystemFileHandle & { createSyncAccessHandle(): Promise<Syn
 const queue = createSerialQueue();
 const open = new Map<string, SyncAccess>();
 
-async function perform({ path, file, chunk }: WriteRequest): Promise<void> {
+async function append({ path, chunk }: Append): Promise<void> {
   if (!chunk) {
     open.get(path)?.close();
     open.delete(path);
     return;
   }
-  const access = open.get(path) ?? (await (file as WorkerFile).createSyncAccessHandle());
+  const access =
+    open.get(path) ??
+    (await ((await fileHandle(path, true)) as WorkerFile).createSyncAccessHandle());
   open.set(path, access);
   const written = access.write(await chunk.arrayBuffer(), { at: access.getSize() });
   if (written !== chunk.size) throw new Error('the disk is full');
   access.flush();
 }
 
-self.onmessage = ({ data }: MessageEvent<WriteRequest>) =>
-  queue(() => perform(data)).then(
-    () => self.postMessage({ id: data.id }),
-    (error) => self.postMessage({ id: data.id, error: messageOf(error) }),
+async function replace({ path, content }: Replace): Promise<void> {
+  const stream = await (await fileHandle(path, true)).createWritable();
+  await stream.write(content as Uint8Array<ArrayBuffer> | string);
+  await stream.close();
+}
+
+self.onmessage = ({ data: { id, request } }: MessageEvent<{ id: number; request: WriteRequest }>) =>
+  ('content' in request ? replace(request) : queue(() => append(request))).then(
+    () => self.postMessage({ id }),
+    (error) => self.postMessage({ id, error: messageOf(error) }),
   );

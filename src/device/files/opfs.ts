@@ -1,25 +1,5 @@
 import type { WriteRequest, WriteResult } from './opfs-worker';
 
-const MEDIA_FOLDER = 'media';
-
-/** The browser's private file system, below the media folder. */
-export async function folderHandle(
-  names: string[],
-  create = false,
-): Promise<FileSystemDirectoryHandle> {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of [MEDIA_FOLDER, ...names])
-    folder = await folder.getDirectoryHandle(name, { create });
-  return folder;
-}
-
-export async function fileHandle(path: string, create = false): Promise<FileSystemFileHandle> {
-  const names = path.split('/');
-  return (await folderHandle(names.slice(0, -1), create)).getFileHandle(names[names.length - 1], {
-    create,
-  });
-}
-
 export type GrowingFile = {
   /** Resolves once the chunk would survive a kill. */
   append(chunk: Blob): Promise<void>;
@@ -41,7 +21,7 @@ function startWriter(): Worker {
   return worker;
 }
 
-function ask(request: Omit<WriteRequest, 'id'>): Promise<void> {
+function ask(request: WriteRequest): Promise<void> {
   const id = ++lastId;
   return new Promise((resolve, reject) => {
     answers.set(id, ({ error }) => {
@@ -49,20 +29,24 @@ function ask(request: Omit<WriteRequest, 'id'>): Promise<void> {
       if (error) reject(new Error(error));
       else resolve();
     });
-    (writer ??= startWriter()).postMessage({ ...request, id });
+    (writer ??= startWriter()).postMessage({ id, request });
   });
+}
+
+/** Each step of a page's own write waits for its thread, which on a busy page adds up to seconds. */
+export function writeFile(path: string, content: Uint8Array | string): Promise<void> {
+  return ask({ path, content });
 }
 
 /** A page's own writes land only when the file is closed; a worker's land at once. */
 export function growFile(path: string): GrowingFile {
-  const opened = fileHandle(path, true);
   let onClosed: () => void;
   unclosed.set(path, new Promise((resolve) => (onClosed = resolve)));
   return {
-    append: async (chunk) => ask({ path, file: await opened, chunk }),
+    append: (chunk) => ask({ path, chunk }),
     async close() {
       try {
-        await ask({ path, file: await opened, chunk: null });
+        await ask({ path, chunk: null });
       } finally {
         unclosed.delete(path);
         onClosed();

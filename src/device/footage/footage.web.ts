@@ -1,5 +1,6 @@
 import type { MediaFiles } from '@/device/files/files.types';
-import { fileHandle, whenClosed } from '@/device/files/opfs';
+import { whenClosed } from '@/device/files/opfs';
+import { fileHandle } from '@/device/files/opfs-handles';
 
 import type { FootageReader } from './footage.types';
 import { jpegOf, withVideo } from './video-still';

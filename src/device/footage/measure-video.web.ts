@@ -1,4 +1,5 @@
-import { fileHandle, whenClosed } from '@/device/files/opfs';
+import { whenClosed } from '@/device/files/opfs';
+import { fileHandle } from '@/device/files/opfs-handles';
 
 import type { MeasureVideo } from './measure-video.types';
 

@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 import { unzipSync } from 'fflate';
 
-import { fileHandle } from '@/device/files/opfs';
+import { fileHandle } from '@/device/files/opfs-handles';
 import { driverOver } from '@/device/files/sqlite-driver';
 
 import type { RegionDevice } from './region-device.types';
