@@ -1,5 +1,3 @@
-import { mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
-import { dirname, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { clips } from '@/db/schema';
@@ -10,6 +8,7 @@ import { loadTimeline, type Timeline } from '@/features/timeline/timeline';
 import { loadTrip } from '@/features/timeline/trip';
 
 import { runCommand } from './lib/command';
+import { checkPaths, writeWhole } from './lib/output-file';
 import { userPath } from './lib/paths';
 import { desktopEncoder, desktopTools } from './overlay/desktop-tools';
 import { parseStart, startOfFile } from './overlay/start-time';
@@ -34,17 +33,6 @@ async function recordTimeline(drive: Drive, sec: number): Promise<Timeline> {
   const trip = clip && (await loadTrip(database, clip.tripId));
   if (!trip) throw new Error('the video is too short to record a drive for');
   return loadTimeline(database, trip);
-}
-
-function checkPaths(videoPath: string, outPath: string): void {
-  const [video, out] = [videoPath, outPath].map((path) =>
-    statSync(path, { throwIfNoEntry: false }),
-  );
-  if (!video?.isFile()) throw new Error(`there is no file ${videoPath}`);
-  if (out && !out.isFile()) throw new Error(`${outPath} is not a file`);
-  if (out?.ino === video.ino && out.dev === video.dev) {
-    throw new Error(`${outPath} is the video itself, which is never changed; name another file`);
-  }
 }
 
 runCommand('overlay', async (args) => {
@@ -72,24 +60,16 @@ runCommand('overlay', async (args) => {
     values.start === undefined ? await startOfFile(videoPath) : parseStart(values.start);
   const timeline = await recordTimeline(readDrive(drivePath), video.durationSec);
 
-  const stopper = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopper.abort());
-  // Beside the result, which then appears whole or not at all.
-  mkdirSync(dirname(outPath), { recursive: true });
-  const folder = mkdtempSync(join(dirname(outPath), '.overlay-'));
-  try {
-    const rendered = await renderOverlay(tools, {
+  await writeWhole(outPath, (folder, signal) =>
+    renderOverlay(tools, {
       subject: { ...start, units, timeline },
       videoPath,
       video,
       folder,
       fileName: 'result.mp4',
-      signal: stopper.signal,
-    });
-    renameSync(rendered, outPath);
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
+      signal,
+    }),
+  );
   const { durationSec } = video;
   return {
     output: outPath,

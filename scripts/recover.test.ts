@@ -33,7 +33,7 @@ test('copies a finished file', () => {
 
 test.each([
   ['is not an MP4', [killed, out]],
-  ['is the recording itself', [killed, killed]],
+  ['is the video itself', [killed, killed]],
   ['there is no file', [join(folder, 'absent.mp4'), out]],
 ])('says in one line that it %s, and writes nothing', (reason, args) => {
   writeFileSync(killed, 'Not a video at all');

@@ -6,6 +6,7 @@ export const LARGEST_FRAME_BYTES = 2048;
 
 /** Element ids (ISO/IEC 14496-3, table 4.85). */
 const [SINGLE_CHANNEL, CHANNEL_PAIR, DATA, FILL] = [0, 1, 4, 6];
+const SOUND_ELEMENTS = [SINGLE_CHANNEL << 4, CHANNEL_PAIR << 4];
 
 /** Whether a frame can end just before `at`: with the end element, 111, padded with zeros. */
 export function endsFrame(bytes: Uint8Array, at: number): boolean {
@@ -13,6 +14,15 @@ export function endsFrame(bytes: Uint8Array, at: number): boolean {
   const marker = 7 * (last & -last);
   return last > 0 && (((bytes[at - 2] << 8) | last) & marker) === marker;
 }
+
+/** By a byte's value, whether a frame can end with it, and start with it. Each passes a quarter. */
+export const MAY_END = Array.from({ length: 256 }, (_, last) =>
+  endsFrame(Uint8Array.of(255, last), 2),
+);
+export const MAY_START = Array.from(
+  { length: 256 },
+  (_, first) => [DATA, FILL].includes(first >> 5) || SOUND_ELEMENTS.includes(first >> 1),
+);
 
 /** The id and tag of a frame's first element of sound, past any data and fill before it. */
 function firstElement(bytes: Uint8Array, at: number): number {
@@ -34,10 +44,9 @@ export type FrameStartTest = (bytes: Uint8Array, at: number) => boolean;
 
 /** Every frame of a track opens with the same element, so its last indexed one tells which. */
 export function frameStartTest(file: OpenFile, sound: Track | undefined): FrameStartTest {
-  const usual = [SINGLE_CHANNEL << 4, CHANNEL_PAIR << 4];
   const offset = sound?.offsets.at(-1);
   const known = offset === undefined ? -1 : firstElement(file.read(offset, LARGEST_FRAME_BYTES), 0);
-  const elements = usual.includes(known) ? [known] : usual;
+  const elements = SOUND_ELEMENTS.includes(known) ? [known] : SOUND_ELEMENTS;
   return (bytes, at) => {
     const id = bytes[at] >> 5;
     return elements.includes(id === FILL || id === DATA ? firstElement(bytes, at) : bytes[at] >> 1);

@@ -9,11 +9,13 @@ export class Bits {
     this.position = 8 * fromByte;
   }
 
+  /** At most 24 bits. */
   read(count: number): number {
-    let value = 0;
-    for (const end = this.position + count; this.position < end; this.position++)
-      value = 2 * value + ((this.bytes[this.position >> 3] >> (7 - (this.position & 7))) & 1);
-    return value;
+    const { bytes, position } = this;
+    const at = position >> 3;
+    const word = (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3];
+    this.position += count;
+    return count === 0 ? 0 : (word << (position & 7)) >>> (32 - count);
   }
 
   skip(count: number): void {
@@ -23,7 +25,7 @@ export class Bits {
   /** An unsigned Exp-Golomb code. */
   golomb(): number {
     let zeros = 0;
-    while (zeros < 32 && this.read(1) === 0) zeros++;
+    while (zeros < 24 && this.read(1) === 0) zeros++;
     return 2 ** zeros - 1 + this.read(zeros);
   }
 }

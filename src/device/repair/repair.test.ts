@@ -278,7 +278,7 @@ test('large frames and the hole are passed over, not read', async () => {
   }
   const { recoveredFrames } = await repair({}, { ...tools, open });
   expect(recoveredFrames).toBe(truth.video.length - truth.indexed);
-  expect(bytes / recoveredFrames).toBeLessThan(15_000);
+  expect(bytes / recoveredFrames).toBeLessThan(filler.length / 4);
 });
 
 describeWithSharedData('files from Media3’s own muxer', () => {

@@ -4,6 +4,7 @@ import { endsFrame, type FrameStartTest, LARGEST_FRAME_BYTES } from './aac';
 import type { Codec } from './codec.types';
 import { dataMayEndAt, isTorn } from './last-picture';
 import { indexedPictures, type Picture, readPicture } from './pictures';
+import { readingAhead } from './read-ahead';
 import type { OpenFile, Span, Track } from './repair.types';
 
 /**
@@ -162,10 +163,11 @@ function indexedChain(needs: ScanNeeds, video: Track, end: number): [Link, numbe
  * and hops over holes. `unreadBytes` is how much data it met after the last one.
  */
 export async function scanPictures(
-  needs: ScanNeeds,
+  unbuffered: ScanNeeds,
   video: Track,
   tail: Span,
 ): Promise<{ pictures: Picture[]; unreadBytes: number }> {
+  const needs = { ...unbuffered, file: readingAhead(unbuffered.file) };
   const { pacer, file, codec } = needs;
   const [indexed, usualSlices] = indexedChain(needs, video, tail.start);
   const links = [indexed];
@@ -184,7 +186,7 @@ export async function scanPictures(
       if (pacer.due()) await pacer.rest();
     }
     place += BLOCK_BYTES;
-    if (zeros === BLOCK_BYTES) place = await hopOverHole(needs, place, tail.end);
+    if (zeros === BLOCK_BYTES) place = await hopOverHole(unbuffered, place, tail.end);
     else unreadBytes = links[0] === best ? unreadBytes + BLOCK_BYTES : 0;
     place = nextPlace(links, place);
     if (pacer.due()) await pacer.rest();

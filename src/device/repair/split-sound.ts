@@ -1,6 +1,6 @@
 import type { Pacer } from '@/utils/pacing';
 
-import { endsFrame, type FrameStartTest, LARGEST_FRAME_BYTES } from './aac';
+import { endsFrame, type FrameStartTest, LARGEST_FRAME_BYTES, MAY_END, MAY_START } from './aac';
 import { pacedLoop } from './paced';
 import type { OpenFile, Span, Track } from './repair.types';
 
@@ -11,9 +11,6 @@ const [MOST_FALSE_CUTS, STARTS_PER_ROUND, MOST_ROUNDS] = [32, 8, 12];
 const LAST_FRAME_STARTS = 4;
 const TRIALS_PER_PROBE = 6000;
 const TRIAL_TICKS = 1024;
-
-/** By a byte's value: whether a frame can end with it. A quarter can. */
-const MAY_END = Array.from({ length: 256 }, (_, last) => endsFrame(Uint8Array.of(255, last), 2));
 
 export type SoundNeeds = {
   pacer: Pacer;
@@ -29,12 +26,15 @@ type Run = Span & { cuts: number[] };
 async function findCuts({ pacer, file, startsSound }: SoundNeeds, span: Span): Promise<Run> {
   const bytes = file.read(span.start, Math.min(span.end - span.start, LONGEST_RUN_BYTES));
   const cuts = [span.start];
-  for (let at = 2; at <= bytes.length; at++) {
-    const last = bytes[at - 1];
-    if (MAY_END[last] && endsFrame(bytes, at) && (at === bytes.length || startsSound(bytes, at)))
-      cuts.push(span.start + at);
-    if ((at & 4095) === 0 && pacer.due()) await pacer.rest();
+  const [mayEnd, mayStart, { length }] = [MAY_END, MAY_START, bytes];
+  for (let at = 2; at < length;) {
+    for (const stop = Math.min(length, at + LARGEST_FRAME_BYTES); at < stop; at++) {
+      if (!mayStart[bytes[at]] || !mayEnd[bytes[at - 1]]) continue;
+      if (endsFrame(bytes, at) && startsSound(bytes, at)) cuts.push(span.start + at);
+    }
+    if (pacer.due()) await pacer.rest();
   }
+  if (endsFrame(bytes, length)) cuts.push(span.start + length);
   return { ...span, cuts };
 }
 
@@ -104,7 +104,6 @@ export async function splitSound(needs: SoundNeeds, sound: Track, gaps: Span[]):
       const start = run.cuts[index - 1];
       if (end - start <= LARGEST_FRAME_BYTES) pieces.push({ start, end });
     });
-    if (pacer.due()) await pacer.rest();
   }
 
   const ends = new Map<number, number>();
