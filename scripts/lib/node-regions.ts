@@ -48,7 +48,7 @@ async function* zipEntries(path: string): AsyncGenerator<[string, Entry, ZipFile
   for await (const entry of zip.eachEntry()) yield [String(entry.fileName), entry, zip];
 }
 
-export async function listZip(path: string): Promise<{ name: string; bytes: number }[]> {
+async function listZip(path: string): Promise<{ name: string; bytes: number }[]> {
   const entries = [];
   for await (const [name, entry] of zipEntries(path)) {
     entries.push({ name, bytes: entry.uncompressedSize });
@@ -56,7 +56,7 @@ export async function listZip(path: string): Promise<{ name: string; bytes: numb
   return entries;
 }
 
-export async function unzipEntry(path: string, wanted: string, folder: string): Promise<void> {
+async function unzipEntry(path: string, wanted: string, folder: string): Promise<void> {
   for await (const [name, entry, zip] of zipEntries(path)) {
     if (name !== wanted) continue;
     await pipeline(await zip.openReadStreamPromise(entry), createWriteStream(join(folder, name)));
@@ -99,7 +99,7 @@ export function deviceIn(root: string, engine: RouteEngine | null): RegionDevice
   };
 }
 
-export function pickedFile(root: string, file: string): PickedFile {
+function pickedFile(root: string, file: string): PickedFile {
   const info = statSync(file, { throwIfNoEntry: false });
   if (!info?.isFile()) throw new Error(`There is no file at ${file}.`);
   return { bytes: info.size, saveAs: (path) => symlink(file, join(root, path)) };

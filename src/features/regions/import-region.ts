@@ -2,13 +2,13 @@ import type { PickedFile, RegionDevice, Transfer } from '@/device/regions/region
 import { hasFault } from '@/features/routing/routing-error';
 import { LEAST_FREE_BYTES } from '@/features/storage/recycling-plan';
 import { PlainError } from '@/utils/errors';
-import { bytesText } from '@/utils/format';
 
 import { folderOf, openRegion, type Region, type RegionFiles } from './region';
 import { checkSize, damaged, inspectArchive, unpackArchive } from './region-archive';
 import type { RegionEngine } from './region-engine';
 import { installedBytes, type Manifest } from './region-format';
 import type { RegionStore } from './region-store';
+import { regionSizeText } from './region-text';
 import { createStreetMap } from './street-map';
 import { MAX_ZOOM, rectAround, toWorld } from './tile-format';
 
@@ -46,7 +46,7 @@ function checkRoom(bytes: number, freeBytes: number | null): void {
   const shortBytes = bytes + LEAST_FREE_BYTES - (freeBytes ?? Infinity);
   if (shortBytes <= 0) return;
   throw new PlainError(
-    `There is no room for it beside a recording. Free ${bytesText(Math.max(shortBytes, 1e6))} more.`,
+    `There is no room for it beside a recording. Free ${regionSizeText(shortBytes)} more.`,
   );
 }
 
