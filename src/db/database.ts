@@ -11,7 +11,7 @@ export type { SqlDriver, SqlValue } from './sql-driver';
 
 export type Queries = SqliteRemoteDatabase;
 
-export type Subject = 'clips' | 'exports' | 'destinations';
+export type Subject = 'clips' | 'destinations';
 
 export type Database = {
   /** Single statements. They wait for a running transaction, so never use this inside one. */

@@ -6,7 +6,7 @@ import { type ExportJob, exportJobs } from './schema';
 export type ExportMode = ExportJob['mode'];
 
 export async function addExportJob(
-  { db, changes }: Database,
+  { db }: Database,
   clipId: string,
   mode: ExportMode,
 ): Promise<number> {
@@ -14,34 +14,27 @@ export async function addExportJob(
     .insert(exportJobs)
     .values({ clipId, mode, state: 'queued' })
     .returning({ id: exportJobs.id });
-  changes.emit('exports');
   return id;
 }
 
 export async function updateExportJob(
-  { db, changes }: Database,
+  { db }: Database,
   id: number,
   change: Partial<Pick<ExportJob, 'state' | 'progress' | 'error'>>,
 ): Promise<void> {
   await db.update(exportJobs).set(change).where(eq(exportJobs.id, id));
-  changes.emit('exports');
 }
 
-export async function removeExportJob({ db, changes }: Database, id: number): Promise<void> {
+export async function removeExportJob({ db }: Database, id: number): Promise<void> {
   await db.delete(exportJobs).where(eq(exportJobs.id, id));
-  changes.emit('exports');
 }
 
 /** Fails every job that has not ended, and returns their clips' ids. */
-export async function failOpenExportJobs(
-  { db, changes }: Database,
-  error: string,
-): Promise<string[]> {
+export async function failOpenExportJobs({ db }: Database, error: string): Promise<string[]> {
   const failed = await db
     .update(exportJobs)
     .set({ state: 'failed', error })
     .where(inArray(exportJobs.state, ['queued', 'running']))
     .returning({ clipId: exportJobs.clipId });
-  changes.emit('exports');
   return failed.map(({ clipId }) => clipId);
 }

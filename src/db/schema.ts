@@ -175,6 +175,11 @@ export const exportJobs = sqliteTable(
     progress: real().notNull().default(0),
     state: text({ enum: ['queued', 'running', 'done', 'failed'] }).notNull(),
     error: text(),
+    /** The span of the clip's trip that was asked for; null for the whole clip. */
+    fromSec: real(),
+    toSec: real(),
+    /** The video is part of an incident's package. */
+    packaged: flag(),
   },
   (table) => [index('export_jobs_by_clip').on(table.clipId)],
 );
