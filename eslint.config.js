@@ -119,6 +119,20 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/**/*.tsx', 'src/**/use-*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'AssignmentExpression[left.type=/Pattern$/]',
+          message:
+            'The React Compiler can build this into code that throws, and Jest does not run it.',
+        },
+      ],
+    },
+  },
   { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -51,7 +51,7 @@ export function MessageCard({ text, tone, cause, loud, onClose, children }: Prop
         { backgroundColor: theme.backgroundElement, borderColor: theme.border },
         loud && [styles.loud, { borderColor: theme[TONE_COLORS[tone]] }],
       ]}>
-      <View style={styles.line}>
+      <View style={[styles.line, !hasButtons && styles.alone]}>
         <View style={styles.icon}>
           <Icon name={tone} size={ICON_SIZE} themeColor={TONE_COLORS[tone]} />
         </View>
@@ -84,9 +84,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     gap: Spacing.two,
-    minHeight: Target.min,
     paddingHorizontal: Spacing.two + Spacing.one,
   },
+  alone: { minHeight: Target.min },
   icon: { justifyContent: 'center' },
   words: { flexGrow: 1, justifyContent: 'center', paddingVertical: Spacing.two },
   strong: { fontWeight: '600' },

@@ -38,9 +38,11 @@ function Axis({ name, g }: { name: string; g: number | null }): ReactElement {
       role="img"
       aria-label={`${name} ${g === null ? 'unknown' : `${gText(g)} g`}`}
       style={styles.axis}>
-      <OverlayText type="footnote">{name}</OverlayText>
+      <OverlayText type="footnote" numberOfLines={1} style={styles.name}>
+        {name}
+      </OverlayText>
       <OverlayText type="subheadline" style={styles.value}>
-        {gText(g)} g
+        {`${gText(g)}\u00a0g`}
       </OverlayText>
     </View>
   );
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: Spacing.one,
   },
+  name: { flexShrink: 1 },
   value: { fontWeight: '600' },
   over: { position: 'absolute', inset: 0, marginHorizontal: -Spacing.half, pointerEvents: 'none' },
   mark: {

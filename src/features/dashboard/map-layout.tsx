@@ -56,8 +56,10 @@ function Upright({ rail, onOpenLayout }: Parts): ReactElement {
     <View style={layout.screen}>
       <TripTimer />
       <GuidanceBanner />
-      <View testID="open-map" style={layout.column} onLayout={onOpenLayout}>
-        <NoticeSlot />
+      <View testID="open-map" style={[layout.fill, layout.row]} onLayout={onOpenLayout}>
+        <View style={layout.fill}>
+          <NoticeSlot />
+        </View>
         <View style={styles.mark}>
           <GEventMark />
         </View>
@@ -106,7 +108,7 @@ function Sideways({ rail, onOpenLayout }: Parts): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rail: { flexGrow: 1, alignSelf: 'flex-end', justifyContent: 'flex-end', gap: Spacing.two },
+  rail: { justifyContent: 'flex-end', gap: Spacing.two },
   mark: { position: 'absolute', left: 0, bottom: 0 },
   bar: { alignItems: 'center', marginBottom: SIGNATURE_PX - Spacing.two },
   side: { paddingBottom: SIGNATURE_PX - Spacing.two },

@@ -62,7 +62,7 @@ export function TripTimer({ narrow = false }: { narrow?: boolean }): ReactElemen
   return (
     <View style={pill}>
       {status.kind === 'recording' ? (
-        <Running {...status} />
+        <Running {...status} narrow={narrow} />
       ) : (
         <OverlayText type="headline">{words}</OverlayText>
       )}
@@ -75,7 +75,8 @@ function Running({
   recordedSec,
   clipStartSec,
   clipEndSec,
-}: Extract<RecordingStatus, { kind: 'recording' }>): ReactElement {
+  narrow,
+}: Extract<RecordingStatus, { kind: 'recording' }> & { narrow: boolean }): ReactElement {
   const { accent } = useTheme();
   const { nowSec } = useMoment();
   const elapsed = timerText(recordedSec + nowSec - clipStartSec);
@@ -87,7 +88,7 @@ function Running({
           {elapsed}
         </OverlayText>
       </View>
-      <OverlayText type="subheadline">
+      <OverlayText type={narrow ? 'footnote' : 'subheadline'}>
         {timerText(Math.ceil(clipEndSec - nowSec))} left in clip
       </OverlayText>
     </>

@@ -22,18 +22,23 @@ const ICONS: Record<Exclude<Situation['kind'], 'turn'>, [IconName, ThemeColor]> 
   roadEnd: ['warning', 'onFill'],
 };
 
-/** The next maneuver's arrow, or the reason that there is none. */
-export function DirectionMark({ directions, size }: Props): ReactElement {
-  const { situation, rerouting, headingDeg, next } = directions;
-  if (situation.kind === 'turn') return <ManeuverArrow instruction={next} size={size} />;
-
-  let [icon, themeColor] = ICONS[situation.kind];
-  let turnDeg = 0;
-  if (situation.kind === 'offRoute' && rerouting === 'offline') icon = 'offline';
+function markOf(
+  kind: keyof typeof ICONS,
+  { situation, rerouting, headingDeg }: Directions,
+): [IconName, ThemeColor, turnDeg?: number] {
   // Once the car moves, the mark points across the open ground.
   if ('bearingDeg' in situation && headingDeg !== null) {
-    [icon, themeColor, turnDeg] = ['navigate', 'onFill', situation.bearingDeg - headingDeg];
+    return ['navigate', 'onFill', situation.bearingDeg - headingDeg];
   }
+  return kind === 'offRoute' && rerouting === 'offline' ? ['offline', 'warning'] : ICONS[kind];
+}
+
+/** The next maneuver's arrow, or the reason that there is none. */
+export function DirectionMark({ directions, size }: Props): ReactElement {
+  const { situation, next } = directions;
+  if (situation.kind === 'turn') return <ManeuverArrow instruction={next} size={size} />;
+
+  const [icon, themeColor, turnDeg = 0] = markOf(situation.kind, directions);
   return (
     <View
       style={[

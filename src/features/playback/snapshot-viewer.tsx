@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ModalLayer } from '@/components/modal-layer';
+import { NoticeSlot } from '@/components/notice-slot';
 import { Page } from '@/components/page';
 
 import { StoredPicture } from './stored-picture';
@@ -30,6 +31,7 @@ export function SnapshotViewer({ title, path, onClose }: Props): ReactElement {
                 />
               </Zoomable>
             </View>
+            <NoticeSlot urgentOnly />
           </Page>
         </SafeAreaProvider>
       </GestureHandlerRootView>
