@@ -4,7 +4,7 @@ import { RAD_PER_DEG } from '@/utils/geo';
 import { clamp } from '@/utils/numbers';
 import { MPS2_PER_G } from '@/utils/units';
 
-import { MOVING_MPS } from './matching';
+import { MOVING_MPS } from './match-hypothesis';
 import { edgesNear, type RouteLine } from './route-line';
 
 /** Without GPS the accelerometer's bias grows, so ever larger readings are taken for none. */

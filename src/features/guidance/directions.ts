@@ -1,7 +1,7 @@
 import type { Lane, RouteInstruction } from '@/features/routing/routing.types';
 
 import { closeFollower, type Course, secondsLeft, upcomingIndex } from './course';
-import { MOVING_MPS } from './matching';
+import { MOVING_MPS } from './match-hypothesis';
 import type { Progress, Status } from './progress';
 import { type Situation, situationOf } from './situation';
 import { titleOf } from './wording';

@@ -3,7 +3,7 @@ import { RoutingError } from '@/features/routing/routing-error';
 import type { Origin, Place, Route, RoutingService } from '@/features/routing/routing.types';
 import { haversineM } from '@/utils/geo';
 
-import { MOVING_MPS } from './matching';
+import { MOVING_MPS } from './match-hypothesis';
 import { FAR_START_M } from './progress';
 
 /** A standing car's heading is noise. A moving one's keeps the route from starting backwards. */

@@ -6,14 +6,8 @@ import { ARRIVAL_M, parksAtPin, reachesEnd, type Rest, restAfter } from './arriv
 import type { Course } from './course';
 import { type Anchor, isFirm, reckon } from './dead-reckoning';
 import { aboardAtM, crossingAt, sailedToM } from './ferry';
-import {
-  CORRIDOR_M,
-  hypothesisAt,
-  likelyOffsetM,
-  match,
-  type MatchHypothesis,
-  MOVING_MPS,
-} from './matching';
+import { hypothesisAt, type MatchHypothesis, MOVING_MPS } from './match-hypothesis';
+import { CORRIDOR_M, likelyOffsetM, match } from './matching';
 import { edgesNear, type RouteLine } from './route-line';
 
 const OFF_ROUTE_SEC = 5;

@@ -38,6 +38,10 @@ export function indexAt(offsetsM: number[], offsetM: number): number {
   return Math.max(0, countUpTo(offsetsM, offsetM) - 1);
 }
 
+/** `turnDeg`, which is slow for this loop, is needed only across the antimeridian. */
+const eastDeg = (fromLon: number, toLon: number): number =>
+  Math.abs(toLon - fromLon) < 180 ? toLon - fromLon : turnDeg(fromLon, toLon);
+
 /** The edges between two offsets that pass within `radiusM` of a position, in order. */
 export function edgesNear(
   { points, offsetsM }: RouteLine,
@@ -56,9 +60,9 @@ export function edgesNear(
     if (lengthM === 0) continue;
     const start = points[i];
     const end = points[i + 1];
-    const eastM = turnDeg(at.lon, start.lon) * mPerLon;
+    const eastM = eastDeg(at.lon, start.lon) * mPerLon;
     const northM = (start.lat - at.lat) * M_PER_DEG;
-    const east = (turnDeg(start.lon, end.lon) * mPerLon) / lengthM;
+    const east = (eastDeg(start.lon, end.lon) * mPerLon) / lengthM;
     const north = ((end.lat - start.lat) * M_PER_DEG) / lengthM;
     const alongM = clamp(-(eastM * east + northM * north), 0, lengthM);
     const gapM = Math.sqrt((eastM + east * alongM) ** 2 + (northM + north * alongM) ** 2);
