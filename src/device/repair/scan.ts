@@ -36,8 +36,8 @@ type Link = {
   score: number;
   /** It follows the picture before it directly, or what opens and closes like sound. */
   startsWell: boolean;
-  /** What comes next opens like sound or like a picture. */
-  endsWell: boolean;
+  /** What the bytes after it open like; null for neither. */
+  next: 'sound' | 'picture' | null;
   sinceKey: number;
   /** The pictures from the last key frame but one to the last. */
   keyInterval: number;
@@ -64,16 +64,17 @@ function scoreAfter(
   );
 }
 
-function endsWell({ file, codec, startsSound }: ScanNeeds, end: number): boolean {
-  const next = file.read(end, LARGEST_FRAME_BYTES);
-  return startsSound(next, 0) || (next[0] === 0 && codec.roles[next[4]] !== undefined);
+function whatOpensAt({ file, codec, startsSound }: ScanNeeds, at: number): Link['next'] {
+  const bytes = file.read(at, LARGEST_FRAME_BYTES);
+  if (startsSound(bytes, 0)) return 'sound';
+  return bytes[0] === 0 && codec.roles[bytes[4]] ? 'picture' : null;
 }
 
 /** Null when no chain ends before the picture, or none that it would leave in the running. */
 function linkTo(needs: ScanNeeds, links: Link[], picture: Picture): Link | null {
   const afterSoundEnd = endsFrame(needs.file.read(picture.start - 2, 2), 2);
   const startsWellAfter = (last: Link): boolean =>
-    last.end === picture.start || (last.endsWell && afterSoundEnd);
+    last.end === picture.start || (last.next === 'sound' && afterSoundEnd);
   let previous: Link | null = null;
   let score = links[0].score - MOST_BEHIND;
   for (const last of links) {
@@ -89,7 +90,7 @@ function linkTo(needs: ScanNeeds, links: Link[], picture: Picture): Link | null 
     previous,
     score,
     startsWell: startsWellAfter(previous),
-    endsWell: endsWell(needs, picture.end),
+    next: whatOpensAt(needs, picture.end),
     sinceKey: key ? 0 : previous.sinceKey + 1,
     keyInterval: key ? previous.sinceKey + 1 : previous.keyInterval,
   };
@@ -109,7 +110,7 @@ function nextPlace(links: Link[], place: number): number {
   for (const link of links) {
     const { picture, previous } = link;
     if (!picture || !previous || link.end <= place || link.score <= previous.score) continue;
-    if (!link.endsWell || place - picture.start < LARGEST_FRAME_BYTES) return place;
+    if (!link.next || place - picture.start < LARGEST_FRAME_BYTES) return place;
     nearest = Math.min(nearest, link.end);
   }
   return nearest === Infinity ? place : nearest;
@@ -120,8 +121,11 @@ function canEndChain(file: OpenFile, link: Link, usualSlices: number): boolean {
   const { picture, previous } = link;
   if (!picture || !previous) return true;
   if (isTorn(file, picture, usualSlices)) return false;
-  const followsGoodSound = previous.endsWell && previous.startsWell && previous.end < picture.start;
-  return !followsGoodSound || (link.startsWell && (link.endsWell || dataMayEndAt(file, link.end)));
+  const followsGoodSound =
+    previous.next === 'sound' && previous.startsWell && previous.end < picture.start;
+  return (
+    !followsGoodSound || (link.startsWell && (link.next !== null || dataMayEndAt(file, link.end)))
+  );
 }
 
 /** From a block of zeros, on to where no more than a hop of them is left. */
@@ -151,7 +155,7 @@ function indexedChain(needs: ScanNeeds, video: Track, end: number): [Link, numbe
     previous: null,
     score: 0,
     startsWell: true,
-    endsWell: endsWell(needs, end),
+    next: whatOpensAt(needs, end),
     sinceKey: count - 1 - lastKey,
     keyInterval: lastKey - keyBefore,
   };
