@@ -5,9 +5,6 @@ const [SPS, PPS] = [33, 34];
 const IDRS = [19, 20];
 const INTRA_SLICE_TYPE = 2;
 
-/** How far a picture's order may lie from the last one's: with B-frames, and without. */
-const [REORDERED_STEP, PLAIN_STEP] = [16, 2];
-
 const isKey = (type: number): boolean => type >= 16 && type <= 21;
 
 function roleOf(type: number): UnitRole | undefined {
@@ -45,8 +42,8 @@ function readOrderBits(unit: Uint8Array): number {
   return Math.min(bits.golomb() + 4, 16);
 }
 
-/** From the body of an `hvcC` box. */
-export function hevcCodec(config: Uint8Array, reordered: boolean): Codec {
+/** From the body of an `hvcC` box. A picture's order lies up to `ahead` past the last one's, or `behind`. */
+export function hevcCodec(config: Uint8Array, ahead: number, behind = 0): Codec {
   const orderBits = readOrderBits(parameterSet(config, SPS));
   const orderWrap = 2 ** orderBits;
   const picture = unitBits(parameterSet(config, PPS), 2);
@@ -80,9 +77,8 @@ export function hevcCodec(config: Uint8Array, reordered: boolean): Codec {
     },
     follows(last, next) {
       if (next.restarts) return true;
-      const ahead = (next.order - last.order + orderWrap) % orderWrap;
-      const step = reordered ? Math.min(ahead, orderWrap - ahead) : ahead;
-      return step > 0 && step <= (reordered ? REORDERED_STEP : PLAIN_STEP);
+      const step = (next.order - last.order + orderWrap) % orderWrap;
+      return step > 0 && (step <= ahead || orderWrap - step <= behind);
     },
   };
 }

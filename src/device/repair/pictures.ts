@@ -11,17 +11,23 @@ export type Picture = Span & { slice: Slice; slices: number; lastUnitStart: numb
 export const LARGEST_UNIT_BYTES = 2 ** 23;
 
 const LARGEST_SIDE_UNIT_BYTES = 2 ** 16;
+const MOST_REORDERED = 16;
 const MOST_UNITS = 512;
 const PEEK_BYTES = 24;
 const SAMPLE_ENTRY_FIELDS_BYTES = 78;
 
 /** Null for a codec whose pictures cannot be found without an index. */
-export function codecOf({ description, shifts }: Track): Codec | null {
-  const [entry] = boxesIn(description.stsd.subarray(8));
+export function codecOf(file: OpenFile, video: Track): Codec | null {
+  const [entry] = boxesIn(video.description.stsd.subarray(8));
   const settings = entry?.body.subarray(SAMPLE_ENTRY_FIELDS_BYTES);
   const [h264, hevc] = ['avcC', 'hvcC'].map((type) => findBox(settings, type));
   if (h264) return h264Codec(h264);
-  return hevc ? hevcCodec(hevc, shifts.length > 0) : null;
+  if (!hevc) return null;
+  if (video.shifts.length > 0) return hevcCodec(hevc, MOST_REORDERED, MOST_REORDERED);
+  // Some encoders count pictures in twos.
+  const inTwos = hevcCodec(hevc, 2);
+  const last = indexedPictures(file, inTwos, video, Math.max(0, video.sizes.length - 4));
+  return last.some((picture) => (picture?.slice.order ?? 0) % 2) ? hevcCodec(hevc, 1) : inTwos;
 }
 
 /** No NAL unit holds 00 00 00, 00 00 01 or 00 00 02, and an index or a hole is full of them. */

@@ -91,7 +91,7 @@ async function indexTail(work: Work, movie: Movie, index: Index): Promise<Repair
   const { pacer, file } = work;
   const { video, sound } = movie;
   const { tail } = index;
-  const codec = codecOf(video);
+  const codec = codecOf(file, video);
   if (!codec) {
     const leftUnread = tail.end - tail.start > 1024 && file.read(tail.start, 1024).some(Boolean);
     return { estimatedFromSec: null, leftUnread };
