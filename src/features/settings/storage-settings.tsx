@@ -64,6 +64,10 @@ export function StorageSettings(): ReactElement {
     else apply(edits);
   }
 
+  /** The buttons may be scrolled out of sight, so the changed row says so itself. */
+  const detailOf = (name: keyof Settings, usual?: string): string | undefined =>
+    shown[name] === applied[name] ? usual : 'Waits for Apply, below';
+
   const smallCap = smallCapWarning(shown);
   const standing = current && outlookText(current, applied);
   const hasUnchosen = applied.recycle && applied.unchosenLimits.length > 0;
@@ -87,13 +91,13 @@ export function StorageSettings(): ReactElement {
       )}
       <SwitchRow
         label="Auto-recycle"
-        detail="Deletes old clips to make room"
+        detail={detailOf('recycle', 'Deletes old clips to make room')}
         value={shown.recycle}
         onChange={(recycle) => edit({ recycle, recycleAnswered: true })}
       />
       <StepperRow
         label="Storage cap"
-        detail={`About ${capDurationText(shown)} of video`}
+        detail={detailOf('capGB', `About ${capDurationText(shown)} of video`)}
         value={shown.capGB}
         unit="GB"
         range={RANGES.capGB}
@@ -101,6 +105,7 @@ export function StorageSettings(): ReactElement {
       />
       <StepperRow
         label="Minimum free space"
+        detail={detailOf('minFreeGB')}
         value={shown.minFreeGB}
         unit="GB"
         range={RANGES.minFreeGB}

@@ -15,7 +15,7 @@ const LOW_CAP_SHARE = 0.8;
 const WORTH_STARTING_SEC = 60;
 
 /** `low` and `critical`: recording will have to stop. `full`: it must stop, or not start. */
-export const STORAGE_LEVELS = ['enough', 'low', 'critical', 'full'] as const;
+const STORAGE_LEVELS = ['enough', 'low', 'critical', 'full'] as const;
 export type StorageLevel = (typeof STORAGE_LEVELS)[number];
 
 export type StorageSettings = Pick<

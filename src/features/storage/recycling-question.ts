@@ -20,7 +20,7 @@ const ROOMY_GB = 16;
 type Proposal = Pick<Settings, 'capGB' | 'minFreeGB'>;
 
 /** Half of the room that clips could have, or more where the stored ones need it and it fits. */
-export function proposeLimits(
+function proposeLimits(
   { clipBytes, freeBytes }: Pick<StorageSummary, 'clipBytes' | 'freeBytes'>,
   settings: Proposal,
 ): Proposal {
