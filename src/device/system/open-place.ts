@@ -2,13 +2,14 @@ import { Linking, Platform } from 'react-native';
 
 import type { LatLon } from '@/utils/geo';
 
-/** A page is not told whether any app took its link. */
-export const mapsMayBeMissing = Platform.OS === 'web';
-
-/** Shows a pin in the phone's own maps app. Rejects when there is none. */
-export async function openInMaps({ lat, lon }: LatLon): Promise<void> {
-  const place = `${lat.toFixed(6)},${lon.toFixed(6)}`;
+/** Shows a pin in the phone's own maps app, or in a new tab. Rejects when a phone has no such app. */
+export async function openInMaps(place: LatLon): Promise<void> {
+  const [lat, lon] = [place.lat.toFixed(6), place.lon.toFixed(6)];
   await Linking.openURL(
-    Platform.OS === 'ios' ? `maps://?ll=${place}&q=${place}` : `geo:${place}?q=${place}`,
+    Platform.select({
+      ios: `maps://?ll=${lat},${lon}&q=${lat},${lon}`,
+      android: `geo:${lat},${lon}?q=${lat},${lon}`,
+      default: `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=17/${lat}/${lon}`,
+    }),
   );
 }

@@ -1,11 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import type { Clip } from '@/db/schema';
 import type { Trip } from '@/features/timeline/trip';
 import { useObservable } from '@/hooks/use-observable';
-import type { Cancel, Observable } from '@/utils/observable';
+import type { Observable } from '@/utils/observable';
 
 import { ExportDialog, type ExportOrigin } from './export-dialog';
 import { percentOf } from './export-progress';
@@ -23,20 +23,16 @@ type Props = {
   clip: Clip;
   /** On the trip's timeline. */
   playheadSec: Observable<number>;
-  /** Keeps playback still until it is cancelled. */
-  onOpen(): Cancel;
 };
 
 /** The Export button, which also shows a job that runs, and the dialog behind it. */
-export function ExportControl({ trip, clip, playheadSec, onOpen }: Props): ReactElement {
+export function ExportControl({ trip, clip, playheadSec }: Props): ReactElement {
   const queue = useExportQueue();
   const status = useObservable(queue.statuses)[clip.id];
-  const [opened, setOpened] = useState<{ origin: ExportOrigin; release: Cancel } | null>(null);
-  useEffect(() => opened?.release, [opened]);
+  const [opened, setOpened] = useState<ExportOrigin | null>(null);
 
   function open(): void {
-    const release = onOpen();
-    setOpened({ origin: { trip, clip, playheadSec: playheadSec.get() }, release });
+    setOpened({ trip, clip, playheadSec: playheadSec.get() });
   }
 
   function close(): void {
@@ -53,7 +49,7 @@ export function ExportControl({ trip, clip, playheadSec, onOpen }: Props): React
         onPress={open}
         style={styles.button}
       />
-      {opened && <ExportDialog {...opened.origin} status={status} onClose={close} />}
+      {opened && <ExportDialog {...opened} status={status} onClose={close} />}
     </>
   );
 }

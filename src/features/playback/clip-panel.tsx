@@ -13,7 +13,6 @@ import { weightiest } from './event-looks';
 import { EventRow, type SnapshotEvent } from './event-row';
 import { SnapshotViewer } from './snapshot-viewer';
 import type { Transport } from './transport';
-import { useRest } from './use-transport';
 
 /** More wait behind a button, so that what lies below them can be reached. */
 const FIRST_EVENTS = 8;
@@ -41,7 +40,6 @@ export function ClipPanel({
   const [allOf, setAllOf] = useState<string | null>(null);
   const [snapshot, setSnapshot] = useState<SnapshotEvent | null>(null);
   const listed = allOf === clip.id ? events : weightiest(events, FIRST_EVENTS);
-  useRest(transport, snapshot !== null);
 
   function show(event: SnapshotEvent): void {
     transport.goTo(event.tripSec);

@@ -26,7 +26,7 @@ import { TrackMap } from './track-map';
 import { TransportBar } from './transport-bar';
 import type { ClipActions } from './use-clip-actions';
 import { useMoment, useTimeline } from './use-timeline';
-import { useRest, useTransport } from './use-transport';
+import { useTransport } from './use-transport';
 
 /** The map takes every drag, so it leaves much of the panel to scroll by. The least holds its buttons. */
 const MAP = { share: 0.58, leastPx: 104, mostPx: 360 };
@@ -39,8 +39,6 @@ type Props = {
   /** The moment of `clip` that a link asks for. */
   linkedSec: number | undefined;
   actions: ClipActions;
-  /** A question lies over the screen. */
-  asking: boolean;
   /** The playhead has moved on to another clip. */
   onClip(clipId: string): void;
   onBack(): void;
@@ -48,7 +46,7 @@ type Props = {
 
 /** One trip: mount it anew for another. */
 export function ClipPlayer(props: Props): ReactElement {
-  const { trip, clip, linkedSec, actions, asking, onBack } = props;
+  const { trip, clip, linkedSec, actions, onBack } = props;
   const { background } = useTheme();
   const landscape = useLandscape();
   const { width, height } = useWindowDimensions();
@@ -60,7 +58,6 @@ export function ClipPlayer(props: Props): ReactElement {
   const { timeline, error } = useTimeline(trip, transport);
   const moment = useMoment(transport, timeline);
   const events = timeline ? eventsOfClip(timeline, trip, index) : [];
-  useRest(transport, asking);
 
   const onClip = useEffectEvent(props.onClip);
   useEffect(() => transport.clip.subscribe(({ id }) => onClip(id)), [transport]);
@@ -148,12 +145,7 @@ export function ClipPlayer(props: Props): ReactElement {
                   />
                 )}
                 <ActionRow clip={clip} actions={actions}>
-                  <ExportControl
-                    trip={trip}
-                    clip={clip}
-                    playheadSec={transport.frameSec}
-                    onOpen={transport.rest}
-                  />
+                  <ExportControl trip={trip} clip={clip} playheadSec={transport.frameSec} />
                 </ActionRow>
                 <PlaceRow moment={moment} onPause={transport.pause} />
                 <ClipNotes clip={clip} trip={trip} index={index} />

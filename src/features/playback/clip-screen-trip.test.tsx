@@ -116,6 +116,18 @@ test.each(['Export', 'Delete'])('%s pauses, and names its clip to the second', a
   expect(fakeVideo.open[0].playing).toBe(true);
 });
 
+test("a notice's Details pause the video too, though the screen knows nothing of them", async () => {
+  const { core } = await open('/clip/a');
+  await press('Play');
+  await act(() => core.notices.failure('The snapshot was not saved')(new Error('disk I/O error')));
+  await press('Details');
+  await pass(1);
+  expect(fakeVideo.open[0].playing).toBe(false);
+  await press('Close');
+  await press('Play');
+  expect(fakeVideo.open[0].playing).toBe(true);
+});
+
 test('a wrong clock and estimated times are shown beside the clock, and explained', async () => {
   await open('/clip/a?t=45', [
     ['a', '13:03:00', { recovered: true, estimatedFromSec: 50, endReason: 'length' }],

@@ -79,7 +79,6 @@ export function ClipScreen(): ReactElement {
           clip={clip}
           linkedSec={Number.isFinite(linkedSec) ? Math.max(0, linkedSec) : undefined}
           actions={actions}
-          asking={question !== null}
           onClip={(clipId) => router.setParams({ id: clipId, t: undefined })}
           onBack={leave}
         />

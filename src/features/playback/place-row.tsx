@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Control } from '@/components/control';
 import { ThemedText } from '@/components/themed-text';
 import { Opacity, Radius, Spacing, Target } from '@/constants/theme';
-import { mapsMayBeMissing, openInMaps } from '@/device/system/open-place';
+import { openInMaps } from '@/device/system/open-place';
 import { OWN_LAYER } from '@/features/map/own-layer';
 import { placeText } from '@/features/regions/place-names';
 import { usePlaceName, useStreetMap } from '@/features/regions/use-regions';
@@ -43,12 +43,6 @@ export function PlaceRow({ moment, onPause }: Props): ReactElement {
     notices.flash('Coordinates copied', 'success');
   }
 
-  async function open(place: LatLon): Promise<void> {
-    await openInMaps(place);
-    if (mapsMayBeMissing)
-      notices.flash('If no maps app opens, copy the coordinates into one.', 'info');
-  }
-
   return (
     <View style={[styles.card, { backgroundColor: backgroundElement }]}>
       <StreetAndTown moment={moment} />
@@ -63,7 +57,7 @@ export function PlaceRow({ moment, onPause }: Props): ReactElement {
         <Link
           label="Open in Maps"
           disabled={!isKnown}
-          onPress={withPlace(open, 'No maps app could be opened')}
+          onPress={withPlace(openInMaps, 'No maps app could be opened')}
         />
       </View>
     </View>

@@ -1,11 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { modalIsOpen } from '@/components/modal-layer';
 import { openPlayer, playerSilencesRecording } from '@/device/player/player';
 import { useRecordingService } from '@/features/recording/use-recording-service';
 import { seamText } from '@/features/timeline/seams';
 import type { Trip, TripClip } from '@/features/timeline/trip';
 import { useCore } from '@/features/use-core';
+import { useObservable } from '@/hooks/use-observable';
 import { type Cancel, createObservable } from '@/utils/observable';
 
 import { createTransport, type Transport } from './transport';
@@ -18,10 +20,15 @@ function eachFrame(run: () => void): Cancel {
   return () => cancelAnimationFrame(request);
 }
 
-/** A playhead that begins `tSec` into `clip`. Its video is open while the caller is mounted. */
+/**
+ * A playhead that begins `tSec` into `clip`. Its video is open while the caller is mounted, and
+ * still while a dialog or another screen lies over it.
+ */
 export function useTransport(trip: Trip, clip: TripClip, tSec: number): Transport {
   const { clock, files, library, notices } = useCore();
   const { busy } = useRecordingService();
+  const isFocused = useIsFocused();
+  const isCovered = useObservable(modalIsOpen) || !isFocused;
   const [transport] = useState(() =>
     createTransport(
       {
@@ -38,7 +45,7 @@ export function useTransport(trip: Trip, clip: TripClip, tSec: number): Transpor
 
   useEffect(() => transport.start(), [transport]);
   useEffect(() => transport.setTrip(trip), [transport, trip]);
-  useRest(transport, !useIsFocused());
+  useEffect(() => (isCovered ? transport.rest() : undefined), [transport, isCovered]);
   useEffect(
     () =>
       transport.crossed.subscribe((seam) => {
@@ -47,9 +54,4 @@ export function useTransport(trip: Trip, clip: TripClip, tSec: number): Transpor
     [transport, notices],
   );
   return transport;
-}
-
-/** Keeps the video still while something lies over it. */
-export function useRest(transport: Transport, covered: boolean): void {
-  useEffect(() => (covered ? transport.rest() : undefined), [transport, covered]);
 }
