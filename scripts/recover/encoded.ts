@@ -9,7 +9,7 @@ export type Kind = 'video' | 'audio';
 export type Sample = { data: Buffer; key: boolean; sec: number };
 
 /** `stsd` is the whole box that describes the samples. */
-export type Stream = { samples: Sample[]; stsd: Buffer; sampleSec: number };
+type Stream = { samples: Sample[]; stsd: Buffer; sampleSec: number };
 
 /** What a camera's encoders would hand to the muxer. */
 export type Encoded = { width: number; height: number; video: Stream; audio?: Stream };

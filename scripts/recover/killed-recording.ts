@@ -7,7 +7,7 @@ import { box, moovOf, u32, type Written } from './muxer-index';
 
 const FTYP_BYTES = 28;
 
-export type KillOptions = {
+type KillOptions = {
   sec: number;
   seed?: number;
   /** The muxer's constants. Smaller ones make its index overflow sooner. */

@@ -1,7 +1,7 @@
 import type { Encoded, Kind, Sample } from './encoded';
 
 /** `at` is its offset in the file. */
-export type WrittenSample = Sample & { at: number };
+type WrittenSample = Sample & { at: number };
 export type Written = Record<Kind, WrittenSample[]>;
 
 const TIMESCALES = { video: 90_000, audio: 48_000 };

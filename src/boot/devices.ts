@@ -1,4 +1,4 @@
-import type { SqlDriver } from '@/db/database';
+import type { SqlDriver } from '@/db/sql-driver';
 import type { Display } from '@/device/display/display.types';
 import type { FootageReader } from '@/device/footage/footage.types';
 import type { LocationSource } from '@/device/sensors/location.types';

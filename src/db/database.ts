@@ -7,8 +7,6 @@ import { salvage } from './salvage';
 import { setUp } from './set-up';
 import { inTransaction, isDamage, mayBeFullDisk, type SqlDriver } from './sql-driver';
 
-export type { SqlDriver, SqlValue } from './sql-driver';
-
 export type Queries = SqliteRemoteDatabase;
 
 export type Subject = 'clips' | 'destinations';

@@ -11,7 +11,7 @@ export type SqlConnection = {
 };
 
 /** What can be done for a database on disk when a statement fails. */
-export type Remedies = {
+type Remedies = {
   /** Gives up some of the space kept in reserve. False when none is left. */
   makeRoom(): Promise<boolean>;
   /** Sets the file aside and goes on in a new one, once `fill` has filled that. */

@@ -2,8 +2,9 @@ import Sqlite from 'better-sqlite3';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { type Database, openDatabase, type SqlDriver, type SqlValue } from '@/db/database';
+import { type Database, openDatabase } from '@/db/database';
 import type { SqlFiles } from '@/db/database-file';
+import type { SqlDriver, SqlValue } from '@/db/sql-driver';
 
 // npm runs every command and test in the project's root.
 const MIGRATIONS_FOLDER = resolve('drizzle');

@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlDriver, SqlValue } from '@/db/database';
+import type { SqlDriver, SqlValue } from '@/db/sql-driver';
 
 /** Over the async API, which keeps SQL off the JS thread and also works in the browser. */
 export function driverOver(connection: SQLiteDatabase): SqlDriver {

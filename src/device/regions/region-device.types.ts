@@ -1,4 +1,4 @@
-import type { SqlDriver } from '@/db/database';
+import type { SqlDriver } from '@/db/sql-driver';
 
 /** `total` is 0 or less while it is unknown. */
 export type Transfer = { signal: AbortSignal; onProgress(done: number, total: number): void };

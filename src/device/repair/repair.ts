@@ -14,7 +14,7 @@ import { indexedInput, type Source } from './write-index';
 /** Below this share of sound that decodes, it is no clock for the pictures. */
 const WHOLE_SOUND_SHARE = 0.98;
 
-export type RepairJob = {
+type RepairJob = {
   path: string;
   /** Written as QuickTime if it ends in `.mov`, and otherwise as MP4. */
   outPath: string;

@@ -43,7 +43,7 @@ type Link = {
   keyInterval: number;
 };
 
-export type ScanNeeds = { pacer: Pacer; file: OpenFile; codec: Codec; startsSound: FrameStartTest };
+type ScanNeeds = { pacer: Pacer; file: OpenFile; codec: Codec; startsSound: FrameStartTest };
 
 function scoreAfter(
   { codec }: ScanNeeds,

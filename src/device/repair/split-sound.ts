@@ -12,7 +12,7 @@ const LAST_FRAME_STARTS = 4;
 const TRIALS_PER_PROBE = 6000;
 const TRIAL_TICKS = 1024;
 
-export type SoundNeeds = {
+type SoundNeeds = {
   pacer: Pacer;
   file: OpenFile;
   startsSound: FrameStartTest;

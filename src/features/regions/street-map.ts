@@ -1,6 +1,6 @@
 import QuickLRU from 'quick-lru';
 
-import type { SqlDriver } from '@/db/database';
+import type { SqlDriver } from '@/db/sql-driver';
 import type { Box, LatLon } from '@/utils/geo';
 import { createPacer } from '@/utils/pacing';
 import { createSerialQueue } from '@/utils/serial-queue';

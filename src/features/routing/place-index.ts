@@ -1,4 +1,4 @@
-import type { SqlDriver } from '@/db/database';
+import type { SqlDriver } from '@/db/sql-driver';
 import { haversineM, type LatLon, RAD_PER_DEG } from '@/utils/geo';
 
 import type { PlaceProperties } from './photon.types';

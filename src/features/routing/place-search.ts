@@ -1,4 +1,4 @@
-import type { SqlDriver } from '@/db/database';
+import type { SqlDriver } from '@/db/sql-driver';
 import { haversineM, type LatLon } from '@/utils/geo';
 import { createPacer } from '@/utils/pacing';
 
