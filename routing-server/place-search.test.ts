@@ -136,6 +136,10 @@ describe('as people type', () => {
     door('Quarry Road', 12, -89),
     door('Feldkircher Strasse', 100, -89),
     door('Hidden Court', 4, -89.002),
+    door('Oldquarry Road', 14, -89.003),
+    door('Quarro Road', 16, -89.004),
+    named('Eschen', -88.9, { place: 'village' }),
+    ...street('Quarry Road', -88.9),
     ...[1, 2, 3].flatMap((number) =>
       ['Station Road', 'School Lane'].map((name) => door(name, number, -89)),
     ),
@@ -210,7 +214,17 @@ describe('as people type', () => {
     expect(await titles('school')).toEqual(['Primary School', 'School Lane']);
   });
 
-  test.each(['Kunstmuseum tickets', '13 Quarry Road'])(
+  test.each([
+    ['14 Quarry Road', 'Springfield'],
+    ['16 Quarry Road', 'Springfield'],
+    ['14 Quarry Road, Springfield', 'Springfield'],
+    ['12 Quarry Road, Eschen', 'Eschen'],
+  ])('%j, which the map lacks, gives its street and not a house elsewhere', async (text, city) => {
+    const [first] = await findIn(text, HERE);
+    expect(first).toMatchObject({ name: 'Quarry Road', city, match: 'partial' });
+  });
+
+  test.each(['Kunstmuseum tickets', '13 School Lane'])(
     '%j is marked as a partial match',
     async (text) => {
       expect(await findIn(text, HERE)).toMatchObject([{ match: 'partial' }]);

@@ -31,7 +31,7 @@ const KIND_FIT = 0.85;
 const ADDRESS_FIT = 0.7;
 const PART_LETTERS = 4;
 /** A slip in every word still leaves this much of a name. */
-const WHOLE_NAME = 0.88;
+export const WHOLE_NAME = 0.88;
 
 /** A name without its spaces, so that spacing cannot matter, and where its words begin and end. */
 type Letters = { text: string; breaks: number[] };

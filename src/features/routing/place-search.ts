@@ -4,7 +4,7 @@ import { createPacer } from '@/utils/pacing';
 
 import type { PlaceAnswer, PlaceFeature } from './photon.types';
 import { type IndexedPlace, kindTerm, openPlaceIndex, type Table } from './place-index';
-import { type ScoredPlace, scorePlace, TIERS } from './place-score';
+import { type ScoredPlace, scorePlace, TIERS, WHOLE_NAME } from './place-score';
 import { type Areas, areasOf, readTyped } from './typed-text';
 import { readWords, type SearchWord } from './word-readings';
 import { isNumber, isUnspaced, letterPairs } from './words';
@@ -19,11 +19,19 @@ const SAME_PLACE_M = 300;
 const SAME_STREET_M = 5000;
 /** A place that is said to be in a town may lie this far from its middle. */
 const TOWN_REACH_M = 15_000;
+/** A house further than this from the town's own street of that name is another town's. */
+const OWN_STREET_M = 1000;
 const LONGEST_TOWN_WORDS = 4;
 /** With a word left out, the rest must be this much of a name. */
 const PARTIAL_COVERAGE = 0.6;
 
 const anyOf = (queries: string[]): string => `(${queries.join(' OR ')})`;
+
+const without = (words: SearchWord[], left: SearchWord[]): SearchWord[] =>
+  words.map((word) => (left.includes(word) ? { ...word, optional: true } : word));
+
+const numbersIn = (words: SearchWord[]): SearchWord[] =>
+  words.filter((word) => !word.optional && isNumber(word.text));
 
 /** FTS5's query for one word. Words hold only letters and digits, so none is read as an operator. */
 function queryFor({ readings, heldBy, kind }: SearchWord): string {
@@ -98,8 +106,7 @@ export function createPlaceSearch(
   /** The places that have every needed word. */
   async function find(words: SearchWord[], limit: number, near?: LatLon): Promise<ScoredPlace[]> {
     if (words.every((word) => word.optional)) return [];
-    const hasNumber = words.some((word) => !word.optional && isNumber(word.text));
-    const tables: Table[] = hasNumber ? ['named', 'houses'] : ['named'];
+    const tables: Table[] = numbersIn(words).length > 0 ? ['named', 'houses'] : ['named'];
     const found = await Promise.all(tables.map((table) => candidatesIn(table, words, limit, near)));
     const distinct = new Map(found.flat().map((place) => [place.id, place]));
     const pacer = createPacer();
@@ -149,14 +156,26 @@ export function createPlaceSearch(
     for (const [at, left] of choices.entries()) {
       const leftWords = left.filter((word) => !isNumber(word.text));
       if (left.length === 0 || leftWords.length > needed.length / 2) continue;
-      const rest = words.map((word) => (left.includes(word) ? { ...word, optional: true } : word));
-      const places = await find(rest, limit, near);
+      const places = await find(without(words, left), limit, near);
       found.push(
         ...places.filter((place) => place.coverage >= PARTIAL_COVERAGE || place.tier === 'kind'),
       );
       if (found.length > 0 && at < 2) break;
     }
     return found;
+  }
+
+  /** The streets that an address names in full, whatever its number. */
+  async function streetsOf(
+    words: SearchWord[],
+    limit: number,
+    near?: LatLon,
+  ): Promise<ScoredPlace[]> {
+    const numbers = numbersIn(words);
+    const found = numbers.length > 0 ? await find(without(words, numbers), limit, near) : [];
+    return found.filter(
+      ({ properties, coverage }) => properties.type === 'street' && coverage >= WHOLE_NAME,
+    );
   }
 
   async function search(
@@ -172,7 +191,13 @@ export function createPlaceSearch(
     if (named) {
       const inReach = (place: ScoredPlace): boolean => place.awayM <= TOWN_REACH_M;
       const nearby = (await find(named.before, limit, named.town)).filter(inReach);
-      if (nearby.length > 0) return { places: nearby, partial: false };
+      if (nearby.length > 0) {
+        const streets = await streetsOf(words, limit, near);
+        const isOnOne = (house: LatLon): boolean =>
+          streets.some((street) => haversineM(street, house) <= OWN_STREET_M);
+        const partial = streets.length > 0 && !nearby.some(isOnOne);
+        return { places: partial ? streets : nearby, partial };
+      }
       const head = named.before.filter((word) => !word.inAddress);
       const byHead = head.length < named.before.length ? await find(head, limit, named.town) : [];
       const partly = byHead.length > 0 ? byHead : await findPartly(named.before, limit, named.town);

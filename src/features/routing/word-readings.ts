@@ -75,16 +75,20 @@ async function readWord(
     other && isPlain(other.text) ? (side ? text + other.text : other.text + text) : [],
   );
   const slips: string[] = text.length >= SLIP_LETTERS ? slipsOf(text, mapLetters) : [];
-  const [starts, slipped, heldBy] = await Promise.all([
+  const [starts, slipped, holders] = await Promise.all([
     index.known([text, ...joins], true),
     index.known(word.optional ? [] : slips),
     text.length >= PART_LETTERS && !word.optional ? index.holding(text) : [],
   ]);
   const joined = starts.filter((start) => start !== text);
-  const slipLikelihood = slipped.includes(text) && typed.length === 1 ? UNLIKELY_SLIP : SLIP;
+  const isTerm = slipped.includes(text);
+  // "14 Mill Road" is not on Hill Road or Windmill Road, though only they have the number.
+  const isLiteral = isTerm && typed.some((other) => !other.optional && isNumber(other.text));
+  const heldBy = isLiteral ? [] : holders;
+  const slipLikelihood = isTerm && typed.length === 1 ? UNLIKELY_SLIP : SLIP;
   readings.push(
     ...readingsAs(joined, 'start', JOINED),
-    ...readingsAs(slipped, 'whole', slipLikelihood),
+    ...readingsAs(isLiteral ? [] : slipped, 'whole', slipLikelihood),
   );
   const isOnMap = starts.length + heldBy.length > 0;
   const known = isOnMap || slipped.length + otherForms(text).length > 0;
