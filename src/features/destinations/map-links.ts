@@ -1,5 +1,6 @@
 const DEG = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 const PAIR = String.raw`${DEG}(?:,[ +]?|[ +]+)${DEG}`;
+const QUERY = `[?&](?:q|query|coordinate|pin)=(?:loc:)?${PAIR}(?:[&#( ]|$)`;
 
 type Rule = {
   /** Which links it reads. */
@@ -40,11 +41,13 @@ const RULES: Rule[] = [
     ],
   },
   { when: /!3d.*!4d/, at: [`!3d${DEG}!4d${DEG}`] },
+  // Beside a name, Apple's `ll` is the pin and Google's the view.
+  { when: /\/\/[^/]*\bgoogle\..*[?&](q|query|cid)=/, at: [QUERY] },
   { when: /\/(node|way|relation|directions)\b/, at: [`[?&]mlat=${DEG}&mlon=${DEG}`] },
   {
     at: [
       `[?&]mlat=${DEG}&mlon=${DEG}`,
-      `[?&](?:q|query|coordinate|pin)=(?:loc:)?${PAIR}(?:[&#( ]|$)`,
+      QUERY,
       `[?&]sp=point\\.${DEG}_${DEG}`,
       `(?:/(?:place|search|l)|//[^/]+)/${PAIR}`,
       `[?&]lat=${DEG}&lo?ng?=${DEG}`,

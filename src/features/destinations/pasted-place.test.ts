@@ -71,6 +71,8 @@ test.each([
 
 test.each([
   'geo:0.0,0.0?q=Vaduz',
+  'https://maps.google.com/?q=Vaduz&ll=47.2,9.5',
+  'https://maps.google.com/maps?ll=47.2,9.5&cid=123',
   'https://maps.example.org/maps/dir/Vaduz/Schaan/@47.15,9.51,14z',
   'https://www.google.com/maps/dir/47.2,9.5/Schaan/@47.15,9.51,14z',
   'https://maps.apple.com/?saddr=47.2,9.5&daddr=Vaduz&ll=47.2,9.5',
