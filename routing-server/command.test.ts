@@ -114,7 +114,9 @@ describeWithSharedData('the routing command on real maps', () => {
   test('refuses a map that was cut short, and leaves no build of it', async () => {
     const before = readdirSync(cache);
     const cut = fileWith(readFileSync(maps.monaco).subarray(0, 200_000));
-    await expect(launch(cut)).rejects.toThrow('is damaged (it ends in the middle of a block)');
+    await expect(launch(cut)).rejects.toThrow(
+      /^Exit code 1. routing: .* is damaged \(it ends in the middle of a block\).*\n$/,
+    );
     expect(readdirSync(cache)).toEqual(before);
   });
 });

@@ -42,32 +42,36 @@ export function exitOnSignals(): void {
   }
 }
 
-export type ProgressLines = { show(step: string, detail?: string): void; end(): void };
-
-/** A line a step on standard error. On a terminal, the line also shows the step's latest detail. */
-export function createProgressLines(out: NodeJS.WriteStream = process.stderr): ProgressLines {
+/**
+ * Shows the progress of `work` on standard error, a line a step. A terminal's line has the step's
+ * latest detail. A log gets it once the step is done, so a map that cannot be read leaves only its error.
+ */
+export async function withProgress<T>(
+  work: (show: (step: string, detail?: string) => void) => Promise<T>,
+): Promise<T> {
+  const out = process.stderr;
   let current: string | null = null;
-  const rewrite = (text: string): void => {
+  const write = (text: string): void => {
+    if (!out.isTTY) return void out.write(text);
     out.cursorTo(0);
     out.write(text.slice(0, (out.columns || 80) - 1));
     out.clearLine(1);
   };
-  const end = (): void => {
-    if (current && out.isTTY) {
-      rewrite(`${current}…`);
-      out.write('\n');
-    }
+  const endLine = (): void => {
+    if (!current) return;
+    write(`${current}…`);
+    out.write('\n');
     current = null;
   };
-  return {
-    end,
-    show(step, detail = '') {
-      if (step !== current) {
-        end();
-        current = step;
-        if (!out.isTTY) out.write(`${step}…\n`);
-      }
-      if (out.isTTY) rewrite(`${step}… ${detail}`);
-    },
-  };
+  try {
+    const result = await work((step, detail = '') => {
+      if (step !== current) endLine();
+      current = step;
+      if (out.isTTY) write(`${step}… ${detail}`);
+    });
+    endLine();
+    return result;
+  } finally {
+    if (out.isTTY) endLine();
+  }
 }

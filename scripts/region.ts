@@ -8,11 +8,11 @@ import { regionLink, SERVED_PATH } from '@/features/regions/region-link';
 import { parseCountry } from '../routing-server/country';
 import { packRegion } from '../routing-server/pack-region';
 import {
-  createProgressLines,
   exitOnSignals,
   parseHost,
   parsePort,
   urlsOf,
+  withProgress,
 } from '../routing-server/terminal';
 import { runCommand } from './lib/command';
 import { cachePath, userPath } from './lib/paths';
@@ -60,15 +60,16 @@ runCommand('region', async (args) => {
   checkOutput(out);
 
   exitOnSignals();
-  const progress = createProgressLines();
-  const manifest = await packRegion({
-    map,
-    out,
-    name,
-    cache: userPath(values.cache),
-    country: values.country === undefined ? undefined : parseCountry(values.country),
-    progress: progress.show,
-  }).finally(progress.end);
+  const manifest = await withProgress((progress) =>
+    packRegion({
+      map,
+      out,
+      name,
+      cache: userPath(values.cache),
+      country: values.country === undefined ? undefined : parseCountry(values.country),
+      progress,
+    }),
+  );
 
   const result = {
     file: out,

@@ -4,11 +4,11 @@ import { parseArgs } from 'node:util';
 import { parseCountry } from '../routing-server/country';
 import { startRoutingServer } from '../routing-server/server';
 import {
-  createProgressLines,
   exitOnSignals,
   parseHost,
   parsePort,
   urlsOf,
+  withProgress,
 } from '../routing-server/terminal';
 import { parseAllowedName } from '../routing-server/web-guard';
 import { runCommand } from './lib/command';
@@ -33,16 +33,17 @@ runCommand('routing', async (args) => {
   const host = parseHost(values.host);
 
   exitOnSignals();
-  const progress = createProgressLines();
-  const { region, port } = await startRoutingServer({
-    map: userPath(positionals[0]),
-    cache: userPath(values.cache),
-    host,
-    port: parsePort(values.port),
-    allowedNames: [...values.allow, ...(isIPv6(host) ? [] : [host])].map(parseAllowedName),
-    country: values.country === undefined ? undefined : parseCountry(values.country),
-    progress: progress.show,
-  }).finally(progress.end);
+  const { region, port } = await withProgress((progress) =>
+    startRoutingServer({
+      map: userPath(positionals[0]),
+      cache: userPath(values.cache),
+      host,
+      port: parsePort(values.port),
+      allowedNames: [...values.allow, ...(isIPv6(host) ? [] : [host])].map(parseAllowedName),
+      country: values.country === undefined ? undefined : parseCountry(values.country),
+      progress,
+    }),
+  );
 
   const countries = region.countries
     .map(({ name, drivesOnRight }) => `${name} (drives on the ${drivesOnRight ? 'right' : 'left'})`)

@@ -5,17 +5,19 @@ import type { BuildOptions } from '../../routing-server/build-region';
 import { parseCountry } from '../../routing-server/country';
 import { packRegion } from '../../routing-server/pack-region';
 import { startRoutingServer } from '../../routing-server/server';
-import { createProgressLines } from '../../routing-server/terminal';
+import { withProgress } from '../../routing-server/terminal';
 import { cachePath } from '../lib/paths';
 
 async function withTown<T>(step: string, work: (options: BuildOptions) => Promise<T>): Promise<T> {
-  const progress = createProgressLines();
-  return work({
-    map: await writeTownMap(),
-    cache: cachePath('routing'),
-    country: parseCountry(TOWN_COUNTRY),
-    progress: () => progress.show(step),
-  }).finally(progress.end);
+  const map = await writeTownMap();
+  return withProgress((show) =>
+    work({
+      map,
+      cache: cachePath('routing'),
+      country: parseCountry(TOWN_COUNTRY),
+      progress: () => show(step),
+    }),
+  );
 }
 
 /** Starts the real routing server on the demo's town, on a free loopback port, and gives its address. */
