@@ -8,7 +8,7 @@ import { cachePath, ROOT } from './paths';
 export type EditionName = 'release' | 'demo';
 
 const SOURCES =
-  /^(src|assets|drizzle|modules|public|package-lock\.json|(app|babel|metro)\.config\.[jt]s)$/;
+  /^(src|assets|drizzle|modules|patches|public|package-lock\.json|(app|babel|metro)\.config\.[jt]s)$/;
 
 function sourcesDigest(): string {
   const hash = createHash('sha1').update(process.env.EXPO_PUBLIC_ROUTING_URL ?? '');
