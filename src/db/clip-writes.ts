@@ -1,4 +1,4 @@
-import { eq, getTableColumns, getTableName, Param, SQL, sql, StringChunk } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Queries } from './database';
@@ -51,23 +51,16 @@ export async function putClip(tx: Queries, clip: NewClip): Promise<void> {
     .onConflictDoUpdate({ target: clips.id, set: clip });
 }
 
-type Prepared = { all(values: Record<string, unknown>): Promise<unknown[]> };
+type Prepared = Record<'run' | 'all', (values: Record<string, unknown>) => Promise<unknown>>;
 
-const preparedChanges = new WeakMap<Queries, Map<string, Prepared>>();
+const prepared = new WeakMap<Queries, Map<string, Prepared>>();
 
-/** Built once for each set of columns: it runs every second, and building it costs the most. */
-function changeOf(tx: Queries, columns: string[]): Prepared {
-  const known = preparedChanges.get(tx) ?? new Map<string, Prepared>();
-  const prepared =
-    known.get(columns.join()) ??
-    tx
-      .update(clips)
-      .set(Object.fromEntries(columns.map((name) => [name, sql.placeholder(name)])))
-      .where(eq(clips.id, sql.placeholder('id')))
-      .returning({ id: clips.id })
-      .prepare();
-  preparedChanges.set(tx, known.set(columns.join(), prepared));
-  return prepared;
+/** For the statements that run every second, where building one costs more than running it. */
+function builtOnce<T extends Prepared>(tx: Queries, key: string, build: () => T): T {
+  if (!prepared.has(tx)) prepared.set(tx, new Map());
+  const known = prepared.get(tx)!;
+  if (!known.has(key)) known.set(key, build());
+  return known.get(key) as T;
 }
 
 /** False when the clip has been deleted. */
@@ -77,20 +70,31 @@ export async function changeClip(
   change: Partial<NewClip>,
 ): Promise<boolean> {
   const columns = Object.keys(change).filter((name) => change[name as keyof NewClip] !== undefined);
-  return (await changeOf(tx, columns).all({ ...change, id })).length > 0;
+  const update = builtOnce(tx, columns.join(), () =>
+    tx
+      .update(clips)
+      .set(Object.fromEntries(columns.map((name) => [name, sql.placeholder(name)])))
+      .where(eq(clips.id, sql.placeholder('id')))
+      .returning({ id: clips.id })
+      .prepare(),
+  );
+  return (await update.all({ ...change, id })).length > 0;
 }
 
 /** One JSON parameter for any number of samples, at a fraction of the query builder's cost. */
 function sampleWriter(
   table: SQLiteTable,
 ): (tx: Queries, clipId: string, samples: Known[][]) => Promise<unknown> {
+  const name = getTableName(table);
   const [, ...fields] = Object.values(getTableColumns(table));
-  const values = fields.map((_, index) => `value ->> ${index}`).join(', ');
-  const insert = new StringChunk(`insert or replace into ${getTableName(table)} select `);
-  const from = new StringChunk(`, ${values} from json_each(`);
-  const close = new StringChunk(')');
+  const values = sql.raw(fields.map((_, index) => `value ->> ${index}`).join(', '));
+  // Without a `where`, SQLite takes the `on` that follows for a join's.
+  const rows = sql`select ${sql.placeholder('clipId')}, ${values} from json_each(${sql.placeholder('samples')}) where 1`;
   return (tx, clipId, samples) =>
-    tx.run(new SQL([insert, new Param(clipId), from, new Param(JSON.stringify(samples)), close]));
+    builtOnce(tx, name, () => tx.insert(table).select(rows).onConflictDoNothing().prepare()).run({
+      clipId,
+      samples: JSON.stringify(samples),
+    });
 }
 
 const addTrack = sampleWriter(trackPoints);

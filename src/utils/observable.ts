@@ -22,7 +22,9 @@ export function createEmitter<T = void>(): Emitter<T> {
       };
     },
     emit(value) {
-      for (const listener of listeners) contain(listener.call, value);
+      // By index: this runs for every sensor sample, and without a JIT an iterator costs more than the call.
+      const current = listeners;
+      for (let index = 0; index < current.length; index++) contain(current[index].call, value);
     },
   };
 }

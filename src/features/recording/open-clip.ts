@@ -98,9 +98,10 @@ export class OpenClip {
         'protected' in changed ||
         MOMENT_KINDS.some((kind) => unsaved[kind].length > 0),
       async write(tx) {
-        // The trip never changes; naming it keeps the update from being empty.
+        // Naming the zone, which no index holds, keeps the update from being empty.
         if (!stored) await putClip(tx, row);
-        else if (!(await changeClip(tx, row.id, { tripId: row.tripId, ...changed }))) return;
+        else if (!(await changeClip(tx, row.id, { utcOffsetMin: row.utcOffsetMin, ...changed })))
+          return;
         await addClipRows(tx, row.id, unsaved);
       },
       settle: (committed) => {

@@ -17,20 +17,21 @@ export function createTicker(
   onTick: (tick: Tick) => void,
 ): (sample: Acceleration) => void {
   let index = Math.ceil(first.atSec * TICK_HZ);
+  let endSec = (index + 0.5) / TICK_HZ;
   let last = first;
   let [x, y, z, coveredSec] = [0, 0, 0, 0];
 
   return (next) => {
-    const spanSec = next.atSec - last.atSec;
-    let fromSec = last.atSec;
-    while (fromSec < next.atSec) {
-      const endSec = (index + 0.5) / TICK_HZ;
-      const toSec = endSec < next.atSec ? endSec : next.atSec;
+    const { atSec: lastSec, x: lastX, y: lastY, z: lastZ } = last;
+    const nextSec = next.atSec;
+    let fromSec = lastSec;
+    while (fromSec < nextSec) {
+      const toSec = endSec < nextSec ? endSec : nextSec;
       const partSec = toSec - fromSec;
-      const share = (fromSec + partSec / 2 - last.atSec) / spanSec;
-      x += (last.x + (next.x - last.x) * share) * partSec;
-      y += (last.y + (next.y - last.y) * share) * partSec;
-      z += (last.z + (next.z - last.z) * share) * partSec;
+      const share = (fromSec + partSec / 2 - lastSec) / (nextSec - lastSec);
+      x += (lastX + (next.x - lastX) * share) * partSec;
+      y += (lastY + (next.y - lastY) * share) * partSec;
+      z += (lastZ + (next.z - lastZ) * share) * partSec;
       coveredSec += partSec;
       fromSec = toSec;
       if (toSec < endSec) break;
@@ -39,6 +40,7 @@ export function createTicker(
       const tick = { atSec: index / TICK_HZ, x: x * scale, y: y * scale, z: z * scale };
       x = y = z = coveredSec = 0;
       index += 1;
+      endSec = (index + 0.5) / TICK_HZ;
       onTick(tick);
     }
     last = next;
