@@ -1,7 +1,8 @@
+import { Resvg } from '@resvg/resvg-js';
 import { execFileSync } from 'node:child_process';
 
-import font from '@/features/export/stamp-font.json';
-import { drawSheet } from '@/features/export/stamp-text';
+import { lettering, linePx, textWidthPx } from '@/features/export/lettering';
+import { picture } from '@/features/export/overlay-shapes';
 
 import { ffmpegPath, ffprobePath } from '../scripts/lib/ffmpeg';
 
@@ -64,8 +65,7 @@ export const frameAt = (path, sec) => readFrames(path, sec, 1)[0];
 
 export const COLORS = {
   marker: (r, g, b) => b > 180 && r < 90,
-  green: (r, g, b) => g > 150 && r < 110 && b < 130,
-  yellow: (r, g, b) => r > 180 && g > 150 && b < 90,
+  path: (r, g, b) => r > 200 && g > 200 && b > 200,
   red: (r, g, b) => r > 180 && g < 120 && b < 120,
   purple: (r, g, b) => r > 90 && b > 90 && g < 50,
   panel: (r, g, b) => r < 60 && g < 60 && b < 60,
@@ -123,26 +123,38 @@ function shapesIn(inkAt, width, top, bottom) {
         const y = rows[0][0] + Math.floor(((v + 0.5) * h) / fine);
         cells[(v >> 2) * GRID + (u >> 2)] += inkAt(x, y) / 16;
       }
-      return [...cells, 4 * Math.log(w / h)];
+      const isSpeck = Math.max(w, h) < 0.45 * (below - above) && w < 1.5 * h;
+      return Object.assign([...cells, 4 * Math.log(w / h)], { isSpeck });
     }),
   );
 }
 
-const CHARACTERS = Object.keys(font.glyphs).filter((character) => character !== ' ');
+const CHARACTERS = Array.from('0123456789:+-–/CGNPSTUhkmop');
 
-const [TEMPLATES] = (() => {
-  const { row, pam } = drawSheet([CHARACTERS.join(' ')], 96);
-  const pixels = pam.subarray(-2 * row.width * row.height);
-  return shapesIn((x, y) => pixels[2 * (y * row.width + x) + 1] / 255, row.width, 0, row.height);
-})();
+function drawTemplates() {
+  const text = CHARACTERS.join(' ');
+  const size = { width: textWidthPx(text, 96), height: linePx(96) };
+  const { xml } = picture(size, lettering(text, 96, 0, 0, '#FFF'));
+  const { pixels } = new Resvg(xml, { font: { loadSystemFonts: false } }).render();
+  return shapesIn(
+    (x, y) => pixels[4 * (y * size.width + x) + 3] / 255,
+    size.width,
+    0,
+    size.height,
+  )[0];
+}
 
-/** Reads the white text in the lower half of a frame, a string a line, without its spaces. */
+let templates;
+
+/** Reads the white text in the lower half of a frame, a string a line, without spaces, points or commas. */
 export function readStamp({ width, height, rgb }) {
   const inkAt = (x, y) => Math.max(0, rgb[3 * (y * width + x) + 1] - 34) / 221;
   return shapesIn(inkAt, width, height >> 1, height).map((line) =>
     line
+      // Points and commas are too small to tell apart.
+      .filter((shape) => !shape.isSpeck)
       .map((shape) => {
-        const errors = TEMPLATES.map((template) =>
+        const errors = (templates ??= drawTemplates()).map((template) =>
           template.reduce((sum, value, index) => sum + (value - shape[index]) ** 2, 0),
         );
         return CHARACTERS[errors.indexOf(Math.min(...errors))];
@@ -152,4 +164,4 @@ export function readStamp({ width, height, rgb }) {
 }
 
 /** A stamp as `readStamp` gives it. */
-export const stamp = (...lines) => lines.map((line) => line.replaceAll(' ', ''));
+export const stamp = (...lines) => lines.map((line) => line.replace(/[ .,]/g, ''));

@@ -12,6 +12,13 @@ export function checkPaths(inputPath: string, outPath: string): void {
     throw new Error(`${outPath} is the video itself, which is never changed; name another file`);
 }
 
+/** Aborts when the command is interrupted, which then has time to clear up. */
+export function stopSignal(): AbortSignal {
+  const stopper = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopper.abort());
+  return stopper.signal;
+}
+
 /**
  * Makes `outPath` appear whole or not at all. `make` works in a folder beside it, stops at the
  * signal, and gives the path of its result.
@@ -20,12 +27,10 @@ export async function writeWhole(
   outPath: string,
   make: (folder: string, signal: AbortSignal) => Promise<string>,
 ): Promise<void> {
-  const stopper = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopper.abort());
   mkdirSync(dirname(outPath), { recursive: true });
   const folder = mkdtempSync(join(dirname(outPath), '.unfinished-'));
   try {
-    renameSync(await make(folder, stopper.signal), outPath);
+    renameSync(await make(folder, stopSignal()), outPath);
   } finally {
     rmSync(folder, { recursive: true });
   }

@@ -1,10 +1,12 @@
-import { Resvg } from '@resvg/resvg-js';
+import { renderAsync } from '@resvg/resvg-js';
 import { execFileSync } from 'node:child_process';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 
-import type { Encoder } from '@/device/overlay/overlay-kit.types';
-import type { OverlayTools } from '@/features/export/render-overlay';
+import { createFfmpegEditor } from '@/device/export/ffmpeg-editor';
+import type { Encoder } from '@/device/export/film.types';
+import type { Ffmpeg } from '@/device/ffmpeg/ffmpeg.types';
+import type { PackageTools } from '@/features/export/incident-package';
 
 import { desktopFfmpeg } from './desktop-ffmpeg';
 import { ffmpegPath } from '../lib/ffmpeg';
@@ -12,27 +14,55 @@ import { ffmpegPath } from '../lib/ffmpeg';
 /** H.264 where the build has it. Every build has the last. */
 const PREFERRED_ENCODERS = ['libopenh264', 'libx264', 'h264_videotoolbox', 'mpeg4'];
 
-/** The named video encoder, or the best of this FFmpeg. */
-export function desktopEncoder(wanted?: string): Encoder {
+/** The named video encoder. Otherwise those of this FFmpeg, best first. */
+export function desktopEncoders(wanted?: string): Encoder[] {
   const listing = execFileSync(ffmpegPath(), ['-hide_banner', '-encoders'], { encoding: 'utf8' });
   const present = Array.from(listing.matchAll(/^ V\S+ (\w\S*)/gm), (match) => match[1]);
-  const name = (wanted === undefined ? PREFERRED_ENCODERS : [wanted]).find((candidate) =>
-    present.includes(candidate),
-  );
-  if (name) return { name };
   const usable = PREFERRED_ENCODERS.filter((candidate) => present.includes(candidate));
+  if (wanted === undefined) return usable.map((name) => ({ name }));
+  if (present.includes(wanted)) return [{ name: wanted }];
   throw new Error(`this FFmpeg has no video encoder "${wanted}"; try ${usable.join(' or ')}`);
 }
 
-export function desktopTools(encoders: Encoder[] = [desktopEncoder()]): OverlayTools {
-  return {
-    ffmpeg: desktopFfmpeg,
+async function withFolder(path: string): Promise<string> {
+  await mkdir(dirname(path), { recursive: true });
+  return path;
+}
+
+const files = {
+  write: async (path: string, content: Uint8Array | string) =>
+    writeFile(await withFolder(path), content),
+  readText: (path: string) => readFile(path, 'utf8'),
+  size: async (path: string) => (await stat(path)).size,
+};
+
+/** Node's files and FFmpeg's own programs, with resvg in place of react-native-svg. */
+export function desktopTools(
+  encoders = desktopEncoders(),
+  ffmpeg: Ffmpeg = desktopFfmpeg,
+): PackageTools {
+  const editor = createFfmpegEditor({
+    ffmpeg,
     encoders,
-    toPng: async ({ xml }) => new Resvg(xml, { font: { loadSystemFonts: false } }).render().asPng(),
+    files,
     nativePath: (path) => resolve(path),
-    async write(path, bytes) {
-      await mkdir(dirname(path), { recursive: true });
-      await writeFile(path, bytes);
+    async writePng({ xml, width }, path) {
+      // Only street names need a font.
+      const font = { loadSystemFonts: xml.includes('<text') };
+      const image = await renderAsync(xml, {
+        font,
+        fitTo: { mode: 'width', value: width },
+        logLevel: 'off',
+      });
+      await files.write(path, image.asPng());
+    },
+  });
+  return {
+    files,
+    kit: {
+      ...editor,
+      copy: async (from, to) => copyFile(from, await withFolder(to)),
+      readBase64: (path) => readFile(path, 'base64'),
     },
   };
 }

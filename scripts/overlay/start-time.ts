@@ -1,11 +1,9 @@
 import { statSync } from 'node:fs';
 import { z } from 'zod/mini';
 
-import type { Clip } from '@/db/schema';
+import type { Start } from '@/features/export/loose-files';
 
 import { desktopFfmpeg } from './desktop-ffmpeg';
-
-type Start = Pick<Clip, 'startedAt' | 'utcOffsetMin'>;
 
 /** Reads a time such as 2027-01-04T09:00:00+01:00. */
 export function parseStart(text: string): Start {

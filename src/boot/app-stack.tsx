@@ -6,7 +6,7 @@ import { edition } from '@/boot/edition';
 import { FloatingNotice } from '@/components/notice-slot';
 import { Overlay } from '@/constants/theme';
 import { CameraPreview } from '@/device/camera/camera-preview';
-import { SvgStage } from '@/device/overlay/svg-stage';
+import { SvgStage } from '@/device/export/svg-stage';
 import type { Core } from '@/features/core';
 import { useRecordingService } from '@/features/recording/use-recording-service';
 import { SpeedingOverlay } from '@/features/speed-limits/speeding-overlay';

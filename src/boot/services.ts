@@ -49,7 +49,7 @@ async function startServices(): Promise<Services> {
   const regions = startRegions(core, recording);
   const [guidance, exportQueue, speedWatch] = await Promise.all([
     startGuidance(core, regions, online),
-    startExportQueue(core, recording),
+    startExportQueue(core, recording, regions),
     startSpeedWatch(core, recording),
   ]);
   const features = { ...started, queries, online, regions, guidance, exportQueue, speedWatch };

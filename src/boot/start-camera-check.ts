@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 
+import { createExportKit } from '@/device/export/export-kit';
 import { measureVideo } from '@/device/footage/measure-video';
-import { overlayKit } from '@/device/overlay/overlay-kit';
 import { DEVICE_NAME } from '@/device/system/device-name';
 import { type CameraCheck, createCameraCheck } from '@/features/camera-check/camera-check';
 import { offerCameraCheck } from '@/features/camera-check/offer';
@@ -20,7 +20,7 @@ export function startCameraCheck(
     recording,
     footage,
     measureVideo,
-    overlaySample: overlayKit && createOverlaySample(core, overlayKit),
+    overlaySample: createOverlaySample(core, createExportKit(core.files)),
     signs: speedWatch.lastFrame,
     exports: exportQueue.statuses,
     about: `Dash Cam ${Constants.expoConfig?.version} on ${DEVICE_NAME}`,

@@ -3,16 +3,13 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Database } from './database';
 import { type ExportJob, exportJobs } from './schema';
 
-export type ExportMode = ExportJob['mode'];
-
 export async function addExportJob(
   { db }: Database,
-  clipId: string,
-  mode: ExportMode,
+  job: Pick<ExportJob, 'clipId' | 'mode' | 'fromSec' | 'toSec' | 'packaged'>,
 ): Promise<number> {
   const [{ id }] = await db
     .insert(exportJobs)
-    .values({ clipId, mode, state: 'queued' })
+    .values({ ...job, state: 'queued' })
     .returning({ id: exportJobs.id });
   return id;
 }

@@ -91,8 +91,11 @@ export class File extends Entry {
   get size() {
     return statOf(this.path)?.size ?? null;
   }
-  write(content) {
-    fs.writeFileSync(this.path, content);
+  write(content, { encoding } = {}) {
+    fs.writeFileSync(this.path, content, encoding);
+  }
+  async base64() {
+    return fs.readFileSync(this.path, 'base64');
   }
   async text() {
     return fs.readFileSync(this.path, 'utf8');

@@ -38,7 +38,8 @@ function load() {
 
 function runOnDesktop(args, signal) {
   const at = args.indexOf('-c:v') + 1;
-  const encoder = at === 0 ? args[0] : fakeFfmpeg.encoders[args[at]];
+  const isBuiltIn = at === 0 || ['copy', 'mjpeg'].includes(args[at]);
+  const encoder = isBuiltIn ? args[at] : fakeFfmpeg.encoders[args[at]];
   if (!encoder) return { ok: false, output: `[${args[at]} @ 0x7b] Cannot open the encoder\n` };
   return desktopFfmpeg.run(
     args.map((arg, index) => (index === at ? encoder : arg)),

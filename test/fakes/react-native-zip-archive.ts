@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -23,5 +23,18 @@ export async function unzip(source, target, { entries, signal }) {
   for (const [name, bytes] of Object.entries(read(source, (one) => entries.includes(one.name)))) {
     fs.writeFileSync(path.join(target, name), bytes);
   }
+  return target;
+}
+
+export const NO_COMPRESSION = 0;
+
+/** A folder's contents go in without the folder. As on Android, it adds to a file that is there. */
+export async function zip(source, target, { compressionLevel: level }) {
+  const entries = fs.existsSync(target) ? read(target) : {};
+  for (const name of fs.readdirSync(source, { recursive: true })) {
+    const file = path.join(source, name);
+    if (fs.statSync(file).isFile()) entries[name] = new Uint8Array(fs.readFileSync(file));
+  }
+  fs.writeFileSync(target, zipSync(entries, { level }));
   return target;
 }

@@ -1,4 +1,5 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
 
 import type { Album } from './album.types';
 
@@ -9,4 +10,10 @@ export const album: Album = {
     // Naming an album, or reading the asset back, would need full access on iOS.
     await Asset.create(uri);
   },
+  share: (uri, fileName) =>
+    shareAsync(uri, {
+      mimeType: 'application/zip',
+      UTI: 'public.zip-archive',
+      dialogTitle: fileName,
+    }),
 };

@@ -6,4 +6,6 @@ export type Album = {
   requestAccess(): Promise<boolean>;
   /** Copies the file. A phone's album keeps the file's own name. */
   save(uri: string, fileName: string): Promise<void>;
+  /** Offers a ZIP file in the system's share sheet. The chosen app may read it long afterwards. */
+  share(uri: string, fileName: string): Promise<void>;
 };

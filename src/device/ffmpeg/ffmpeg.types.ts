@@ -20,7 +20,17 @@ export type VideoFacts = {
   height: number;
   /** How far a player turns the picture counterclockwise. */
   rotationDeg: 0 | 90 | 180 | 270;
+  /** A player then swaps left and right. */
+  mirrored: boolean;
+  /** A stored pixel's width over its height. */
+  pixelAspect: number;
+  /** The time that the file gives its own beginning. */
+  startSec: number;
+  framesPerSec: number;
   bitsPerSec: number;
+  videoCodec: string;
   /** Null in a silent file. */
   audioCodec: string | null;
+  /** Each is the same in files whose packets of that kind can follow each other in one file. */
+  coding: { picture: string; sound: string };
 };

@@ -17,7 +17,7 @@ export function nativePath(path: string): string {
   return decodeURIComponent(fileAt(path).uri.replace(/^file:\/\//, ''));
 }
 
-function withParent(path: string): File {
+export function withParent(path: string): File {
   const file = fileAt(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;

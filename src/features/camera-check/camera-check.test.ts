@@ -113,14 +113,13 @@ test('a poor phone is told so, line by line', async () => {
 });
 
 test('what is off, refused or absent is never reported as good', async () => {
-  const { rig, report } = await checking({ overlaySample: null });
+  const { rig, report } = await checking();
   rig.permissions.set({ camera: 'granted', microphone: 'unasked', location: 'denied' });
   expect(await report({ hz: 0, tookMs: 0 })).toMatchObject({
     Sound: 'untested: Off',
     'Motion sensor': 'poor: No readings',
     GPS: 'poor: Not allowed',
     'Sign reading': 'poor: No frames',
-    'Export with overlay': 'untested: Not available',
   });
 });
 

@@ -20,8 +20,7 @@ export type TestNeeds = Pick<
   signs: SpeedWatch['lastFrame'];
   footage: Pick<FootageReader, 'writeThumbnail'>;
   measureVideo: MeasureVideo;
-  /** Null where there is no export with overlay. */
-  overlaySample: OverlaySample | null;
+  overlaySample: OverlaySample;
 };
 
 export type TestStep =
@@ -35,7 +34,7 @@ export type Findings = Omit<TestFootage, 'takes'> & {
   samplesPerSec: number;
   accuraciesM: (number | null)[];
   signs: Outcome<number[]>;
-  overlay: Outcome<{ framePath: string; tookSec: number }> | null;
+  overlay: Outcome<{ framePath: string; tookSec: number }>;
 };
 
 type Order = { folder: string; signal: AbortSignal; onStep(step: TestStep): void };
@@ -82,12 +81,10 @@ export async function runCameraTest(needs: TestNeeds, order: Order): Promise<Fin
     };
   });
 
-  async function exportFirst(
-    sample: OverlaySample,
-  ): Promise<{ framePath: string; tookSec: number }> {
+  async function exportFirst(): Promise<{ framePath: string; tookSec: number }> {
     onStep({ kind: 'exporting' });
     const askedSec = clock.nowSec();
-    const path = await sample({
+    const path = await overlaySample({
       videoPath: first.path,
       startedAt: new Date(instantAt(clock, first.startSec).epochMs).toISOString(),
       fixes: fixes.map((fix) => ({ ...fix, tSec: fix.atSec - first.startSec })),
@@ -108,6 +105,6 @@ export async function runCameraTest(needs: TestNeeds, order: Order): Promise<Fin
     samplesPerSec,
     accuraciesM: fixes.map((fix) => fix.accuracyM),
     signs: lastFrame && 'error' in lastFrame && readMs.length === 0 ? lastFrame : { value: readMs },
-    overlay: overlaySample && (await attempt(() => exportFirst(overlaySample))),
+    overlay: await attempt(exportFirst),
   };
 }

@@ -143,7 +143,6 @@ function signs(findings: Findings): Judgement {
 }
 
 function overlay(findings: Findings): Judgement {
-  if (!findings.overlay) return untested('Not available', 'It needs the phone app.');
   return judge(findings.overlay, 'The export failed', ({ framePath, tookSec }) => ({
     ...good(
       `${TAKE_SEC} s of video in ${tookSec.toFixed(1)} s`,

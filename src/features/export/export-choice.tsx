@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 type Props = { icon: IconName; title: string; text: string; disabled?: boolean; onPress(): void };
 
-/** One way to export. A disabled one keeps its text readable, as that gives the reason. */
+/** One way to export. */
 export function ExportChoice({ icon, title, text, disabled, onPress }: Props): ReactElement {
   const theme = useTheme();
   return (
@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: Spacing.three,
-    padding: Spacing.three,
+    paddingHorizontal: Spacing.three,
+    paddingVertical: Spacing.two + Spacing.half,
     borderRadius: Radius.button,
     borderWidth: StyleSheet.hairlineWidth,
   },

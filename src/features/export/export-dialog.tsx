@@ -1,68 +1,81 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Dialog } from '@/components/dialog';
+import { DetailsButton } from '@/components/error-details';
 import { Icon } from '@/components/icon';
 import { Spacing } from '@/constants/theme';
-import type { Clip } from '@/db/schema';
-import { clipName } from '@/features/timeline/clip-time';
-import type { Trip } from '@/features/timeline/trip';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
+import { reasonOf } from '@/utils/errors';
+import { bytesText } from '@/utils/format';
 
 import { ALBUM_DENIED, AlbumDeniedButtons } from './album-denied-dialog';
-import { ExportChoice } from './export-choice';
+import { ExportForm, type ExportOrigin, useExportChoices } from './export-form';
 import { ExportProgress } from './export-progress';
 import type { ExportStatus } from './export-queue.types';
-import { NEEDS_PHONE } from './export-steps';
 import { useExportQueue } from './use-export-queue';
 
 const RESULT_ICON_SIZE = 52;
 
-const UNDER_WAY = {
-  queued: { title: 'Waiting to export', text: 'Clips are exported one at a time.' },
+const WAITING = {
+  queued: { title: 'Waiting to export', text: 'Exports run one at a time.' },
   waiting: {
     title: 'Waiting for the recording',
-    text: 'Adding an overlay would disturb the camera. This export runs when you stop recording.',
+    text: 'Making this video would disturb the camera. The export runs when you stop recording.',
   },
-  encoding: { title: 'Adding the overlay', text: 'Keep the app open until this is done.' },
 };
 
-/** What was on screen when Export was pressed. The playhead is on the trip's timeline. */
-export type ExportOrigin = { trip: Trip; clip: Clip; playheadSec: number };
+const MAKING = {
+  plain: 'Preparing the video',
+  overlay: 'Adding the overlay',
+  package: 'Packing the incident',
+};
 
 type Props = ExportOrigin & { status: ExportStatus | undefined; onClose(): void };
 
 type Page = { title: string; text?: string; body: ReactNode };
 
-function usePage({ clip, status, onClose }: Props): Page {
+function usePage({ status: jobStatus, onClose, ...origin }: Props): Page {
+  const { clip, playheadSec } = origin;
   const queue = useExportQueue();
+  const recording = useRecordingService();
   const theme = useTheme();
+  const [choices, onChange] = useExportChoices(origin);
+  // Saving a frame is no job, but ends in the same ways.
+  const [frameStatus, setFrameStatus] = useState<ExportStatus>();
+  const status = jobStatus ?? frameStatus;
   const leave = (label: string): ReactElement => (
     <Button compact look="secondary" label={label} onPress={onClose} />
   );
+  const success = (
+    <View style={styles.sign}>
+      <Icon name="success" size={RESULT_ICON_SIZE} themeColor="green" />
+    </View>
+  );
+
+  function saveFrame(): void {
+    setFrameStatus({ kind: 'saving' });
+    queue.saveFrame(clip, playheadSec - clip.tripSec).then(
+      (saved) => setFrameStatus({ kind: saved ? 'done' : 'denied' }),
+      (cause) => setFrameStatus({ kind: 'failed', cause }),
+    );
+  }
+
+  function tryAgain(): void {
+    setFrameStatus(undefined);
+    queue.dismiss(clip.id);
+  }
 
   switch (status?.kind) {
     case undefined:
       return {
-        title: 'Export clip',
-        text: clipName(clip),
+        title: 'Export',
         body: (
           <>
-            <ExportChoice
-              icon="film"
-              title="Plain"
-              text="The original file, exactly as recorded"
-              onPress={() => queue.start(clip, 'plain')}
-            />
-            <ExportChoice
-              icon="speeding"
-              title="With overlay"
-              text={queue.canOverlay ? 'Adds the date, time, speed and path' : NEEDS_PHONE}
-              disabled={!queue.canOverlay}
-              onPress={() => queue.start(clip, 'overlay')}
-            />
+            <ExportForm {...origin} choices={choices} onChange={onChange} onSaveFrame={saveFrame} />
             {leave('Cancel')}
           </>
         ),
@@ -71,10 +84,20 @@ function usePage({ clip, status, onClose }: Props): Page {
     case 'waiting':
     case 'encoding':
       return {
-        ...UNDER_WAY[status.kind],
+        ...(status.kind === 'encoding'
+          ? { title: MAKING[status.making], text: 'Keep the app open until this is done.' }
+          : WAITING[status.kind]),
         body: (
           <>
-            <ExportProgress progress={status.kind === 'encoding' ? status.progress : 0} />
+            {status.kind === 'waiting' ? (
+              <Button
+                compact
+                label="Stop recording and export"
+                onPress={() => void recording.stop()}
+              />
+            ) : (
+              <ExportProgress progress={status.kind === 'encoding' ? status.progress : 0} />
+            )}
             {leave('Hide')}
             <Button
               compact
@@ -108,21 +131,37 @@ function usePage({ clip, status, onClose }: Props): Page {
         title: queue.savedText,
         body: (
           <>
-            <View style={styles.sign}>
-              <Icon name="success" size={RESULT_ICON_SIZE} themeColor="green" />
-            </View>
+            {success}
             <Button compact label="Done" onPress={onClose} />
+          </>
+        ),
+      };
+    case 'packed':
+      return {
+        title: 'The incident is ready',
+        text: `${status.file.name}, ${bytesText(status.bytes)}. If that is too large to send, save it to your files or a drive.`,
+        body: (
+          <>
+            {success}
+            <Button
+              compact
+              icon="export"
+              label="Share"
+              onPress={() => void queue.share(clip.id, status.file)}
+            />
+            {leave('Done')}
           </>
         ),
       };
     case 'failed':
       return {
         title: 'Export failed',
-        text: status.error,
+        text: reasonOf(status.cause) ?? undefined,
         body: (
           <>
-            <Button compact label="Try again" onPress={() => queue.dismiss(clip.id)} />
+            <Button compact label="Try again" onPress={tryAgain} />
             {leave('Close')}
+            <DetailsButton cause={status.cause} />
           </>
         ),
       };
@@ -133,11 +172,11 @@ function usePage({ clip, status, onClose }: Props): Page {
 
 /** One dialog from the choice to the result: iOS may drop a second that opens as the first closes. */
 export function ExportDialog(props: Props): ReactElement {
-  const { clip, status, onClose } = props;
+  const { clip, onClose } = props;
   const queue = useExportQueue();
   const { title, text, body } = usePage(props);
   useEffect(() => queue.show(clip.id), [queue, clip.id]);
-  useAnnouncement(status ? title : null);
+  useAnnouncement(title);
   return (
     <Dialog title={title} text={text} onClose={onClose}>
       <View style={styles.body}>{body}</View>

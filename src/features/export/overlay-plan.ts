@@ -1,146 +1,133 @@
-import type { SvgPicture } from '@/device/overlay/overlay-kit.types';
-import { speedLines, strokesOf } from '@/features/map/track-drawing';
-import { fitView, type Pixel, type Size, toPixel } from '@/features/map/viewport';
-import { type Fix, NO_GPS } from '@/features/timeline/track';
+import { Colors, Overlay } from '@/constants/theme';
+import type { OverlayPlan, StampLine, Waypoint } from '@/device/export/film.types';
+import { fitView, projectionOf, type Size } from '@/features/map/viewport';
+import type { StreetMap } from '@/features/regions/street-map';
+import type { Timeline } from '@/features/timeline/timeline';
+import type { Fix } from '@/features/timeline/track';
+import { paced } from '@/utils/pacing';
+import type { Units } from '@/utils/units';
 
-import { evenPx, markerPicture, panelPicture, sharePx } from './overlay-shapes';
-import { type Piece, piecewise } from './piecewise';
-import { type OverlaySubject, type StampCard, stampCards } from './stamp-cards';
-import { drawSheet, type Sheet } from './stamp-text';
+import { cornerPx, evenPx, markerPicture, panelPicture, picture, sharePx } from './overlay-shapes';
+import { pathMap } from './path-map';
+import type { ReelPart } from './reel';
+import { stampLine } from './stamp-line';
+import { stampWordings, tripSpanOf, type Wording } from './stamp-wordings';
 
 const MARGIN_SHARE = 0.022;
 const PADDING_SHARE = 0.018;
-const TIME_FONT_SHARE = 0.032;
-const SPEED_FONT_SHARE = 0.054;
+const FONT_SHARES = { speed: 0.054, time: 0.032, place: 0.032 };
 const INSET_WIDTH_SHARE = 0.25;
 const INSET_MAX_HEIGHT_SHARE = 0.25;
 const INSET_PADDING_SHARE = 0.03;
+/** Maps are drawn for a screen's points. One takes 1.5 pixels at 1080p. */
+const POINT_SHARE = 1 / 720;
+const INSTANT_SEC = 0.001;
 
-/** A part of the stamp's text. Each wording is drawn once; `rowAt` picks it for card `n`. */
-export type StampField = Pixel & Sheet & { rowAt: string };
+/** What an export tells of a trip. */
+export type Subject = { timeline: Timeline; units: Units; streets: StreetMap };
 
-export type OverlayPlan = {
-  frame: Size;
-  /** An FFmpeg expression: the millisecond from which card `N` of the stamp is shown. */
-  cardMs: string;
-  stamp: Pixel & { panel: SvgPicture; fields: StampField[] };
-  /** Null for a clip with no track. The marker's fields are FFmpeg expressions of the time `t`. */
-  inset:
-    | (Pixel & {
-        panel: SvgPicture;
-        marker: { picture: SvgPicture; x: string; y: string; shown: string };
-      })
-    | null;
-};
-
-function fieldOf(texts: string[], fontPx: number, place: Pixel): StampField {
-  const rows = new Map(Array.from(new Set(texts), (text, row) => [text, row]));
-  const pieces = texts.map((text, from) => ({ from, value: rows.get(text)! }));
-  return { ...place, ...drawSheet([...rows.keys()], fontPx), rowAt: piecewise('n', pieces) };
-}
-
-function planStamp(frame: Size, cards: StampCard[], withSpeed: boolean): OverlayPlan['stamp'] {
+async function planStamp(
+  frame: Size,
+  wordings: Wording[],
+  tracked: boolean,
+): Promise<OverlayPlan['stamp']> {
   const paddingPx = evenPx(sharePx(frame, PADDING_SHARE));
-  const field = (name: 'minute' | 'second' | 'speed', share: number, place: Pixel): StampField =>
-    fieldOf(
-      cards.map((card) => card[name]),
-      sharePx(frame, share),
-      place,
+  const topPx = Math.round(0.75 * paddingPx);
+  const lines: StampLine[] = [];
+  let y = topPx;
+  for (const name of tracked ? (['speed', 'time', 'place'] as const) : (['time'] as const)) {
+    const texts = wordings.map((wording) => wording[name]);
+    const line = await paced(
+      stampLine(texts, sharePx(frame, FONT_SHARES[name]), { x: paddingPx, y }),
     );
-
-  const corner = { x: paddingPx, y: Math.round(0.75 * paddingPx) };
-  const speed = withSpeed ? field('speed', SPEED_FONT_SHARE, corner) : null;
-  const y = corner.y + (speed?.row.height ?? 0);
-  const minute = field('minute', TIME_FONT_SHARE, { x: corner.x, y });
-  const second = field('second', TIME_FONT_SHARE, { x: corner.x + minute.row.width, y });
+    lines.push(line);
+    y += line.rowPx;
+  }
   const size = {
-    width: evenPx(second.x + second.row.width + corner.x),
-    height: evenPx(y + second.row.height + corner.y),
+    width: evenPx(Math.max(...lines.map(({ sheet }) => sheet.width)) + 2 * paddingPx),
+    height: evenPx(y + topPx),
   };
   const marginPx = evenPx(sharePx(frame, MARGIN_SHARE));
   return {
     x: marginPx,
     y: frame.height - marginPx - size.height,
     panel: panelPicture(frame, size),
-    fields: speed ? [speed, minute, second] : [minute, second],
+    lines,
   };
 }
 
-/** Straight from each fix to the next. In a hole it waits at the nearer end, and is hidden. */
-function pathAlong(stretches: { tSec: number; px: number }[][]): string {
-  const pieces: Piece[] = [];
-  let endSec = 0;
-  for (const stretch of stretches) {
-    pieces.push({ from: (endSec + stretch[0].tSec) / 2, value: stretch[0].px.toFixed(1) });
-    stretch.forEach(({ tSec, px }, index) => {
-      const next = stretch[index + 1];
-      const pxPerSec = next ? (next.px - px) / (next.tSec - tSec) : 0;
-      const moved = pxPerSec ? `+(t-${tSec.toFixed(3)})*${pxPerSec.toFixed(2)}` : '';
-      pieces.push({ from: tSec, value: px.toFixed(1) + moved });
-      endSec = tSec;
-    });
-  }
-  return piecewise('t', pieces);
+/** Across a hole or a break the marker waits at the nearer end. */
+function joined(stretches: Waypoint[][]): Waypoint[] {
+  const waypoints = stretches.flatMap((stretch, index) => {
+    const [from, to] = [stretches[index - 1]?.at(-1), stretch[0]];
+    const middleSec = ((from?.atSec ?? 0) + to.atSec) / 2;
+    const wait = from ? [{ ...from, atSec: middleSec - INSTANT_SEC }] : [];
+    return [...wait, { ...to, atSec: middleSec }, ...stretch];
+  });
+  const inOrder: Waypoint[] = [];
+  for (const point of waypoints)
+    if (point.atSec > (inOrder.at(-1)?.atSec ?? -1)) inOrder.push(point);
+  return inOrder;
 }
 
-function planInset(
+async function planInset(
   frame: Size,
-  cards: StampCard[],
-  stretches: Fix[][],
-  { timeline, units }: OverlaySubject,
-): OverlayPlan['inset'] {
+  { streets }: Subject,
+  wordings: Wording[],
+  paths: { shiftSec: number; fixes: Fix[] }[],
+): Promise<OverlayPlan['inset']> {
   const width = evenPx(frame.width * INSET_WIDTH_SHARE);
   const size = { width, height: Math.min(width, evenPx(frame.height * INSET_MAX_HEIGHT_SHARE)) };
   const marginPx = evenPx(sharePx(frame, MARGIN_SHARE));
   // Over the sky: in a lower corner it would cover the cars in the next lane.
   const place = { x: frame.width - marginPx - width, y: marginPx };
-  const view = fitView(stretches.flat(), size, sharePx(frame, INSET_PADDING_SHARE));
-  const picture = markerPicture(frame);
+  const pointPx = sharePx(frame, POINT_SHARE);
+  const box = { width: size.width / pointPx, height: size.height / pointPx };
+  const stretches = paths.map(({ fixes }) => fixes);
+  const view = fitView(stretches.flat(), box, INSET_PADDING_SHARE / POINT_SHARE);
+  const map = await pathMap(streets, view, stretches, {
+    theme: Colors.dark,
+    pathColor: Overlay.text,
+    bareGround: Overlay.label,
+    cornerPx: cornerPx(frame) / pointPx,
+  });
 
-  const along = (axis: 'x' | 'y'): string => {
-    // FFmpeg rounds a place down to an even pixel; one more makes that the nearest.
-    const originPx = place[axis] - picture.width / 2 + 1;
-    return pathAlong(
-      stretches.map((fixes) =>
-        fixes.map((fix) => ({
-          tSec: fix.tripSec - timeline.fromSec,
-          px: originPx + toPixel(view, fix)[axis],
-        })),
-      ),
-    );
-  };
-  const located = cards.map(({ fromMs, speed }) => ({
-    from: fromMs / 1000,
-    value: Number(speed !== NO_GPS),
-  }));
+  const marker = markerPicture(frame);
+  const project = projectionOf(view);
+  const ways = paths.map(({ shiftSec, fixes }) =>
+    fixes.map((fix) => {
+      const { x, y } = project(fix);
+      return {
+        atSec: fix.tripSec + shiftSec,
+        x: place.x + x * pointPx - marker.width / 2,
+        y: place.y + y * pointPx - marker.height / 2,
+      };
+    }),
+  );
   return {
     ...place,
-    panel: panelPicture(frame, size, strokesOf(speedLines(stretches, units), view)),
-    marker: { picture, x: along('x'), y: along('y'), shown: piecewise('t', located) },
+    panel: picture(size, map, box),
+    marker,
+    waypoints: joined(ways),
+    markerShown: wordings.map((wording) => wording.place !== ''),
   };
 }
 
-/** Lays out and draws the overlay for an upright frame. */
+/** Lays out and draws the overlay for an upright frame. Every encoder follows this one plan. */
 export async function planOverlay(
-  subject: OverlaySubject,
+  subject: Subject,
+  parts: ReelPart[],
   frame: Size,
-  durationSec: number,
 ): Promise<OverlayPlan> {
-  const { fromSec } = subject.timeline;
-  const span = { fromSec, toSec: fromSec + durationSec };
-  const cards = await stampCards(subject, span);
-  const stretches = subject.timeline.path(span);
-  const tracked = stretches.length > 0;
-  // The last card repeats once a second for ever, so the video alone decides where the result ends.
-  const last = cards.length - 1;
-  const starts = cards.map(({ fromMs }, from) => ({
-    from,
-    value: from < last ? fromMs : `${fromMs}+(N-${last})*1000`,
-  }));
+  const { timeline, units } = subject;
+  const wordings = await stampWordings(parts, timeline, units);
+  const paths = parts.flatMap((part) => {
+    const span = tripSpanOf(part);
+    return timeline.path(span).map((fixes) => ({ fixes, shiftSec: part.atSec - span.fromSec }));
+  });
   return {
-    frame,
-    cardMs: piecewise('N', starts),
-    stamp: planStamp(frame, cards, tracked),
-    inset: tracked ? planInset(frame, cards, stretches, subject) : null,
+    wordingsMs: wordings.map(({ fromMs }) => fromMs),
+    stamp: await planStamp(frame, wordings, paths.length > 0),
+    inset: paths.length > 0 ? await planInset(frame, subject, wordings, paths) : null,
   };
 }

@@ -18,12 +18,12 @@ test.each([
   const tools = desktopTools([{ name: 'mpeg4' }]);
   const core = {
     clock: { utcOffsetMin: () => 60 },
-    files: tools,
+    files: tools.files,
     settings: { get: () => ({ units: 'kmh' }) },
   };
   const { signal } = new AbortController();
   const order = { videoPath, startedAt: '2027-01-04T08:00:00Z', fixes, folder, signal };
-  const path = await createOverlaySample(core, tools)(order);
+  const path = await createOverlaySample(core, tools.kit)(order);
   const whitePixels = (file) => frameAt(file, 0).rgb.filter((value) => value > 220).length / 3;
   expect([whitePixels(videoPath), whitePixels(path) > 100]).toEqual([0, true]);
   rmSync(folder, { recursive: true });

@@ -1,10 +1,12 @@
 import type { TrackPoint } from '@/db/schema';
-import { readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
-import type { OverlayKit } from '@/device/overlay/overlay-kit.types';
+import type { VideoEditor } from '@/device/export/export-kit.types';
 import type { Core } from '@/features/core';
+import { createStreetMap } from '@/features/regions/street-map';
 import { timelineOf } from '@/features/timeline/lone-track';
 
-import { renderOverlay } from './render-overlay';
+import { filmedBy } from './loose-files';
+import { makeStampedVideo } from './make-video';
+import { loadReel } from './reel';
 
 /** Stamps a media file that is no clip, as an export would. Resolves with the result's path. */
 export type OverlaySample = (order: {
@@ -18,20 +20,24 @@ export type OverlaySample = (order: {
 
 export function createOverlaySample(
   { clock, files, settings }: Pick<Core, 'clock' | 'files' | 'settings'>,
-  kit: OverlayKit,
+  kit: VideoEditor,
 ): OverlaySample {
   return async ({ videoPath, startedAt, fixes, folder, signal }) => {
-    const nativePath = kit.nativePath(videoPath);
-    const subject = {
+    const file = { filePath: videoPath, durationSec: (await kit.facts(videoPath)).pictureSec };
+    const timeline = filmedBy(timelineOf(fixes), [file], {
       startedAt,
       utcOffsetMin: clock.utcOffsetMin(),
-      timeline: timelineOf(fixes),
-      units: settings.get().units,
-    };
-    const video = await readVideoFacts(kit.ffmpeg, nativePath);
-    return renderOverlay(
-      { ...kit, write: files.write },
-      { subject, videoPath: nativePath, video, folder, fileName: 'overlay.mp4', signal },
-    );
+    });
+    const subject = { timeline, units: settings.get().units, streets: createStreetMap([]) };
+    const outPath = `${folder}/overlay.mp4`;
+    const reel = await loadReel(kit, timeline.trip, timeline);
+    await makeStampedVideo({ kit, files }, reel, {
+      subject,
+      quality: 'full',
+      folder,
+      outPath,
+      signal,
+    });
+    return outPath;
   };
 }

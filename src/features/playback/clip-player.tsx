@@ -145,7 +145,12 @@ export function ClipPlayer(props: Props): ReactElement {
                   />
                 )}
                 <ActionRow clip={clip} actions={actions}>
-                  <ExportControl trip={trip} clip={clip} playheadSec={transport.frameSec} />
+                  <ExportControl
+                    trip={trip}
+                    clip={clip}
+                    events={timeline?.events}
+                    playheadSec={transport.frameSec}
+                  />
                 </ActionRow>
                 <PlaceRow moment={moment} onPause={transport.pause} />
                 <ClipNotes clip={clip} trip={trip} index={index} />

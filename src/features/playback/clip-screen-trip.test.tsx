@@ -108,6 +108,7 @@ test.each(['Export', 'Delete'])('%s pauses, and names its clip to the second', a
   await open('/clip/a?t=57.5');
   await press('Play');
   await press(action);
+  if (action === 'Export') await press('This clip', 'radio');
   await pass(3);
   expect(screen.getByText(/^The clip of Sat 14 Mar 2026, 14:03:00/)).toBeVisible();
   expect(fakeVideo.open).toMatchObject([{ uri: expect.stringContaining('/a/'), playing: false }]);

@@ -29,7 +29,7 @@ test('an impact is heard once, with its time and peak, and leads to its moment u
     {
       urgency: 'urgent',
       text: 'Impact detected: 4.2 g at 08:01:12. Its clips are protected.',
-      action: { href: `/clip/${clip.id}?t=12` },
+      action: { href: `/clip/${clip.id}?t=12&share=1` },
     },
   ]);
   await rig.recording.start();

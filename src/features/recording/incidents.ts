@@ -58,7 +58,10 @@ export function handleIncidents(needs: Needs): Pick<Recording, 'protect' | 'name
         alarm: 'impact',
         ends: 'nextTrip',
         text: `Impact detected: ${peakG.toFixed(1)} g at ${time}${where}. Its clips are protected.`,
-        action: stored && { label: 'Open clip', href: `/clip/${stored.clipId}?t=${stored.tSec}` },
+        action: stored && {
+          label: 'Share incident',
+          href: `/clip/${stored.clipId}?t=${stored.tSec}&share=1`,
+        },
       });
     post();
     const position = telemetry.position.get();

@@ -3,6 +3,9 @@ export const VIDEO_FOLDER = 'clips';
 /** Holds the running export's temporary files, and nothing between exports. */
 export const WORK_FOLDER = 'exports';
 
+/** Holds what is being handed to the album or to another app. It is emptied at launch. */
+export const OUTBOX_FOLDER = 'outbox';
+
 /** Holds a running repair's result, and for a minute afterwards the file that it replaced. */
 export const REPAIR_FOLDER = 'repairs';
 

@@ -6,7 +6,7 @@ import { useObservable } from '@/hooks/use-observable';
 import { systemClock, within } from '@/utils/clock';
 import { createObservable } from '@/utils/observable';
 
-import type { SvgPicture } from './overlay-kit.types';
+import type { SvgPicture } from './film.types';
 
 const DRAW_LIMIT_SEC = 10;
 const NOT_DRAWN = 'The phone did not draw the overlay';
@@ -16,8 +16,8 @@ type Request = { id: number; picture: SvgPicture; answer(base64?: string): void 
 const staged = createObservable<Request | null>(null);
 let requestCount = 0;
 
-/** Turns a picture into a PNG, one at a time. react-native-svg can do that only for a mounted view. */
-export async function drawOnStage(picture: SvgPicture): Promise<Uint8Array> {
+/** Turns a picture into a PNG in Base64, one at a time. react-native-svg can do that only for a mounted view. */
+export async function drawOnStage(picture: SvgPicture): Promise<string> {
   const answered = new Promise<string | undefined>((answer) =>
     staged.set({ id: ++requestCount, picture, answer }),
   );
@@ -25,7 +25,7 @@ export async function drawOnStage(picture: SvgPicture): Promise<Uint8Array> {
     staged.set(null),
   );
   if (!base64) throw new Error(NOT_DRAWN);
-  return Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+  return base64;
 }
 
 function StagedPicture({ picture, answer }: Request): ReactElement {

@@ -1,7 +1,8 @@
-import { mkdtempSync, readFileSync, rmSync, statSync, truncateSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, truncateSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { inTown, TOWN_REGION } from '#test/regions';
 import { eastwardTrack, withHole } from '#test/tracks';
 import {
   COLORS,
@@ -15,11 +16,15 @@ import {
   readStamp,
   stamp,
 } from '#test/video';
-import { readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
+import { createStreetMap } from '@/features/regions/street-map';
 import { timelineOf } from '@/features/timeline/lone-track';
 import { speedText } from '@/utils/format';
 
-import { renderOverlay } from './render-overlay';
+import { filmedBy } from './loose-files';
+import { makeStampedVideo } from './make-video';
+import { loadReel } from './reel';
+import { openRegionFile } from '../../../scripts/lib/node-regions';
+import { desktopFfmpeg } from '../../../scripts/overlay/desktop-ffmpeg';
 import { desktopTools } from '../../../scripts/overlay/desktop-tools';
 
 let folder;
@@ -36,49 +41,65 @@ async function render({
   track = eastwardTrack(10),
   tools = desktopTools(),
   order,
-  ...subject
+  units = 'kmh',
+  streets = createStreetMap([]),
+  ...start
 } = {}) {
-  return renderOverlay(tools, {
-    subject: {
-      startedAt: '2027-01-04T08:00:00.000Z',
-      utcOffsetMin: 60,
-      units: 'kmh',
-      timeline: timelineOf(track),
-      ...subject,
-    },
-    videoPath: source,
-    video: await readVideoFacts(tools.ffmpeg, source),
-    folder,
-    fileName: 'result.mp4',
+  const file = { filePath: source, durationSec: (await tools.kit.facts(source)).pictureSec };
+  const timeline = filmedBy(timelineOf(track), [file], {
+    startedAt: '2027-01-04T08:00:00.000Z',
+    utcOffsetMin: 60,
+    ...start,
+  });
+  const outPath = join(folder, 'result.mp4');
+  await makeStampedVideo(tools, await loadReel(tools.kit, timeline.trip, timeline), {
+    subject: { timeline, units, streets },
+    quality: 'full',
     signal: new AbortController().signal,
+    folder,
+    outPath,
     ...order,
   });
+  return outPath;
 }
 
 const streamsOf = (path) => ffprobe(path, '-show_streams').streams;
 
-function tag(rotationDeg) {
+function tag(rotationDeg, mirrored) {
   const untagged = join(folder, 'untagged.mov');
   makeVideo(untagged, { sec: 1 });
-  ffmpeg('-display_rotation', String(rotationDeg), '-i', untagged, '-c', 'copy', source);
+  ffmpeg(
+    '-display_rotation',
+    String(rotationDeg),
+    ...(mirrored ? ['-display_hflip'] : []),
+    '-i',
+    untagged,
+    '-c',
+    'copy',
+    source,
+  );
 }
 
-test.each([0, 90, 180, -90])(
-  'a clip tagged %i° comes out upright, with no tag left',
-  async (deg) => {
-    tag(deg);
-    const result = await render();
+test.each(
+  [0, 90, 180, -90].flatMap((deg) => [
+    [deg, false],
+    [deg, true],
+  ]),
+)('a clip tagged %i° (mirrored: %s) comes out upright, with no tag left', async (deg, mirrored) => {
+  tag(deg, mirrored);
+  const result = await render();
 
-    const [before, after] = [frameAt(source, 0), frameAt(result, 0)];
-    expect([after.width, after.height]).toEqual(deg % 180 ? [720, 1280] : [1280, 720]);
-    expect(streamsOf(result)[0].width).toBe(after.width);
-    const [was, is] = [find(before, COLORS.purple), find(after, COLORS.purple)];
-    expect(Math.hypot(is.x - was.x, is.y - was.y)).toBeLessThan(2);
-    expect(readStamp(after)).toEqual(stamp('36 km/h', '2027-01-04 09:00:00 UTC+01:00'));
-    const inset = find(after, COLORS.panel, after.height / 2);
-    expect(inset.right - inset.left).toBe(after.width / 4);
-  },
-);
+  const [before, after] = [frameAt(source, 0), frameAt(result, 0)];
+  expect([after.width, after.height]).toEqual(deg % 180 ? [720, 1280] : [1280, 720]);
+  expect(streamsOf(result)[0].width).toBe(after.width);
+  const [was, is] = [find(before, COLORS.purple), find(after, COLORS.purple)];
+  expect(Math.hypot(is.x - was.x, is.y - was.y)).toBeLessThan(2);
+  expect(readStamp(after)).toEqual(
+    stamp('36 km/h', '2027-01-04 09:00:00 UTC+01:00', '0.00000, 0.00000'),
+  );
+  const inset = find(after, COLORS.panel, after.height / 2);
+  expect(inset.right - inset.left).toBe(after.width / 4);
+});
 
 test("the time turns on the wall clock's second, through midnight, in the clip's zone", async () => {
   makeVideo(source);
@@ -86,8 +107,8 @@ test("the time turns on the wall clock's second, through midnight, in the clip's
   const result = await render({ startedAt, utcOffsetMin: -210, units: 'mph' });
 
   expect(readFrames(result, 0.3, 2).map(readStamp)).toEqual([
-    stamp('22 mph', '2027-12-31 23:59:59 UTC-03:30'),
-    stamp('22 mph', '2028-01-01 00:00:00 UTC-03:30'),
+    stamp('22 mph', '2027-12-31 23:59:59 UTC-03:30', '0.00000, 0.00000'),
+    stamp('22 mph', '2028-01-01 00:00:00 UTC-03:30', '0.00000, 0.00004'),
   ]);
   expect(Date.parse(ffprobe(result, '-show_format').format.tags.creation_time)).toBe(
     Date.parse('2028-01-01T03:29:59Z'),
@@ -123,7 +144,7 @@ test('a clip with no track gets the time alone', async () => {
 });
 
 test('the marker moves between fixes, in small steps', async () => {
-  makeVideo(source, { fps: 30 });
+  makeVideo(source, { fps: 30, sec: 6 });
   const result = await render({ track: eastwardTrack(6, { speedAt: () => 60 }) });
 
   const xs = readFrames(result, 0.5, 31).map((frame) => find(frame, COLORS.marker, 200).x);
@@ -193,25 +214,68 @@ test('a refused encoder gives way to the next, which may need a smaller frame', 
 
 test('a result that is cut short is refused, though FFmpeg ended well', async () => {
   makeVideo(source, { size: '320x180', sec: 4 });
-  const tools = desktopTools([{ name: 'mpeg4' }]);
-  const run = (args, watch) => tools.ffmpeg.run(['-t', '2', ...args], watch);
+  const run = (args, watch) => desktopFfmpeg.run(['-t', '2', ...args], watch);
+  const tools = desktopTools([{ name: 'mpeg4' }], { ...desktopFfmpeg, run });
 
-  await expect(render({ tools: { ...tools, ffmpeg: { ...tools.ffmpeg, run } } })).rejects.toThrow(
-    'the result lasts 00:02, not 00:04',
-  );
+  await expect(render({ tools })).rejects.toThrow('the result lasts 00:02, not 00:04');
 });
 
 test('a 60-minute clip keeps its frames and its time, from a few small drawings', async () => {
   makeVideo(source, { size: '640x640', sec: 3600, fps: '1/4' });
   const track = eastwardTrack(3600, { speedAt: (tSec) => Math.floor(tSec / 10) % 50 });
   const tools = desktopTools([{ name: 'mpeg4' }]);
-  const write = jest.fn(tools.write);
-  const result = await render({ track, tools: { ...tools, write } });
+  const result = await render({ track, tools });
 
   expect(frameTimes(result)).toHaveLength(900);
-  expect(readStamp(frameAt(result, 3596))).toEqual(
+  expect(readStamp(frameAt(result, 3596)).slice(0, 2)).toEqual(
     stamp('32 km/h', '2027-01-04 09:59:56 UTC+01:00'),
   );
-  expect(write).toHaveBeenCalledTimes(7);
-  expect(write.mock.calls.reduce((sum, [, bytes]) => sum + bytes.length, 0)).toBeLessThan(4e6);
+  const written = readdirSync(folder).filter((name) => /\.(png|txt)$/.test(name));
+  expect(written).toHaveLength(7);
+  expect(written.reduce((sum, name) => sum + statSync(join(folder, name)).size, 0)).toBeLessThan(
+    4e6,
+  );
+});
+
+test('coordinates follow the car, also where their sign and length change', async () => {
+  makeVideo(source, { sec: 3, fps: 2 });
+  const places = [
+    [9.99995, -0.00008],
+    [10.00004, -0.00001],
+    [10.00013, 0.00006],
+    [10.00022, 0.00013],
+  ];
+  const track = eastwardTrack(3).map((fix, index) => ({
+    ...fix,
+    lat: places[index][0],
+    lon: places[index][1],
+  }));
+  const frames = readFrames(await render({ track }), 0, 6);
+
+  expect([1, 3, 5].map((index) => readStamp(frames[index])[2])).toEqual(
+    stamp('9.99995, -0.00008', '10.00004, -0.00001', '10.00013, 0.00006'),
+  );
+});
+
+test("the path has one colour at any speed, and lies on the region's streets", async () => {
+  makeVideo(source, { sec: 6, fps: 1 });
+  const track = eastwardTrack(6, { speedAt: (tSec) => 8 * tSec }).map((fix) => ({
+    ...fix,
+    ...inTown(400 + 30 * fix.tSec, 226),
+  }));
+  const streetPixels = ({ rgb, width }) =>
+    find({ rgb, width, height: 200 }, (r, g, b) => b - r > 9 && b - r < 26 && r > 60 && r < 130);
+  const bare = frameAt(await render({ track }), 0);
+  const mapped = frameAt(
+    await render({ track, streets: (await openRegionFile(TOWN_REGION)).streets.get() }),
+    0,
+  );
+
+  for (const frame of [bare, mapped]) {
+    const { left, right } = find(frame, COLORS.path, 200);
+    expect([right - left > 100, find(frame, COLORS.red)]).toEqual([true, null]);
+  }
+  const { top, bottom } = streetPixels(mapped);
+  expect(bottom - top).toBeGreaterThan(150);
+  expect((streetPixels(bare)?.bottom ?? 0) - (streetPixels(bare)?.top ?? 0)).toBeLessThan(40);
 });

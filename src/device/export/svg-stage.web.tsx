@@ -1,4 +1,4 @@
-/** The browser draws no overlay. */
+/** A browser draws SVG without a view. */
 export function SvgStage(): null {
   return null;
 }

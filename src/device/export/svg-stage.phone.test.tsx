@@ -3,7 +3,10 @@ import { PixelRatio, Platform, processColor } from 'react-native';
 import SvgViewModule from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
 
 import { Colors, Overlay } from '@/constants/theme';
-import { panelPicture } from '@/features/export/overlay-shapes';
+import { picture } from '@/features/export/overlay-shapes';
+import { pathMap } from '@/features/export/path-map';
+import { viewAround } from '@/features/map/viewport';
+import { createStreetMap } from '@/features/regions/street-map';
 
 import { drawOnStage, SvgStage } from './svg-stage';
 
@@ -13,18 +16,30 @@ jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
 }));
 
 async function stageInset() {
-  const strokes = [{ color: 'green', d: 'M1 1L5 5' }];
-  const picture = panelPicture({ width: 1920, height: 1080 }, { width: 480, height: 270 }, strokes);
+  const [place, box] = [
+    { lat: 47, lon: 9 },
+    { width: 480, height: 270 },
+  ];
+  const look = {
+    theme: Colors.dark,
+    pathColor: Overlay.text,
+    bareGround: Overlay.label,
+    cornerPx: 8,
+  };
+  const inset = picture(
+    box,
+    await pathMap(createStreetMap([]), viewAround(place, box, 200), [[place]], look),
+  );
   jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
   render(<SvgStage />);
   let drawing;
-  act(() => void (drawing = Promise.allSettled([drawOnStage(picture)])));
+  act(() => void (drawing = Promise.allSettled([drawOnStage(inset)])));
   fireEvent(screen.getByTestId('svg-stage', { includeHiddenElements: true }), 'layout');
   const [, size, callback] = SvgViewModule.toDataURL.mock.lastCall;
   return { size, answer: (...base64) => act(() => (callback(...base64), drawing)) };
 }
 
-test('the native views get the inset at its size, and their PNG comes back as bytes', async () => {
+test('the native views get the inset at its size, and their PNG comes back', async () => {
   const { size, answer } = await stageInset();
   const propsOf = (type) => screen.UNSAFE_getByType(type).props;
 
@@ -37,11 +52,9 @@ test('the native views get the inset at its size, and their PNG comes back as by
     vbHeight: 270,
   });
   expect(propsOf('RNSVGRect').fill.payload).toBe(processColor(Overlay.label));
-  expect(propsOf('RNSVGPath').stroke.payload).toBe(processColor(Colors.dark.green));
+  expect(propsOf('RNSVGPath').stroke.payload).toBe(processColor(Overlay.text));
 
-  expect(await answer('iVBORw==')).toMatchObject([
-    { value: Uint8Array.of(0x89, 0x50, 0x4e, 0x47) },
-  ]);
+  expect(await answer('iVBORw==')).toMatchObject([{ value: 'iVBORw==' }]);
   expect(screen.toJSON()).toBeNull();
 });
 

@@ -1,0 +1,172 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { ChoiceBar } from '@/components/choice-bar';
+import { Icon } from '@/components/icon';
+import { ThemedText } from '@/components/themed-text';
+import { Spacing } from '@/constants/theme';
+import type { Clip } from '@/db/schema';
+import { clipName } from '@/features/timeline/clip-time';
+import { positionAt, type Span, spanOf, type Trip } from '@/features/timeline/trip';
+import { bytesText } from '@/utils/format';
+
+import { ExportChoice } from './export-choice';
+import {
+  clipsIn,
+  cutShortText,
+  filmedPartOf,
+  type Focus,
+  gapsIn,
+  lengthOf,
+  spanAround,
+  timeText,
+} from './export-span';
+import { SpanPicker } from './span-picker';
+import { useExportQueue } from './use-export-queue';
+import { smallBytes } from './video-size';
+
+const SCOPES = [
+  { value: 'incident', label: 'Incident' },
+  { value: 'clip', label: 'This clip' },
+] as const;
+
+const AROUND = {
+  impact: 'Around the impact at',
+  protect: 'Around your press of Protect at',
+  playhead: 'Around',
+};
+
+/** What was on screen when Export was pressed. The playhead is on the trip's timeline. */
+export type ExportOrigin = { trip: Trip; clip: Clip; playheadSec: number; focus: Focus };
+
+export type ExportChoices = { scope: 'incident' | 'clip'; span: Span };
+
+/** They outlive the form, so that a second try begins where the first did. */
+export function useExportChoices({
+  focus,
+}: ExportOrigin): [ExportChoices, (change: Partial<ExportChoices>) => void] {
+  const [choices, setChoices] = useState<ExportChoices>({
+    scope: focus.kind === 'playhead' ? 'clip' : 'incident',
+    span: spanAround(focus.tripSec),
+  });
+  return [choices, (change) => setChoices((old) => ({ ...old, ...change }))];
+}
+
+type Props = ExportOrigin & {
+  choices: ExportChoices;
+  onChange(change: Partial<ExportChoices>): void;
+  onSaveFrame(): void;
+};
+
+function Note({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.note}>
+      <Icon name="warning" size={16} themeColor="warningText" />
+      <ThemedText type="footnote" style={styles.fill}>
+        {text}
+      </ThemedText>
+    </View>
+  );
+}
+
+/** Which stretch to export, and as what. */
+export function ExportForm({
+  trip,
+  clip,
+  playheadSec,
+  focus,
+  choices,
+  onChange,
+  onSaveFrame,
+}: Props): ReactElement {
+  const queue = useExportQueue();
+  const { scope } = choices;
+  const span = scope === 'incident' ? choices.span : null;
+  const covered = span ?? spanOf(clip);
+  const filmed = filmedPartOf(trip, covered);
+  const order = { trip, clip, span, quality: 'full' } as const;
+  const notes = span
+    ? gapsIn(trip, span)
+    : [cutShortText(trip, clip, focus)].filter((note) => note !== null);
+  // A package of one clip is about a moment of that clip.
+  const isOutside = focus.tripSec < covered.fromSec || focus.tripSec > covered.toSec;
+  const about: Focus = isOutside
+    ? { kind: 'playhead', tripSec: Math.min(playheadSec, covered.toSec) }
+    : focus;
+
+  return (
+    <>
+      <ChoiceBar
+        label="What to export"
+        choices={SCOPES}
+        value={scope}
+        onChange={(value) => onChange({ scope: value })}
+      />
+      <ThemedText type="subheadline" themeColor="textSecondary">
+        {span ? `${AROUND[focus.kind]} ${timeText(trip, focus.tripSec)}` : clipName(clip)}
+      </ThemedText>
+      {span && (
+        <SpanPicker
+          trip={trip}
+          momentSec={focus.tripSec}
+          span={span}
+          onChange={(next) => onChange({ span: next })}
+        />
+      )}
+      {notes.map((note) => (
+        <Note key={note} text={note} />
+      ))}
+      <Button
+        label="Share incident"
+        icon="export"
+        disabled={!filmed}
+        onPress={() => void queue.start({ ...order, kind: 'package', focus: about })}
+      />
+      <ThemedText type="footnote" themeColor="textSecondary" style={styles.privacy}>
+        {filmed
+          ? `One file with the videos, a report, the GPS track and any sound. It holds nothing from outside this stretch, except that the originals are whole: ${originalsText(trip, covered)}.`
+          : 'Nothing was filmed in this stretch.'}
+      </ThemedText>
+      <ExportChoice
+        icon="film"
+        title="Plain"
+        text={span ? 'One video, with nothing added' : 'The original file, exactly as recorded'}
+        disabled={!filmed}
+        onPress={() => void queue.start({ ...order, kind: 'plain' })}
+      />
+      <ExportChoice
+        icon="speeding"
+        title="With overlay"
+        text="Adds the time, speed, place and a map"
+        disabled={!filmed}
+        onPress={() => void queue.start({ ...order, kind: 'overlay' })}
+      />
+      <ExportChoice
+        icon="post"
+        title="Small enough to send"
+        text={`With overlay, in ${bytesText(smallBytes(filmed ? lengthOf(filmed) : 0))} or less`}
+        disabled={!filmed}
+        onPress={() => void queue.start({ ...order, kind: 'overlay', quality: 'small' })}
+      />
+      <ExportChoice
+        icon="snapshot"
+        title="Save this frame"
+        text={`The picture at ${timeText(trip, playheadSec)}`}
+        disabled={positionAt(trip, playheadSec).unfilmed !== null}
+        onPress={onSaveFrame}
+      />
+    </>
+  );
+}
+
+function originalsText(trip: Trip, span: Span): string {
+  const clips = clipsIn(trip, span);
+  return `${timeText(trip, clips[0].tripSec)} to ${timeText(trip, spanOf(clips[clips.length - 1]).toSec)}`;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  note: { flexDirection: 'row', gap: Spacing.two },
+  privacy: { paddingBottom: Spacing.two },
+});
