@@ -1,7 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { createEmitter, createObservable, type Emitter, type Observable } from '@/utils/observable';
-import { createSerialQueue } from '@/utils/serial-queue';
+import { createEmitter, type Emitter } from '@/utils/observable';
+import { createSerialQueue, type SerialQueue } from '@/utils/serial-queue';
 
 import { salvage } from './salvage';
 import { setUp } from './set-up';
@@ -18,8 +18,14 @@ export type Database = {
   transaction<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
   /** Query files emit the subject that they changed, after the commit. */
   changes: Emitter<Subject>;
-  /** The damage for which the file was last replaced in this launch. Rows may be missing since. */
-  damage: Observable<{ cause: unknown } | null>;
+};
+
+/** Puts back what a replaced file has lost. Any database but `fresh` waits until it is done. */
+type Restore = (fresh: Database, cause: unknown) => Promise<void>;
+
+export type OpenDatabase = Database & {
+  /** It runs after each replacement, before any other statement; now, if opening replaced the file. */
+  restoreWith(restore: Restore): Promise<void>;
 };
 
 function queriesOver(query: SqlDriver['query']): Queries {
@@ -33,13 +39,29 @@ function queriesOver(query: SqlDriver['query']): Queries {
  * Opens the database, migrated. Whichever statement meets a full disk or a damaged page, now or
  * later, the driver's remedy is applied and the statement is run again.
  */
-export async function openDatabase(driver: SqlDriver, migrations: string[]): Promise<Database> {
+export async function openDatabase(driver: SqlDriver, migrations: string[]): Promise<OpenDatabase> {
   const queue = createSerialQueue();
   const tx = queriesOver(driver.query);
-  const damage = createObservable<{ cause: unknown } | null>(null);
+  const changes = createEmitter<Subject>();
   const { remedies } = driver;
   /** A replacement that fails, or does not help, is not tried again before the next launch. */
   let mayReplace = true;
+  let restore: Restore | undefined;
+  let unrestored: { cause: unknown } | undefined;
+
+  const databaseOver = (run: SerialQueue): Database => ({
+    db: queriesOver((sql, params) => run(() => driver.query(sql, params))),
+    transaction: (work) => run(() => inTransaction(driver, () => work(tx))),
+    changes,
+  });
+
+  /** Call it only while holding the queue. */
+  async function restoreLostRows(): Promise<void> {
+    if (!restore || !unrestored) return;
+    const { cause } = unrestored;
+    unrestored = undefined;
+    await restore(databaseOver(withRemedies), cause);
+  }
 
   async function withRemedies<T>(work: () => Promise<T>): Promise<T> {
     try {
@@ -51,7 +73,8 @@ export async function openDatabase(driver: SqlDriver, migrations: string[]): Pro
       await withRemedies(() => remedies.replace((fresh, path) => salvage(fresh, path, migrations)))
         // The connection is a new one, to whichever file.
         .finally(() => withRemedies(() => setUp(driver, migrations)));
-      damage.set({ cause });
+      unrestored = { cause };
+      await restoreLostRows();
       const result = await withRemedies(work);
       mayReplace = true;
       return result;
@@ -60,9 +83,10 @@ export async function openDatabase(driver: SqlDriver, migrations: string[]): Pro
 
   await withRemedies(() => setUp(driver, migrations));
   return {
-    db: queriesOver((sql, params) => queue(() => withRemedies(() => driver.query(sql, params)))),
-    transaction: (work) => queue(() => withRemedies(() => inTransaction(driver, () => work(tx)))),
-    changes: createEmitter<Subject>(),
-    damage,
+    ...databaseOver((work) => queue(() => withRemedies(work))),
+    restoreWith(next) {
+      restore = next;
+      return queue(restoreLostRows);
+    },
   };
 }

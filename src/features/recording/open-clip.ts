@@ -37,7 +37,8 @@ export class OpenClip {
   private steps: Step[] = [];
   private unsaved = noRows();
   private changed: Partial<NewClip> = {};
-  private stored = false;
+  /** Its row is stored as saved or corrupt, so the driver may have deleted it since. */
+  private finished = false;
 
   constructor(
     readonly row: Row,
@@ -86,7 +87,7 @@ export class OpenClip {
   }
 
   takeUnsaved(): UnsavedChanges {
-    const { changed, unsaved, stored } = this;
+    const { changed, unsaved, finished } = this;
     const row = { ...this.row };
     this.changed = {};
     this.unsaved = noRows();
@@ -99,13 +100,15 @@ export class OpenClip {
         MOMENT_KINDS.some((kind) => unsaved[kind].length > 0),
       async write(tx) {
         // Naming the zone, which no index holds, keeps the update from being empty.
-        if (!stored) await putClip(tx, row);
-        else if (!(await changeClip(tx, row.id, { utcOffsetMin: row.utcOffsetMin, ...changed })))
-          return;
+        if (!(await changeClip(tx, row.id, { utcOffsetMin: row.utcOffsetMin, ...changed }))) {
+          if (finished) return;
+          // It is new, or a damaged database has lost it.
+          await putClip(tx, row);
+        }
         await addClipRows(tx, row.id, unsaved);
       },
       settle: (committed) => {
-        this.stored ||= committed;
+        this.finished ||= committed && (row.state === 'saved' || row.state === 'corrupt');
         if (committed) return;
         const newer = this.unsaved;
         this.unsaved = unsaved;

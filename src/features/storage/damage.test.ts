@@ -161,6 +161,59 @@ test('a bad page that is met while recording costs its own rows alone, and the f
   expect(databases()).toEqual(['dashcam-1.db']);
 });
 
+describe('when the newest rows are lost in the middle of a trip', () => {
+  /** Records 2.5 minutes. The next write to `clips` then meets damage, which costs the trip's rows. */
+  async function recordUntilDamage() {
+    const phone = phoneWith((image) => image);
+    let isDamaged = false;
+    const wrap = (sqlFiles) => ({
+      ...sqlFiles,
+      async open(name) {
+        const file = await sqlFiles.open(name);
+        async function query(sql, params) {
+          if (!isDamaged || !sql.startsWith('update "clips"')) return file.query(sql, params);
+          isDamaged = false;
+          await file.exec(`ROLLBACK; DELETE FROM clips WHERE seq > ${used.clips.length}`);
+          throw new Error('database disk image is malformed');
+        }
+        return { ...file, query };
+      },
+    });
+    const rig = await launch(phone, { wrap });
+    await rig.recording.start();
+    await drive(rig, 150);
+    isDamaged = true;
+    const { readText } = rig.disk;
+    rig.disk.readText = (path) =>
+      new Promise((resolve) => rig.clock.after(0.2, () => resolve(readText(path))));
+    return rig;
+  }
+  const tripOf = async (rig) => (await clipsOf(rig)).slice(used.clips.length);
+
+  test('the impact that meets the damage still protects its run-up', async () => {
+    const rig = await recordUntilDamage();
+    crash(rig);
+    await drive(rig, 5);
+    await rig.recording.stop();
+    const trip = await tripOf(rig);
+    expect(trip).toMatchObject([9, 10, 11].map((seq) => ({ seq, protected: true })));
+    expect(await rowsOf(rig, gEvents)).toContainEqual(
+      expect.objectContaining({ clipId: trip[2].id, kind: 'impact' }),
+    );
+  });
+
+  test('the take that was ready is listed, with its track', async () => {
+    const rig = await recordUntilDamage();
+    await drive(rig, 50);
+    await rig.recording.stop();
+    const trip = await tripOf(rig);
+    expect(trip).toMatchObject([9, 10, 11, 12].map((seq) => ({ seq, state: 'saved' })));
+    expect(await rowsOf(rig, trackPoints)).toContainEqual(
+      expect.objectContaining({ clipId: trip[3].id }),
+    );
+  });
+});
+
 test('a kill while the database is being replaced loses nothing', async () => {
   const phone = phoneWith((image) => image.subarray(0, -PAGE_BYTES));
   let onKill;

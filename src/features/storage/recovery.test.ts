@@ -21,7 +21,7 @@ async function killAfter(life, start = rolling) {
     });
     await rig.recovered;
     await rig.clock.advance(0);
-    return Object.assign(rig, { relaunch });
+    return Object.assign(rig, { relaunch, devices });
   };
   return relaunch();
 }
@@ -147,6 +147,25 @@ describe('a killed file that hides its end', () => {
     const again = await rig.relaunch();
     expect(await recoveredOf(again)).toMatchObject({ ...WHOLE, sizeBytes: 55 * MB });
     expect(await again.disk.durationSec((await recoveredOf(again)).filePath)).toBe(55);
+  });
+
+  test.each([
+    ['is on disk', () => {}],
+    ['is lost too', (disk, path) => disk.entries.delete(path)],
+  ])('stays whole when the database is lost and the repair %s', async (_, strike) => {
+    const rig = await killAfter(killedAt55());
+    const { id, filePath } = await recoveredOf(rig);
+    strike(rig.disk, filePath);
+    const again = await startRig({ disk: rig.disk });
+    await again.recovered;
+    expect(await rowsOf(again, clips)).toMatchObject([{ ...WHOLE, id }]);
+    expect(await again.disk.durationSec(filePath)).toBe(55);
+  });
+
+  test('holds up no launch while the last repair is checked', async () => {
+    const { disk, devices } = await killAfter(killedAt55());
+    disk.durationSec = () => new Promise(() => {});
+    expect((await rolling({ disk, devices })).camera.running).not.toBeNull();
   });
 
   test('with no room plays as far as it can, says so, and is repaired once there is room', async () => {

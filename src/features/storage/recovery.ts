@@ -1,8 +1,9 @@
 import { clipsMarkedForDeletion } from '@/db/clips';
+import type { OpenDatabase } from '@/db/database';
 import { clipsToRescue, markOpenClipsCorrupt } from '@/db/recovery';
 import { bytesText, countText } from '@/utils/format';
 import { failureMessage, type Notice, type Notices } from '@/utils/notices';
-import { coalesce, createSerialQueue } from '@/utils/serial-queue';
+import { coalesce } from '@/utils/serial-queue';
 
 import { finishDeletion } from './library';
 import { settleEarlierRepairs } from './repair-clip';
@@ -12,6 +13,8 @@ import { writeSidecars } from './sidecars';
 
 const RETRY_SEC = 60;
 const OPEN_HISTORY: Notice['action'] = { label: 'Open History', href: '/history' };
+
+type Needs = RescueNeeds & { database: OpenDatabase };
 
 const reportTo =
   (notices: Notices) =>
@@ -77,26 +80,22 @@ async function rescueClips(needs: RescueNeeds, videos?: string[]): Promise<void>
 }
 
 /** Keeps the sidecars current from now on, and restores from them whenever the database is replaced. */
-async function reconcileWithFiles(needs: RescueNeeds): Promise<void> {
+async function reconcileWithFiles(needs: Needs): Promise<void> {
   const { database, notices } = needs;
   const report = reportTo(notices);
-  // One queue, so that a row which came back out of date never overwrites a newer sidecar.
-  const queue = createSerialQueue();
-  const restore = (): Promise<void> => {
-    const damage = database.damage.get();
-    return queue(async () => (damage ? restoreAfterDamage(needs, damage.cause) : undefined));
-  };
-  database.damage.subscribe(() => restore().catch(report));
-  await restore().catch(report);
-  await queue(() => matchClipsToFiles(needs)).catch(report);
-  const write = coalesce(() => writeSidecars(needs), queue);
+  await database.restoreWith((fresh, cause) =>
+    restoreAfterDamage({ ...needs, database: fresh }, cause).catch(report),
+  );
+  await matchClipsToFiles(needs).catch(report);
+  const write = coalesce(() => writeSidecars(needs));
   database.changes.subscribe((subject) => subject === 'clips' && write());
-  await queue(() => markOpenClipsCorrupt(database)).catch(report);
+  await markOpenClipsCorrupt(database).catch(report);
   void write();
 }
 
 async function finishEarlierWork(needs: RescueNeeds): Promise<void> {
   const report = reportTo(needs.notices);
+  await settleEarlierRepairs(needs).catch(report);
   for (const clip of await clipsMarkedForDeletion(needs.database))
     await finishDeletion(needs, clip).catch(report);
   await rescueClips(needs);
@@ -107,8 +106,7 @@ async function finishEarlierWork(needs: RescueNeeds): Promise<void> {
  * wait for. Deletions and repairs then go on behind it, until `finished`. Every step can be cut short
  * and run again, and none keeps the app from opening.
  */
-export async function startRecovery(needs: RescueNeeds): Promise<{ finished: Promise<void> }> {
-  await settleEarlierRepairs(needs).catch(reportTo(needs.notices));
+export async function startRecovery(needs: Needs): Promise<{ finished: Promise<void> }> {
   await reconcileWithFiles(needs);
   return { finished: finishEarlierWork(needs).catch(reportTo(needs.notices)) };
 }

@@ -12,7 +12,7 @@ import { LEAST_FREE_BYTES } from './recycling-plan';
 
 /** The phone offers no fsync for these files, and writes them out within about half this time. */
 const ORIGINAL_KEPT_SEC = 60;
-const READ_SEC = 3;
+const READ_SEC = 60;
 
 export type RepairNeeds = FootageNeeds & Pick<Core, 'database' | 'library' | 'notices'>;
 
@@ -81,22 +81,34 @@ export function dropOriginalSoon({ clock, files, notices }: RepairNeeds, video: 
   );
 }
 
-/** A repair that a kill or a power cut interrupted is undone, so that it runs again. */
-export async function settleEarlierRepairs(needs: RepairNeeds): Promise<void> {
+/** The videos whose originals lie in the repair folder. */
+export async function videosLaidAside(files: Core['files']): Promise<string[]> {
+  return (await files.list(REPAIR_FOLDER)).flatMap((name) => videoOfOriginal(name) ?? []);
+}
+
+async function settleRepair(needs: RepairNeeds, clip: Clip): Promise<void> {
   const { clock, database, files, footage } = needs;
+  const video = clip.filePath;
+  if (clip.state === 'saved' && !clip.awaitsRepair) {
+    const reading = within(clock, READ_SEC, 'reading took too long', footage.durationSec(video));
+    if ((await Promise.allSettled([reading]))[0].status === 'fulfilled')
+      return files.remove(originalPath(video));
+    await changeClip(database.db, clip.id, { awaitsRepair: true });
+  }
+  await files.move(originalPath(video), video);
+}
+
+/**
+ * A repair that a kill or a power cut interrupted is undone, so that it runs again. Call it once
+ * every video has its row, as only that tells how far the repair had come.
+ */
+export async function settleEarlierRepairs(needs: RepairNeeds): Promise<void> {
+  const { database, files, library } = needs;
   await removeWorkingFiles(needs);
-  for (const video of (await files.list(REPAIR_FOLDER)).flatMap(
-    (name) => videoOfOriginal(name) ?? [],
-  )) {
+  for (const video of await videosLaidAside(files)) {
     const clip = await clipWithVideo(database, video);
-    if (clip?.state === 'saved' && !clip.awaitsRepair) {
-      const reading = within(clock, READ_SEC, 'reading took too long', footage.durationSec(video));
-      if ((await Promise.allSettled([reading]))[0].status === 'fulfilled') {
-        await files.remove(originalPath(video));
-        continue;
-      }
-      await changeClip(database.db, clip.id, { awaitsRepair: true });
-    }
-    await files.move(originalPath(video), video);
+    if (!clip || clip.deleting) continue;
+    const release = library.hold(clip.id, 'export');
+    await settleRepair(needs, clip).finally(release);
   }
 }

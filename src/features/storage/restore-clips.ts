@@ -6,6 +6,7 @@ import type { Core } from '@/features/core';
 import { countText } from '@/utils/format';
 
 import { sidecarPath, startMsOf, VIDEO_FOLDER } from './media-paths';
+import { videosLaidAside } from './repair-clip';
 import { readSidecar } from './sidecars';
 
 const VIDEO_NAME = /\.(mov|mp4)$/i;
@@ -18,8 +19,11 @@ async function inBatches<T>(items: T[], work: (batch: T[]) => Promise<unknown>):
     await work(items.slice(first, first + CLIPS_AT_A_TIME));
 }
 
-const pathsIn = async ({ files }: Needs): Promise<string[]> =>
-  (await files.list(VIDEO_FOLDER)).sort().map((name) => `${VIDEO_FOLDER}/${name}`);
+/** A video that a repair has laid aside counts as there. */
+async function pathsIn({ files }: Needs): Promise<string[]> {
+  const inPlace = (await files.list(VIDEO_FOLDER)).map((name) => `${VIDEO_FOLDER}/${name}`);
+  return [...new Set([...inPlace, ...(await videosLaidAside(files))])].sort();
+}
 
 /** `ids` has the clips that own videos already; a sidecar of any other clip is passed over. */
 async function restoreFromSidecars(
