@@ -9,13 +9,22 @@ const TIMESCALE = 90_000;
 const [SPS, PPS] = [7, 8];
 const UPRIGHT = [0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000];
 
+/** FFmpeg multiplies a track's matrix by the movie's, which is all zeros where there is no header. */
+const UNDATED_HEADER = [
+  box(
+    'mvhd',
+    words(0, 0, 0, TIMESCALE, 0, 0x10000, 0x1000000, 0, 0, ...UPRIGHT),
+    new Uint8Array(28),
+  ),
+];
+
 /** Another clip's tracks, without its samples and its date. */
 export function movieLike({ video, sound }: Movie): Movie {
   for (const track of sound ? [video, sound] : [video]) {
     cutTrack(track, 0);
     track.description.edts = undefined;
   }
-  return { header: [], video, sound };
+  return { header: UNDATED_HEADER, video, sound };
 }
 
 /** The H.264 unit of a type at `at`, behind the last two bytes of its length, as `avcC` holds it. */
@@ -42,7 +51,11 @@ export function movieFromStream(file: OpenFile, tail: Span): Movie | null {
     };
     const samples = { offsets: [], sizes: [], durations: [], shifts: [], keys: [] };
     const timing = { timescale: TIMESCALE, usualDuration: TIMESCALE / FRAMES_PER_SEC };
-    return { header: [], video: { description, ...timing, ...samples }, sound: undefined };
+    return {
+      header: UNDATED_HEADER,
+      video: { description, ...timing, ...samples },
+      sound: undefined,
+    };
   }
   return null;
 }

@@ -203,8 +203,9 @@ describe('a file whose index is damaged or missing', () => {
     const truth = writeKilled(path, source(), { sec: 0.7 });
     await expect(repair()).rejects.toThrow('has no index');
     const likePath = join(folder, 'like.mp4');
-    writeKilled(likePath, source(), { sec: 2 });
+    writeKilled(likePath, source(), { sec: 2, rotationDeg: 90 });
     await expectWhole(truth, { job: { likePath } });
+    expect(await readVideoFacts(tools.ffmpeg, outPath)).toMatchObject({ rotationDeg: 270 });
     writeKilled(likePath, source({ size: '320x240', slices: 3 }), { sec: 2 });
     await expect(repair({ likePath })).rejects.toThrow('FFmpeg failed');
 
