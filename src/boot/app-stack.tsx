@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { edition } from '@/boot/edition';
+import { AboveModals, useIsOnTop } from '@/components/modal-layer';
 import { FloatingNotice } from '@/components/notice-slot';
 import { Overlay } from '@/constants/theme';
 import { CameraPreview } from '@/device/camera/camera-preview';
@@ -31,13 +32,15 @@ export function AppStack(): ReactElement {
 
   return (
     <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: 'transparent' } }}>
-      {edition.Banner && <edition.Banner />}
-      <View style={styles.screens}>
-        {/* Behind the navigator, which detaches hidden screens: Android's camera restarts when its preview is detached. Record shows it through; every other screen is opaque. */}
-        <CameraPreview feed={core.camera.feed} />
-        <Stack screenOptions={{ headerShown: false }} />
-        <AboveEveryScreen />
-      </View>
+      <AboveModals value={<AboveEveryScreen />}>
+        {edition.Banner && <edition.Banner />}
+        <View style={styles.screens}>
+          {/* Behind the navigator, which detaches hidden screens: Android's camera restarts when its preview is detached. Record shows it through; every other screen is opaque. */}
+          <CameraPreview feed={core.camera.feed} />
+          <Stack screenOptions={{ headerShown: false }} />
+          <AboveEveryScreen />
+        </View>
+      </AboveModals>
       <SvgStage />
     </ThemeProvider>
   );
@@ -46,9 +49,10 @@ export function AppStack(): ReactElement {
 /** Over Record, a white card would dazzle at night. */
 function AboveEveryScreen(): ReactElement {
   const onRecord = usePathname() === '/';
+  const onTop = useIsOnTop();
   return (
     <FixedScheme value={onRecord ? 'dark' : null}>
-      <SpeedingOverlay />
+      {onTop && <SpeedingOverlay />}
       <FloatingNotice />
     </FixedScheme>
   );

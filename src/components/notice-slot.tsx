@@ -19,8 +19,9 @@ import { type Action, isUrgent, type Notice } from '@/utils/notices';
 import { Button } from './button';
 import { DetailsDialog, hasDetails } from './error-details';
 import { MessageCard } from './message-card';
+import { closeModals, useIsOnTop } from './modal-layer';
 
-/** Held while a screen has a place of its own for notices. */
+/** Held while the topmost screen or modal has a place of its own for notices. */
 const placed = createHolds();
 
 /** True for the slots under a sheet: notices then float above it. */
@@ -35,11 +36,12 @@ type SlotProps = {
 /** A screen's own place for notices. It shrinks rather than push a control off the screen. */
 export function NoticeSlot(props: SlotProps): ReactElement | null {
   const covered = use(NoticeSlotsCovered);
-  useLayoutEffect(() => (covered ? undefined : placed.take()), [covered]);
+  const isPlace = useIsOnTop() && !covered;
+  useLayoutEffect(() => (isPlace ? placed.take() : undefined), [isPlace]);
   return covered ? null : <CurrentNotice {...props} />;
 }
 
-/** Flashes and urgent notices, above any screen that has no slot. */
+/** Flashes and urgent notices, above any screen or modal that has no slot. */
 export function FloatingNotice(): ReactElement | null {
   const { top, left, right } = useSafeAreaInsets();
   if (useObservable(placed.held)) return null;
@@ -55,6 +57,7 @@ export function FloatingNotice(): ReactElement | null {
 /** One thing at a time: a flash, or else the first notice, from which the driver can page on. */
 function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
   const notices = useNotices();
+  const onTop = useIsOnTop();
   const flashed = useObservable(notices.flashed);
   const waiting = useObservable(notices.standing).filter(
     (each) => !urgentOnly || (isUrgent(each) && !each.followed),
@@ -106,7 +109,7 @@ function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
   return (
     <>
       {!message && otherwise}
-      {message && (
+      {message && onTop && (
         <View pointerEvents={notice || buttons.length > 0 ? 'auto' : 'none'} style={styles.slot}>
           <MessageCard
             text={message.text}
@@ -129,6 +132,7 @@ function ActionButton({ id, action, leading }: ActionProps): ReactElement {
   function act(): void {
     if ('run' in action) return action.run();
     notices.noteFollowed(id);
+    closeModals();
     router.navigate(action.href);
   }
   return (

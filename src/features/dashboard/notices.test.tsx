@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { openTab, pass, press, renderApp } from '#test/app';
 import { fakePhone } from '#test/fake-phone';
@@ -28,6 +28,18 @@ test.each([
   await pass(1);
   expect(shown().filter((text) => text === 'Act now')).toHaveLength(1);
   expect(fakePhone.sounds).toEqual(['warning']);
+});
+
+test('an urgent notice shows over a dialog, which closes when the notice leads elsewhere', async () => {
+  const { post } = await open();
+  post({ ...QUIET, cause: new Error('The inner words') });
+  await press('Details');
+  post({ ...URGENT, action: { label: 'See the clips', href: '/history' } });
+  expect(shown()).toEqual(['Act now']);
+  expect(within(screen.getByLabelText('Details')).getByText('Act now')).toBeOnTheScreen();
+  await press('See the clips');
+  expect([screen.getByText(/^No clips yet/), shown()]).toEqual([expect.anything(), []]);
+  expect(screen.queryByText('The inner words')).toBeNull();
 });
 
 test('an alarm lights the dimmed screen for ten seconds', async () => {
