@@ -14,11 +14,15 @@ const OVERSHOOT = 1.15;
 
 /** What mail services take. */
 const SMALL_BYTES = 25 * BYTES_PER_MB;
-/** Four minutes, and the cards of a few breaks. A longer video keeps that rate, and grows. */
-const SMALL_SEC = 250;
+/** The longest incident. A longer video keeps that rate, and grows. */
+const SMALL_SEC = 600;
 const SMALL_SOUND_BITS_PER_SEC = 48_000;
-/** Below this rate a smaller picture looks better. */
-const SMALL_720P_BITS_PER_SEC = 1.5e6;
+/** Each picture size needs this rate, below which a smaller one looks better. */
+const SMALL_SIZES = [
+{ longPx: 1280, bitsPerSec: 1.5e6 },
+{ longPx: 960, bitsPerSec: 450_000 },
+{ longPx: 640, bitsPerSec: 0 },
+];
 
 export type Quality = 'full' | 'small';
 
@@ -58,8 +62,8 @@ export function encodingFor(
 
   const allowed =
     (8 * smallBytes(endOf(parts))) / endOf(parts) / OVERSHOOT - SMALL_SOUND_BITS_PER_SEC;
-  const longPx = Math.min(maxLongPx, allowed >= SMALL_720P_BITS_PER_SEC ? 1280 : 960);
-  const frame = uprightSize(video, longPx);
+  const { longPx } = SMALL_SIZES.find(({ bitsPerSec }) => allowed >= bitsPerSec)!;
+  const frame = uprightSize(video, Math.min(maxLongPx, longPx));
   const plenty = Math.max(MIN_BITS_PER_SEC, frame.width * frame.height * MIN_BITS_PER_PX_SEC);
   return {
     encoder,
@@ -71,7 +75,8 @@ export function encodingFor(
 
 /** About the most that a result takes. */
 export function resultBytes(parts: ReelPart[], making: Quality | 'copy'): number {
-  if (making === 'small') return smallBytes(endOf(parts));
-  if (making === 'full') return (OVERSHOOT * fullBitRate(parts) * endOf(parts)) / 8;
+  const fullBytes = (OVERSHOOT * fullBitRate(parts) * endOf(parts)) / 8;
+  if (making === 'full') return fullBytes;
+  if (making === 'small') return Math.min(fullBytes, smallBytes(endOf(parts)));
   return parts.reduce((sum, { video, lengthSec }) => sum + (video.bitsPerSec * lengthSec) / 8, 0);
 }
