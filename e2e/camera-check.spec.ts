@@ -23,6 +23,7 @@ test('the camera check shows the whole frame, measures a real recording and leav
   await expect(page.getByText(/^1280 × 720, \d+\.\d frames a second$/)).toBeVisible();
   await expect(page.getByText('Both clips have sound.')).toBeVisible();
   await expect(page.getByText(/^\d+ ms a frame/)).toBeVisible();
+  await expect(page.getByText(/^\d+ s of video in [\d.]+ s$/)).toBeVisible();
   const kept = await copyMedia(page, 'camera-check', profile);
   expect(kept.filter((path) => !path.endsWith('.jpg'))).toEqual([]);
 

@@ -33,7 +33,7 @@ async function expectDownload(page, control, path, name) {
 }
 
 test('the browser downloads a clip and a snapshot as recorded', async ({ page, demoUrl }) => {
-  await openApp(page, demoUrl);
+  await openApp(page, demoUrl, { audio: true });
   await startRecording(page);
   await page.waitForTimeout(2000);
   await page.evaluate(() => window.dashcam.recording.snapshot());
@@ -48,6 +48,12 @@ test('the browser downloads a clip and a snapshot as recorded', async ({ page, d
   await expectDownload(page, button(page, 'Plain'), clipPath, /^dashcam-[\d-]{17}\.(mp4|webm)$/);
   expect(await query(page, 'select mode, state from export_jobs')).toEqual([['plain', 'done']]);
   await button(page, 'Done').click();
+
+  // The browser's own recordings go through the joiner too.
+  await button(page, 'Export').click();
+  await page.getByRole('radio', { name: 'Incident' }).click();
+  const joined = await download(page, 'Plain');
+  expect(frameTimes(joined.path).length).toBeGreaterThan(10);
 
   const save = page.getByRole('button', { name: /^Save the snapshot/ });
   await expectDownload(page, save, stillPath, /^dashcam-[\d-]{17}\.jpg$/);

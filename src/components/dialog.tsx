@@ -1,18 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Overlay, Radius, RAISED_SHADOW, Spacing } from '@/constants/theme';
+import { CONTENT_WIDTH, Overlay, Radius, RAISED_SHADOW, Spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
 import { ModalLayer } from './modal-layer';
 import { ThemedText } from './themed-text';
 
-type DialogProps = { title: string; text?: string; onClose(): void; children: ReactNode };
+type DialogProps = {
+  title: string;
+  text?: string;
+  /** Has room for two columns. */
+  wide?: boolean;
+  onClose(): void;
+  children: ReactNode;
+};
 
 /** Open while it is mounted. The browser has no native alert, so every platform uses this. */
-export function Dialog({ title, text, onClose, children }: DialogProps): ReactElement {
+export function Dialog({ title, text, wide, onClose, children }: DialogProps): ReactElement {
   const theme = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clear = {
+    paddingTop: Math.max(Spacing.four, top),
+    paddingBottom: Math.max(Spacing.four, bottom),
+    paddingHorizontal: Math.max(Spacing.four, left, right),
+  };
   return (
     <ModalLayer
       transparent
@@ -20,10 +34,11 @@ export function Dialog({ title, text, onClose, children }: DialogProps): ReactEl
       aria-label={title}
 
       onRequestClose={onClose}>
-      <View style={styles.backdrop}>
+      <View style={[styles.backdrop, clear]}>
         <ScrollView
           style={[
             styles.card,
+            wide && styles.wide,
             { backgroundColor: theme.backgroundElement, borderColor: theme.border },
           ]}
           contentContainerStyle={styles.content}>
@@ -75,7 +90,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: Spacing.four,
     backgroundColor: Overlay.backdrop,
   },
   card: {
@@ -86,6 +100,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     boxShadow: RAISED_SHADOW,
   },
+  wide: { maxWidth: CONTENT_WIDTH },
   content: { padding: Spacing.four, gap: Spacing.three },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.two },
   answer: { flexGrow: 1 },

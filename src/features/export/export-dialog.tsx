@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { Spacing } from '@/constants/theme';
 import { useRecordingService } from '@/features/recording/use-recording-service';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLandscape } from '@/hooks/use-landscape';
 import { useTheme } from '@/hooks/use-theme';
 import { reasonOf } from '@/utils/errors';
 import { bytesText } from '@/utils/format';
@@ -36,13 +37,14 @@ const MAKING = {
 
 type Props = ExportOrigin & { status: ExportStatus | undefined; onClose(): void };
 
-type Page = { title: string; text?: string; body: ReactNode };
+type Page = { title: string; text?: string; wide?: boolean; body: ReactNode };
 
 function usePage({ status: jobStatus, onClose, ...origin }: Props): Page {
   const { clip, playheadSec } = origin;
   const queue = useExportQueue();
   const recording = useRecordingService();
   const theme = useTheme();
+  const landscape = useLandscape();
   const [choices, onChange] = useExportChoices(origin);
   // Saving a frame is no job, but ends in the same ways.
   const [frameStatus, setFrameStatus] = useState<ExportStatus>();
@@ -73,6 +75,7 @@ function usePage({ status: jobStatus, onClose, ...origin }: Props): Page {
     case undefined:
       return {
         title: 'Export',
+        wide: landscape,
         body: (
           <>
             <ExportForm {...origin} choices={choices} onChange={onChange} onSaveFrame={saveFrame} />
@@ -174,11 +177,11 @@ function usePage({ status: jobStatus, onClose, ...origin }: Props): Page {
 export function ExportDialog(props: Props): ReactElement {
   const { clip, onClose } = props;
   const queue = useExportQueue();
-  const { title, text, body } = usePage(props);
+  const { body, ...page } = usePage(props);
   useEffect(() => queue.show(clip.id), [queue, clip.id]);
-  useAnnouncement(title);
+  useAnnouncement(page.title);
   return (
-    <Dialog title={title} text={text} onClose={onClose}>
+    <Dialog {...page} onClose={onClose}>
       <View style={styles.body}>{body}</View>
     </Dialog>
   );

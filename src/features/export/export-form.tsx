@@ -9,6 +9,7 @@ import { Spacing } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
 import { clipName } from '@/features/timeline/clip-time';
 import { positionAt, type Span, spanOf, type Trip } from '@/features/timeline/trip';
+import { useLandscape } from '@/hooks/use-landscape';
 import { bytesText } from '@/utils/format';
 
 import { ExportChoice } from './export-choice';
@@ -81,6 +82,9 @@ export function ExportForm({
   onSaveFrame,
 }: Props): ReactElement {
   const queue = useExportQueue();
+  // A mounted phone lies sideways, and Share incident must be in sight there too.
+  const landscape = useLandscape();
+  const column = [styles.stack, landscape && styles.fill];
   const { scope } = choices;
   const span = scope === 'incident' ? choices.span : null;
   const covered = span ?? spanOf(clip);
@@ -96,67 +100,71 @@ export function ExportForm({
     : focus;
 
   return (
-    <>
-      <ChoiceBar
-        label="What to export"
-        choices={SCOPES}
-        value={scope}
-        onChange={(value) => onChange({ scope: value })}
-      />
-      <ThemedText type="subheadline" themeColor="textSecondary">
-        {span ? `${AROUND[focus.kind]} ${timeText(trip, focus.tripSec)}` : clipName(clip)}
-      </ThemedText>
-      {span && (
-        <SpanPicker
-          trip={trip}
-          momentSec={focus.tripSec}
-          span={span}
-          onChange={(next) => onChange({ span: next })}
+    <View style={[styles.stack, landscape && styles.columns]}>
+      <View style={column}>
+        <ChoiceBar
+          label="What to export"
+          choices={SCOPES}
+          value={scope}
+          onChange={(value) => onChange({ scope: value })}
         />
-      )}
-      {notes.map((note) => (
-        <Note key={note} text={note} />
-      ))}
-      <Button
-        label="Share incident"
-        icon="export"
-        disabled={!filmed}
-        onPress={() => void queue.start({ ...order, kind: 'package', focus: about })}
-      />
-      <ThemedText type="footnote" themeColor="textSecondary" style={styles.privacy}>
-        {filmed
-          ? `One file with the videos, a report, the GPS track and any sound. It holds nothing from outside this stretch, except that the originals are whole: ${originalsText(trip, covered)}.`
-          : 'Nothing was filmed in this stretch.'}
-      </ThemedText>
-      <ExportChoice
-        icon="film"
-        title="Plain"
-        text={span ? 'One video, with nothing added' : 'The original file, exactly as recorded'}
-        disabled={!filmed}
-        onPress={() => void queue.start({ ...order, kind: 'plain' })}
-      />
-      <ExportChoice
-        icon="speeding"
-        title="With overlay"
-        text="Adds the time, speed, place and a map"
-        disabled={!filmed}
-        onPress={() => void queue.start({ ...order, kind: 'overlay' })}
-      />
-      <ExportChoice
-        icon="post"
-        title="Small enough to send"
-        text={`With overlay, in ${bytesText(smallBytes(filmed ? lengthOf(filmed) : 0))} or less`}
-        disabled={!filmed}
-        onPress={() => void queue.start({ ...order, kind: 'overlay', quality: 'small' })}
-      />
-      <ExportChoice
-        icon="snapshot"
-        title="Save this frame"
-        text={`The picture at ${timeText(trip, playheadSec)}`}
-        disabled={positionAt(trip, playheadSec).unfilmed !== null}
-        onPress={onSaveFrame}
-      />
-    </>
+        <ThemedText type="subheadline" themeColor="textSecondary">
+          {span ? `${AROUND[focus.kind]} ${timeText(trip, focus.tripSec)}` : clipName(clip)}
+        </ThemedText>
+        {span && (
+          <SpanPicker
+            trip={trip}
+            momentSec={focus.tripSec}
+            span={span}
+            onChange={(next) => onChange({ span: next })}
+          />
+        )}
+        {notes.map((note) => (
+          <Note key={note} text={note} />
+        ))}
+      </View>
+      <View style={column}>
+        <Button
+          label="Share incident"
+          icon="export"
+          disabled={!filmed}
+          onPress={() => void queue.start({ ...order, kind: 'package', focus: about })}
+        />
+        <ThemedText type="footnote" themeColor="textSecondary" style={styles.privacy}>
+          {filmed
+            ? `One file with the videos, a report, the GPS track and any sound. It holds nothing from outside this stretch, except that the originals are whole: ${originalsText(trip, covered)}.`
+            : 'Nothing was filmed in this stretch.'}
+        </ThemedText>
+        <ExportChoice
+          icon="film"
+          title="Plain"
+          text={span ? 'One video, nothing added' : 'The file as it was recorded'}
+          disabled={!filmed}
+          onPress={() => void queue.start({ ...order, kind: 'plain' })}
+        />
+        <ExportChoice
+          icon="speeding"
+          title="With overlay"
+          text="Adds time, speed and place"
+          disabled={!filmed}
+          onPress={() => void queue.start({ ...order, kind: 'overlay' })}
+        />
+        <ExportChoice
+          icon="post"
+          title="Small enough to send"
+          text={`With overlay, up to ${bytesText(smallBytes(filmed ? lengthOf(filmed) : 0))}`}
+          disabled={!filmed}
+          onPress={() => void queue.start({ ...order, kind: 'overlay', quality: 'small' })}
+        />
+        <ExportChoice
+          icon="snapshot"
+          title="Save this frame"
+          text={`The picture at ${timeText(trip, playheadSec)}`}
+          disabled={positionAt(trip, playheadSec).unfilmed !== null}
+          onPress={onSaveFrame}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -167,6 +175,8 @@ function originalsText(trip: Trip, span: Span): string {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  stack: { gap: Spacing.two },
+  columns: { flexDirection: 'row', gap: Spacing.three },
   note: { flexDirection: 'row', gap: Spacing.two },
   privacy: { paddingBottom: Spacing.two },
 });

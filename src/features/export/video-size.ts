@@ -19,9 +19,9 @@ const SMALL_SEC = 600;
 const SMALL_SOUND_BITS_PER_SEC = 48_000;
 /** Each picture size needs this rate, below which a smaller one looks better. */
 const SMALL_SIZES = [
-{ longPx: 1280, bitsPerSec: 1.5e6 },
-{ longPx: 960, bitsPerSec: 450_000 },
-{ longPx: 640, bitsPerSec: 0 },
+  { longPx: 1280, bitsPerSec: 1.5e6 },
+  { longPx: 960, bitsPerSec: 450_000 },
+  { longPx: 640, bitsPerSec: 0 },
 ];
 
 export type Quality = 'full' | 'small';
