@@ -2,7 +2,7 @@ import { FRAMES_PER_SEC } from '@/constants/video';
 import { countFrames, readKeyFrameSec, readVideoFacts } from '@/device/ffmpeg/ffmpeg-probe';
 import type { Ffmpeg } from '@/device/ffmpeg/ffmpeg.types';
 import type { MediaFiles } from '@/device/files/files.types';
-import { yieldToEventLoop } from '@/utils/pacing';
+import { paced, yieldToEventLoop } from '@/utils/pacing';
 
 import type { VideoEditor, Watch } from './export-kit.types';
 import {
@@ -149,7 +149,7 @@ export function createFfmpegEditor({
       const isOneFile = shots.length === 1 && first.fromSec === 0 && first.toEnd;
       const keepsSound = isOneFile && first.video.audioCodec === 'aac' && !soundBitsPerSec;
       await yieldToEventLoop();
-      const { graph, pictures } = filmGraph(shots, encoding, hasSound && !keepsSound);
+      const { graph, pictures } = await paced(filmGraph(shots, encoding, hasSound && !keepsSound));
 
       const args = footage.map(inputArgs);
       for (const [index, picture] of pictures.entries()) {

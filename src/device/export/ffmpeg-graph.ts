@@ -1,5 +1,6 @@
 import { FRAMES_PER_SEC } from '@/constants/video';
 import type { VideoFacts } from '@/device/ffmpeg/ffmpeg.types';
+import type { Pausable } from '@/utils/pacing';
 
 import type { Encoding, Footage, OverlayPlan, Shot, SvgPicture, Waypoint } from './film.types';
 import { piecewise } from './piecewise';
@@ -63,10 +64,10 @@ function markerAlong(waypoints: Waypoint[], axis: 'x' | 'y'): string {
 }
 
 /** From `[road]` to the output. The stamp is put together once a wording, not once a frame. */
-function overlayChains(
+function* overlayChains(
   { wordingsMs, stamp, inset }: OverlayPlan,
   drawing: (picture: SvgPicture) => string,
-): string[] {
+): Pausable<string[]> {
   const chains = [`${drawing(stamp.panel)},${EACH_WORDING}[stamp0]`];
   let count = 0;
   for (const { sheet, rowPx, cells } of stamp.lines) {
@@ -81,6 +82,7 @@ function overlayChains(
         `[sheet${count}]${EACH_WORDING},crop=${width}:${rowPx}:0:'${rowPx}*${row}'[cell${count}]`,
         `[stamp${count}][cell${count}]${OVERLAY}:x=${x}:y=${y}:format=rgb[stamp${++count}]`,
       );
+      yield;
     }
   }
   // The last wording repeats once a second for ever, so the video alone decides where the result ends.
@@ -92,6 +94,7 @@ function overlayChains(
   chains.push(`[stamp${count}]${VIDEO_COLORS},setpts='${piecewise('N', starts)}'[stamp]`);
 
   if (inset) {
+    yield;
     const [x, y] = (['x', 'y'] as const).map((axis) => markerAlong(inset.waypoints, axis));
     const shown = inset.markerShown.map((on, index) => ({
       from: wordingsMs[index] / 1000,
@@ -143,11 +146,11 @@ export function soundGraph(shots: Shot[], use: 'join' | 'encode'): string {
  * FFmpeg's filter graph. Its inputs are the footage, in order, and then the pictures. It holds no
  * path, so nothing in it needs escaping.
  */
-export function filmGraph(
+export function* filmGraph(
   shots: Shot[],
   { frame, overlay }: Encoding,
   joinsSound: boolean,
-): { graph: string; pictures: SvgPicture[] } {
+): Pausable<{ graph: string; pictures: SvgPicture[] }> {
   const footage = footageOf(shots);
   const pictures: SvgPicture[] = [];
   // A phone draws at its screen's density, which may be a pixel off.
@@ -171,7 +174,7 @@ export function filmGraph(
   // Unlike `concat`, this leaves each frame at the time that it was given.
   const inTurn = shots.length > 1 ? `interleave=n=${shots.length}` : 'null';
   chains.push(`${labels(shots, 'shot')}${inTurn}${overlay ? '[road]' : PICTURE_OUTPUT}`);
-  if (overlay) chains.push(...overlayChains(overlay, drawing));
+  if (overlay) chains.push(...(yield* overlayChains(overlay, drawing)));
 
   if (joinsSound) chains.push(soundGraph(shots, 'encode'));
   return { graph: chains.join(';\n'), pictures };

@@ -135,12 +135,21 @@ async function pack(
   );
   await requireRoom(deps, copiedBytes + plainBytes(reel) + resultBytes(reel.parts, quality));
 
-  const rows = await Promise.all(reel.parts.map(({ clip }) => findClip(database, clip.id)));
+  const doubts: string[] = [];
+  for (const { clip } of reel.parts) {
+    const row = await findClip(database, clip.id);
+    if (row) doubts.push(...doubtsOf(row));
+  }
   const outFolder = `${WORK_FOLDER}/package`;
   await makePackage(deps, reel, {
     ...steering,
-    ...{ subject, focus, quality, outFolder, folder: WORK_FOLDER, wanted: span },
-    doubts: rows.flatMap((row) => (row ? doubtsOf(row) : [])),
+    subject,
+    focus,
+    quality,
+    outFolder,
+    folder: WORK_FOLDER,
+    wanted: span,
+    doubts,
     nameOf: (clip) => datedName(clip) + extensionOf(clip.filePath),
     onProgress: (share) => steering.onProgress?.(share * (1 - ZIP_SHARE)),
   });

@@ -69,8 +69,8 @@ export async function reportOf(
   contents: [label: string, names: string][],
 ): Promise<string> {
   const { title, facts, gaps, estimates, named } = await findingsOf(evidence);
-  await yieldToEventLoop();
   const map = await mapFigure(evidence);
+  await yieldToEventLoop();
   const charts = await paced(chartsOf(evidence.subject, evidence.focus.tripSec));
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">

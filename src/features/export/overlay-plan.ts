@@ -4,7 +4,7 @@ import { fitView, projectionOf, type Size } from '@/features/map/viewport';
 import type { StreetMap } from '@/features/regions/street-map';
 import type { Timeline } from '@/features/timeline/timeline';
 import type { Fix } from '@/features/timeline/track';
-import { paced } from '@/utils/pacing';
+import { paced, type Pausable, yieldToEventLoop } from '@/utils/pacing';
 import type { Units } from '@/utils/units';
 
 import { cornerPx, evenPx, markerPicture, panelPicture, picture, sharePx } from './overlay-shapes';
@@ -26,20 +26,18 @@ const INSTANT_SEC = 0.001;
 /** What an export tells of a trip. */
 export type Subject = { timeline: Timeline; units: Units; streets: StreetMap };
 
-async function planStamp(
+function* planStamp(
   frame: Size,
   wordings: Wording[],
   tracked: boolean,
-): Promise<OverlayPlan['stamp']> {
+): Pausable<OverlayPlan['stamp']> {
   const paddingPx = evenPx(sharePx(frame, PADDING_SHARE));
   const topPx = Math.round(0.75 * paddingPx);
   const lines: StampLine[] = [];
   let y = topPx;
   for (const name of tracked ? (['speed', 'time', 'place'] as const) : (['time'] as const)) {
     const texts = wordings.map((wording) => wording[name]);
-    const line = await paced(
-      stampLine(texts, sharePx(frame, FONT_SHARES[name]), { x: paddingPx, y }),
-    );
+    const line = yield* stampLine(texts, sharePx(frame, FONT_SHARES[name]), { x: paddingPx, y });
     lines.push(line);
     y += line.rowPx;
   }
@@ -121,13 +119,14 @@ export async function planOverlay(
 ): Promise<OverlayPlan> {
   const { timeline, units } = subject;
   const wordings = await stampWordings(parts, timeline, units);
+  await yieldToEventLoop();
   const paths = parts.flatMap((part) => {
     const span = tripSpanOf(part);
     return timeline.path(span).map((fixes) => ({ fixes, shiftSec: part.atSec - span.fromSec }));
   });
   return {
     wordingsMs: wordings.map(({ fromMs }) => fromMs),
-    stamp: await planStamp(frame, wordings, paths.length > 0),
+    stamp: await paced(planStamp(frame, wordings, paths.length > 0)),
     inset: paths.length > 0 ? await planInset(frame, subject, wordings, paths) : null,
   };
 }

@@ -6,6 +6,7 @@ import type { Viewport } from '@/features/map/viewport';
 import { MAP_CREDIT } from '@/features/regions/region-format';
 import type { StreetMap } from '@/features/regions/street-map';
 import type { Fix } from '@/features/timeline/track';
+import { yieldToEventLoop } from '@/utils/pacing';
 
 import { footnoteShape } from './overlay-shapes';
 
@@ -29,6 +30,7 @@ export async function pathMap(
   look: MapLook,
 ): Promise<string> {
   const { theme, pathColor, bareGround, cornerPx } = look;
+  await yieldToEventLoop();
   const box = `width="${view.width}" height="${view.height}" rx="${cornerPx}"`;
   const [stroke] = strokesOf(
     stretches.map((points) => ({ color: 'text', points })),
@@ -39,6 +41,7 @@ export async function pathMap(
   const drawing = await drawStreets(streets, view);
   if (!drawing) return `<rect ${box} fill="${bareGround}"/>${line(pathColor, PATH_PX)}`;
 
+  await yieldToEventLoop();
   const { ground, names } = streetMarkup(drawing, theme);
   return [
     `<defs><clipPath id="map"><rect ${box}/></clipPath></defs>`,

@@ -28,13 +28,14 @@ export function tripSpanOf({ clip, fromSec, lengthSec }: ReelPart): Span {
 async function wordingsOf(part: ReelPart, timeline: Timeline, units: Units): Promise<Wording[]> {
   const { clip } = part;
   const span = tripSpanOf(part);
+  const pacer = createPacer();
+  await pacer.rest();
   const speeds = await changesOf(timeline, span, (motion) =>
     motion ? speedText(units, motion.speedMps) : NO_GPS,
   );
   const startMs = Date.parse(clip.startedAt) + wholeMs(part.fromSec);
   const zone = utcOffsetText(clip.utcOffsetMin);
   const msOf = (tripSec = Infinity): number => wholeMs(tripSec) - wholeMs(span.fromSec);
-  const pacer = createPacer();
 
   const wordings: Wording[] = [];
   let [minute, place] = ['', ''];
