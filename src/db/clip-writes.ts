@@ -81,18 +81,29 @@ export async function changeClip(
   return (await update.all({ ...change, id })).length > 0;
 }
 
-/** One JSON parameter for any number of samples, at a fraction of the query builder's cost. */
+/**
+ * One JSON parameter for any number of samples, at a fraction of the query builder's cost. A sample
+ * replaces the one stored for its moment.
+ */
 function sampleWriter(
   table: SQLiteTable,
 ): (tx: Queries, clipId: string, samples: Known[][]) => Promise<unknown> {
   const name = getTableName(table);
-  const [, ...fields] = Object.values(getTableColumns(table));
+  const [clipId, ...fields] = Object.values(getTableColumns(table));
+  const [tSec, ...figures] = fields;
+  const set = Object.fromEntries(figures.map(({ name }) => [name, sql.raw(`excluded.${name}`)]));
   const values = sql.raw(fields.map((_, index) => `value ->> ${index}`).join(', '));
   // Without a `where`, SQLite takes the `on` that follows for a join's.
   const rows = sql`select ${sql.placeholder('clipId')}, ${values} from json_each(${sql.placeholder('samples')}) where 1`;
-  return (tx, clipId, samples) =>
-    builtOnce(tx, name, () => tx.insert(table).select(rows).onConflictDoNothing().prepare()).run({
-      clipId,
+  return (tx, id, samples) =>
+    builtOnce(tx, name, () =>
+      tx
+        .insert(table)
+        .select(rows)
+        .onConflictDoUpdate({ target: [clipId, tSec], set })
+        .prepare(),
+    ).run({
+      clipId: id,
       samples: JSON.stringify(samples),
     });
 }

@@ -253,3 +253,17 @@ describe('a database that cannot be written', () => {
     ]);
   });
 });
+
+test('a drive’s first fixes are stored as they come, and marked if later ones overturn them', async () => {
+  const rig = await rolling();
+  const marks = async () => (await rowsOf(rig, trackPoints)).map((point) => point.impossible);
+  await rig.clock.advance(1);
+  rig.fixes.emit(fixAt(1, { lat: 48, speedMps: 40 }));
+  await rig.clock.advance(1);
+  expect(await marks()).toEqual([false]);
+
+  await drive(rig, 10);
+  await rig.recording.stop();
+  expect(await marks()).toEqual([true, ...Array(10).fill(false)]);
+  expect(await clipsOf(rig)).toMatchObject([{ startLat: fixAt(3).lat, maxSpeedMps: 20 }]);
+});

@@ -38,14 +38,29 @@ export function storeSamplesInClips(
     if (Math.abs(wallSec - clip.tSec(clock.nowSec())) < CLOCK_STEP_SEC) clip.set({ clockErrorSec });
   }
 
-  telemetry.trackFixes.subscribe((fix) => {
-    const { atSec, lat, lon, speedMps, headingDeg, accuracyM, impossible, trusted } = fix;
-    if (trusted) shareStep(fix);
+  function storePoint(fix: Fix): OpenClip | undefined {
+    const { atSec, lat, lon, speedMps, headingDeg, accuracyM, impossible } = fix;
     const clip = clips.clipAt(atSec);
-    if (!clip) return;
-    const tSec = clip.tSec(atSec);
-    clip.add('track', [tSec, lat, lon, speedMps, headingDeg, accuracyM, Number(impossible)]);
-    if (!trusted) return;
+    clip?.add('track', [
+      clip.tSec(atSec),
+      lat,
+      lon,
+      speedMps,
+      headingDeg,
+      accuracyM,
+      Number(impossible),
+    ]);
+    return clip;
+  }
+
+  // A kill must not take the first fixes while they wait for their verdict, which then replaces them.
+  telemetry.fixes.subscribe((fix) => fix.confirmed || storePoint(fix));
+
+  telemetry.trackFixes.subscribe((fix) => {
+    const { lat, lon, trusted } = fix;
+    if (trusted) shareStep(fix);
+    const clip = storePoint(fix);
+    if (!clip || !trusted) return;
     noteClockError(clip, inThousandths(fix.clockErrorSec));
     if (clip.row.startLat === undefined) clip.set({ startLat: lat, startLon: lon });
   });

@@ -27,7 +27,7 @@ export type Telemetry = {
   hold(purpose: 'display' | 'drive'): Cancel;
   /** For whatever acts now. Only a fix in doubt is late, by up to 5 s. */
   fixes: Listenable<Fix>;
-  /** For storing: the same fixes with their final verdict, so the first ones are late too. */
+  /** For the stored marks and figures: the same fixes with their final verdict, so the first ones are late too. */
   trackFixes: Listenable<Fix>;
   /** Every sample, as the sensor gives it. */
   accelerations: Listenable<Acceleration>;
