@@ -7,6 +7,7 @@ import {
   readFileSync,
   rmSync,
   statSync,
+  truncateSync,
   writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -117,4 +118,22 @@ test('it packs the two minutes on each side, and nothing else of the drive', () 
     expect(page).toContain(fact);
   }
   expect(page).not.toMatch(/<img src=x|<script|(src|href)="(?!data:)/);
+});
+
+test('what a cut-off clip lacks is told as missing, and the next clip keeps its time', () => {
+  const cut = join(folder, 'cut.mp4');
+  makeVideo(cut, {
+    sec: 8,
+    size: '320x180',
+    filter: 'noise=alls=20:allf=t',
+    args: ['-movflags', 'faststart'],
+  });
+  truncateSync(cut, Math.round(statSync(cut).size / 2));
+  const start = ['--start', '2026-05-01T10:00:00Z'];
+  const { stdout } = incident('drive', 'cut', 'cut.mp4', 'cut.mp4', '--at', '15', ...start);
+
+  const page = readFileSync(join(folder, 'cut', JSON.parse(stdout).report), 'utf8');
+  expect(page).toMatch(/At 10:00:0[34]: [34]\.\d+ s missing/);
+  expect(page).toMatch(/No video after 10:00:1[12]/);
+  expect(page).toContain('The moment is not in it');
 });

@@ -11,19 +11,21 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import type { VideoEditor } from '@/device/export/export-kit.types';
 import { overlapOf, spanAround } from '@/features/export/export-span';
 import { makePackage } from '@/features/export/incident-package';
-import { filmedBy } from '@/features/export/loose-files';
+import { filmedBy, type LooseFile } from '@/features/export/loose-files';
 import { loadReel } from '@/features/export/reel';
 
 import { runCommand } from './lib/command';
 import { stopSignal } from './lib/output-file';
 import { userPath } from './lib/paths';
+import { desktopFfmpeg } from './overlay/desktop-ffmpeg';
 import { desktopEncoders, desktopTools } from './overlay/desktop-tools';
 import {
   EXPORT_OPTIONS,
   EXPORT_USAGE,
-  lengthOfVideo,
+  factsOf,
   readOptions,
   recordTimeline,
 } from './overlay/load-subject';
@@ -37,6 +39,7 @@ const END_TOLERANCE_SEC = 0.1;
 const START_GIVEN = 'The date and time of the first clip were given when this package was made.';
 const START_READ =
   'The date and time come from the first clip’s own tag, or else from its file’s date.';
+const CUT_OFF_SEC = 0.25;
 const LONGEST_NAME_BYTES = 200;
 
 /** The file's own name, as far as a line of SHA256SUMS and every file system can hold it. */
@@ -44,6 +47,22 @@ function portableName(path: string): string {
   const characters = Array.from(basename(path).replace(/[\\\p{Cc}]/gu, '_'));
   while (Buffer.byteLength(characters.join('')) > LONGEST_NAME_BYTES) characters.shift();
   return characters.join('');
+}
+
+/** A file that was cut off may state more than it holds, and what it lacks must show as missing. */
+async function measured(
+  kit: VideoEditor,
+  filePath: string,
+  name: string,
+): Promise<Required<LooseFile>> {
+  const { pictureSec, framesPerSec } = await factsOf(kit, filePath, name);
+  const query = ['-select_streams', 'v:0', '-show_entries', 'packet=pts_time', '-of', 'csv=p=0'];
+  const { output } = await desktopFfmpeg.probe(['-v', 'quiet', ...query, '-i', filePath]);
+  const times = (output.match(/^-?[\d.]+/gm) ?? []).map(Number).sort((a, b) => a - b);
+  if (!times.length) throw new Error(`${name} holds no frame`);
+  const heldSec = times[times.length - 1] - times[0] + 1 / framesPerSec;
+  const durationSec = pictureSec - heldSec > CUT_OFF_SEC ? heldSec : pictureSec;
+  return { filePath, durationSec, lostSec: pictureSec - durationSec };
 }
 
 /** The package's files appear in the folder all at once, or not at all. */
@@ -84,15 +103,15 @@ runCommand('incident', async (args) => {
   const links = mkdtempSync(join(tmpdir(), 'dashcam-incident-'));
   process.once('exit', () => rmSync(links, { recursive: true }));
   const tools = desktopTools(desktopEncoders(values.encoder));
-  const files = [];
+  const files: Required<LooseFile>[] = [];
   for (const [index, path] of clipPaths.entries()) {
     const filePath = join(links, String(index));
     symlinkSync(path, filePath);
-    files.push({ filePath, durationSec: await lengthOfVideo(tools.kit, filePath, path) });
+    files.push(await measured(tools.kit, filePath, path));
   }
   const filmed = {
     fromSec: 0,
-    toSec: files.reduce((sum, { durationSec }) => sum + durationSec, 0),
+    toSec: files.reduce((sum, file) => sum + file.durationSec + file.lostSec, 0),
   };
   if (atSec > filmed.toSec + END_TOLERANCE_SEC) {
     throw new Error(
@@ -108,7 +127,11 @@ runCommand('incident', async (args) => {
     Math.min(filmed.toSec, span.toSec + RECORDED_BEYOND_SEC),
   );
   const timeline = filmedBy(drive, files, start, span);
-  const reel = await loadReel(tools.kit, timeline.trip, span);
+  const facts: VideoEditor['facts'] = async (path) => ({
+    ...(await tools.kit.facts(path)),
+    pictureSec: files[Number(basename(path))].durationSec,
+  });
+  const reel = await loadReel({ ...tools.kit, facts }, timeline.trip, span);
   return fillFolder(out, (outFolder, folder) =>
     makePackage(tools, reel, {
       subject: { ...look, timeline },

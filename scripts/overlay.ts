@@ -12,7 +12,7 @@ import { desktopEncoders, desktopTools } from './overlay/desktop-tools';
 import {
   EXPORT_OPTIONS,
   EXPORT_USAGE,
-  lengthOfVideo,
+  factsOf,
   readOptions,
   recordTimeline,
 } from './overlay/load-subject';
@@ -30,7 +30,7 @@ runCommand('overlay', async (args) => {
   checkPaths(filePath, output);
 
   const tools = desktopTools(desktopEncoders(values.encoder));
-  const durationSec = await lengthOfVideo(tools.kit, filePath);
+  const { pictureSec: durationSec } = await factsOf(tools.kit, filePath);
   const { start, ...look } = await readOptions(values, filePath);
   const drive = await recordTimeline(readDrive(drivePath), durationSec);
   const timeline = filmedBy(drive, [{ filePath, durationSec }], start);

@@ -1,6 +1,7 @@
 import { clips } from '@/db/schema';
 import { startRig } from '@/dev/virtual/rig';
 import type { VideoEditor } from '@/device/export/export-kit.types';
+import type { VideoFacts } from '@/device/ffmpeg/ffmpeg.types';
 import type { Start } from '@/features/export/loose-files';
 import type { Subject } from '@/features/export/overlay-plan';
 import { createStreetMap } from '@/features/regions/street-map';
@@ -43,11 +44,10 @@ export async function recordTimeline(drive: Drive, sec: number): Promise<Timelin
 }
 
 /** `name` is the user's for the file. */
-export function lengthOfVideo(kit: VideoEditor, path: string, name = path): Promise<number> {
-  return kit.facts(path).then(
-    ({ pictureSec }) => pictureSec,
-    (error: Error) => Promise.reject(new Error(`${name}: ${error.message}`)),
-  );
+export function factsOf(kit: VideoEditor, path: string, name = path): Promise<VideoFacts> {
+  return kit.facts(path).catch((error: Error) => {
+    throw new Error(`${name}: ${error.message}`);
+  });
 }
 
 export async function readOptions(

@@ -25,7 +25,7 @@ const ONE_PICTURE = ['-f', 'image2', '-pattern_type', 'none'];
 export type FfmpegTools = {
   ffmpeg: Ffmpeg;
   encoders: Encoder[];
-  files: Pick<MediaFiles, 'write' | 'readText'>;
+  files: Pick<MediaFiles, 'write' | 'readText' | 'size'>;
   /** How FFmpeg names a media file. */
   nativePath(path: string): string;
   writePng(picture: SvgPicture, path: string): Promise<void>;
@@ -169,7 +169,7 @@ export function createFfmpegEditor({
       await writeMp4([...args.flat(), ...encoderArgs(encoding)], film, watch);
     },
 
-    saveFrame({ path, video, sec, ...size }, outPath, signal) {
+    async saveFrame({ path, video, sec, ...size }, outPath, signal) {
       // An exact seek gives the frame after `sec`. `fps` gives the one that is on screen then.
       const filters = ['fps=1000:start_time=0', ...uprightFilters(video, size, 'yuvj420p')];
       const args = [
@@ -177,7 +177,8 @@ export function createFfmpegEditor({
         ['-filter_complex', `[0:v:0]${filters.join(',')}`, '-frames:v', '1'],
         ['-c:v', 'mjpeg', '-q:v', '2', '-f', 'image2', '-update', '1'],
       ];
-      return run(args.flat(), outPath, unwatched(signal));
+      await run(args.flat(), outPath, unwatched(signal));
+      if (!(await files.size(outPath))) throw new Error('The video has no frame there');
     },
 
     async sha256(path, folder, signal) {

@@ -4,17 +4,20 @@ import { createTrip, type Span, type TripClip } from '@/features/timeline/trip';
 
 export type Start = Pick<Clip, 'startedAt' | 'utcOffsetMin'>;
 
+/** `lostSec` was recorded after what the file holds. */
+export type LooseFile = Pick<Clip, 'filePath' | 'durationSec'> & { lostSec?: number };
+
 /** What is known of a drive, as a trip of files that are no stored clips. They were recorded back to back from its start. */
 export function filmedBy(
   drive: Timeline,
-  files: Pick<Clip, 'filePath' | 'durationSec'>[],
+  files: LooseFile[],
   { startedAt, utcOffsetMin }: Start,
   span?: Span,
 ): Timeline {
   let nextSec = 0;
-  const clips = files.map((file, index): TripClip => {
+  const clips = files.map(({ lostSec = 0, ...file }, index): TripClip => {
     const tripSec = nextSec;
-    nextSec += file.durationSec;
+    nextSec += file.durationSec + lostSec;
     return {
       ...file,
       id: `clip ${index + 1}`,

@@ -3,7 +3,7 @@ import type { Timeline } from '@/features/timeline/timeline';
 import { NO_GPS } from '@/features/timeline/track';
 import type { Span } from '@/features/timeline/trip';
 import { coordinatesText, speedText, utcOffsetText, wallTime } from '@/utils/format';
-import { createPacer } from '@/utils/pacing';
+import { createPacer, yieldToEventLoop } from '@/utils/pacing';
 import type { Units } from '@/utils/units';
 
 import { CARD_SEC, type ReelPart } from './reel';
@@ -28,8 +28,8 @@ export function tripSpanOf({ clip, fromSec, lengthSec }: ReelPart): Span {
 async function wordingsOf(part: ReelPart, timeline: Timeline, units: Units): Promise<Wording[]> {
   const { clip } = part;
   const span = tripSpanOf(part);
+  await yieldToEventLoop();
   const pacer = createPacer();
-  await pacer.rest();
   const speeds = await changesOf(timeline, span, (motion) =>
     motion ? speedText(units, motion.speedMps) : NO_GPS,
   );
