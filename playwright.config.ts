@@ -5,8 +5,10 @@ import { chromiumOptions, PERMISSIONS } from './scripts/lib/chromium';
 export default defineConfig({
   testDir: 'e2e',
   outputDir: '.cache/e2e',
-  // The tests record in real time, so they must not compete for the processor.
-  workers: 1,
+  globalSetup: './e2e/build-editions.ts',
+  fullyParallel: true,
+  // The tests record in real time, and each needs a little more than one core.
+  workers: '75%',
   timeout: 300_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
