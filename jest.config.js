@@ -13,8 +13,8 @@ const ES_MODULE_PACKAGES =
   '(@?react-native|@?expo|standard-navigation|kdbush|@shopify|flatbush|flatqueue|pbf|quick-lru|lineclip|@mapbox/(vector-tile|point-geometry)|@maplibre|@gorhom|@noble|@rapideditor|osm-pbf-parser-node|@litertjs)';
 
 const shared = {
-  // Looking a global up through Jest's sandbox is slow, and the numeric suites do little else.
-  sandboxInjectedGlobals: ['Math'],
+  // Looking a global up through Jest's sandbox is slow, and Drizzle and numeric code do little else.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'Infinity'],
   modulePathIgnorePatterns: ['<rootDir>/(\\.cache|dist|ios|android|e2e)/'],
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES})`,
