@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   name: 'Dash Cam',
   slug: 'dash-camera-recording',
   scheme: 'dashcam',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
