@@ -27,7 +27,7 @@ const placeOf = (page) =>
       .filter((element) => topOf(element) >= 0)
       .sort((one, other) => topOf(one) - topOf(other));
     const date = document.querySelector('[data-testid="stuck-date"]')?.textContent;
-    return first && `${date}, ${first.ariaLabel}, ${Math.round(topOf(first))}`;
+    return first && { date, row: first.ariaLabel, topPx: topOf(first) };
   });
 
 test('a long press protects, a swipe deletes, and lifting a finger presses no button', async ({
@@ -103,18 +103,20 @@ test('a date three weeks back is two taps away, and the list keeps its place', a
     }).toPass({ intervals: [50], timeout: 90_000 });
   }
   await page.waitForTimeout(1000);
-  const place = await placeOf(page);
+  const left = await placeOf(page);
+  // A browser scrolls by whole pixels, and rows lie on fractions of one.
+  const place = { ...left, topPx: expect.closeTo(left.topPx, -0.35) };
   const viewport = page.viewportSize();
   for (const [role, ...names] of [
     ['radio', 'Map', 'List'],
     ['tab', 'Settings', 'History'],
   ]) {
     for (const name of names) await page.getByRole(role, { name }).click();
-    await expect.poll(() => placeOf(page)).toBe(place);
+    await expect.poll(() => placeOf(page)).toEqual(place);
   }
   await page.setViewportSize({ width: viewport.height, height: viewport.width });
   await page.waitForTimeout(500);
-  await expect.poll(() => placeOf(page)).toBe(place);
+  await expect.poll(() => placeOf(page)).toEqual(place);
   await page.setViewportSize(viewport);
 
   await button(page, 'Newest').click();

@@ -55,6 +55,9 @@ test('a commute, a crash and a claim, with every screen checked on the way', asy
   await stopRecording(page);
 
   await openTab(page, 'History');
+  // The impact's notice follows the driver to every screen.
+  await expect(page.getByText(/^Impact detected/)).toBeVisible();
+  await button(page, 'Dismiss').click();
   const clip = page.getByRole('button', { name: /^Clip at.*protected/i }).first();
   await expect(clip).toBeVisible();
   await checkScreen(page, 'history-list');
