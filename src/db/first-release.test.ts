@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { nodeMigrations, nodeSqlDriver, openNodeDatabase } from '@/dev/virtual/node-database';
 
 import { openDatabase } from './database';
-import { clips } from './schema';
+import { clips, exportJobs } from './schema';
 
 const START_MS = Date.parse('2027-01-04T08:00:00Z');
 
@@ -53,6 +53,14 @@ test('the fixture: a recovered clip shares the place of its twin', async () => {
     [1, 0],
     [2, 60],
     [2, 60],
+  ]);
+});
+
+test("the fixture's export job covers its whole clip", async () => {
+  const connection = new Sqlite(readFileSync('test/fixtures/1.0.0/dashcam.db'));
+  const { db } = await openNodeDatabase(nodeSqlDriver(connection));
+  expect(await db.select().from(exportJobs)).toMatchObject([
+    { mode: 'overlay', state: 'done', progress: 1, fromSec: null, toSec: null, packaged: false },
   ]);
 });
 

@@ -93,6 +93,10 @@ function* overlayChains(
   }));
   chains.push(`[stamp${count}]${VIDEO_COLORS},setpts='${piecewise('N', starts)}'[stamp]`);
 
+  // FFmpeg copies each frame to lay a changing picture on it. Done first, that is the only copy.
+  const stamped = inset ? '[stamped]' : PICTURE_OUTPUT;
+  chains.push(`[road][stamp]${OVERLAY}:x=${stamp.x}:y=${stamp.y}:shortest=1${stamped}`);
+
   if (inset) {
     yield;
     const [x, y] = (['x', 'y'] as const).map((axis) => markerAlong(inset.waypoints, axis));
@@ -103,15 +107,11 @@ function* overlayChains(
     chains.push(
       `${drawing(inset.panel)},${VIDEO_COLORS}[inset]`,
       `${drawing(inset.marker)},${VIDEO_COLORS}[marker]`,
-      `[road][inset]${OVERLAY}:x=${inset.x}:y=${inset.y}[mapped]`,
-      `[mapped][marker]${OVERLAY}:x='${x}':y='${y}':enable='${piecewise('t', shown)}'[marked]`,
+      `[stamped][inset]${OVERLAY}:x=${inset.x}:y=${inset.y}[mapped]`,
+      `[mapped][marker]${OVERLAY}:x='${x}':y='${y}':enable='${piecewise('t', shown)}'${PICTURE_OUTPUT}`,
     );
   }
-  const under = inset ? '[marked]' : '[road]';
-  return [
-    ...chains,
-    `${under}[stamp]${OVERLAY}:x=${stamp.x}:y=${stamp.y}:shortest=1${PICTURE_OUTPUT}`,
-  ];
+  return chains;
 }
 
 const footageOf = (shots: Shot[]): Shot[] => shots.filter((shot) => 'path' in shot);
@@ -158,6 +158,15 @@ export function* filmGraph(
     `[${footage.length + pictures.push(svg) - 1}:v]scale=${svg.width}:${svg.height},format=rgba`;
   const centred = `pad=${frame.width}:${frame.height}:-1:-1`;
 
+  function framed(shot: Footage): string[] {
+    const size = fitted(shot.video, frame);
+    const upright = `[${footage.indexOf(shot)}:v:0]${uprightFilters(shot.video, size).join(',')}`;
+    // `pad` copies each frame, even where it adds nothing.
+    return size.width === frame.width && size.height === frame.height
+      ? [upright]
+      : [upright, centred];
+  }
+
   const chains = shots.map((shot, index) => {
     const filters =
       'card' in shot
@@ -165,10 +174,7 @@ export function* filmGraph(
             `${drawing(shot.card)},format=yuv420p,setsar=1,${centred}`,
             `loop=${Math.round(shot.lengthSec * FRAMES_PER_SEC) - 1}:1,settb=1/${FRAMES_PER_SEC},setpts=N`,
           ]
-        : [
-            `[${footage.indexOf(shot)}:v:0]${uprightFilters(shot.video, fitted(shot.video, frame)).join(',')}`,
-            centred,
-          ];
+        : framed(shot);
     return `${filters.join(',')},settb=AVTB,setpts=PTS+${Math.round(shot.atSec * 1e6)}[shot${index}]`;
   });
   // Unlike `concat`, this leaves each frame at the time that it was given.
