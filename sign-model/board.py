@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from random import Random
 
+import cv2
 import numpy as np
 from PIL import Image, ImageDraw
 
@@ -30,7 +31,7 @@ class Board:
         self.sign_height = 1.0
         self._image = Image.new("RGBA", (BOARD_PIXELS, BOARD_PIXELS))
         self._draw = ImageDraw.Draw(self._image)
-        self._stroke = rng.choice((-1, 0, 0, 0, 1, 1, 2))
+        self._stroke = rng.choice((-1, 0, 0, 0, 0, 1, 1, 2, 3))
         self._tracking = rng.choice((-2, 0, 3, 6, 9))
 
     def shade(self, colour: Colour, spread: int = 18) -> Colour:
@@ -79,11 +80,23 @@ class Board:
         width = min(max_width, height * mask.width / mask.height * self.rng.uniform(0.88, 1.15))
         left, top, right, bottom = _corners(x, y, width, height)
         size = (max(1, right - left), max(1, bottom - top))
+        mask = _bend(self.rng, mask) if self.rng.random() < 0.5 else mask
         self._image.paste((*colour, 255), (left, top), mask.resize(size, Image.Resampling.BILINEAR))
 
     def pixels(self) -> np.ndarray:
         """RGBA, black wherever it is transparent."""
         return np.asarray(self._image)
+
+
+def _bend(rng: Random, mask: Image.Image) -> Image.Image:
+    """Moves waists and bowls a little, as each country's own lettering does."""
+    width, height = mask.size
+    knots = np.zeros((5, 2 + 3 * width // height, 2), np.float32)
+    inner = knots[1:-1, 1:-1]
+    inner.flat = [rng.gauss(0, 0.035 * height) for _ in range(inner.size)]
+    shift = cv2.resize(knots, mask.size, interpolation=cv2.INTER_CUBIC)
+    grid = np.dstack(np.meshgrid(range(width), range(height))).astype(np.float32)
+    return Image.fromarray(cv2.remap(np.asarray(mask), grid + shift, None, cv2.INTER_LINEAR))
 
 
 def _pixel(position: float) -> int:

@@ -13,10 +13,11 @@ CROP_SIZE = 48
 CROP_MARGIN = 1.2
 
 ROUND_VALUES = tuple(range(5, 131, 5))
-RECTANGULAR_VALUES = tuple(range(10, 86, 5))
+RECTANGULAR_VALUES = (*range(10, 86, 5), 90, 100, 110, 120)
 
 NO_LIMIT = 0
-CLASS_COUNT = 1 + len(ROUND_VALUES) + len(RECTANGULAR_VALUES)
+END_OF_LIMIT = 1 + len(ROUND_VALUES) + len(RECTANGULAR_VALUES)
+CLASS_COUNT = END_OF_LIMIT + 1
 
 
 def round_class(value: int) -> int:

@@ -12,6 +12,9 @@ from boxes import Box
 
 OTHER_SIGN = 0
 UNREADABLE = -1
+LIMIT_ENDS = -2
+# The labels count GTSRB's end-of-limit signs among the other signs.
+END_SHEETS = ("class06.jpg", "class32.jpg")
 TILE = 48
 
 
@@ -69,7 +72,8 @@ def _load_set(folder: Path, name: str) -> list[Photo]:
             in_file = labels[row["file"]]
             if row["limit"]:
                 box = Box.from_corners(*(float(row[key]) for key in ("x1", "y1", "x2", "y2")))
-                in_file.append(Label(box, int(row["limit"])))
+                ends = row["file"].endswith(END_SHEETS)
+                in_file.append(Label(box, LIMIT_ENDS if ends else int(row["limit"])))
     return [Photo(_read_rgb(folder / file), in_file) for file, in_file in labels.items()]
 
 

@@ -3,7 +3,9 @@
 from functools import cache, lru_cache
 from pathlib import Path
 
-from PIL import Image, ImageDraw, ImageFilter, ImageFont
+import cv2
+import numpy as np
+from PIL import Image, ImageDraw, ImageFont
 
 FONT_FOLDER = Path("/usr/share/fonts")
 RENDER_SIZE = 64
@@ -27,6 +29,14 @@ ANY_SANS = (
     "DejaVuSans-Bold.ttf",
     "DejaVuSansCondensed.ttf",
     "URWGothic-Demi.otf",
+    "NimbusSans-Regular.otf",
+    "NimbusSansNarrow-Bold.otf",
+    "OpenSans-Semibold.ttf",
+    "OpenSans-ExtraBold.ttf",
+    "Lato-Bold.ttf",
+    "Dosis-Bold.otf",
+    "Cabin-Bold.otf",
+    "FreeSansBold.ttf",
 )
 PICTOGRAMS = "Symbola_hint.ttf"
 
@@ -49,6 +59,8 @@ def ink_mask(text: str, font_name: str, stroke: int, tracking: int) -> Image.Ima
     for character in text:
         draw.text((left, RENDER_SIZE / 4), character, 255, font, stroke_width=max(0, stroke))
         left += font.getlength(character) + tracking + 2 * stroke
+    box = mask.getbbox()
     if stroke < 0:
-        mask = Image.blend(mask, mask.filter(ImageFilter.MinFilter(3)), 0.8)
-    return mask.crop(mask.getbbox())
+        thinned = Image.fromarray(cv2.erode(np.asarray(mask), np.ones((3, 3))))
+        mask = Image.blend(mask, thinned, 0.8)
+    return mask.crop(box)

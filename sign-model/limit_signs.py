@@ -1,9 +1,10 @@
 """Draws speed-limit signs in the styles of many countries."""
 
+from collections.abc import Callable
 from random import Random
 
 from board import BLACK, BLUE, GREY, ORANGE, RED, WHITE, YELLOW, Board, Colour
-from contract import RECTANGULAR_VALUES, ROUND_VALUES, rectangular_class, round_class
+from contract import END_OF_LIMIT, ROUND_VALUES, rectangular_class, round_class
 from fonts import ANY_SANS, HIGHWAY
 
 # Round signs that end in 5 are rare on the road, so a doubtful 30 should not lean towards 35.
@@ -11,18 +12,29 @@ ROUND_WEIGHTS = tuple(
     (5 if value in (10, 40, 90, 110, 130) else 4) if value % 10 == 0 else 2 if value < 50 else 1
     for value in ROUND_VALUES
 )
+US_VALUES = tuple(range(10, 86, 5))
+CANADIAN_VALUES = (*range(30, 121, 10), 90, 100, 110, 120)
 PLATE_WORDS = ("ZONE", "AREA", "RAPPEL", "300 m", "7-17h", "AHEAD", "ROAD WORK", "RADAR", "2 km")
 
 
 def draw_limit(rng: Random) -> tuple[Board, int]:
-    """A limit sign and its class."""
-    board = Board(rng)
-    if rng.random() < 0.58:
+    """A sign that sets or ends a limit, and its class."""
+    board, choice = Board(rng), rng.random()
+    if choice < 0.58:
         value = rng.choices(ROUND_VALUES, ROUND_WEIGHTS)[0]
         _round_limit(board, value)
         return board, round_class(value)
-    value = rng.choice(RECTANGULAR_VALUES)
-    _rectangular_limit(board, value)
+    if choice < 0.63:
+        _end_of_limit(board)
+        return board, END_OF_LIMIT
+    if choice < 0.7:
+        words, value = ("MAXIMUM",), rng.choice(CANADIAN_VALUES)
+    else:  # Oregon leaves out the second word
+        words = ("SPEED",) if rng.random() < 0.05 else ("SPEED", "LIMIT")
+        value = rng.choice(US_VALUES)
+    ink = board.shade(BLACK, 20)
+    upright_plate(board, board.shade(WHITE, 12), ink)
+    words_over_number(board, words, str(value), ink)
     return board, rectangular_class(value)
 
 
@@ -46,7 +58,7 @@ def red_ring(board: Board) -> tuple[float, Colour]:
         _round_mount(board)
     faded = rng.random() < 0.15
     board.disc(0.5, board.shade(rng.choice(((215, 105, 95), (140, 45, 55))) if faded else RED, 28))
-    inner = rng.uniform(0.35, 0.425)
+    inner = rng.uniform(0.335, 0.425)
     board.disc(inner, ground)
     return inner, ink
 
@@ -75,7 +87,7 @@ def _round_limit(board: Board, value: int) -> None:
     rng = board.rng
     inner, ink = red_ring(board)
     font = rng.choice(ANY_SANS)
-    height = inner * (rng.uniform(0.74, 1.1) if value >= 100 else rng.uniform(0.82, 1.25))
+    height = inner * (rng.uniform(0.74, 1.1) if value >= 100 else rng.uniform(0.8, 1.32))
     width = 2 * (inner**2 - (height / 2) ** 2) ** 0.5 * rng.uniform(0.9, 1.03)
     if rng.random() < 0.07:  # Ireland and others print the unit
         board.text(str(value), font, ink, height * 0.85, width * 0.9, y=-0.07)
@@ -114,9 +126,36 @@ def words_over_number(board: Board, words: tuple[str, ...], number: str, ink: Co
     board.text(number, font, ink, height, rng.uniform(0.68, 0.84), y=y)
 
 
-def _rectangular_limit(board: Board, value: int) -> None:
-    ink = board.shade(BLACK, 20)
-    upright_plate(board, board.shade(WHITE, 12), ink)
-    # Oregon leaves out the second word.
-    words = ("SPEED",) if board.rng.random() < 0.05 else ("SPEED", "LIMIT")
-    words_over_number(board, words, str(value), ink)
+def struck_disc(board: Board, draw_face: Callable[[Colour], None]) -> None:
+    """The end of a restriction: its face in grey or black, struck through."""
+    rng = board.rng
+    ground = board.shade(rng.choice((WHITE, WHITE, WHITE, YELLOW)), 12)
+    ink = board.shade(rng.choice((GREY, GREY, BLACK)), 10)
+    post(board)
+    if rng.random() < 0.2:
+        board.framed_plate(1.3, 1.6, ground, BLACK, 0.15)
+        board.text("ZONE", rng.choice(ANY_SANS), ink, 0.2, 0.9, y=0.72)
+    board.disc(0.5, ink)
+    board.disc(rng.choice((0.485, 0.47, 0.46, 0.39)), ground)
+    draw_face(ink)
+    stripes = rng.choice((1, 3, 5))
+    width = rng.uniform(0.08, 0.24) if stripes == 1 else 0.02
+    for index in range(stripes):
+        shift = (index - stripes // 2) * 0.035
+        board.line([(0.34 + shift, -0.34 + shift), (-0.34 + shift, 0.34 + shift)], width, BLACK)
+
+
+def _end_of_limit(board: Board) -> None:
+    rng = board.rng
+    number, font = str(rng.randrange(20, 131, 10)), rng.choice(ANY_SANS)
+
+    def draw_face(ink: Colour) -> None:
+        if rng.random() < 0.75:  # Without a number, it ends every restriction
+            board.text(number, font, ink, rng.uniform(0.33, 0.46), 0.68)
+
+    if rng.random() < 0.85:
+        struck_disc(board, draw_face)
+        return
+    _, ink = red_ring(board)
+    board.text(number, font, ink, 0.38, 0.62)
+    board.line([(0.36, -0.36), (-0.36, 0.36)], rng.uniform(0.07, 0.12), rng.choice((RED, ink)))

@@ -4,12 +4,13 @@ import math
 from collections.abc import Callable
 from random import Random
 
-from board import BLACK, BLUE, BROWN, GREEN, GREY, ORANGE, RED, WHITE, YELLOW, Board
-from contract import RECTANGULAR_VALUES, ROUND_VALUES
+from board import BLACK, BLUE, BROWN, GREEN, GREY, ORANGE, RED, WHITE, YELLOW, Board, Colour
+from contract import ROUND_VALUES
 from fonts import ANY_SANS, HIGHWAY, PICTOGRAMS
-from limit_signs import post, red_ring, upright_plate, words_over_number
+from limit_signs import US_VALUES, post, red_ring, struck_disc, upright_plate, words_over_number
 
 SYMBOLS = "🚚🚛🚗🚘🚌🚲🏍🚶🚜🐎📯⬆⬅➡↰↱↶⇅⛟♿✈☎"
+TONNES = ("3.5", "7.5", "5,5", "2,8", "8", "12", "18", "26", "44")
 NOTICES = (
     "NO|PARKING|ANY|TIME",
     "DO|NOT|PASS",
@@ -56,42 +57,89 @@ def _number(rng: Random) -> str:
     return str(rng.choice(ROUND_VALUES) if rng.random() < 0.5 else rng.randrange(10, 131, 10))
 
 
+def _measure(
+    board: Board, number: str, unit: str, ink: Colour, height: float, room: float, y: float = 0
+) -> None:
+    """A number and its unit, which may be of any size, and beside, above or below it."""
+    rng = board.rng
+    font, place = rng.choice(ANY_SANS), rng.random()
+    if place < 0.15:
+        board.text(number + unit, font, ink, height, room, y=y)
+        return
+    unit_height = height * rng.uniform(0.36, 0.8) * (0.75 if unit == "m" else 1)
+    if place < 0.3:
+        board.text(number, font, ink, height * 0.9, room * 0.8, y=y - unit_height * 0.45)
+        board.text(unit, font, ink, unit_height * 0.8, 0.16, y=y + height * 0.55)
+        return
+    unit_width = min(room * 0.3, unit_height * {"t": 0.55, "T": 0.75}.get(unit, 1.4))
+    gap = rng.uniform(0.01, 0.05)
+    width = min(room - unit_width - gap, height * 0.68 * len(number))
+    # Mostly the pair is centred; some makers centre the number and squeeze the unit in.
+    x = -(unit_width + gap) / 2 * rng.choice((1, 1, 1, 0.6, 0.3))
+    board.text(number, font, ink, height, width, x, y)
+    level = rng.choice((1, 1, 1, 1, 0, -1)) * (height - unit_height) / 2
+    board.text(
+        unit, font, ink, unit_height, unit_width, x + (width + unit_width) / 2 + gap, y + level
+    )
+
+
 def _weight_limit(board: Board) -> None:
     rng = board.rng
     inner, ink = red_ring(board)
-    font = rng.choice(ANY_SANS)
-    number = rng.choice(("3.5", "7.5", "5,5", "2,8", "5", "8", "10", "12", "15", "20", "30", "40"))
-    unit, height = rng.choice("ttT"), inner * rng.uniform(0.7, 1.05)
+    number = rng.choice(TONNES) if rng.random() < 0.4 else str(rng.randrange(5, 61, 5))
+    unit, height = rng.choice("tttT"), inner * rng.uniform(0.7, 1.15)
     layout = rng.random()
-    if layout < 0.2:  # Axle load
-        board.text(number + unit, font, ink, height * 0.7, inner * 1.3, y=-0.1)
+    if layout < 0.15:  # Axle load
+        _measure(board, number, unit, ink, height * 0.7, inner * 1.3, -0.1)
         board.line([(-0.2, 0.18), (0.2, 0.18)], 0.03, ink)
         for x in (-0.18, 0.18):
             board.plate(0.07, 0.17, ink, x, 0.18)
-    elif layout < 0.55:
-        board.text(number + unit, font, ink, height, inner * 1.65)
+    elif layout < 0.22:  # On a lorry
+        board.plate(0.46, 0.3, ink, 0.07, -0.03)
+        board.plate(0.14, 0.2, ink, -0.25, 0.02)
+        board.text(number + unit, rng.choice(ANY_SANS), WHITE, 0.19, 0.4, 0.07, -0.03)
     else:
-        x = 0.13 if len(number) == 1 else inner * 0.62
-        board.text(number, font, ink, height, inner * 1.15, x=-0.08)
-        board.text(unit, font, ink, height * 0.62, 0.12, x, height * 0.19)
+        _measure(board, number, unit, ink, height, inner * rng.uniform(1.55, 1.8))
 
 
 def _size_limit(board: Board) -> None:
+    """Heights and widths between arrows, and lengths and distances with or without them."""
     rng = board.rng
     inner, ink = red_ring(board)
-    metres = rng.choice((f"{rng.randint(2, 5)}{rng.choice('.,')}{rng.choice('0025578')}", "4", "5"))
-    text = rng.choice((metres + "m",) * 4 + (f"{rng.randint(6, 16)}'-{rng.choice('0369')}\"",))
+    height, kind = inner * rng.uniform(0.55, 0.95), rng.random()
+    if kind < 0.25:
+        _measure(board, str(rng.randrange(5, 101, 5)), "m", ink, height, inner * 1.75)
+        return
     upright = rng.random() < 0.7
-    font, height = rng.choice(ANY_SANS), inner * rng.uniform(0.55, 0.9)
-    if text.endswith("m") and upright and rng.random() < 0.5:
-        board.text(metres, font, ink, height, inner * 1.15, x=-0.08)
-        board.text("m", font, ink, height * 0.42, 0.15, inner * 0.6, height * 0.29)
+    room = inner * (1.7 if upright else 1.25)
+    metres = rng.choice((f"{rng.randint(2, 5)}{rng.choice('.,')}{rng.choice('0025578')}", "4", "5"))
+    if kind < 0.5:
+        feet = f"{rng.randint(6, 16)}'-{rng.choice('0369')}\""
+        board.text(rng.choice((metres, feet)), rng.choice(ANY_SANS), ink, height, room)
     else:
-        board.text(text, font, ink, height, inner * (1.7 if upright else 1.25))
+        _measure(board, metres, "m", ink, height, room)
     tip, half = inner - rng.uniform(0.1, 0.16), rng.uniform(0.07, 0.12)
     for side in (-1, 1):
         arrow = [(-half, side * inner), (half, side * inner), (0, side * tip)]
         board.polygon(arrow if upright else [(y, x) for x, y in arrow], ink)
+
+
+def _minimum_speed(board: Board) -> None:
+    """White on blue in Europe; in East Asia, a limit with a bar beneath its number."""
+    rng = board.rng
+    font, underlined = rng.choice(ANY_SANS), rng.random() < 0.4
+    if underlined and rng.random() < 0.6:
+        _, ink = red_ring(board)
+    else:
+        ink = board.shade(WHITE, 12)
+        post(board)
+        board.disc(0.5, ink)
+        board.disc(rng.uniform(0.46, 0.5), board.shade(BLUE, 30))
+    board.text(_number(rng), font, ink, rng.uniform(0.32, 0.44), 0.62, y=-0.05 * underlined)
+    if underlined:
+        board.line([(-0.24, 0.22), (0.24, 0.22)], rng.uniform(0.045, 0.08), ink)
+    elif rng.random() < 0.25:
+        board.line([(0.35, -0.35), (-0.35, 0.35)], 0.09, board.shade(RED))
 
 
 def _other_prohibition(board: Board) -> None:
@@ -113,29 +161,18 @@ def _other_prohibition(board: Board) -> None:
             board.line([(-0.3, -0.3), (0.3, 0.3)], 0.08, board.shade(RED))
 
 
-def _end_of_limit(board: Board) -> None:
+def _end_of_other_ban(board: Board) -> None:
+    """The end of a ban on overtaking, parking or horns leaves the limit as it is."""
     rng = board.rng
-    font = rng.choice(ANY_SANS)
-    if rng.random() < 0.2:
-        _, ink = red_ring(board)
-        board.text(_number(rng), font, ink, 0.38, 0.62)
-        board.line([(0.36, -0.36), (-0.36, 0.36)], rng.uniform(0.07, 0.12), rng.choice((RED, ink)))
-        return
-    ground = board.shade(rng.choice((WHITE, WHITE, WHITE, YELLOW)), 12)
-    ink = board.shade(rng.choice((GREY, BLACK)), 10)
-    post(board)
-    if rng.random() < 0.25:
-        board.framed_plate(1.3, 1.6, ground, BLACK, 0.15)
-        board.text("ZONE", font, ink, 0.2, 0.9, y=0.72)
-    board.disc(0.5, ink)
-    board.disc(rng.choice((0.48, 0.46, 0.39)), ground)
-    if rng.random() < 0.9:
-        board.text(_number(rng), font, ink, rng.uniform(0.33, 0.46), 0.68)
-    stripes = rng.choice((1, 3, 5))
-    for index in range(stripes):
-        shift = (index - stripes // 2) * 0.035
-        ends = [(0.34 + shift, -0.34 + shift), (-0.34 + shift, 0.34 + shift)]
-        board.line(ends, 0.12 if stripes == 1 else 0.02, BLACK)
+
+    def draw_face(ink: Colour) -> None:
+        if rng.random() < 0.35:
+            board.text(rng.choice(SYMBOLS), PICTOGRAMS, ink, 0.45, 0.6)
+            return
+        for x in (-0.17, 0.17):
+            board.text("🚘", PICTOGRAMS, ink, 0.27, 0.3, x=x)
+
+    struck_disc(board, draw_face)
 
 
 def _notice(board: Board) -> None:
@@ -143,7 +180,7 @@ def _notice(board: Board) -> None:
     ink = board.shade(rng.choice((BLACK, BLACK, BLACK, BLACK, RED, GREEN)))
     upright_plate(board, board.shade(WHITE, 12), ink)
     font = rng.choice(HIGHWAY)
-    lines = rng.choice(NOTICES).format(n=rng.choice(RECTANGULAR_VALUES)).split("|")
+    lines = rng.choice(NOTICES).format(n=rng.choice(US_VALUES)).split("|")
     if lines[0] == "MINIMUM" and rng.random() < 0.7:
         words_over_number(board, ("MINIMUM", "SPEED"), lines[2], ink)
         return
@@ -160,10 +197,10 @@ def _notice(board: Board) -> None:
 
 
 def _numbered_plate(board: Board) -> None:
-    """State routes, and Canada's MAXIMUM, which is in km/h and would be taken for mph."""
+    """State routes and mile posts."""
     rng = board.rng
     upright_plate(board, board.shade(WHITE, 12), BLACK)
-    words = rng.choice(("MAXIMUM", "MAXIMUM", "ILLINOIS", "INDIANA", "ROUTE", "EXIT", "MILE"))
+    words = rng.choice(("MINIMUM", "ILLINOIS", "INDIANA", "ROUTE", "EXIT", "MILE"))
     words_over_number(board, (words,), _number(rng), BLACK)
 
 
@@ -238,16 +275,21 @@ def _lettering(board: Board) -> None:
 CLOSE: tuple[Callable[[Board], None], ...] = (
     _weight_limit,
     _weight_limit,
+    _weight_limit,
+    _weight_limit,
+    _weight_limit,
     _size_limit,
     _size_limit,
     _other_prohibition,
+    _end_of_other_ban,
+    _notice,
     _notice,
     _notice,
     _numbered_plate,
 )
 DISTANT: tuple[Callable[[Board], None], ...] = (
-    _end_of_limit,
-    _end_of_limit,
+    _minimum_speed,
+    _minimum_speed,
     _route_shield,
     _route_shield,
     _coloured_number,
@@ -259,6 +301,6 @@ DISTANT: tuple[Callable[[Board], None], ...] = (
 def draw_look_alike(rng: Random) -> tuple[Board, bool]:
     """A look-alike, and whether it is a close one."""
     board = Board(rng)
-    close = rng.random() < 0.6
+    close = rng.random() < 0.68
     rng.choice(CLOSE if close else DISTANT)(board)
     return board, close

@@ -9,8 +9,8 @@ import numpy as np
 from board import Board
 from boxes import Box, cut
 from camera import log_uniform, photograph
-from contract import CROP_MARGIN, CROP_SIZE, NO_LIMIT, round_class
-from dataset import OTHER_SIGN, Photo, RealData, RealSign
+from contract import CROP_MARGIN, CROP_SIZE, END_OF_LIMIT, NO_LIMIT, round_class
+from dataset import LIMIT_ENDS, OTHER_SIGN, Photo, RealData, RealSign
 from limit_signs import draw_limit
 from look_alikes import draw_look_alike
 from scenes import background, place_board
@@ -20,15 +20,15 @@ def reader_sample(
     rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
 ) -> tuple[np.ndarray, int]:
     choice = rng.random()
-    if choice < 0.45:
+    if choice < 0.47:
         board, label = draw_limit(rng)
         return _crop(rng, *_staged(rng, data, board)), label
-    if choice < 0.62:
+    if choice < 0.67:
         return _crop(rng, *_staged(rng, data, draw_look_alike(rng)[0])), NO_LIMIT
-    if choice < 0.645:
+    if choice < 0.69:
         return _partly_seen(rng, data), NO_LIMIT
-    if choice < 0.93:
-        return _real(rng, rng.choice(data.tile_signs if choice < 0.86 else data.scene_signs))
+    if choice < 0.945:
+        return _real(rng, rng.choice(data.tile_signs if choice < 0.88 else data.scene_signs))
     if choice < 0.99 and mistakes:
         photo, box = rng.choice(mistakes)
         return _crop(rng, *_rephotographed(rng, photo, box)), NO_LIMIT
@@ -37,7 +37,7 @@ def reader_sample(
 
 def _staged(rng: Random, data: RealData, board: Board) -> tuple[np.ndarray, Box]:
     # Upright plates carry smaller figures, so they need more pixels to be legible.
-    width = log_uniform(rng, 16 if board.sign_height == 1 else 20, 80)
+    width = log_uniform(rng, 15 if board.sign_height == 1 else 20, 80)
     if rng.random() < 0.1:  # Near signs, which the crop thins out
         width = rng.uniform(80, 130)
     side = round(width * 2)
@@ -66,7 +66,8 @@ def _partly_seen(rng: Random, data: RealData) -> np.ndarray:
 def _real(rng: Random, sign: RealSign) -> tuple[np.ndarray, int]:
     limit = sign.label.limit
     crop = _crop(rng, *_rephotographed(rng, sign.photo, sign.label.box), rng.gauss(0, 3))
-    return crop, NO_LIMIT if limit == OTHER_SIGN else round_class(limit)
+    unnumbered = {OTHER_SIGN: NO_LIMIT, LIMIT_ENDS: END_OF_LIMIT}
+    return crop, unnumbered[limit] if limit in unnumbered else round_class(limit)
 
 
 def _rephotographed(rng: Random, photo: Photo, box: Box) -> tuple[np.ndarray, Box]:

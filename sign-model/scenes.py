@@ -96,15 +96,16 @@ def _light(rng: Random, face: np.ndarray) -> np.ndarray:
     warmth = rng.gauss(0, 0.07)
     tint = np.float32([1 + warmth, 1, 1 - warmth]) * gain
     fade = rng.uniform(0, 0.35) if rng.random() < 0.5 else 0
-    colour = (lit[..., :3] * (1 - fade) + lit[..., 3:] * fade * 0.8) * tint
+    faded = np.column_stack([np.eye(3) * (1 - fade), np.full(3, fade * 0.8)])
+    colour = cv2.transform(lit, faded * tint[:, None])
     if rng.random() < 0.4:  # Shade from trees, and dirt
         colour *= smooth_field(rng, side, side, rng.uniform(0.3, 0.9), 1.1)
     if rng.random() < 0.12:  # A branch, a wire or a sticker
         start = [round(side * rng.uniform(0.3, 0.7)) for _ in range(2)]
         end = [value + round(side * rng.uniform(-0.12, 0.12)) for value in start]
         cv2.line(colour, start, end, [rng.uniform(0, 200) * gain] * 3, max(1, side // 60))
-    lit[..., :3] = np.minimum(colour, lit[..., 3:])
-    return lit
+    alpha = cv2.extractChannel(lit, 3)
+    return cv2.merge([*(cv2.min(channel, alpha) for channel in cv2.split(colour)), alpha])
 
 
 def _blend(image: np.ndarray, face: np.ndarray, warp: np.ndarray, reach: Box) -> None:

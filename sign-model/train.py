@@ -32,19 +32,24 @@ class Round(NamedTuple):
 
 
 ROUNDS = (
-    Round("finder", 16_000, 2_500, 8e-3),
-    Round("reader", 60_000, 2_000, 4e-3),
-    Round("finder", 36_000, 11_000, 8e-3),
-    Round("reader", 140_000, 6_500, 3e-3),
-    Round("finder", 24_000, 6_000, 6e-3),
+    Round("finder", 16_000, 3_000, 8e-3),
+    Round("finder", 36_000, 12_000, 8e-3),
+    Round("reader", 130_000, 6_000, 4e-3),
+    Round("finder", 36_000, 10_000, 6e-3),
+    Round("reader", 110_000, 5_000, 2e-3),
 )
+# The rounds before which the finder's mistakes on the training photographs are collected afresh.
+MINED_BEFORE = (1, 2)
 BATCH = {"finder": 32, "reader": 96}
 
 
 def train(data: RealData, checkpoints: Path, out: Path, threads: int) -> None:
     keras.utils.set_random_seed(SEED)
     models = {"finder": build_finder(), "reader": build_reader()}
+    mistakes = []
     for number, (network, samples, steps, rate) in enumerate(ROUNDS):
+        if number in MINED_BEFORE:
+            mistakes = find_mistakes(models["finder"], data.scenes)
         model = models[network]
         checkpoint = checkpoints / f"round-{number}-{network}.weights.h5"
         if checkpoint.exists():
@@ -52,7 +57,6 @@ def train(data: RealData, checkpoints: Path, out: Path, threads: int) -> None:
             model.load_weights(checkpoint)
         else:
             keras.utils.set_random_seed(SEED + number)
-            mistakes = find_mistakes(models["finder"], data.scenes) if number else []
             logging.info("round %d: %s, with %d mined mistakes", number, network, len(mistakes))
             sample = finder_sample if network == "finder" else reader_sample
             sampler = partial(sample, data=data, mistakes=mistakes)

@@ -18,6 +18,9 @@ const GLYPHS: Record<string, string> = {
   8: 'M5 9C-1 9-1 0 5 0S11 9 5 9S-2 20 5 20S11 9 5 9',
   9: 'M2 20C8 19 10 12 10 6C10-2 0-2 0 6C0 13 8 13 10 7',
   '.': 'M5 17V21',
+  A: 'M0 20L5 0L10 20M2 13H8',
+  U: 'M0 0V14C0 22 10 22 10 14V0',
+  X: 'M0 0L10 20M10 0L0 20',
   D: 'M0 0V20H3C12 20 12 0 3 0Z',
   E: 'M10 0H0V20H10M0 10H8',
   I: 'M5 0V20',
@@ -49,14 +52,35 @@ const figures = (text: string, ink?: string) =>
 const ring = (ground = '#fff') =>
   `<circle r="50" fill="#c8102e"/><circle r="39" fill="${ground}"/>`;
 
+const american = (value: number) =>
+  lettering('SPEED', -40, 72, 15) +
+  lettering('LIMIT', -14, 62, 15) +
+  lettering(String(value), 28, 62, 38);
+
+const canadian = (value: number) =>
+  lettering('MAXIMUM', -32, 78, 16) + lettering(String(value), 20, value < 100 ? 66 : 76, 50);
+
 export const SIGNS = {
   round: (value: number, ground?: string): string => ring(ground) + figures(String(value)),
   rectangular: (value: number): string =>
     `<rect x="-50" y="-63" width="100" height="126" rx="6" fill="#fff"/>
      <rect x="-46" y="-59" width="92" height="118" rx="5" fill="none" stroke="#111" stroke-width="2.5"/>
-     ${lettering('SPEED', -40, 72, 15)}${lettering('LIMIT', -14, 62, 15)}
-     ${lettering(String(value), 28, 62, 38)}`,
+     ${value > 85 ? canadian(value) : american(value)}`,
   weightLimit: (tonnes: number): string => ring() + figures(`${tonnes}t`),
+  /** The number, with a smaller unit at its foot. */
+  measure: (number: number, unit: string, unitShare: number): string => {
+    const [width, unitHeight] = [number < 10 ? 18 : 42, 34 * unitShare];
+    const unitWidth = unitHeight * (unit === 'm' ? 0.6 : 0.45);
+    const unitY = (34 - unitHeight) / 2;
+    const at = (x: number, paths: string) => `<g transform="translate(${x})">${paths}</g>`;
+    return (
+      ring() +
+      at(-unitWidth / 2 - 2, lettering(String(number), 0, width, 34)) +
+      at(width / 2 + 3, lettering(unit, unitY, unitWidth, unitHeight))
+    );
+  },
+  minimumSpeed: (value: number): string =>
+    `<circle r="50" fill="#fff"/><circle r="48" fill="#1550a8"/>${figures(String(value), '#fff')}`,
   heightLimit: (metres: number): string =>
     `${ring()}${lettering(`${metres}m`, 0, 60, 24)}<path d="M-9-38H9L0-23ZM-9 38H9L0 23Z"/>`,
   endOfLimit: (value: number): string =>

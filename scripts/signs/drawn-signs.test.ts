@@ -60,6 +60,17 @@ test.each([0, 4, 9, 14])(
   },
 );
 
+test.each(
+  [5, 10, 20, 30, 40, 50].flatMap((number) => [
+    { number, unit: 't', unitShare: 0.5 },
+    { number, unit: 't', unitShare: 0.8 },
+    { number, unit: 'm', unitShare: 0.7 },
+  ]),
+)('reads no limit from $number $unit at $unitShare of its size', async (sign) => {
+  const face = SIGNS.measure(sign.number, sign.unit, sign.unitShare);
+  for (const width of [32, 56, 110]) expect(await limitsIn(roadside(face, width))).toEqual([]);
+});
+
 test.each([
   ['an empty roadside', ''],
   ['a weight limit of 5 t', SIGNS.weightLimit(5)],
@@ -67,6 +78,7 @@ test.each([
   ['a weight limit of 30 t', SIGNS.weightLimit(30)],
   ['a height limit of 3.5 m', SIGNS.heightLimit(3.5)],
   ['the end of a 60 limit', SIGNS.endOfLimit(60)],
+  ['a minimum speed of 60', SIGNS.minimumSpeed(60)],
   ['the shield of route 50', SIGNS.routeShield(50)],
 ])('reads no limit from %s', async (_, face) => {
   expect(await limitsIn(roadside(face))).toEqual([]);

@@ -97,6 +97,13 @@ test('a crop that is no limit, or a doubtful one, gives no reading', () => {
   expect(readSigns(frameWith([near]), standIns([near], 0.4).models)).toEqual([]);
 });
 
+test('only a doubtful box gets a second look, and the surer look counts', () => {
+  const answers = [0.625, 0.75, 0.75, 0.625, 0.875];
+  const reader = () => [Float32Array.of(0, answers.shift()).buffer];
+  const read = () => readSigns(frameWith([]), { ...standIns([near]).models, reader })[0].confidence;
+  expect([read(), read(), read(), answers]).toEqual([0.75, 0.75, 0.875, []]);
+});
+
 test('the reader runs a bounded number of times', () => {
   const crowd = Array.from({ length: 20 }, (_, index) => ({ ...near, x: 30 + index * 60 }));
   const { models, crops } = standIns(crowd);

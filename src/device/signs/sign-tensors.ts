@@ -21,14 +21,17 @@ export const CROP_MARGIN = 1.2;
 export type SignShape = 'round' | 'rectangular';
 export type SignClass = { value: number; shape: SignShape };
 
-const inStepsOfFive = (shape: SignShape, first: number, last: number): SignClass[] =>
-  Array.from({ length: (last - first) / 5 + 1 }, (_, step) => ({ value: first + 5 * step, shape }));
+const values = (shape: SignShape, first: number, last: number, step: number): SignClass[] =>
+  Array.from({ length: (last - first) / step + 1 }, (_, n) => ({ value: first + step * n, shape }));
 
-/** The reader gives a probability for each of these. The first stands for anything but a limit. */
+/** The reader gives a probability for each of these. Null is anything but a limit. */
 export const SIGN_CLASSES: (SignClass | null)[] = [
   null,
-  ...inStepsOfFive('round', 5, 130),
-  ...inStepsOfFive('rectangular', 10, 85),
+  ...values('round', 5, 130, 5),
+  ...values('rectangular', 10, 85, 5),
+  ...values('rectangular', 90, 120, 10),
+  // The end of a limit, which the finder seldom proposes, so nothing relies on it.
+  null,
 ];
 
 /** Each model has one uint8 input and one float32 output, of these shapes. */

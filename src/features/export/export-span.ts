@@ -11,7 +11,7 @@ import {
 } from '@/features/timeline/trip';
 
 /** What police ask for on each side of an incident, and what an impact protects. */
-export const INCIDENT_SIDE_SEC = 120;
+const INCIDENT_SIDE_SEC = 120;
 /** A clip that reaches less far into a span has no frame in it. */
 const SLIVER_SEC = 0.04;
 /** Less than this at an end of a span is not worth a word. */
