@@ -66,7 +66,9 @@ runCommand('test', async (args) => {
 
   for (const provide of new Set(chosen.flatMap((name) => STEPS[name].needs))) provide();
 
-  console.log(`Running ${chosen.join(', ')}. Each step prints when it ends.`);
+  console.log(
+    `Running ${chosen.join(', ')}. Each prints when it ends; .cache/test-reports has the logs.`,
+  );
   const results = await Promise.all(chosen.map(runStep));
 
   for (const { verdict } of results) console.log(verdict);
