@@ -22,7 +22,8 @@ test('acceptance 2: 2.5 minutes in 1-minute clips give 60, 60 and 30 s, with gap
   await pass(74, 10);
   expect(screen.getByRole('timer', { name: 'Recording, 01:14' })).toBeOnTheScreen();
   expect(screen.getByText('00:46 left in clip')).toBeOnTheScreen();
-  await pass(75.5, 10);
+  // Each later clip waits for its first frame, and that time is in no file.
+  await pass(75.5 + (2 * fakeCamera.firstFrameMs) / 1000, 10);
   await press('Stop recording');
 
   const clips = await app.clips();
