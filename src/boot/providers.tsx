@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
 import { CameraCheckContext } from '@/features/camera-check/use-camera-check';
-import { ExportQueueContext } from '@/features/export/use-export-queue';
+import { ExportQueueContext } from '@/features/export/use-queued-exports';
 import { GuidanceContext } from '@/features/guidance/use-guidance';
 import { RecordingContext } from '@/features/recording/use-recording-service';
 import { RegionsContext } from '@/features/regions/use-regions';

@@ -14,7 +14,7 @@ import type { ExportOrigin } from './export-form';
 import { percentOf } from './export-progress';
 import { type ExportStatus, isEnd } from './export-queue.types';
 import { focusOf } from './export-span';
-import { useExportQueue } from './use-export-queue';
+import { useQueuedExports } from './use-queued-exports';
 
 function labelOf(status: ExportStatus | undefined): string {
   if (status?.kind === 'packed') return 'Share';
@@ -37,7 +37,7 @@ type Props = {
  * with `share=1` opens the dialog at once.
  */
 export function ExportControl({ trip, clip, events, playheadSec }: Props): ReactElement {
-  const queue = useExportQueue();
+  const queue = useQueuedExports();
   const router = useRouter();
   const { share, t } = useLocalSearchParams<{ share?: string; t?: string }>();
   const statuses = useObservable(queue.statuses);

@@ -17,7 +17,7 @@ import { ALBUM_DENIED, AlbumDeniedButtons } from './album-denied-dialog';
 import { ExportForm, type ExportOrigin, useExportChoices } from './export-form';
 import { ExportProgress } from './export-progress';
 import type { ExportStatus } from './export-queue.types';
-import { useExportQueue } from './use-export-queue';
+import { useQueuedExports } from './use-queued-exports';
 
 const RESULT_ICON_SIZE = 52;
 
@@ -41,7 +41,7 @@ type Page = { title: string; text?: string; wide?: boolean; body: ReactNode };
 
 function usePage({ status: jobStatus, onClose, ...origin }: Props): Page {
   const { clip, playheadSec } = origin;
-  const queue = useExportQueue();
+  const queue = useQueuedExports();
   const recording = useRecordingService();
   const theme = useTheme();
   const landscape = useLandscape();
@@ -176,7 +176,7 @@ function usePage({ status: jobStatus, onClose, ...origin }: Props): Page {
 /** One dialog from the choice to the result: iOS may drop a second that opens as the first closes. */
 export function ExportDialog(props: Props): ReactElement {
   const { clip, onClose } = props;
-  const queue = useExportQueue();
+  const queue = useQueuedExports();
   const { body, ...page } = usePage(props);
   useEffect(() => queue.show(clip.id), [queue, clip.id]);
   useAnnouncement(page.title);

@@ -24,7 +24,7 @@ import {
   timeText,
 } from './export-span';
 import { SpanPicker } from './span-picker';
-import { useExportQueue } from './use-export-queue';
+import { useQueuedExports } from './use-queued-exports';
 import { smallBytes } from './video-size';
 
 const SCOPES = [
@@ -81,7 +81,7 @@ export function ExportForm({
   onChange,
   onSaveFrame,
 }: Props): ReactElement {
-  const queue = useExportQueue();
+  const queue = useQueuedExports();
   // A mounted phone lies sideways, and Share incident must be in sight there too.
   const landscape = useLandscape();
   const column = [styles.stack, landscape && styles.fill];

@@ -6,10 +6,10 @@ import { useNotices } from '@/hooks/use-notices';
 import { timerText } from '@/utils/format';
 
 import { AlbumDeniedDialog } from './album-denied-dialog';
-import { useExportQueue } from './use-export-queue';
+import { useQueuedExports } from './use-queued-exports';
 
 export function SaveSnapshotButton({ snapshot }: { snapshot: Snapshot }): ReactElement {
-  const queue = useExportQueue();
+  const queue = useQueuedExports();
   const notices = useNotices();
   const [saving, setSaving] = useState(false);
   const [denied, setDenied] = useState(false);

@@ -2,4 +2,4 @@ import { serviceContext } from '@/hooks/service-context';
 
 import type { ExportQueue } from './export-queue.types';
 
-export const [ExportQueueContext, useExportQueue] = serviceContext<ExportQueue>('ExportQueue');
+export const [ExportQueueContext, useQueuedExports] = serviceContext<ExportQueue>('ExportQueue');
