@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-// docs/development/native-setup.md gives the reason for each setting; test/phone-build checks the result.
+// docs/development/building.md explains the native setup; test/phone-build checks the result.
 
 const appId = process.env.DASHCAM_APP_ID || 'app.dashcam.recorder';
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;

@@ -1,4 +1,4 @@
-// Prints the accuracy figures of docs/development/guidance.md. Takes some minutes, and needs ../shared/data.
+// Prints the accuracy figures of docs/development/navigation.md. Takes some minutes, and needs ../shared/data.
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { departure, faultsOnDrive, promptFaults, RECEIVERS } from './drive-score';

@@ -1,4 +1,4 @@
-// Prints the search figures of docs/development/search.md: search-accuracy.ts MAP.osm.pbf COUNTRY [SEED]
+// Prints the search figures of docs/development/navigation.md: search-accuracy.ts MAP.osm.pbf COUNTRY [SEED]
 import { scoreSearch } from './search-score';
 import { readMap } from '../routing-server/read-map';
 import { indexedMap } from '../scripts/bench/search/indexed-map';

@@ -22,7 +22,7 @@ import { recordDrive } from './record-drive';
 const LIFTED_OUT_SEC = { 'pittsburgh-long-0402': 1268 };
 const ANY = [-Infinity, Infinity];
 
-/** `ACCURACY=1` prints the figures that docs/development/telemetry.md quotes. */
+/** `ACCURACY=1` prints the figures that docs/development/recorder.md quotes. */
 function figure(name, value) {
   if (process.env.ACCURACY) process.stderr.write(`${name}: ${Number(value.toPrecision(4))}\n`);
   return value;

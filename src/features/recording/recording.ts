@@ -22,7 +22,7 @@ const STORAGE_CHECK_SEC = 10;
 /** A listener that fails at every sample is told no more often than this. */
 const FAULT_RETOLD_SEC = 10 * 60;
 
-/** Wires the recorder's parts together; `docs/development/recorder.md` says what each does. */
+/** Wires the recorder's parts together; `docs/development/recorder.md` gives the design. */
 export function createRecording(
   needs: Core & FootageNeeds & { protection: Protection },
 ): Recording {
