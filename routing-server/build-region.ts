@@ -13,6 +13,7 @@ import {
   type Country,
   countryOfRoads,
   setDrivingSide,
+  sharedTerritory,
   type Territory,
   territoryOf,
 } from './country';
@@ -22,7 +23,7 @@ import type { Valhalla } from './valhalla';
 import { encodeMap } from './write-map';
 
 /** Raise it when a build's files change their meaning. */
-const BUILD_FORMAT = 4;
+const BUILD_FORMAT = 5;
 const PLACES_FILE = 'places.sqlite';
 const GRAPH_FOLDER = 'tiles';
 const MANIFEST_FILE = 'region.json';
@@ -112,12 +113,13 @@ async function build(
   if (!country) await run('Reading borders', 'build_admins', map);
   let countries = country ? [] : countriesAround(roads, bordersFile);
   if (countries.length === 0) countries = [territoryOf(country ?? countryOfRoads(roads), box)];
-  if (countries.length === 1) {
+  const territory = sharedTerritory(countries);
+  if (territory) {
     const borderFile = join(folder, 'border.osm.pbf');
-    await writeFile(borderFile, encodeMap(borderMap(countries[0])));
+    await writeFile(borderFile, encodeMap(borderMap(territory)));
     await rm(bordersFile, { force: true });
     await run('Setting the driving side', 'build_admins', borderFile);
-    setDrivingSide(bordersFile, countries[0]);
+    setDrivingSide(bordersFile, territory);
   }
 
   await run('Building the road graph', 'build_tiles', map);

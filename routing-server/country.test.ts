@@ -1,4 +1,4 @@
-import { countryOfRoads, parseCountry } from './country';
+import { countryOfRoads, parseCountry, sharedTerritory } from './country';
 
 test.each([
   ['de', 'DE', true],
@@ -36,4 +36,14 @@ test.each([
   ['in both Thailand and Laos', [...roadsAt(5, 17.4, 102.8), ...roadsAt(4, 18.2, 102.6)]],
 ])('roads %s need --country', (_, roads) => {
   expect(() => countryOfRoads(roads)).toThrow('Name the country with --country');
+});
+
+test('countries on one side share a border that takes in the roads between them', () => {
+  const at = (code, west, south, east, north) => ({
+    ...parseCountry(code),
+    box: { west, south, east, north },
+  });
+  const [belgium, france] = [at('BE', 2, 49, 7, 52), at('FR', -5, 42, 8, 51)];
+  expect(sharedTerritory([belgium, france])).toEqual(at('FR', -5, 42, 8, 52));
+  expect(sharedTerritory([france, at('GB', -8, 49, 2, 59)])).toBeNull();
 });

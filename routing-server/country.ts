@@ -101,6 +101,21 @@ export function countriesAround(roads: LatLon[], bordersFile: string): Territory
   );
 }
 
+/** Countries that keep to one side as a whole, named after the widest. Null if their sides differ. */
+export function sharedTerritory(countries: Territory[]): Territory | null {
+  if (new Set(countries.map((country) => country.drivesOnRight)).size > 1) return null;
+  const widthOf = ({ box }: Territory): number => box.east - box.west;
+  const [widest] = [...countries].sort((a, b) => widthOf(b) - widthOf(a));
+  const edges = (side: keyof Box): number[] => countries.map(({ box }) => box[side]);
+  const box = {
+    west: Math.min(...edges('west')),
+    south: Math.min(...edges('south')),
+    east: Math.max(...edges('east')),
+    north: Math.max(...edges('north')),
+  };
+  return { ...widest, box };
+}
+
 /** A map of one border round the whole territory. Outside any border, Valhalla drives on the left. */
 export function borderMap({ box, ...country }: Territory): OsmObject[] {
   const { west, south, east, north } = box;
