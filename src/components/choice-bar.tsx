@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     minHeight: Target.min,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: Spacing.two,
+    paddingHorizontal: Spacing.one,
     borderRadius: Radius.control,
     borderWidth: 1.5,
     borderColor: 'transparent',

@@ -82,7 +82,7 @@ export function DemoBanner({ demo }: Props): ReactElement {
         <Status demo={demo} />
         <SampleTripsPill demo={demo} />
         <Pill label="Controls" onPress={() => setControlsOpen(true)} />
-      </FixedScheme>{' '}
+      </FixedScheme>
       {controlsOpen && <ControlsDialog demo={demo} onClose={() => setControlsOpen(false)} />}
     </View>
   );

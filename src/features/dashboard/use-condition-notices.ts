@@ -11,7 +11,8 @@ import { permissionAction } from './permission-action';
 
 type Options = {
   tone?: Tone;
-  /** Gives it a button that leads there. */ permission?: PermissionName;
+  /** Gives it a button that leads there. */
+  permission?: PermissionName;
 };
 
 function useNoticeWhile(

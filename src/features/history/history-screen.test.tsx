@@ -118,7 +118,7 @@ test('rows show their facts and badges under the day of their own clock', async 
     'Sat 14 Mar 2026',
     'Fri 13 Mar 2026',
   ]);
-  expect(screen.getByText('Trip, 14:03 – 14:07')).toBeVisible();
+  expect(screen.getByText('Trip, 14:03 –\u2060 14:07')).toBeVisible();
   expect(screen.getByText('5 min · 4.2 km · 1 clip · 300 MB')).toBeVisible();
 });
 
@@ -211,7 +211,7 @@ test('a trip is unprotected and deleted with one question each, which names its 
   );
   async function chooseTrip() {
     await press('Select clips');
-    await press(/^Trip, 13:14 – 14:04/, 'checkbox');
+    await press(/^Trip, 13:14 –\u2060 14:04/, 'checkbox');
     expect(screen.getByText('50 selected')).toBeVisible();
   }
   const impact = /4\.2 g on Sat 14 Mar 2026, 13:15:12/;

@@ -39,12 +39,12 @@ export function HistoryTools({
   onGoTo,
   onSelect,
 }: Props): ReactElement {
-  const stretch = useToolsFitBesideTitle() ? undefined : styles.fill;
+  const besideTitle = useToolsFitBesideTitle();
   if (selection) {
     const label = selection.ids.length ? 'Select none' : 'Select all';
     return (
       <>
-        <View style={[styles.row, stretch]}>
+        <View style={[styles.row, !besideTitle && styles.fill]}>
           <Button compact look="secondary" label={label} onPress={selection.toggleAll} />
         </View>
         <Button compact look="secondary" label="Done" onPress={selection.end} />
@@ -53,7 +53,7 @@ export function HistoryTools({
   }
   return (
     <>
-      <View style={stretch}>
+      <View style={besideTitle ? styles.filters : styles.fill}>
         <ChoiceBar<ClipFilter> label="Show" choices={FILTERS} value={filter} onChange={onFilter} />
       </View>
       <View style={styles.row}>
@@ -70,4 +70,8 @@ export function HistoryTools({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  filters: { minWidth: 204 },
+  row: { flexDirection: 'row' },
+});

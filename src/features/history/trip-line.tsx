@@ -16,10 +16,12 @@ import type { Units } from '@/utils/units';
 import { CheckMark } from './check-mark';
 import type { Selection } from './use-selection';
 
+const UNBROKEN_DASH = '\u00a0–\u2060\u00a0';
+
 function hoursOf({ first, last }: TripSummary): string {
   const ends = [clockAt(first), clockAt(last, last.durationSec)];
   const format = ends[0].isSame(ends[1], 'day') ? 'HH:mm' : 'ddd HH:mm';
-  return [...new Set(ends.map((end) => end.format(format)))].join(' – ');
+  return [...new Set(ends.map((end) => end.format(format)))].join(UNBROKEN_DASH);
 }
 
 function factsOf(trip: TripSummary, units: Units): string[] {

@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
   clock: { flexDirection: 'row', alignItems: 'center', gap: Spacing.one },
   speed: { minWidth: 84 },
   right: { alignItems: 'flex-end' },
-  forces: { minWidth: 104, minHeight: 36, justifyContent: 'center' },
+  forces: { minWidth: 104, minHeight: 36, paddingLeft: Spacing.two, justifyContent: 'center' },
   forcesAcross: {
     width: '100%',
     flexDirection: 'row',

@@ -55,7 +55,7 @@ export function DrivingSettings(): ReactElement {
         />
         <StepperRow
           label="Tolerance"
-          detail="Over the limit"
+          detail="Allowed over the limit"
           value={Math.round(kmhIn(units, settings.toleranceKmh))}
           unit={SPEED_LABELS[units]}
           range={{

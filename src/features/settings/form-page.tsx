@@ -3,11 +3,13 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-na
 
 import { Page } from '@/components/page';
 import { Spacing } from '@/constants/theme';
+import { useNarrow } from '@/hooks/use-narrow';
 
 type Props = ComponentProps<typeof Page> & { scroller?: Ref<ScrollView> };
 
 /** A scrolling page of groups, whose fields stay clear of the keyboard. */
 export function FormPage({ children, scroller, ...page }: Props): ReactElement {
+  const narrow = useNarrow();
   return (
     // iOS moves a field clear of the keyboard by its insets; an edge-to-edge Android window needs this.
     <KeyboardAvoidingView
@@ -19,7 +21,7 @@ export function FormPage({ children, scroller, ...page }: Props): ReactElement {
           ref={scroller}
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={[styles.content, narrow && styles.narrow]}>
           {children}
         </ScrollView>
       </Page>
@@ -29,6 +31,7 @@ export function FormPage({ children, scroller, ...page }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  narrow: { paddingHorizontal: Spacing.two },
   content: {
     gap: Spacing.four,
     padding: Spacing.three,

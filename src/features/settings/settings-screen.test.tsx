@@ -267,6 +267,9 @@ describe('the storage summary', () => {
     jest.spyOn(app.core.files, 'freeBytes').mockRejectedValueOnce(new Error('I/O error'));
     await openTab('Settings');
     expect(screen.getByText('Storage could not be measured.')).toBeVisible();
+    await press('Details');
+    expect(screen.getByText('I/O error')).toBeOnTheScreen();
+    await press('Close');
     await press('Try again');
     expect(screen.getByText('Free: 100 GB')).toBeVisible();
   });

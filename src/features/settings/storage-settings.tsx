@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { DetailsButton } from '@/components/error-details';
 import { Spacing } from '@/constants/theme';
 import { RANGES, type Settings } from '@/features/preferences/settings';
 import { useChangeSettings, useSettings } from '@/features/preferences/use-settings';
@@ -83,6 +84,7 @@ export function StorageSettings(): ReactElement {
       {error ? (
         <WarningRow text={failureText('Storage could not be measured', error)}>
           <Button compact look="secondary" label="Try again" onPress={() => void refetch()} />
+          <DetailsButton cause={error} />
         </WarningRow>
       ) : summary ? (
         <StorageMeter {...summary} />
