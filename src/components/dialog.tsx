@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
 import { ModalLayer } from './modal-layer';
+import { useNoticeRoom } from './notice-room';
 import { ThemedText } from './themed-text';
 
 type DialogProps = {
@@ -23,17 +24,12 @@ export function Dialog({ title, text, wide, onClose, children }: DialogProps): R
   const theme = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clear = {
-    paddingTop: Math.max(Spacing.four, top),
-    paddingBottom: Math.max(Spacing.four, bottom),
-    paddingHorizontal: Math.max(Spacing.four, left, right),
+    paddingTop: Math.max(Spacing.three, top) + useNoticeRoom(),
+    paddingBottom: Math.max(Spacing.three, bottom),
+    paddingHorizontal: Math.max(Spacing.three, left, right),
   };
   return (
-    <ModalLayer
-      transparent
-
-      aria-label={title}
-
-      onRequestClose={onClose}>
+    <ModalLayer transparent aria-label={title} onRequestClose={onClose}>
       <View style={[styles.backdrop, clear]}>
         <ScrollView
           style={[

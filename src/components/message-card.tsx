@@ -23,6 +23,8 @@ const TONE_COLORS: Record<Tone, ThemeColor> = {
 type Props = Message & {
   /** Bold and outlined, to be taken in at a glance from the wheel. */
   loud?: boolean;
+  /** Puts the buttons beside the text, where there is more width than height. */
+  low?: boolean;
   onClose?(): void;
   children?: ReactNode;
 };
@@ -31,7 +33,8 @@ type Props = Message & {
  * A message that is also announced. The children are its buttons. Where it is short of room, its
  * text scrolls and its buttons stay.
  */
-export function MessageCard({ text, tone, cause, loud, onClose, children }: Props): ReactElement {
+export function MessageCard(props: Props): ReactElement {
+  const { text, tone, cause, loud, low, onClose, children } = props;
   const theme = useTheme();
   const hasButtons = Boolean(children) || hasDetails(cause);
   const close = onClose && (
@@ -49,9 +52,10 @@ export function MessageCard({ text, tone, cause, loud, onClose, children }: Prop
       style={[
         styles.card,
         { backgroundColor: theme.backgroundElement, borderColor: theme.border },
+        low && styles.low,
         loud && [styles.loud, { borderColor: theme[TONE_COLORS[tone]] }],
       ]}>
-      <View style={[styles.line, !hasButtons && styles.alone]}>
+      <View style={[styles.line, !hasButtons && styles.alone, low && styles.fill]}>
         <View style={styles.icon}>
           <Icon name={tone} size={ICON_SIZE} themeColor={TONE_COLORS[tone]} />
         </View>
@@ -67,7 +71,7 @@ export function MessageCard({ text, tone, cause, loud, onClose, children }: Prop
         {close && !hasButtons && <View style={styles.close}>{close}</View>}
       </View>
       {hasButtons && (
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, low && styles.beside]}>
           <View style={styles.aside}>{close}</View>
           <DetailsButton cause={cause} />
           {children}
@@ -79,6 +83,9 @@ export function MessageCard({ text, tone, cause, loud, onClose, children }: Prop
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1, borderRadius: Radius.button, borderWidth: StyleSheet.hairlineWidth },
+  low: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  beside: { minWidth: 220, maxWidth: '60%', paddingTop: Spacing.one },
   loud: { borderWidth: 2 },
   line: {
     flexShrink: 1,
@@ -92,7 +99,7 @@ const styles = StyleSheet.create({
   strong: { fontWeight: '600' },
   close: { justifyContent: 'center', marginHorizontal: -Spacing.two },
   // Far from the button that acts.
-  aside: { flexGrow: 1, marginLeft: -Spacing.one },
+  aside: { flexGrow: 3, marginLeft: -Spacing.one },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,10 +7,11 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Radius, RAISED_SHADOW, Spacing } from '@/constants/theme';
+import { CONTENT_WIDTH, Radius, RAISED_SHADOW, Spacing } from '@/constants/theme';
+import { useLandscape } from '@/hooks/use-landscape';
 import { useNotices } from '@/hooks/use-notices';
 import { useObservable } from '@/hooks/use-observable';
 import { createHolds } from '@/utils/holds';
@@ -20,12 +21,15 @@ import { Button } from './button';
 import { DetailsDialog, hasDetails } from './error-details';
 import { MessageCard } from './message-card';
 import { closeModals, useIsOnTop } from './modal-layer';
+import { floatingNotice } from './notice-room';
 
 /** Held while the topmost screen or modal has a place of its own for notices. */
 const placed = createHolds();
 
 /** True for the slots under a sheet: notices then float above it. */
 export const NoticeSlotsCovered = createContext(false);
+
+const showsEverywhere = (notice: Notice): boolean => isUrgent(notice) && !notice.followed;
 
 type SlotProps = {
   urgentOnly?: boolean;
@@ -44,23 +48,35 @@ export function NoticeSlot(props: SlotProps): ReactElement | null {
 /** Flashes and urgent notices, above any screen or modal that has no slot. */
 export function FloatingNotice(): ReactElement | null {
   const { top, left, right } = useSafeAreaInsets();
-  if (useObservable(placed.held)) return null;
+  const landscape = useLandscape();
+  const floats = !useObservable(placed.held);
+  const stands = useObservable(useNotices().standing).some(showsEverywhere) && floats;
+  useLayoutEffect(() => (stands ? floatingNotice.standing.take() : undefined), [stands]);
+  if (!floats) return null;
   return (
     <View style={[styles.layer, { top, left, right }]}>
       <View style={styles.raised}>
-        <CurrentNotice urgentOnly />
+        <CurrentNotice
+          urgentOnly
+          low={landscape}
+          onNoticeLayout={({ nativeEvent }) =>
+            floatingNotice.heightPx.set(Spacing.two + nativeEvent.layout.height)
+          }
+        />
       </View>
     </View>
   );
 }
 
+type CurrentProps = SlotProps & { low?: boolean; onNoticeLayout?(event: LayoutChangeEvent): void };
+
 /** One thing at a time: a flash, or else the first notice, from which the driver can page on. */
-function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
+function CurrentNotice({ urgentOnly, otherwise, low, onNoticeLayout }: CurrentProps): ReactElement {
   const notices = useNotices();
   const onTop = useIsOnTop();
   const flashed = useObservable(notices.flashed);
   const waiting = useObservable(notices.standing).filter(
-    (each) => !urgentOnly || (isUrgent(each) && !each.followed),
+    (each) => !urgentOnly || showsEverywhere(each),
   );
   /** A new first notice ends the paging. */
   const [paged, setPaged] = useState<{ fromId: string; toId: string } | null>(null);
@@ -110,10 +126,16 @@ function CurrentNotice({ urgentOnly, otherwise }: SlotProps): ReactElement {
     <>
       {!message && otherwise}
       {message && onTop && (
-        <View pointerEvents={notice || buttons.length > 0 ? 'auto' : 'none'} style={styles.slot}>
+        <View
+          // A notice is measured even if it is as high as the flash before it.
+          key={notice ? 'notice' : 'flash'}
+          onLayout={notice && onNoticeLayout}
+          pointerEvents={notice || buttons.length > 0 ? 'auto' : 'none'}
+          style={styles.slot}>
           <MessageCard
             text={message.text}
             tone={message.tone}
+            low={low}
             loud={notice && isUrgent(notice)}
             onClose={notice && !notice.decline ? () => notices.withdraw(notice.id) : undefined}>
             {buttons.length > 0 && buttons}
@@ -136,12 +158,20 @@ function ActionButton({ id, action, leading }: ActionProps): ReactElement {
     router.navigate(action.href);
   }
   return (
-    <Button compact look={leading ? 'primary' : 'secondary'} label={action.label} onPress={act} />
+    <Button
+      compact
+      look={leading ? 'primary' : 'secondary'}
+      label={action.label}
+      onPress={act}
+      style={styles.action}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   slot: { flexShrink: 1, borderRadius: Radius.button, boxShadow: RAISED_SHADOW },
+  // Padded by its share of the spare width, so that a narrow card keeps its buttons in one row.
+  action: { flexGrow: 1, paddingHorizontal: Spacing.two },
   layer: {
     position: 'absolute',
     alignItems: 'center',
@@ -149,5 +179,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.three,
     pointerEvents: 'box-none',
   },
-  raised: { width: '100%', maxWidth: 480, pointerEvents: 'box-none' },
+  raised: { width: '100%', maxWidth: CONTENT_WIDTH - 2 * Spacing.three, pointerEvents: 'box-none' },
 });

@@ -7,6 +7,7 @@ import { useLandscape } from '@/hooks/use-landscape';
 import { useTheme } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
+import { useNoticeRoom } from './notice-room';
 import { ThemedText } from './themed-text';
 
 type Props = {
@@ -23,11 +24,12 @@ type Props = {
 /** A screen with its title, clear of the status bar and the notch. */
 export function Page({ title, onBack, accessory, wide, children }: Props): ReactElement {
   const { background } = useTheme();
+  const paddingTop = useNoticeRoom();
   return (
     <SafeAreaView
       edges={onBack ? undefined : ['top', 'left', 'right']}
       style={[styles.page, { backgroundColor: background }]}>
-      <View style={[styles.column, !wide && styles.narrow]}>
+      <View testID="page" style={[styles.column, !wide && styles.narrow, { paddingTop }]}>
         <PageHeader title={title} onBack={onBack} accessory={accessory} />
         {children}
       </View>

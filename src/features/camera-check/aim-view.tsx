@@ -8,6 +8,7 @@ import { Button } from '@/components/button';
 import { Failure } from '@/components/failure';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
+import { useNoticeRoom } from '@/components/notice-room';
 import { ThemedText } from '@/components/themed-text';
 import { Spacing } from '@/constants/theme';
 import { useRecordingService } from '@/features/recording/use-recording-service';
@@ -35,6 +36,7 @@ export function AimView({ state, onBack }: Props): ReactElement {
   const focused = useIsFocused();
   const landscape = useLandscape();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const paddingTop = top + useNoticeRoom();
   const tilt = useTilt();
   const advice = adviceFor(tilt, useObservable(telemetry.position)?.speedMps ?? 0);
 
@@ -56,7 +58,7 @@ export function AimView({ state, onBack }: Props): ReactElement {
       style={[
         styles.screen,
         landscape && styles.beside,
-        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+        { paddingTop, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
       ]}>
       {focused && <StatusBar style="light" />}
       {!landscape && header}

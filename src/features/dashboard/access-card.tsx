@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import type { IconName } from '@/components/icon-set';
+import { useNoticeRoom } from '@/components/notice-room';
 import type { PermissionName } from '@/device/permissions/permissions.types';
 import { useCore } from '@/features/use-core';
 import { useObservable } from '@/hooks/use-observable';
@@ -36,6 +37,7 @@ type Props = { missing: PermissionName; onRecordAnyway(): void };
 export function AccessCard({ missing, onRecordAnyway }: Props): ReactElement {
   const core = useCore();
   const { background } = useTheme();
+  const paddingTop = useNoticeRoom();
   const unasked = useObservable(core.permissions.status)[missing] === 'unasked';
   const { icon, title, why } = CARDS[missing];
   const inBrowser = !unasked && !core.permissions.openSettings;
@@ -44,7 +46,7 @@ export function AccessCard({ missing, onRecordAnyway }: Props): ReactElement {
   return (
     <SafeAreaView
       edges={['top', 'left', 'right']}
-      style={[styles.screen, { backgroundColor: background }]}>
+      style={[styles.screen, { backgroundColor: background, paddingTop }]}>
       <EmptyState
         icon={icon}
         title={title}

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openTab, pass, press, renderApp } from '#test/app';
 import { fakePhone } from '#test/fake-phone';
@@ -40,6 +40,21 @@ test('an urgent notice shows over a dialog, which closes when the notice leads e
   await press('See the clips');
   expect([screen.getByText(/^No clips yet/), shown()]).toEqual([expect.anything(), []]);
   expect(screen.queryByText('The inner words')).toBeNull();
+});
+
+test('History moves down for a notice, and keeps still for a flash', async () => {
+  const { notices, post } = await open();
+  await openTab('History');
+  const measure = (height) =>
+    fireEvent(screen.getByRole('alert'), 'layout', { nativeEvent: { layout: { height } } });
+  post(URGENT);
+  measure(100);
+  expect(screen.getByTestId('page')).toHaveStyle({ paddingTop: 108 });
+  act(() => notices.flash('Saved'));
+  measure(44);
+  expect(screen.getByTestId('page')).toHaveStyle({ paddingTop: 108 });
+  act(() => notices.withdraw(URGENT.id));
+  expect(screen.getByTestId('page')).toHaveStyle({ paddingTop: 0 });
 });
 
 test('an alarm lights the dimmed screen for ten seconds', async () => {

@@ -7,6 +7,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/icon-button';
+import { useNoticeRoom } from '@/components/notice-room';
 import { ThemedText } from '@/components/themed-text';
 import { CONTENT_WIDTH, Spacing, Target } from '@/constants/theme';
 import { NextTurnStrip } from '@/features/guidance/next-turn-strip';
@@ -35,6 +36,8 @@ const SNAP_POINTS = ['100%'];
 export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement {
   const insets = useSafeAreaInsets();
   const landscape = useLandscape();
+  // Upright, the recording timer stays in view above the sheet.
+  const abovePx = Math.max(useNoticeRoom(), landscape ? 0 : Target.min);
   const hasServer = serversOf(useSettings()).routingUrl !== '';
   const isSetUp = useHasRegion() || hasServer;
   const list = useRef<BottomSheetScrollViewMethods>(null);
@@ -85,8 +88,7 @@ export function DestinationSheet({ onClose }: { onClose(): void }): ReactElement
       enablePanDownToClose
       enableDynamicSizing={false}
       snapPoints={SNAP_POINTS}
-      // Upright, the recording timer stays in view above the sheet.
-      topInset={insets.top + Spacing.two + (landscape ? 0 : Target.min)}
+      topInset={insets.top + Spacing.two + abovePx}
       keyboardBehavior="extend"
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetGround}

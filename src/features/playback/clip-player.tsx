@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Failure } from '@/components/failure';
+import { useNoticeRoom } from '@/components/notice-room';
 import { Spacing } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
 import { ExportControl } from '@/features/export/export-control';
@@ -48,6 +49,7 @@ type Props = {
 export function ClipPlayer(props: Props): ReactElement {
   const { trip, clip, linkedSec, actions, onBack } = props;
   const { background } = useTheme();
+  const paddingTop = useNoticeRoom();
   const landscape = useLandscape();
   const { width, height } = useWindowDimensions();
   const [panel, onPanelLayout] = useSize();
@@ -83,7 +85,8 @@ export function ClipPlayer(props: Props): ReactElement {
   const sidePx = clamp(width * 0.34, SIDE_PX.least, SIDE_PX.most);
   // The picture keeps its place in the tree through every layout, or a browser would load it again.
   return (
-    <SafeAreaView style={[styles.fill, landscape && styles.row, { backgroundColor: background }]}>
+    <SafeAreaView
+      style={[styles.fill, landscape && styles.row, { backgroundColor: background, paddingTop }]}>
       {!landscape && header}
       <View style={fills && styles.fill}>
         <View style={[fills && styles.fill, landscape && styles.row]}>
