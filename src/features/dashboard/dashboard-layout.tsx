@@ -4,21 +4,25 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { NoticeSlot } from '@/components/notice-slot';
 import { Spacing } from '@/constants/theme';
-import { GuidanceBanner } from '@/features/guidance/guidance-banner';
 import { useGuidance } from '@/features/guidance/use-guidance';
 import { useLandscape } from '@/hooks/use-landscape';
+import { useNarrow } from '@/hooks/use-narrow';
 import { useObservable } from '@/hooks/use-observable';
 
 import { DriveControls } from './drive-controls';
 import { FactsCard, Instruments, SpeedAndLimit } from './instruments';
 import { layout, WIDE_SCREEN } from './layout-styles';
 import { TripTimer } from './trip-timer';
+import { TurnBanner } from './turn-banner';
+import { useCrowded } from './use-crowded';
 
 type Props = { map: ReactNode; rail: ReactNode };
 
 /** Below this height, the rail needs the room beside the record button too. */
 const TALL_SCREEN = 760;
-/** Sideways below this height, a banner leaves room for the notice or the time, not for both. */
+/** Upright below this height, a banner leaves room for a notice or the time, not for both. */
+const SHORT_SCREEN = 700;
+/** The same, sideways. */
 const LOW_SCREEN = 400;
 
 /** Everything that lies over the preview. The middle stays clear, for the road. */
@@ -34,23 +38,25 @@ export function DashboardLayout({ map, rail }: Props): ReactElement {
 
 function Upright({ rail, map }: Props): ReactElement {
   const tall = useWindowDimensions().height >= TALL_SCREEN;
+  const narrow = useNarrow();
+  const crowded = useCrowded(SHORT_SCREEN);
   const controls = (
     <View style={styles.bottom}>
       <DriveControls />
     </View>
   );
   return (
-    <View style={layout.screen}>
+    <View style={[layout.screen, narrow && layout.tight]}>
       <TripTimer />
-      <GuidanceBanner />
-      <Instruments />
+      <TurnBanner />
+      {crowded ? <SpeedAndLimit /> : <Instruments />}
       <View style={[layout.fill, layout.row]}>
         <View style={layout.column}>
           <View style={layout.fill}>{map}</View>
           <NoticeSlot />
           {!tall && controls}
         </View>
-        <View style={[layout.stacked, styles.rail]}>{rail}</View>
+        <View style={[layout.stacked, styles.rail, styles.low]}>{rail}</View>
       </View>
       {tall && controls}
     </View>
@@ -61,7 +67,7 @@ function Sideways({ rail, map }: Props): ReactElement {
   return (
     <View style={[layout.screen, layout.row]}>
       <View style={layout.side}>
-        <GuidanceBanner />
+        <TurnBanner />
         <View style={layout.fill} />
         <Instruments />
       </View>
@@ -81,7 +87,7 @@ function SmallSideways({ rail, map }: Props): ReactElement {
   return (
     <View style={[layout.screen, layout.row, layout.tight]}>
       <View style={layout.column}>
-        <GuidanceBanner />
+        <TurnBanner />
         <View style={styles.lower}>
           <NoticeSlot otherwise={crowded && <FactsCard />} />
           {!crowded && <FactsCard />}
@@ -100,8 +106,8 @@ function SmallSideways({ rail, map }: Props): ReactElement {
 function SideControls({ rail }: Pick<Props, 'rail'>): ReactElement {
   return (
     <>
-      <View style={layout.stacked}>{rail}</View>
-      <View style={layout.stacked}>
+      <View style={[layout.stacked, styles.rail]}>{rail}</View>
+      <View style={[layout.stacked, styles.drive]}>
         <DriveControls />
       </View>
     </>
@@ -111,14 +117,9 @@ function SideControls({ rail }: Pick<Props, 'rail'>): ReactElement {
 const styles = StyleSheet.create({
   lower: { flex: 1, justifyContent: 'flex-end', gap: Spacing.two },
   gauges: { width: 140, gap: Spacing.two },
-  rail: {
-    alignSelf: 'flex-end',
-    minHeight: 168,
-    maxHeight: 200,
-    height: '100%',
-    gap: 0,
-    justifyContent: 'space-between',
-  },
+  rail: { alignSelf: 'center', minHeight: 168, maxHeight: 200 },
+  low: { alignSelf: 'flex-end' },
+  drive: { alignSelf: 'center', maxHeight: 244 },
   bottom: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Overlay, Radius, Spacing } from '@/constants/theme';
 import { LimitBadge } from '@/features/speed-limits/limit-badge';
+import { useNarrow } from '@/hooks/use-narrow';
 import { wallTime } from '@/utils/format';
 
 import { GReadout } from './g-readout';
@@ -11,14 +12,16 @@ import { SpeedReadout } from './speed-readout';
 import { useMoment } from './use-moment';
 
 const SPEED_SIZE = 64;
+const NARROW_SPEED_SIZE = 52;
 const SMALL_SPEED_SIZE = 40;
 
 /** Each figure has a view of its own, so that it redraws alone at its own rate. */
 export function Instruments(): ReactElement {
+  const speedSize = useNarrow() ? NARROW_SPEED_SIZE : SPEED_SIZE;
   return (
     <View style={styles.row}>
       <View style={[styles.card, styles.row, styles.roomy]}>
-        <SpeedReadout size={SPEED_SIZE} />
+        <SpeedReadout size={speedSize} />
         <View style={styles.facts}>
           <DateAndTime />
           <GReadout />

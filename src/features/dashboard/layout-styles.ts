@@ -18,5 +18,6 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', gap: Spacing.two },
   column: { flex: 1, gap: Spacing.two },
   side: { width: '42%', minWidth: 256, maxWidth: 400, gap: Spacing.two },
-  stacked: { alignItems: 'center', justifyContent: 'center', gap: Spacing.three },
+  /** Round controls, one above another. Give it a `maxHeight`: the gaps close on a low screen. */
+  stacked: { height: '100%', alignItems: 'center', justifyContent: 'space-between' },
 });

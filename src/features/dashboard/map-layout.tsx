@@ -10,9 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticeSlot } from '@/components/notice-slot';
 import { Spacing } from '@/constants/theme';
-import { GuidanceBanner } from '@/features/guidance/guidance-banner';
 import { LimitBadge } from '@/features/speed-limits/limit-badge';
 import { useLandscape } from '@/hooks/use-landscape';
+import { useNarrow } from '@/hooks/use-narrow';
 import { useTheme } from '@/hooks/use-theme';
 
 import { ProtectControl } from './drive-controls';
@@ -22,6 +22,7 @@ import { layout, WIDE_SCREEN } from './layout-styles';
 import { LiveMap } from './map-panel';
 import { Shutter } from './shutter';
 import { TripTimer } from './trip-timer';
+import { TurnBanner } from './turn-banner';
 
 /** Maps are signed along the bottom edge, and that must stay in view. */
 const SIGNATURE_PX = 24;
@@ -52,10 +53,11 @@ export function MapLayout({ rail }: { rail: ReactNode }): ReactElement {
 type Parts = { rail: ReactNode; onOpenLayout(event: LayoutChangeEvent): void };
 
 function Upright({ rail, onOpenLayout }: Parts): ReactElement {
+  const narrow = useNarrow();
   return (
-    <View style={layout.screen}>
+    <View style={[layout.screen, narrow && layout.tight]}>
       <TripTimer />
-      <GuidanceBanner />
+      <TurnBanner />
       <View testID="open-map" style={[layout.fill, layout.row]} onLayout={onOpenLayout}>
         <View style={layout.fill}>
           <NoticeSlot />
@@ -63,7 +65,7 @@ function Upright({ rail, onOpenLayout }: Parts): ReactElement {
         <View style={styles.mark}>
           <GEventMark />
         </View>
-        <View style={styles.rail}>{rail}</View>
+        <View style={[layout.stacked, styles.rail, styles.low]}>{rail}</View>
       </View>
       <View style={[layout.row, styles.bar]}>
         <View style={layout.fill}>
@@ -81,7 +83,7 @@ function Sideways({ rail, onOpenLayout }: Parts): ReactElement {
   return (
     <View style={[layout.screen, layout.row, narrow && layout.tight]}>
       <View style={[layout.side, styles.side]}>
-        <GuidanceBanner />
+        <TurnBanner />
         <NoticeSlot />
       </View>
       <View testID="open-map" style={layout.fill} onLayout={onOpenLayout}>
@@ -94,7 +96,7 @@ function Sideways({ rail, onOpenLayout }: Parts): ReactElement {
         <View>
           <LimitBadge />
         </View>
-        <View style={styles.buttons}>{rail}</View>
+        <View style={[layout.stacked, styles.rail, styles.shrinking]}>{rail}</View>
       </View>
       <View style={styles.controls}>
         <SpeedCard />
@@ -108,7 +110,9 @@ function Sideways({ rail, onOpenLayout }: Parts): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rail: { justifyContent: 'flex-end', gap: Spacing.two },
+  rail: { minHeight: 168, maxHeight: 184 },
+  low: { alignSelf: 'flex-end' },
+  shrinking: { flexShrink: 1 },
   mark: { position: 'absolute', left: 0, bottom: 0 },
   bar: { alignItems: 'center', marginBottom: SIGNATURE_PX - Spacing.two },
   side: { paddingBottom: SIGNATURE_PX - Spacing.two },

@@ -19,7 +19,8 @@ const PANEL_SHARE = 0.46;
 const LARGEST_PANEL = 280;
 /** Above a notice, a larger one would reach the middle of the picture. */
 const SMALL_PANEL = 112;
-const LEAST_PANEL = 72;
+/** The panel is the only way to the large map, so the smallest phone has one under the banner. */
+const LEAST_PANEL = 64;
 
 type Props = { paused: boolean; onEnlarge(): void };
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { openTab, pass, press, renderApp } from '#test/app';
 import { fakeLocation } from '#test/fakes/expo-location';
@@ -254,4 +255,21 @@ test('with no server the sheet leads to Settings, which cleans, refuses and test
   await openTab('Record');
   await press('Navigate');
   expect(screen.queryByText(OFFLINE)).toBeNull();
+});
+
+test('on a small phone the banner shrinks to its turn for as long as a notice stands', async () => {
+  const { core } = await openSheet();
+  await type('mus');
+  await choose(/^Museum/);
+  const usual = Dimensions.get('window');
+  act(() => core.notices.post({ id: 'hot', text: 'The phone is hot', tone: 'warning' }));
+  expect(screen.getByLabelText('Guidance')).toBeOnTheScreen();
+  act(() => Dimensions.set({ window: { ...usual, width: 320, height: 568 } }));
+  const parts = () =>
+    ['Guidance', /^Next: /].map((name) => screen.queryAllByLabelText(name).length);
+  const crowded = parts();
+  act(() => core.notices.withdraw('hot'));
+  const alone = parts();
+  act(() => Dimensions.set({ window: usual }));
+  expect({ crowded, alone }).toEqual({ crowded: [0, 1], alone: [1, 0] });
 });
