@@ -10,10 +10,11 @@ export const album: Album = {
     // Naming an album, or reading the asset back, would need full access on iOS.
     await Asset.create(uri);
   },
-  share: (uri, fileName) =>
-    shareAsync(uri, {
-      mimeType: 'application/zip',
-      UTI: 'public.zip-archive',
-      dialogTitle: fileName,
-    }),
+  async share(uri, fileName) {
+    const options = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
+    await shareAsync(uri, { ...options, dialogTitle: fileName }).catch((error) => {
+      // Android refuses a second tap, while the first one's sheet is opening.
+      if (error.code !== 'ERR_SHARING_IN_PROGRESS') throw error;
+    });
+  },
 };

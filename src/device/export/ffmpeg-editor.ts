@@ -16,6 +16,8 @@ import type { Encoder, Encoding, Film, Footage, SvgPicture } from './film.types'
 
 const LOG_LINES_TOLD = 3;
 const DISK_FULL = 'No space left on device';
+/** Too little to be heard. */
+const SOUND_OVERLAP_SEC = 0.1;
 const HASH_READ_BYTES = 2 ** 20;
 /** The filters turn the picture, as FFmpeg 7's own turning also leaves the rotation tag behind. */
 const AS_STORED = ['-display_rotation', '0'];
@@ -44,6 +46,14 @@ function causeIn(log: string): string {
     [...new Set(lines.filter(Boolean))].slice(0, LOG_LINES_TOLD).join('; ') || 'no reason given'
   );
 }
+
+/** Copied, a sound that outlasts its pictures would crowd the next, and make that late. */
+const soundsOverlap = (shots: Footage[]): boolean =>
+  shots.some(
+    ({ video, atSec, fromSec }, n) =>
+      video.audioCodec &&
+      atSec + video.durationSec - fromSec > (shots[n + 1]?.atSec ?? Infinity) + SOUND_OVERLAP_SEC,
+  );
 
 /** Apple's players refuse HEVC's default tag. */
 const tagArgs = (codec: string): string[] => (codec.startsWith('hevc') ? ['-tag:v', 'hvc1'] : []);
@@ -126,7 +136,8 @@ export function createFfmpegEditor({
       const { video, toEnd, atSec, lengthSec } = shots[shots.length - 1];
       const list = ['-f', 'concat', '-safe', '0', '-auto_convert', '0', '-i', nativePath(listPath)];
       const isOneSound = shots.every((shot) => shot.video.coding.sound === video.coding.sound);
-      const keepsSound = isOneSound && (video.audioCodec ?? 'aac') === 'aac';
+      const keepsSound =
+        isOneSound && (video.audioCodec ?? 'aac') === 'aac' && !soundsOverlap(shots);
       const args = [
         // Without -copyts, sound from before the key frame would delay every picture.
         ['-copyts', ...list],

@@ -7,9 +7,11 @@ import { Icon } from '@/components/icon';
 import { ThemedText } from '@/components/themed-text';
 import { Spacing } from '@/constants/theme';
 import type { Clip } from '@/db/schema';
+import { useRecordingService } from '@/features/recording/use-recording-service';
 import { clipName } from '@/features/timeline/clip-time';
 import { positionAt, type Span, spanOf, type Trip } from '@/features/timeline/trip';
 import { useLandscape } from '@/hooks/use-landscape';
+import { useObservable } from '@/hooks/use-observable';
 import { bytesText } from '@/utils/format';
 
 import { ExportChoice } from './export-choice';
@@ -82,6 +84,7 @@ export function ExportForm({
   onSaveFrame,
 }: Props): ReactElement {
   const queue = useQueuedExports();
+  const isRecording = useObservable(useRecordingService().busy);
   // A mounted phone lies sideways, and Share incident must be in sight there too.
   const landscape = useLandscape();
   const column = [styles.stack, landscape && styles.fill];
@@ -132,7 +135,7 @@ export function ExportForm({
         />
         <ThemedText type="footnote" themeColor="textSecondary" style={styles.privacy}>
           {filmed
-            ? `One file with the videos, a report, the GPS track and any sound. It holds nothing from outside this stretch, except that the originals are whole: ${originalsText(trip, covered)}.`
+            ? `One file with the videos, a report, the GPS track and any sound. It holds nothing from outside this stretch, except that the originals are whole: ${originalsText(trip, covered, isRecording)}.`
             : 'Nothing was filmed in this stretch.'}
         </ThemedText>
         <ExportChoice
@@ -168,9 +171,14 @@ export function ExportForm({
   );
 }
 
-function originalsText(trip: Trip, span: Span): string {
+/** A package is made once the recording has stopped, of the clips that there are by then. */
+function originalsText(trip: Trip, span: Span, isRecording: boolean): string {
   const clips = clipsIn(trip, span);
-  return `${timeText(trip, clips[0].tripSec)} to ${timeText(trip, spanOf(clips[clips.length - 1]).toSec)}`;
+  const last = clips[clips.length - 1];
+  const { toSec } = spanOf(last);
+  const mayGrow = isRecording && last === trip.clips.at(-1) && span.toSec > toSec;
+  const more = mayGrow ? ', and any clip of the stretch that is not saved yet' : '';
+  return `${timeText(trip, clips[0].tripSec)} to ${timeText(trip, toSec)}${more}`;
 }
 
 const styles = StyleSheet.create({

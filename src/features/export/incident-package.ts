@@ -6,13 +6,12 @@ import { countText } from '@/utils/format';
 import { clamp } from '@/utils/numbers';
 import { paced } from '@/utils/pacing';
 
-import { overlapOf, spanAround, timeText } from './export-span';
+import { timeText } from './export-span';
 import { datedName, extensionOf } from './file-names';
 import { gpxOf } from './gpx';
 import { reportOf } from './incident-report';
 import { makePlainVideo, makeStampedVideo, saveFrame, type Steering } from './make-video';
 import type { Reel } from './reel';
-import { CHART_SIDE_SEC } from './report-chart';
 import type { Evidence } from './report-findings';
 import { tripSpanOf } from './stamp-wordings';
 import type { Quality } from './video-size';
@@ -20,7 +19,7 @@ import type { Quality } from './video-size';
 const STILL_LONG_PX = 960;
 const [REPORT, TRACK, CHECKSUMS] = ['report.html', 'track.gpx', 'SHA256SUMS'];
 const COPIED = 'the recorded pictures unchanged, from the key frame before the start';
-const ENCODED = 'encoded again, as its clips differ in format or have a break between them';
+const ENCODED = 'encoded again, as its clips could not be joined as they are';
 /** How far the whole has come when each step ends. */
 const DONE = { joining: 0.08, stamping: 0.85, copying: 0.9, hashing: 1 };
 
@@ -135,7 +134,7 @@ export async function makePackage(
   }
 
   await files.write(at(TRACK), await paced(gpxOf(timeline)));
-  await timeline.forces.load(overlapOf(timeline, spanAround(focus.tripSec, CHART_SIDE_SEC)));
+  await timeline.forces.load(timeline);
   const contents: [string, string][] = [
     ['Joined video', `${video}: ${parts === reel.copyable ? COPIED : ENCODED}`],
     ['With time, speed and map', stamped],

@@ -5,6 +5,7 @@ import type { Size } from '@/features/map/viewport';
 import { epochMsAt } from '@/features/timeline/clip-time';
 import { messageOf } from '@/utils/errors';
 import { bytesText, timerText } from '@/utils/format';
+import { clamp } from '@/utils/numbers';
 
 import { planOverlay, type Subject } from './overlay-plan';
 import { cardPicture } from './overlay-shapes';
@@ -175,6 +176,6 @@ export async function saveFrame(
 ): Promise<void> {
   const lastFrameSec = video.pictureSec - 0.5 / video.framesPerSec;
   // A player forgives a time that is rounded to just before its frame.
-  const sec = Math.max(0, Math.min(tSec + 0.001, lastFrameSec));
+  const sec = clamp(tSec + 0.001, 0, lastFrameSec);
   await kit.saveFrame({ path, video, sec, ...uprightSize(video, maxLongPx) }, outPath, signal);
 }

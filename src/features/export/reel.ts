@@ -77,6 +77,9 @@ export async function loadReel(editor: VideoEditor, trip: Trip, span: Span): Pro
     startSec > 0 ? editor.keyFrameSec(clips[0].filePath, startSec) : 0,
     ...clips.map(({ filePath }) => editor.facts(filePath)),
   ]);
+  // A clip may last longer than its pictures, and the span begin after the last of them.
+  if (startSec >= videos[0].pictureSec && clips.length > 1)
+    return loadReel(editor, trip, { ...span, fromSec: clips[1].tripSec });
   const parts = layOut(trip, clips, videos, startSec, span.toSec);
   if (!parts.length) throw new PlainError('The recorded file ends before that stretch.');
   const isAlike = parts.every(

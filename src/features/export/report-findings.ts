@@ -114,6 +114,8 @@ export async function findingsOf(evidence: Evidence): Promise<Findings> {
   const impacts = timeline.events
     .filter(isImpact)
     .map(({ tripSec, peakG }) => `${peakG.toFixed(2)} g at ${timeText(trip, tripSec)}`);
+  // Without a motion sensor, "none" would deny a crash.
+  const noImpact = timeline.forces.within(timeline).length ? 'none' : 'not measured';
   const videoSec = placeIn(parts, focus.tripSec);
   const [first, last] = [parts[0], parts[parts.length - 1]];
   const isEstimate = impact && typeof motion?.speedMps === 'number';
@@ -138,7 +140,7 @@ export async function findingsOf(evidence: Evidence): Promise<Findings> {
         ? `${G_LABELS.longG} ${gText(g.longG)} · ${G_LABELS.latG} ${gText(g.latG)}`
         : 'not measured',
     ],
-    ['Impacts felt', impacts.length ? listed(impacts) : 'none'],
+    ['Impacts felt', impacts.length ? listed(impacts) : noImpact],
     [
       'Video',
       `${clockAt(first.clip, first.fromSec).format('HH:mm:ss')} to ${clockAt(last.clip, last.fromSec + last.lengthSec).format('HH:mm:ss')}, ` +
