@@ -1,13 +1,18 @@
 import { Resvg } from '@resvg/resvg-js';
 import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { extname } from 'node:path';
 
 import { lettering, linePx, textWidthPx } from '@/features/export/lettering';
 import { picture } from '@/features/export/overlay-shapes';
 
 import { ffmpegPath, ffprobePath } from '../scripts/lib/ffmpeg';
 
+/** Threads cost more than they save on videos this small. */
+const ONE_THREAD = ['-threads', '1', '-filter_threads', '1'];
+
 export const ffmpeg = (...args) =>
-  execFileSync(ffmpegPath(), ['-v', 'error', '-y', ...args], { maxBuffer: 2 ** 30 });
+  execFileSync(ffmpegPath(), ['-v', 'error', '-y', ...ONE_THREAD, ...args], { maxBuffer: 2 ** 30 });
 
 export const ffprobe = (path, ...args) =>
   JSON.parse(
@@ -16,8 +21,7 @@ export const ffprobe = (path, ...args) =>
     }),
   );
 
-/** A grey video with a purple block in its stored top left corner, which tells how it was turned. */
-export function makeVideo(path, options = {}) {
+function encodeVideo(path, options) {
   const {
     sec = 2,
     size = '1280x720',
@@ -28,7 +32,38 @@ export function makeVideo(path, options = {}) {
   } = options;
   const picture = `color=0x606060:${size}:${fps}:${sec},drawbox=0:0:8:8:purple:fill,${filter}`;
   const sound = audio ? ['-f', 'lavfi', '-i', `sine=d=${sec}`, '-c:a', audio] : [];
-  ffmpeg('-f', 'lavfi', '-i', picture, ...sound, '-c:v', 'mpeg4', '-q:v', '3', ...args, path);
+  ffmpeg(
+    '-f',
+    'lavfi',
+    '-i',
+    picture,
+    ...sound,
+    '-c:v',
+    'mpeg4',
+    '-q:v',
+    '3',
+    '-threads',
+    '1',
+    ...args,
+    path,
+  );
+}
+
+const made = new Map();
+
+/**
+ * A grey video with a purple block in its stored top left corner, which tells how it was turned.
+ * `turn` holds the options that tag it as turned. Each kind is encoded once.
+ */
+export function makeVideo(path, { turn, ...options } = {}) {
+  const upright = turn ? `${path}.upright${extname(path)}` : path;
+  const kind = JSON.stringify([extname(path), options]);
+  if (made.has(kind)) writeFileSync(upright, made.get(kind));
+  else {
+    encodeVideo(upright, options);
+    made.set(kind, readFileSync(upright));
+  }
+  if (turn) ffmpeg(...turn, '-i', upright, '-c', 'copy', path);
 }
 
 /** When each frame is shown, in seconds. */
@@ -48,6 +83,8 @@ export function readFrames(path, fromSec, count) {
     ...frames,
     '-c:v',
     'ppm',
+    '-threads',
+    '1',
     '-f',
     'image2pipe',
     '-',

@@ -5,7 +5,6 @@ import { unzipSync } from 'fflate';
 import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Linking, PixelRatio } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import SvgViewModule from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
@@ -22,13 +21,15 @@ import {
   COLORS,
   ffprobe,
   find,
-  frameAt,
   frameTimes,
   makeVideo,
+  readFrames,
   readStamp,
   stamp,
 } from '#test/video';
 import { exportJobs } from '@/db/schema';
+
+import { desktopFfmpeg } from '../../../scripts/overlay/desktop-ffmpeg';
 
 jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
   __esModule: true,
@@ -39,6 +40,13 @@ const CLIP = clipRow('clip', { durationSec: 8 });
 const STILL = { id: 'still', tSec: 3, filePath: 'clips/clip/still.jpg', lat: null, lon: null };
 const TRACK = eastwardTrack(8, { speedAt: (tSec) => (tSec < 4 ? 10 : 50) });
 const HIDDEN = { includeHiddenElements: true };
+
+/** The desktop's programs that were started and not yet waited for. */
+const programs = [];
+
+for (const [name, start] of Object.entries(desktopFfmpeg)) {
+  desktopFfmpeg[name] = (...args) => (programs.push(start(...args)), programs.at(-1));
+}
 
 beforeEach(() => {
   // resvg paints for the phone, which takes the size in points.
@@ -64,13 +72,17 @@ async function go(navigate) {
   await pass(1);
 }
 
-/** Lays out each staged picture, as a phone would, and gives FFmpeg real time. */
+/** Lays out each staged picture, as a phone would, and waits for FFmpeg. */
 async function until(app, isReached, draws = true) {
   while (!isReached()) {
     const stage = screen.queryByTestId('svg-stage', HIDDEN);
     if (stage && draws) fireEvent(stage, 'layout');
-    await act(() => sleep(50));
-    await pass(0.01);
+    await act(async () => {
+      do {
+        await Promise.all(programs.splice(0));
+        await jest.advanceTimersByTimeAsync(10);
+      } while (programs.length);
+    });
     expect(Object.values(app.exportQueue.statuses.get())).not.toMatchObject([{ kind: 'failed' }]);
   }
 }
@@ -85,7 +97,7 @@ test('acceptance 9: an overlay export adds a video with the time, speed and map 
   fakeFfmpeg.real = true;
   const app = await openClip();
   const source = fakeDisk.media(CLIP.filePath);
-  makeVideo(source, { sec: 8, audio: 'aac' });
+  makeVideo(source, { sec: 8, fps: 2, size: '800x600', audio: 'aac' });
   const recorded = readFileSync(source);
 
   await exportAs('With overlay');
@@ -96,31 +108,34 @@ test('acceptance 9: an overlay export adds a video with the time, speed and map 
   ]);
   const result = join(fakeDisk.root, 'from-album.mp4');
   writeFileSync(result, fakeAlbum.assets[0].bytes);
-  expect(frameTimes(result)).toHaveLength(80);
+  expect(frameTimes(result)).toHaveLength(16);
   expect(ffprobe(result, '-show_streams').streams[1].codec_name).toBe('aac');
+
+  const frames = readFrames(result, 0, 16);
+  const frameAt = (sec) => frames[2 * sec];
 
   // The speed steps between the fixes at 3 s and 4 s.
   [36, 36, 36, 108, 180, 180, 180, 180].forEach((kmh, sec) =>
-    expect(readStamp(frameAt(result, sec + 0.5)).slice(0, 2)).toEqual(
+    expect(readStamp(frameAt(sec + 0.5)).slice(0, 2)).toEqual(
       stamp(`${kmh} km/h`, `2026-03-14 14:03:0${sec} UTC+01:00`),
     ),
   );
 
   // The marker's place is taken from the drawn path: 240 m due east.
-  const middle = frameAt(result, 4.5);
+  const middle = frameAt(4.5);
   const path = find(middle, COLORS.path, middle.height / 2);
-  const capPx = 1.5;
+  const capPx = 1.25;
   const pxPerM = (path.right - path.left - 2 * capPx) / 240;
   for (const [sec, metres] of [
     [0, 0],
     [4.5, 65],
-    [7.9, 235],
+    [7.5, 215],
   ]) {
-    const { x, y } = find(frameAt(result, sec), COLORS.marker);
+    const { x, y } = find(frameAt(sec), COLORS.marker);
     expect(Math.hypot(x - (path.left + capPx + metres * pxPerM), y - path.y)).toBeLessThan(3);
   }
   const inset = find(middle, COLORS.panel, middle.height / 2);
-  expect(inset.right - inset.left).toBe(1280 / 4);
+  expect(inset.right - inset.left).toBe(800 / 4);
 
   expect(readFileSync(source).equals(recorded)).toBe(true);
   expect(await app.core.files.list('exports')).toEqual([]);
@@ -196,7 +211,12 @@ test('the end of a job is told on another screen', async () => {
 test('an overlay export says that it waits for the recording', async () => {
   const app = await openClip();
   await go(() => void app.recording.start());
-  await exportAs('With overlay');
+  await press('Export');
+  fireEvent.press(screen.getByRole('radio', { name: 'Incident' }));
+  expect(
+    screen.getByText(/14:03:08, and any clip of the stretch that is not saved/),
+  ).toBeOnTheScreen();
+  await press('With overlay');
 
   expect(screen.getByText('Waiting for the recording')).toBeOnTheScreen();
   expect(fakeFfmpeg.runs).toEqual([]);
@@ -243,7 +263,7 @@ async function openCrash(link) {
     await app.core.files.write(row.filePath, '');
     makeVideo(fakeDisk.media(row.filePath), {
       sec: 4,
-      size: '320x180',
+      size: '160x90',
       audio: 'aac',
       args: ['-g', '10'],
     });
@@ -258,7 +278,7 @@ test("from an impact's link, one tap gives the share sheet a package that is who
   const app = await openCrash('/clip/a?t=3.2&share=1');
   expect(screen.getByText('Around the impact at 14:03:03')).toBeOnTheScreen();
   expect(screen.getByText(/^No video after 14:03:08\. Trip ended/)).toBeOnTheScreen();
-  expect(screen.getByText(/the originals are whole: 14:03:00 to 14:03:08/)).toBeOnTheScreen();
+  expect(screen.getByText(/the originals are whole: 14:03:00 to 14:03:08\.$/)).toBeOnTheScreen();
   await press('Share incident');
   await until(app, () => fakeSharing.shared.length);
 
@@ -293,6 +313,11 @@ test("from an impact's link, one tap gives the share sheet a package that is who
   }
   expect(report).not.toMatch(/speeding|speed limit|30 km/i);
   expect([fakeAlbum.permission, await app.core.files.list('exports')]).toEqual(['unasked', []]);
+
+  fakeSharing.isOpen = true;
+  await go(() => void fireEvent.press(screen.getAllByText('Share').at(-1)));
+  expect(fakeSharing.shared).toHaveLength(1);
+  expect(screen.getByText('The incident is ready')).toBeOnTheScreen();
 
   await press('Done');
   expect(screen.queryByText('Share incident')).toBeNull();

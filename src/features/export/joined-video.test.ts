@@ -1,8 +1,7 @@
-import { mkdtempSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { statSync } from 'node:fs';
 
 import { clipRow } from '#test/clips';
+import { inFolder, signal, stampTimeline, tools, toolsWith } from '#test/stamping';
 import { eastwardTrack } from '#test/tracks';
 import {
   COLORS,
@@ -16,33 +15,23 @@ import {
   readStamp,
   stamp,
 } from '#test/video';
-import { createStreetMap } from '@/features/regions/street-map';
 import { timelineOf } from '@/features/timeline/lone-track';
 import { createTimeline } from '@/features/timeline/timeline';
 import { createTrip } from '@/features/timeline/trip';
 
-import { makePlainVideo, makeStampedVideo, saveFrame } from './make-video';
+import { makePlainVideo, saveFrame } from './make-video';
 import { loadReel } from './reel';
-import { desktopTools } from '../../../scripts/overlay/desktop-tools';
 
-const tools = desktopTools();
-const { signal } = new AbortController();
 /** Each frame is a grey of its own. */
 const COUNTER = "geq=lum='30+5*N':cb=128:cr=128";
-const SMALL = { size: '320x180', audio: 'aac', args: ['-g', '10'] };
-
-let folder;
-
-beforeEach(() => (folder = mkdtempSync(join(tmpdir(), `it's a "trip", 100%d #? `))));
-afterEach(() => rmSync(folder, { recursive: true }));
+const SMALL = { size: '160x90', audio: 'aac', args: ['-g', '10'] };
 
 /** A clip of 2 s for each entry, back to back unless it has a `gapSec`. */
 function tripOf(...entries) {
   let endSec = 0;
-  const rows = entries.map(({ gapSec = 0, row, turn, sec = 2, ...options }, index) => {
-    const filePath = join(folder, `${index}.mov`);
-    makeVideo(turn ? join(folder, 'upright.mov') : filePath, { ...SMALL, sec, ...options });
-    if (turn) ffmpeg(...turn, '-i', join(folder, 'upright.mov'), '-c', 'copy', filePath);
+  const rows = entries.map(({ gapSec = 0, row, sec = 2, ...options }, index) => {
+    const filePath = inFolder(`${index}.mov`);
+    makeVideo(filePath, { ...SMALL, sec, ...options });
     const tripSec = endSec + gapSec;
     endSec = tripSec + sec;
     const startedAt = new Date(Date.UTC(2027, 0, 4, 8) + 1000 * tripSec).toISOString();
@@ -60,23 +49,14 @@ function tripOf(...entries) {
 }
 
 async function plain(trip, span = trip) {
-  const outPath = join(folder, 'plain.mp4');
-  await makePlainVideo(tools, await loadReel(tools.kit, trip, span), { folder, outPath, signal });
-  return outPath;
+  const order = { folder: inFolder(), outPath: inFolder('plain.mp4'), signal };
+  await makePlainVideo(tools, await loadReel(tools.kit, trip, span), order);
+  return order.outPath;
 }
 
-async function stamped(trip, span = trip, quality = 'full', using = tools) {
-  const outPath = join(folder, 'stamped.mp4');
-  const timeline = createTimeline(trip, span, timelineOf(eastwardTrack(Math.ceil(trip.toSec))));
-  const subject = { timeline, units: 'kmh', streets: createStreetMap([]) };
-  await makeStampedVideo(using, await loadReel(using.kit, trip, span), {
-    subject,
-    quality,
-    folder,
-    outPath,
-    signal,
-  });
-  return outPath;
+function stamped(trip, span = trip, options = {}) {
+  const drive = timelineOf(eastwardTrack(Math.ceil(trip.toSec)));
+  return stampTimeline(createTimeline(trip, span, drive), options);
 }
 
 const packetsOf = (path) =>
@@ -159,10 +139,27 @@ test('where only the sound differs the pictures are still copied, and each sound
   expect(soundOf(result)).toBe('1'.repeat(10) + '0'.repeat(20) + '1'.repeat(15));
 });
 
+test('a sound that outlasts its pictures does not crowd the next', async () => {
+  const clip = { sec: 1, filter: 'trim=end=0.5' };
+  const { clips } = tripOf(clip, clip);
+  const rows = clips.map((row, n) => ({ ...row, tripSec: n / 2, durationSec: 0.5 }));
+  const [, sound] = ffprobe(await plain(createTrip('trip', rows)), '-show_streams').streams;
+
+  expect((sound.nb_frames * 1024) / sound.sample_rate).toBeCloseTo(1, 1);
+});
+
+test("a span that begins after a clip's last picture has the next clip whole", async () => {
+  const trip = tripOf({ filter: 'trim=end=1.5' }, {});
+  const result = await plain(trip, { fromSec: 1.7, toSec: 4 });
+
+  expect(packetsOf(result)).toEqual(packetsOf(trip.clips[1].filePath));
+  expect(frameTimes(await stamped(trip, { fromSec: 1.7, toSec: 4 }))).toHaveLength(20);
+});
+
 test('clips of another size, rotation or mirroring are each upright and whole in the largest frame', async () => {
   const trip = tripOf(
     { audio: null },
-    { size: '640x360' },
+    { size: '320x180' },
     { turn: ['-display_rotation', '180'] },
     { turn: ['-display_hflip'] },
     { turn: ['-display_rotation', '-90'] },
@@ -170,13 +167,14 @@ test('clips of another size, rotation or mirroring are each upright and whole in
   const result = await plain(trip);
 
   expect(frameTimes(result)).toHaveLength(100);
-  const blocks = [1, 3, 5, 7, 9].map((sec) => find(frameAt(result, sec), COLORS.purple));
+  const frames = readFrames(result, 0, 100);
+  const blocks = [1, 3, 5, 7, 9].map((sec) => find(frames[10 * sec], COLORS.purple));
   const wanted = [
     [8, 8],
     [4, 4],
-    [632, 352],
-    [632, 8],
-    [417, 4],
+    [312, 172],
+    [312, 8],
+    [207, 4],
   ];
   expect(blocks.map(({ x, y }, n) => Math.hypot(x - wanted[n][0], y - wanted[n][1]) < 4)).toEqual(
     Array(5).fill(true),
@@ -185,32 +183,41 @@ test('clips of another size, rotation or mirroring are each upright and whole in
 });
 
 test('a break gets a card, and the stamp then follows the clip after it', async () => {
-  const size = '1280x720';
+  const size = '800x600';
   const trip = tripOf(
-    { size, row: { endReason: 'interruption', interruptedBy: 'call' } },
-    { size, gapSec: 30, row: { utcOffsetMin: 120 } },
+    { size, fps: 2, row: { endReason: 'interruption', interruptedBy: 'call' } },
+    { size, fps: 2, gapSec: 30, row: { utcOffsetMin: 120 } },
   );
   const joined = await plain(trip);
-  expect(find(frameAt(joined, 3), COLORS.path)).toMatchObject({ y: expect.closeTo(360, -2) });
+  expect(find(frameAt(joined, 3), COLORS.path)).toMatchObject({ y: expect.closeTo(300, -2) });
   expect(soundOf(joined)).toBe('1'.repeat(20) + '0'.repeat(30) + '1'.repeat(20));
 
   const result = await stamped(trip, { fromSec: 0.5, toSec: 33.5 });
-  expect([1.4, 4.5].map((sec) => readStamp(frameAt(result, sec))[1])).toEqual(
+  expect([1, 4.5].map((sec) => readStamp(frameAt(result, sec))[1])).toEqual(
     stamp('2027-01-04 09:00:01 UTC+01:00', '2027-01-04 10:00:32 UTC+02:00'),
   );
   const card = frameAt(result, 3);
-  expect([find(card, COLORS.marker), find(card, COLORS.path).bottom < 500]).toEqual([null, true]);
+  expect([find(card, COLORS.marker), find(card, COLORS.path).bottom < 420]).toEqual([null, true]);
 });
 
 test.each(['mpeg4', undefined])(
   'four restless minutes fit in 25 MB, with encoder %s',
   async (name) => {
-    const trip = tripOf({ sec: 240, fps: 3, size: '640x360', filter: 'noise=alls=14:allf=t' });
-    const result = await stamped(trip, trip, 'small', desktopTools(name && [{ name }]));
+    const trip = tripOf({
+      sec: 240,
+      fps: 1,
+      size: '560x320',
+      audio: null,
+      filter: 'noise=alls=30:allf=t',
+    });
+    const result = await stamped(trip, trip, {
+      quality: 'small',
+      using: toolsWith(name),
+    });
 
     expect(statSync(trip.clips[0].filePath).size).toBeGreaterThan(25e6);
     expect(statSync(result).size).toBeLessThan(25e6);
-    expect(frameTimes(result)).toHaveLength(720);
+    expect(frameTimes(result)).toHaveLength(240);
   },
 );
 
@@ -221,7 +228,7 @@ test.each([
   [2, 19],
 ])('the picture saved at %d s is frame %i', async (tSec, frame) => {
   const [{ filePath: path }] = tripOf({ filter: COUNTER }).clips;
-  const outPath = join(folder, 'frame.jpg');
+  const outPath = inFolder('frame.jpg');
   await saveFrame(
     tools.kit,
     { path, video: await tools.kit.facts(path) },

@@ -1,8 +1,7 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, truncateSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readdirSync, readFileSync, statSync, truncateSync } from 'node:fs';
 
 import { inTown, TOWN_REGION } from '#test/regions';
+import { inFolder, stampTimeline, toolsWith } from '#test/stamping';
 import { eastwardTrack, withHole } from '#test/tracks';
 import {
   COLORS,
@@ -16,69 +15,44 @@ import {
   readStamp,
   stamp,
 } from '#test/video';
-import { createStreetMap } from '@/features/regions/street-map';
 import { timelineOf } from '@/features/timeline/lone-track';
 import { speedText } from '@/utils/format';
 
 import { filmedBy } from './loose-files';
-import { makeStampedVideo } from './make-video';
-import { loadReel } from './reel';
 import { openRegionFile } from '../../../scripts/lib/node-regions';
 import { desktopFfmpeg } from '../../../scripts/overlay/desktop-ffmpeg';
 import { desktopTools } from '../../../scripts/overlay/desktop-tools';
 
-let folder;
+/** About the least at which the stamp can be read. */
+const LEGIBLE = '800x600';
+const TINY = '160x90';
+
 let source;
+let durationSec;
 
-beforeEach(() => {
-  folder = mkdtempSync(join(tmpdir(), `it's a "clip", 100%d [é]; `));
-  source = join(folder, 'source.mov');
-});
+function film({ sec = 2, size = LEGIBLE, ...options } = {}) {
+  [source, durationSec] = [inFolder('source.mov'), sec];
+  makeVideo(source, { sec, size, ...options });
+}
 
-afterEach(() => rmSync(folder, { recursive: true }));
-
-async function render({
+function render({
   track = eastwardTrack(10),
-  tools = desktopTools(),
-  order,
-  units = 'kmh',
-  streets = createStreetMap([]),
-  ...start
+  startedAt = '2027-01-04T08:00:00.000Z',
+  utcOffsetMin = 60,
+  ...options
 } = {}) {
-  const file = { filePath: source, durationSec: (await tools.kit.facts(source)).pictureSec };
-  const timeline = filmedBy(timelineOf(track), [file], {
-    startedAt: '2027-01-04T08:00:00.000Z',
-    utcOffsetMin: 60,
-    ...start,
-  });
-  const outPath = join(folder, 'result.mp4');
-  await makeStampedVideo(tools, await loadReel(tools.kit, timeline.trip, timeline), {
-    subject: { timeline, units, streets },
-    quality: 'full',
-    signal: new AbortController().signal,
-    folder,
-    outPath,
-    ...order,
-  });
-  return outPath;
+  const files = [{ filePath: source, durationSec }];
+  return stampTimeline(filmedBy(timelineOf(track), files, { startedAt, utcOffsetMin }), options);
 }
 
 const streamsOf = (path) => ffprobe(path, '-show_streams').streams;
 
-function tag(rotationDeg, mirrored) {
-  const untagged = join(folder, 'untagged.mov');
-  makeVideo(untagged, { sec: 1 });
-  ffmpeg(
-    '-display_rotation',
-    String(rotationDeg),
-    ...(mirrored ? ['-display_hflip'] : []),
-    '-i',
-    untagged,
-    '-c',
-    'copy',
-    source,
-  );
-}
+const tag = (deg, mirrored) =>
+  film({
+    sec: 1,
+    fps: 1,
+    turn: ['-display_rotation', String(deg), ...(mirrored ? ['-display_hflip'] : [])],
+  });
 
 test.each(
   [0, 90, 180, -90].flatMap((deg) => [
@@ -90,7 +64,7 @@ test.each(
   const result = await render();
 
   const [before, after] = [frameAt(source, 0), frameAt(result, 0)];
-  expect([after.width, after.height]).toEqual(deg % 180 ? [720, 1280] : [1280, 720]);
+  expect([after.width, after.height]).toEqual(deg % 180 ? [600, 800] : [800, 600]);
   expect(streamsOf(result)[0].width).toBe(after.width);
   const [was, is] = [find(before, COLORS.purple), find(after, COLORS.purple)];
   expect(Math.hypot(is.x - was.x, is.y - was.y)).toBeLessThan(2);
@@ -102,7 +76,7 @@ test.each(
 });
 
 test("the time turns on the wall clock's second, through midnight, in the clip's zone", async () => {
-  makeVideo(source);
+  film({ sec: 0.5 });
   const startedAt = '2028-01-01T03:29:59.600Z';
   const result = await render({ startedAt, utcOffsetMin: -210, units: 'mph' });
 
@@ -116,7 +90,7 @@ test("the time turns on the wall clock's second, through midnight, in the clip's
 });
 
 test('each frame is stamped with the speed that the timeline has for it', async () => {
-  makeVideo(source, { fps: 25 });
+  film({ sec: 1.6, fps: 25 });
   const track = eastwardTrack(6, { speedAt: (tSec) => Math.max(0, 17 - 6.7 * tSec) });
   const timeline = timelineOf(track);
   const stamped = readFrames(await render({ track }), 0.6, 25).map((frame) => readStamp(frame)[0]);
@@ -126,7 +100,7 @@ test('each frame is stamped with the speed that the timeline has for it', async 
 });
 
 test('a GPS hole reads "No GPS" and hides the marker; an unknown speed is a dash', async () => {
-  makeVideo(source, { sec: 10, fps: 2 });
+  film({ sec: 9, fps: 1 });
   const speedAt = (tSec) => (tSec < 7 ? 10 : null);
   const result = await render({ track: withHole(eastwardTrack(10, { speedAt }), 2, 7) });
 
@@ -136,7 +110,7 @@ test('a GPS hole reads "No GPS" and hides the marker; an unknown speed is a dash
 });
 
 test('a clip with no track gets the time alone', async () => {
-  makeVideo(source);
+  film({ fps: 1 });
   const frame = frameAt(await render({ track: [] }), 1);
 
   expect(readStamp(frame)).toEqual(stamp('2027-01-04 09:00:01 UTC+01:00'));
@@ -144,7 +118,7 @@ test('a clip with no track gets the time alone', async () => {
 });
 
 test('the marker moves between fixes, in small steps', async () => {
-  makeVideo(source, { fps: 30, sec: 6 });
+  film({ fps: 30, sec: 3.5 });
   const result = await render({ track: eastwardTrack(6, { speedAt: () => 60 }) });
 
   const xs = readFrames(result, 0.5, 31).map((frame) => find(frame, COLORS.marker, 200).x);
@@ -159,8 +133,8 @@ test.each(['mpeg4', undefined])(
   async (name) => {
     const filter = "settb=1/600,setpts='N*20+18*mod(N,2)+if(gt(N,40),300,0)'";
     const args = ['-fps_mode', 'passthrough', '-enc_time_base', '1:600'];
-    makeVideo(source, { size: '320x180', fps: 30, sec: 3.1, filter, args });
-    const result = await render({ tools: desktopTools(name && [{ name }]) });
+    film({ size: TINY, fps: 30, sec: 3.1, filter, args });
+    const result = await render({ using: toolsWith(name) });
 
     const times = frameTimes(source);
     expect(times).toHaveLength(93);
@@ -176,18 +150,18 @@ test('AAC sound is copied bit for bit, other sound becomes AAC, and silence stay
       .slice(1)
       .map((stream) => stream.codec_name);
 
-  makeVideo(source, { size: '320x180', audio: 'aac' });
+  film({ size: TINY, audio: 'aac' });
   expect(soundOf(await render())).toBe(soundOf(source));
-  makeVideo(source, { size: '320x180', audio: 'pcm_s16le' });
+  film({ size: TINY, audio: 'pcm_s16le' });
   expect(await codecs()).toEqual(['aac']);
-  makeVideo(source, { size: '320x180' });
+  film({ size: TINY });
   expect(await codecs()).toEqual([]);
 });
 
 test('a fragmented recording that was cut off becomes an ordinary MP4 of what it holds', async () => {
   const args = ['-movflags', 'frag_keyframe+empty_moov', '-g', '40'];
-  makeVideo(source, {
-    size: '320x180',
+  film({
+    size: TINY,
     sec: 8,
     filter: 'noise=alls=20:allf=t',
     audio: 'aac',
@@ -204,41 +178,38 @@ test('a fragmented recording that was cut off becomes an ordinary MP4 of what it
 
 test('a refused encoder gives way to the next, which may need a smaller frame', async () => {
   tag(90);
-  const tools = desktopTools([{ name: 'h264_mediacodec' }, { name: 'mpeg4', maxLongPx: 640 }]);
+  const using = desktopTools([{ name: 'h264_mediacodec' }, { name: 'mpeg4', maxLongPx: 640 }]);
 
-  expect(streamsOf(await render({ tools }))).toMatchObject([{ width: 360, height: 640 }]);
-  await expect(render({ tools, order: { mayFallBack: () => false } })).rejects.toThrow(
+  expect(streamsOf(await render({ using }))).toMatchObject([{ width: 480, height: 640 }]);
+  await expect(render({ using, mayFallBack: () => false })).rejects.toThrow(
     "h264_mediacodec: Unknown encoder 'h264_mediacodec'",
   );
 });
 
 test('a result that is cut short is refused, though FFmpeg ended well', async () => {
-  makeVideo(source, { size: '320x180', sec: 4 });
+  film({ size: TINY, sec: 4 });
   const run = (args, watch) => desktopFfmpeg.run(['-t', '2', ...args], watch);
-  const tools = desktopTools([{ name: 'mpeg4' }], { ...desktopFfmpeg, run });
+  const using = desktopTools([{ name: 'mpeg4' }], { ...desktopFfmpeg, run });
 
-  await expect(render({ tools })).rejects.toThrow('the result lasts 00:02, not 00:04');
+  await expect(render({ using })).rejects.toThrow('the result lasts 00:02, not 00:04');
 });
 
 test('a 60-minute clip keeps its frames and its time, from a few small drawings', async () => {
-  makeVideo(source, { size: '640x640', sec: 3600, fps: '1/4' });
-  const track = eastwardTrack(3600, { speedAt: (tSec) => Math.floor(tSec / 10) % 50 });
-  const tools = desktopTools([{ name: 'mpeg4' }]);
-  const result = await render({ track, tools });
+  film({ sec: 3600, fps: '1/120' });
+  const track = eastwardTrack(3600, { speedAt: (tSec) => Math.floor(tSec / 72) });
+  const result = await render({ track, using: toolsWith('mpeg4') });
 
-  expect(frameTimes(result)).toHaveLength(900);
-  expect(readStamp(frameAt(result, 3596)).slice(0, 2)).toEqual(
-    stamp('32 km/h', '2027-01-04 09:59:56 UTC+01:00'),
+  expect(frameTimes(result)).toHaveLength(30);
+  expect(readStamp(frameAt(result, 3480)).slice(0, 2)).toEqual(
+    stamp('173 km/h', '2027-01-04 09:58:00 UTC+01:00'),
   );
-  const written = readdirSync(folder).filter((name) => /\.(png|txt)$/.test(name));
+  const written = readdirSync(inFolder()).filter((name) => /\.(png|txt)$/.test(name));
   expect(written).toHaveLength(7);
-  expect(written.reduce((sum, name) => sum + statSync(join(folder, name)).size, 0)).toBeLessThan(
-    4e6,
-  );
+  expect(written.reduce((sum, name) => sum + statSync(inFolder(name)).size, 0)).toBeLessThan(4e6);
 });
 
 test('coordinates follow the car, also where their sign and length change', async () => {
-  makeVideo(source, { sec: 3, fps: 2 });
+  film({ sec: 3, fps: 2 });
   const places = [
     [9.99995, -0.00008],
     [10.00004, -0.00001],
@@ -258,7 +229,7 @@ test('coordinates follow the car, also where their sign and length change', asyn
 });
 
 test("the path has one colour at any speed, and lies on the region's streets", async () => {
-  makeVideo(source, { sec: 6, fps: 1 });
+  film({ sec: 6, fps: '1/3', size: '1280x720' });
   const track = eastwardTrack(6, { speedAt: (tSec) => 8 * tSec }).map((fix) => ({
     ...fix,
     ...inTown(400 + 30 * fix.tSec, 226),
