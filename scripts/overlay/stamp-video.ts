@@ -37,6 +37,6 @@ export async function stampVideo(args: string[]): Promise<object> {
     encoder = await makeStampedVideo(tools, reel, { ...order, folder, outPath, signal });
     return outPath;
   });
-  const [{ durationSec }] = videos;
+  const durationSec = Number(videos[0].durationSec.toFixed(3));
   return { output, encoder, ...start, durationSec, fixes: order.subject.timeline.fixes.length };
 }
