@@ -257,6 +257,13 @@ test('a missing file and a refusing album are each named', async () => {
   expect(error('b')).toBe('The library is unavailable');
 });
 
+test('a video is not cut short in silence by a file that has gone from its end', async () => {
+  const { after, start, clips, core, error } = await setUp();
+  await storeClip(core.database, clipRow('gone', { tripId: clips[0].tripId, tripSec: 60 }));
+  await after(start(clips[0], 'plain', { span: { fromSec: 0, toSec: 100 } }));
+  expect(error('a')).toMatch(/^The recorded file from \d\d:\d\d:\d\d is missing/);
+});
+
 test('the launch after a kill fails the open jobs, says so and clears their files', async () => {
   const { after, clips, core, launch, rows, leftovers, start } = await setUp();
   await after(start(clips[2], 'plain'));

@@ -8,6 +8,7 @@ import type { Recording } from '@/features/recording/recording.types';
 import type { StreetMap } from '@/features/regions/street-map';
 import { OUTBOX_FOLDER, WORK_FOLDER } from '@/features/storage/media-paths';
 import { limitsOf } from '@/features/storage/recycling-plan';
+import { clockAt } from '@/features/timeline/clip-time';
 import { loadTimeline } from '@/features/timeline/timeline';
 import { createTrip, positionAt, type Span, spanOf, type Trip } from '@/features/timeline/trip';
 import { PlainError } from '@/utils/errors';
@@ -86,10 +87,13 @@ async function namedCopy(
   return { path: `${folder}/${name}`, name };
 }
 
-/** As it is now. A clip of the span whose file is gone counts as missing footage. */
+/**
+ * As it is now. A clip of the span whose file is gone counts as missing footage, which a report
+ * can tell of anywhere, but a video only between two clips.
+ */
 async function currentTrip(
   { database, files }: FileDeps,
-  tripId: string,
+  { clip: { tripId }, kind }: ExportOrder,
   span: Span,
 ): Promise<Trip> {
   const rows = await readTripClips(database, tripId);
@@ -102,6 +106,11 @@ async function currentTrip(
     rows.filter((row) => !gone.includes(row)),
   );
   if (!trip || (gone.length && gone.length === wanted.length)) throw new PlainError(MISSING);
+  const atEnd = gone.find((clip) => clip === wanted[0] || clip === wanted.at(-1));
+  if (atEnd && kind !== 'package') {
+    const time = clockAt(atEnd, 0).format('HH:mm:ss');
+    throw new PlainError(`The recorded file from ${time} is missing. Choose a stretch without it.`);
+  }
   return trip;
 }
 
@@ -171,7 +180,7 @@ export async function prepareFile(
     return namedCopy(deps, clip.filePath, datedName(clip), WORK_FOLDER);
 
   const span = order.span ?? spanOf(clip);
-  const trip = await currentTrip(deps, clip.tripId, span);
+  const trip = await currentTrip(deps, order, span);
   for (const { id } of clipsIn(trip, span)) steering.hold(id);
   const reel = await loadReel(deps.kit, trip, span);
   if (order.kind === 'package') return pack(deps, { ...order, trip, span }, reel, steering);
