@@ -33,7 +33,11 @@ export function Readout({ moment, shape, ...clock }: Props): ReactElement {
     <View style={shape === 'column' ? styles.column : styles.row}>
       <Timestamp {...clock} />
       <Speed moment={moment} alignRight={shape !== 'column'} />
-      <View style={shape === 'block' ? styles.forcesAcross : styles.forces}>
+      <View
+        style={[
+          shape === 'block' ? styles.forcesAcross : styles.forces,
+          shape === 'row' && styles.apart,
+        ]}>
         <Forces moment={moment} />
       </View>
     </View>
@@ -158,7 +162,8 @@ const styles = StyleSheet.create({
   clock: { flexDirection: 'row', alignItems: 'center', gap: Spacing.one },
   speed: { minWidth: 84 },
   right: { alignItems: 'flex-end' },
-  forces: { minWidth: 104, minHeight: 36, paddingLeft: Spacing.two, justifyContent: 'center' },
+  forces: { minWidth: 104, minHeight: 36, justifyContent: 'center' },
+  apart: { paddingLeft: Spacing.two },
   forcesAcross: {
     width: '100%',
     flexDirection: 'row',
