@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
+import { databaseFrom } from '#test/quick-database';
 import { fixAt, rowsOf } from '#test/rig';
 import { clips, trackPoints } from '@/db/schema';
+import { openNodeDatabase } from '@/dev/virtual/node-database';
 import { startRig } from '@/dev/virtual/rig';
 
 /** A camera that answers late, repeats itself and fails on request, and notes every misuse. */
@@ -88,11 +90,22 @@ const steps = fc.array(
   { minLength: 10, maxLength: 40 },
 );
 
+let migrated;
+
+beforeAll(async () => {
+  const { connection, sql } = databaseFrom();
+  await openNodeDatabase(sql);
+  migrated = connection.serialize();
+});
+
 async function play(script) {
   const world = { delaySec: 0, failing: new Set(), misuses: [], echoes: [], spans: new Map() };
   const rig = await startRig({
     settings: { clipMinutes: 1 },
-    devices: ({ camera, clock }) => ({ camera: unruly(camera, clock, world) }),
+    devices: ({ camera, clock }) => ({
+      camera: unruly(camera, clock, world),
+      sql: databaseFrom(migrated).sql,
+    }),
   });
   world.disk = rig.disk;
   // Each fix arrives 0.4 s after it was made.

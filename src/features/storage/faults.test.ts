@@ -1,44 +1,28 @@
-import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
+import { createHash } from 'node:crypto';
 
+import { databaseFrom } from '#test/quick-database';
 import { addClip, crash, drive, MB, rowsOf } from '#test/rig';
 import { clips } from '@/db/schema';
 import { createManualClock } from '@/dev/virtual/manual-clock';
-import { nodeSqlDriver } from '@/dev/virtual/node-database';
 import { startRig } from '@/dev/virtual/rig';
 import { createVirtualDisk } from '@/dev/virtual/virtual-disk';
 import { messageOf } from '@/utils/errors';
 
-const FAULTS = ['kill before', 'kill after', 'error'];
 const settings = { recycle: true, capGB: 1, clipMinutes: 1 };
 const isVideo = (path) => /^clips.*mp4$/.test(path);
-const never = new Promise(() => {});
 
-/** Numbers every disk, database and camera call, and strikes the one at `plan.step`. */
-function createSaboteur(plan) {
-  const state = { steps: [], dead: false };
-  const killed = new Promise((resolve) => (state.onKill = resolve));
-  const kill = () => {
-    state.dead = true;
-    state.onKill();
-    return never;
-  };
+/** Sends every disk, database and camera call through `atStep`. */
+function inSteps({ files, footage, sql, camera }, atStep) {
   const guard =
     (name, call) =>
-    async (...args) => {
-      if (state.dead) return never;
-      const fault = state.steps.push(name) - 1 === plan?.step && plan.fault;
-      if (fault === 'kill before') return kill();
-      if (fault === 'error') throw new Error(`${name} failed`);
-      const result = call(...args);
-      if (fault === 'kill after') return Promise.allSettled([result, kill()]);
-      return result;
-    };
+    (...args) =>
+      atStep(name, () => call(...args));
   const wrap = (device, names) => ({
     ...device,
     ...Object.fromEntries(names.map((name) => [name, guard(name, device[name])])),
   });
-  const devices = ({ files, footage, sql, camera }) => ({
+  return {
     files: wrap(files, ['size', 'remove', 'list', 'freeBytes', 'write', 'readText', 'move']),
     footage: wrap(footage, ['durationSec', 'writeThumbnail', 'format', 'repair']),
     sql: wrap(sql, ['query', 'exec']),
@@ -49,14 +33,13 @@ function createSaboteur(plan) {
       },
       ['open', 'close', 'prepare', 'takePhoto'],
     ),
-  });
-  return { state, killed, devices };
+  };
 }
 
 /** A phone with work waiting for recovery and for the recycler. */
 async function usedPhone() {
-  const connection = new Sqlite(':memory:');
-  const rig = await startRig({ devices: () => ({ sql: nodeSqlDriver(connection) }) });
+  const { connection, sql } = databaseFrom();
+  const rig = await startRig({ devices: () => ({ sql }) });
   await rig.recovered;
   await addClip(rig, 'evidence', { hoursAgo: 9, megabytes: 300, protected: true });
   for (const [index, id] of ['oldest', 'older', 'unwanted'].entries())
@@ -65,7 +48,7 @@ async function usedPhone() {
   await addClip(rig, 'cut-off', { hoursAgo: 3, state: 'recording', endedAt: null, sizeBytes: 0 });
   rig.disk.entries.get('clips/cut-off.mp4').hiddenSec = 12;
   rig.disk.entries.set('clips/stray.mp4', { size: 37 * MB, footageSec: 37 });
-  return { image: connection.serialize(), entries: rig.disk.entries };
+  return { image: connection.serialize(), entries: [...rig.disk.entries] };
 }
 
 /** Recovery, start, recycling, splits, an impact, a snapshot, a deletion and a stop. */
@@ -87,11 +70,19 @@ async function life(rig, { splitAt, crashAt }, facts) {
   await stopped;
 }
 
-async function runWithFault(phone, script, plan) {
-  const connection = new Sqlite(phone.image);
-  const sql = nodeSqlDriver(connection);
+function diskWith(entries) {
   const disk = createVirtualDisk();
-  for (const [path, file] of phone.entries) disk.entries.set(path, { ...file });
+  for (const [path, file] of entries) disk.entries.set(path, { ...file });
+  return disk;
+}
+
+/**
+ * Lives the script, and gives what is left at its end. The step numbered `failing` throws. In a life
+ * without one, `kills` has what a kill would leave just before and just after each step.
+ */
+async function live(phone, script, failing) {
+  const { connection, sql } = databaseFrom(phone.image);
+  const [disk, clock] = [diskWith(phone.entries), createManualClock()];
   const facts = { deleted: ['clips/half-deleted.mp4'] };
   const { remove } = disk;
   disk.remove = (path) => {
@@ -99,50 +90,53 @@ async function runWithFault(phone, script, plan) {
     return remove(path);
   };
 
-  const { state, killed, devices } = createSaboteur(plan);
-  const clock = createManualClock();
-  // A dead process has no timers, and its camera writes nothing.
-  const alive = (run) => () => state.dead || run();
-  const mortal = {
-    ...clock,
-    after: (sec, run) => clock.after(sec, alive(run)),
-    every: (sec, run) => clock.every(sec, alive(run)),
-  };
-  const launch = startRig({
-    settings,
-    disk,
-    clock: mortal,
-    devices: (real) => devices({ ...real, sql }),
-  });
-  // An error while opening the database fails the launch, which the driver then repeats.
-  await Promise.race([
-    killed,
-    launch.then(
-      (rig) => life(rig, script, facts),
-      (error) => expect(messageOf(error)).toMatch(/^(query|exec) failed$/),
-    ),
-  ]);
-  state.dead = true;
-  if (connection.inTransaction) connection.exec('ROLLBACK');
+  let { image } = phone;
+  function remains() {
+    // A transaction that is open at the kill is lost.
+    if (!connection.inTransaction) image = connection.serialize();
+    const outside = { entries: [...disk.entries], facts, epochMs: clock.epochMs() };
+    return { image, outside: JSON.stringify(outside) };
+  }
 
-  const frozen = createVirtualDisk();
-  for (const [path, file] of disk.entries) frozen.entries.set(path, { ...file });
+  const [steps, kills] = [[], []];
+  async function atStep(name, call) {
+    const step = steps.push(name) - 1;
+    if (step === failing) throw new Error(`${name} failed`);
+    if (failing !== undefined) return call();
+    kills.push({ ...remains(), fault: `kill before step ${step} (${name})` });
+    return call().finally(() =>
+      kills.push({ ...remains(), fault: `kill after step ${step} (${name})` }),
+    );
+  }
+
+  let ids = 0;
+  const devices = (real) => ({ ...inSteps({ ...real, sql }, atStep), newId: () => `id${ids++}` });
+  // An error while opening the database fails the launch, which the driver then repeats.
+  await startRig({ settings, disk, clock, devices }).then(
+    (rig) => life(rig, script, facts),
+    (error) => expect(messageOf(error)).toMatch(/^(query|exec) failed$/),
+  );
+  if (connection.inTransaction) connection.exec('ROLLBACK');
+  const fault = failing === undefined ? 'no fault' : `error at step ${failing} (${steps[failing]})`;
+  return { steps, kills, facts, end: { ...remains(), fault, completed: true } };
+}
+
+async function expectWholeAtNextLaunch({ image, outside, completed }) {
+  const { entries, facts, epochMs } = JSON.parse(outside);
+  const { connection, sql } = databaseFrom(image);
   const protectedPaths = connection
     .prepare("select filePath from clips where protected and filePath != ''")
     .pluck()
     .all();
   const rig = await startRig({
     settings,
-    disk: frozen,
-    clock: createManualClock(clock.epochMs() + 5000),
+    disk: diskWith(entries),
+    clock: createManualClock(epochMs + 5000),
     devices: () => ({ sql }),
   });
   await rig.recovered;
   await rig.clock.advance(0);
-  return { rig, facts, protectedPaths, steps: state.steps, completed: plan?.fault === 'error' };
-}
 
-async function expectWhole({ rig, facts, protectedPaths, completed }) {
   const rows = await rowsOf(rig, clips);
   const videos = [...rig.disk.entries].filter(([path]) => isVideo(path));
   const rowOf = (path) => rows.filter((clip) => clip.filePath === path);
@@ -185,31 +179,37 @@ async function expectWhole({ rig, facts, protectedPaths, completed }) {
   expect(clipBytes).toBe(videos.reduce((sum, [, file]) => sum + file.size, 0));
 }
 
+const checked = new Set();
+
+/** Many faults leave the very same bytes, which need only one launch. */
+async function check({ fault, ...left }, script) {
+  const { image, outside, completed } = left;
+  const key = createHash('sha1').update(image).update(`${outside} ${completed}`).digest('hex');
+  if (checked.has(key)) return;
+  checked.add(key);
+  await expectWholeAtNextLaunch(left).catch((error) => {
+    error.message = `${fault} of ${JSON.stringify(script)}: ${error.message}`;
+    throw error;
+  });
+}
+
 test('a kill or an error at any step loses no footage and brings none back', async () => {
   const phone = await usedPhone();
   const moment = fc.integer({ min: 0, max: 2 });
-  let runs = 0;
+  let faults = 0;
   for (const script of fc.sample(fc.record({ splitAt: moment, crashAt: moment }), {
     seed: 3,
     numRuns: 20,
   })) {
-    if (runs >= 1000) break;
-    const clean = await runWithFault(phone, script, null);
-    await expectWhole(clean);
-    expect(clean.facts.deleted).toEqual(
+    if (faults >= 1000) break;
+    const { steps, kills, facts, end } = await live(phone, script);
+    await check(end, script);
+    expect(facts.deleted).toEqual(
       expect.arrayContaining(['clips/oldest.mp4', 'clips/unwanted.mp4']),
     );
-    for (const [step, name] of clean.steps.entries()) {
-      for (const fault of FAULTS) {
-        runs++;
-        await runWithFault(phone, script, { step, fault })
-          .then(expectWhole)
-          .catch((error) => {
-            error.message = `${fault} step ${step} (${name}) of ${JSON.stringify(script)}: ${error.message}`;
-            throw error;
-          });
-      }
-    }
+    for (const kill of kills) await check(kill, script);
+    for (const step of steps.keys()) await check((await live(phone, script, step)).end, script);
+    faults += kills.length + steps.length;
   }
-  expect(runs).toBeGreaterThanOrEqual(1000);
+  expect(faults).toBeGreaterThanOrEqual(1000);
 }, 600_000);
