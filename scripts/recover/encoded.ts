@@ -14,46 +14,56 @@ type Stream = { samples: Sample[]; stsd: Buffer; sampleSec: number };
 /** What a camera's encoders would hand to the muxer. */
 export type Encoded = { width: number; height: number; video: Stream; audio?: Stream };
 
-type Report = Record<'packets' | 'streams', Record<string, string>[]>;
+type Probed = Record<Kind, Sample[]> & { bytes: Buffer; streams: string[][] };
 
-function probe(path: string, ...args: string[]): Report {
-  const all = ['-v', 'error', '-of', 'json', ...args, '-i', path];
-  return JSON.parse(execFileSync(ffprobePath(), all, { encoding: 'utf8', maxBuffer: 2 ** 30 }));
+/** FFprobe prints the fields in an order of its own, which is this one. */
+const ENTRIES =
+  'packet=codec_type,pts_time,size,pos,flags:stream=width,height,sample_rate,r_frame_rate';
+
+function probe(path: string): Probed {
+  const args = [
+    '-v',
+    'error',
+    '-nofind_stream_info',
+    '-of',
+    'csv',
+    '-show_entries',
+    ENTRIES,
+    '-i',
+    path,
+  ];
+  const lines = execFileSync(ffprobePath(), args, { encoding: 'utf8', maxBuffer: 2 ** 30 });
+  const found: Probed = { bytes: readFileSync(path), streams: [], video: [], audio: [] };
+  for (const [section, ...fields] of lines.split('\n').map((line) => line.split(','))) {
+    if (section === 'stream') found.streams.push(fields);
+    if (section !== 'packet') continue;
+    const [kind, sec, size, pos, flags] = fields;
+    const data = found.bytes.subarray(Number(pos), Number(pos) + Number(size));
+    found[kind as Kind].push({ data, key: flags.startsWith('K'), sec: Number(sec) });
+  }
+  return found;
 }
 
 /** The samples of an MP4, as FFmpeg reads them. */
-export function samplesOf(path: string): Record<Kind, Sample[]> {
-  const bytes = readFileSync(path);
-  const { packets } = probe(path, '-show_entries', 'packet=codec_type,pos,size,flags,pts_time');
-  const of = (kind: Kind): Sample[] =>
-    packets
-      .filter((packet) => packet.codec_type === kind)
-      .map(({ pos, size, flags, pts_time }) => ({
-        data: bytes.subarray(Number(pos), Number(pos) + Number(size)),
-        key: flags.startsWith('K'),
-        sec: Number(pts_time),
-      }));
-  return { video: of('video'), audio: of('audio') };
-}
+export const samplesOf: (path: string) => Record<Kind, Sample[]> = probe;
 
 /** The streams of an MP4 that FFmpeg wrote: video first, and the index after the data. */
 export function encoded(path: string): Encoded {
-  const bytes = readFileSync(path);
-  const [picture, sound] = probe(path, '-show_streams').streams;
+  const { bytes, streams, video, audio } = probe(path);
+  const [[width, height, frameRate], sound] = streams;
   const stsdAfter = (handler: string): Buffer => {
     const at = bytes.indexOf('stsd', bytes.indexOf(handler, bytes.lastIndexOf('moov'))) - 4;
     return bytes.subarray(at, at + bytes.readUInt32BE(at));
   };
-  const [frames, perSec] = picture.r_frame_rate.split('/').map(Number);
-  const { video, audio } = samplesOf(path);
+  const [frames, perSec] = frameRate.split('/').map(Number);
   return {
-    width: Number(picture.width),
-    height: Number(picture.height),
+    width: Number(width),
+    height: Number(height),
     video: { samples: video, stsd: stsdAfter('vide'), sampleSec: perSec / frames },
     audio: sound && {
       samples: audio,
       stsd: stsdAfter('soun'),
-      sampleSec: 1024 / Number(sound.sample_rate),
+      sampleSec: 1024 / Number(sound[0]),
     },
   };
 }

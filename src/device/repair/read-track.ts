@@ -32,14 +32,18 @@ function tableOf(body: Uint8Array | undefined, columns: number, rowsAt = 8): Tab
   };
 }
 
-/** Spells out a table of (count, value) rows, a value for each sample. */
-async function readRuns(pacer: Pacer, body: Uint8Array | undefined): Promise<number[]> {
+/** Spells out a table of (count, value) rows, a value for each sample, up to `most`. */
+async function readRuns(
+  pacer: Pacer,
+  body: Uint8Array | undefined,
+  most: number,
+): Promise<number[]> {
   const runs = tableOf(body, 2);
   let total = 0;
   await pacedLoop(pacer, runs.count, (row) => (total += runs.at(row) >>> 0));
   const values: number[] = [];
   let [row, left] = [-1, 0];
-  await pacedLoop(pacer, Math.min(total, MOST_SAMPLES), () => {
+  await pacedLoop(pacer, Math.min(total, most), () => {
     while (left === 0) left = runs.at(++row) >>> 0;
     left--;
     values.push(runs.at(row, 1));
@@ -114,8 +118,10 @@ export async function readTrack(pacer: Pacer, trak: Uint8Array): Promise<ReadTra
   if (!tkhd || !mdhd || !hdlr || !stsd || tkhd.length < 24 || mdhd.length < 24) return null;
 
   const { offsets, sizes, intact } = await readPlaces(pacer, tables);
-  const durations = await readRuns(pacer, findBox(tables, 'stts'));
-  const shifts = await readRuns(pacer, findBox(tables, 'ctts'));
+  // A damaged table claims any number. Its start still tells the usual duration.
+  const most = Math.max(sizes.length, RECENT_SAMPLES);
+  const durations = await readRuns(pacer, findBox(tables, 'stts'), most);
+  const shifts = await readRuns(pacer, findBox(tables, 'ctts'), most);
   const keyBox = findBox(tables, 'stss');
   const keyRows = tableOf(keyBox, 1);
   const kind = tagAt(hdlr, 8);

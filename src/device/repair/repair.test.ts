@@ -65,7 +65,7 @@ async function expectWhole(truth, { soundExact = true, job } = {}) {
   expect(worstSec(video, truth.video)).toBeLessThan(0.4);
   if (soundExact) expect(worstSec(audio, truth.audio)).toBeLessThan(0.1);
   expect(report).toMatchObject({ cutOff: true, frames: video.length, leftUnread: false });
-  return report;
+  return { ...report, video, audio };
 }
 
 /** A fill element before the frame's sound: any bytes, which a decoder passes over. */
@@ -97,10 +97,10 @@ describe('a killed Android recording', () => {
 
   test.each(['hevc', 'b-frames'])('in %s keeps its order of showing', async (name) => {
     const truth = writeKilled(path, encoded(`test/videos/${name}.mp4`), { ...SOON, sec: 6.98 });
-    await expectWhole(truth);
+    const { video } = await expectWhole(truth);
     const orderOf = (samples) =>
       [...samples.keys()].sort((a, b) => samples[a].sec - samples[b].sec);
-    expect(orderOf(samplesOf(outPath).video)).toEqual(orderOf(truth.video));
+    expect(orderOf(video)).toEqual(orderOf(truth.video));
   });
 
   test('keeps delimiters, SEI and repeated parameter sets in their frames, and its rotation and date', async () => {
@@ -151,14 +151,49 @@ describe('a killed Android recording', () => {
     await expectWhole(writeKilled(path, source(), { ...SOON, sec: 7, change: { audio } }));
   });
 
+  test('searches on inside a false picture that is as long as many true ones', async () => {
+    const next = source().video.samples[32].data;
+    const write = (length) => {
+      const header = Buffer.concat([Buffer.of(0xe0), u32([length]), next.subarray(4, 24)]);
+      const audio = ({ data, sec }) => (sec > 5.045 && sec < 5.067 ? withFill(data, header) : data);
+      return writeKilled(path, source(), {
+        ...SOON,
+        leastGrowth: 1e6,
+        sec: 7.5,
+        change: { audio },
+      });
+    };
+    // It ends just where a true one starts, which makes it convincing.
+    const { video } = write(0xabcdef);
+    const bodyStart = readFileSync(path).indexOf(u32([0xabcdef])) + 4;
+    await expectWhole(write(video[215].at - bodyStart));
+  });
+
+  test.each([
+    ['amid the tail', 6.5],
+    ['before a key frame', 5.98],
+    ['after the last picture', 6.98],
+  ])('adds no frame for sound %s that passes for a whole picture', async (_, atSec) => {
+    const { samples } = source().video;
+    const audio = ({ data, sec }) => {
+      if (Math.abs(sec - atSec) > 0.0107) return data;
+      // It is in sequence, and no later picture needs it. Sound seems to end before it and start after.
+      const next = samples[Math.ceil(sec * 30) % samples.length];
+      const header = next.key ? next.data[4] : 0x01;
+      const picture = unit([header, ...next.data.subarray(5, 24)]);
+      return withFill(data, Buffer.concat([Buffer.of(0xe0), picture, data.subarray(0, 1)]));
+    };
+    await expectWhole(writeKilled(path, source(), { ...SOON, sec: 6.99, change: { audio } }));
+  });
+
   test.each([
     ['noise', (data, random) => noise(data.length, random)],
     ['zeros', (data) => Buffer.alloc(data.length)],
   ])('loses no picture when its sound turns to %s', async (_, ruin) => {
     const audio = ({ data, sec }, random) => (sec > 4.5 && sec < 5.5 ? ruin(data, random) : data);
     const truth = writeKilled(path, source(), { ...SOON, sec: 6.5, change: { audio } });
-    await expectWhole(truth, { soundExact: false });
-    expect(samplesOf(outPath).audio.at(-1).sec).toBeCloseTo(6.5, 0);
+    const result = await expectWhole(truth, { soundExact: false });
+    expect(result.audio.at(-1).sec).toBeCloseTo(6.5, 0);
   });
 
   test('loses no picture when the decoder fails', async () => {

@@ -2,12 +2,14 @@ import { createPacer, type Pacer } from '@/utils/pacing';
 
 import { frameStartTest } from './aac';
 import { movieFromStream, movieLike } from './borrow-movie';
+import type { Codec } from './codec.types';
+import { falsePictures } from './false-pictures';
 import { pacedLoop } from './paced';
 import { codecOf, indexedPictures, LARGEST_UNIT_BYTES, type Picture } from './pictures';
 import { type Index, readIndex } from './read-index';
 import type { Movie, OpenFile, Repair, RepairTools, Span, Track } from './repair.types';
 import { scanPictures } from './scan';
-import { splitSound } from './split-sound';
+import { type SoundNeeds, splitSound } from './split-sound';
 import { addPictures, addSound, reorderPictures } from './timing';
 import { indexedInput, type Source } from './write-index';
 
@@ -86,6 +88,21 @@ async function gapsBetween(pacer: Pacer, pictures: Picture[], tail: Span): Promi
   return gaps;
 }
 
+/** The frames of sound between the pictures, once those that are themselves sound are left out. */
+async function findSound(
+  needs: SoundNeeds & { codec: Codec },
+  sound: Track,
+  tail: Span,
+  pictures: Picture[],
+): Promise<{ pictures: Picture[]; gaps: Span[]; frames: Span[] }> {
+  const gaps = await gapsBetween(needs.pacer, pictures, tail);
+  const frames = await splitSound(needs, sound, gaps);
+  const unreal = await falsePictures(needs, sound, { tail, pictures, frames });
+  if (unreal.size === 0) return { pictures, gaps, frames };
+  const real = pictures.filter((picture) => !unreal.has(picture));
+  return findSound(needs, sound, tail, real);
+}
+
 /** Adds the samples that lie past the index to the movie's tracks. */
 async function indexTail(work: Work, movie: Movie, index: Index): Promise<Repair> {
   const { pacer, file } = work;
@@ -98,17 +115,18 @@ async function indexTail(work: Work, movie: Movie, index: Index): Promise<Repair
   }
 
   const needs = { pacer, file, codec, startsSound: frameStartTest(file, sound) };
-  const { pictures, unreadBytes } = await scanPictures(needs, video, tail);
-  const leftUnread = unreadBytes > index.indexBytes + LARGEST_UNIT_BYTES;
-  if (pictures.length === 0) return { estimatedFromSec: null, leftUnread };
-
+  const scan = await scanPictures(needs, video, tail);
+  const leftUnread = scan.unreadBytes > index.indexBytes + LARGEST_UNIT_BYTES;
+  let { pictures } = scan;
   let clock: Track | undefined;
-  if (sound) {
-    const gaps = await gapsBetween(pacer, pictures, tail);
+  if (sound && pictures.length > 0) {
     const decode = (track: Track): Promise<number[]> => decodedTimes(work, track);
-    const frames = await splitSound({ ...needs, decodedTimes: decode }, sound, gaps);
-    if ((await addSound(pacer, sound, gaps, frames)) >= WHOLE_SOUND_SHARE) clock = sound;
+    const found = await findSound({ ...needs, decodedTimes: decode }, sound, tail, pictures);
+    pictures = found.pictures;
+    if ((await addSound(pacer, sound, found.gaps, found.frames)) >= WHOLE_SOUND_SHARE)
+      clock = sound;
   }
+  if (pictures.length === 0) return { estimatedFromSec: null, leftUnread };
 
   // B-frames past the index may be shown before the last indexed picture, so its group is redone.
   const indexed = video.sizes.length;

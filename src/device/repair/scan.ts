@@ -106,6 +106,8 @@ function addLink(links: Link[], link: Link): void {
 
 /** The inside of a convincing picture need not be searched, once no rival has turned up near its start. */
 function nextPlace(links: Link[], place: number): number {
+  // Small rivals have ended by now, and the best chain with them.
+  if (links[0].end <= place) return place;
   let nearest = Infinity;
   for (const link of links) {
     const { picture, previous } = link;

@@ -6,13 +6,15 @@ import type { OpenFile, Span, Track } from './repair.types';
 
 /** Some seconds of sound. Between two pictures there are one or two frames. */
 const LONGEST_RUN_BYTES = 2 ** 18;
+/** A frame that a false picture has cut may show only past its run that it is one. */
+const LOOK_PAST_BYTES = 512;
 /** A frame in five holds a false cut. These bound the work on sound that is full of them. */
 const [MOST_FALSE_CUTS, STARTS_PER_ROUND, MOST_ROUNDS] = [32, 8, 12];
 const LAST_FRAME_STARTS = 4;
 const TRIALS_PER_PROBE = 6000;
 const TRIAL_TICKS = 1024;
 
-type SoundNeeds = {
+export type SoundNeeds = {
   pacer: Pacer;
   file: OpenFile;
   startsSound: FrameStartTest;
@@ -24,9 +26,10 @@ type SoundNeeds = {
 type Run = Span & { cuts: number[] };
 
 async function findCuts({ pacer, file, startsSound }: SoundNeeds, span: Span): Promise<Run> {
-  const bytes = file.read(span.start, Math.min(span.end - span.start, LONGEST_RUN_BYTES));
+  const length = Math.min(span.end - span.start, LONGEST_RUN_BYTES, file.size - span.start);
+  const bytes = file.read(span.start, length + LOOK_PAST_BYTES);
   const cuts = [span.start];
-  const [mayEnd, mayStart, { length }] = [MAY_END, MAY_START, bytes];
+  const [mayEnd, mayStart] = [MAY_END, MAY_START];
   for (let at = 2; at < length;) {
     for (const stop = Math.min(length, at + LARGEST_FRAME_BYTES); at < stop; at++) {
       if (!mayStart[bytes[at]] || !mayEnd[bytes[at - 1]]) continue;
@@ -39,7 +42,7 @@ async function findCuts({ pacer, file, startsSound }: SoundNeeds, span: Span): P
 }
 
 /** Notes in `ends`, by their start, the shortest of the trials that decode. */
-async function tryFrames(
+export async function tryFrames(
   { pacer, decodedTimes }: SoundNeeds,
   sound: Track,
   trials: Span[],
