@@ -5,17 +5,11 @@ import { parseArgs } from 'node:util';
 import { installedBytes, MAX_NAME_CHARS } from '@/features/regions/region-format';
 import { regionLink, SERVED_PATH } from '@/features/regions/region-link';
 
-import { parseCountry } from '../routing-server/country';
 import { packRegion } from '../routing-server/pack-region';
-import {
-  exitOnSignals,
-  parseHost,
-  parsePort,
-  urlsOf,
-  withProgress,
-} from '../routing-server/terminal';
+import { urlsOf } from '../routing-server/terminal';
 import { runCommand } from './lib/command';
-import { cachePath, userPath } from './lib/paths';
+import { addressOf, buildMap, mapOptions } from './lib/map-command';
+import { userPath } from './lib/paths';
 import { qrCodeText } from './region/qr-code';
 import { serveFile } from './region/serve-file';
 
@@ -42,34 +36,21 @@ runCommand('region', async (args) => {
     args,
     allowPositionals: true,
     options: {
+      ...mapOptions({ host: '0.0.0.0', port: 8003 }),
       name: { type: 'string' },
-      country: { type: 'string' },
       serve: { type: 'boolean', default: false },
-      host: { type: 'string', default: '0.0.0.0' },
-      port: { type: 'string', default: '8003' },
-      cache: { type: 'string', default: cachePath('routing') },
     },
   });
   if (positionals.length !== 2) throw new Error(USAGE);
   const [map, out] = positionals.map(userPath);
-  const [host, port] = [parseHost(values.host), parsePort(values.port)];
+  const { host, port } = addressOf(values);
   const name = (values.name ?? nameOfMap(map)).trim();
   if (!name || name.length > MAX_NAME_CHARS) {
     throw new Error(`--name takes a name of 1 to ${MAX_NAME_CHARS} characters.`);
   }
   checkOutput(out);
 
-  exitOnSignals();
-  const manifest = await withProgress((progress) =>
-    packRegion({
-      map,
-      out,
-      name,
-      cache: userPath(values.cache),
-      country: values.country === undefined ? undefined : parseCountry(values.country),
-      progress,
-    }),
-  );
+  const manifest = await buildMap(map, values, (build) => packRegion({ ...build, out, name }));
 
   const result = {
     file: out,

@@ -1,18 +1,11 @@
 import { isIPv6 } from 'node:net';
 import { parseArgs } from 'node:util';
 
-import { parseCountry } from '../routing-server/country';
 import { startRoutingServer } from '../routing-server/server';
-import {
-  exitOnSignals,
-  parseHost,
-  parsePort,
-  urlsOf,
-  withProgress,
-} from '../routing-server/terminal';
+import { urlsOf } from '../routing-server/terminal';
 import { parseAllowedName } from '../routing-server/web-guard';
 import { runCommand } from './lib/command';
-import { cachePath, userPath } from './lib/paths';
+import { addressOf, buildMap, mapOptions } from './lib/map-command';
 
 const USAGE =
   'Usage: npm run routing -- MAP.osm.pbf [--port N] [--host H] [--country C] [--allow NAME] [--cache FOLDER]';
@@ -22,27 +15,17 @@ runCommand('routing', async (args) => {
     args,
     allowPositionals: true,
     options: {
-      port: { type: 'string', default: '8002' },
-      host: { type: 'string', default: '127.0.0.1' },
-      country: { type: 'string' },
+      ...mapOptions({ host: '127.0.0.1', port: 8002 }),
       allow: { type: 'string', multiple: true, default: [] },
-      cache: { type: 'string', default: cachePath('routing') },
     },
   });
   if (positionals.length !== 1) throw new Error(USAGE);
-  const host = parseHost(values.host);
+  const address = addressOf(values);
+  const { host } = address;
+  const allowedNames = [...values.allow, ...(isIPv6(host) ? [] : [host])].map(parseAllowedName);
 
-  exitOnSignals();
-  const { region, port } = await withProgress((progress) =>
-    startRoutingServer({
-      map: userPath(positionals[0]),
-      cache: userPath(values.cache),
-      host,
-      port: parsePort(values.port),
-      allowedNames: [...values.allow, ...(isIPv6(host) ? [] : [host])].map(parseAllowedName),
-      country: values.country === undefined ? undefined : parseCountry(values.country),
-      progress,
-    }),
+  const { region, port } = await buildMap(positionals[0], values, (build) =>
+    startRoutingServer({ ...build, ...address, allowedNames }),
   );
 
   const countries = region.countries
