@@ -28,7 +28,8 @@ function proposeLimits(
   const [clipGB, freeGB] = [clipBytes / BYTES_PER_GB, freeBytes / BYTES_PER_GB];
   const minFreeGB = freeGB >= ROOMY_GB ? 2 : 1;
   const roomGB = clipGB + freeGB - minFreeGB;
-  const wantedGB = Math.max(Math.min(roomGB / 2, USUAL_MOST_CAP_GB), Math.ceil(clipGB) + 1);
+  // Where the bounds cross, the lower one wins.
+  const wantedGB = clamp(roomGB / 2, Math.ceil(clipGB) + 1, USUAL_MOST_CAP_GB);
   const { min, max } = RANGES.capGB;
   return { minFreeGB, capGB: clamp(Math.floor(Math.min(wantedGB, roomGB)), min, max) };
 }

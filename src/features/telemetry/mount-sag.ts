@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/numbers';
+
 import { STALE_SEC } from './fix-timer';
 import type { GpsMotion } from './gps-motion';
 import type { SmoothedPull } from './smoother';
@@ -21,7 +23,7 @@ function realShare(
   const gpsG = Math.abs(gps.longG);
   const tiltSquare = (gravityG * gravityG - upG * upG) * Math.min(1, gpsG / MANOEUVRE_G);
   const byLength = Math.sqrt(Math.max(0, 1 - tiltSquare / (longG * longG + latG * latG)));
-  return Math.min(1, Math.max(byLength, (gpsG * PEAK_PER_MEAN) / Math.abs(longG)));
+  return clamp((gpsG * PEAK_PER_MEAN) / Math.abs(longG), byLength, 1);
 }
 
 /**
