@@ -98,6 +98,8 @@ test('acceptance 9 in a browser: an incident is packed, joined and stamped, and 
 
   const packed = await download(page, 'Share incident');
   expect(packed.name).toBe('dashcam-2027-01-04-090002-incident.zip');
+  const sizeOfFolder = () => window.dashcam.core.files.size('clips');
+  expect(await page.evaluate(sizeOfFolder)).toBeNull();
   const { SHA256SUMS, ...files } = unzipSync(readFileSync(packed.path));
   expect(String(Buffer.from(SHA256SUMS)).trim().split('\n').sort()).toEqual(
     Object.entries(files)

@@ -2,7 +2,7 @@
 export type MediaFiles = {
   /** What a player, an image or the album opens. Rejects when the file is missing. */
   uri(path: string): Promise<string>;
-  /** Null when the file is missing. */
+  /** Null when there is no file, as for a folder. */
   size(path: string): Promise<number | null>;
   /** Creates the folders on the way. */
   write(path: string, content: Uint8Array | string): Promise<void>;

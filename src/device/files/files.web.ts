@@ -7,9 +7,12 @@ type MovableFile = FileSystemFileHandle & {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
 
+/** The second is for a folder where a file was asked for, or the other way round. */
+const MISSING = ['NotFoundError', 'TypeMismatchError'];
+
 function ifMissing<T>(value: T): (error: unknown) => T {
   return (error) => {
-    if (error instanceof DOMException && error.name === 'NotFoundError') return value;
+    if (error instanceof DOMException && MISSING.includes(error.name)) return value;
     throw error;
   };
 }

@@ -189,7 +189,7 @@ test('no clip is recycled for the temporary file of an export', async () => {
     { a: {}, b: {} },
     {
       diskMB: 2000,
-      before: ({ disk }) => disk.entries.set('exports/half.mp4', { size: 800 * MB }),
+      before: ({ disk }) => disk.entries.set('exports/package/half.mp4', { size: 800 * MB }),
     },
   );
   expect([await rig.left(), rig.recording.status.get().kind]).toEqual([['a', 'b'], 'recording']);

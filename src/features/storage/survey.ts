@@ -17,15 +17,20 @@ export type ClipTotals = {
   corruptBytes: number;
 };
 
-/** Temporary files count as free: a recording stops an export, and a repair is soon over. */
-export async function usableBytes({ files }: Needs): Promise<number | null> {
-  let bytes = await files.freeBytes();
-  if (bytes === null) return null;
-  for (const folder of [WORK_FOLDER, REPAIR_FOLDER]) {
-    for (const name of await files.list(folder))
-      bytes += (await files.size(`${folder}/${name}`)) ?? 0;
+async function bytesIn(files: Needs['files'], folder: string): Promise<number> {
+  let bytes = 0;
+  for (const name of await files.list(folder)) {
+    const path = `${folder}/${name}`;
+    bytes += (await files.size(path)) ?? (await bytesIn(files, path));
   }
   return bytes;
+}
+
+/** Temporary files count as free: a recording stops an export, and a repair is soon over. */
+export async function usableBytes({ files }: Needs): Promise<number | null> {
+  const freeBytes = await files.freeBytes();
+  if (freeBytes === null) return null;
+  return freeBytes + (await bytesIn(files, WORK_FOLDER)) + (await bytesIn(files, REPAIR_FOLDER));
 }
 
 /** A clip whose video is missing takes no room, whatever its row says. */
