@@ -6,6 +6,7 @@ import { CONTENT_WIDTH, Overlay, Radius, RAISED_SHADOW, Spacing } from '@/consta
 import { useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
+import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
 import { useNoticeRoom } from './notice-room';
 import { ThemedText } from './themed-text';
@@ -15,12 +16,21 @@ type DialogProps = {
   text?: string;
   /** Has room for two columns. */
   wide?: boolean;
+  /** For a dialog so long that a button at its end would be out of sight. */
+  cancelAtTop?: boolean;
   onClose(): void;
   children: ReactNode;
 };
 
 /** Open while it is mounted. The browser has no native alert, so every platform uses this. */
-export function Dialog({ title, text, wide, onClose, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  text,
+  wide,
+  cancelAtTop,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
   const theme = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clear = {
@@ -41,6 +51,16 @@ export function Dialog({ title, text, wide, onClose, children }: DialogProps): R
           <ThemedText type="title3" role="heading">
             {title}
           </ThemedText>
+          {cancelAtTop && (
+            <View style={styles.corner}>
+              <IconButton
+                icon="close"
+                label="Cancel"
+                themeColor="textSecondary"
+                onPress={onClose}
+              />
+            </View>
+          )}
           {text && (
             <ThemedText type="subheadline" themeColor="textSecondary">
               {text}
@@ -98,6 +118,7 @@ const styles = StyleSheet.create({
   },
   wide: { maxWidth: CONTENT_WIDTH },
   content: { padding: Spacing.four, gap: Spacing.three },
+  corner: { position: 'absolute', top: Spacing.three, right: Spacing.three },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.two },
   answer: { flexGrow: 1 },
 });

@@ -37,7 +37,13 @@ const MAKING = {
 
 type Props = ExportOrigin & { status: ExportStatus | undefined; onClose(): void };
 
-type Page = { title: string; text?: string; wide?: boolean; body: ReactNode };
+type Page = {
+  title: string;
+  text?: string;
+  wide?: boolean;
+  cancelAtTop?: boolean;
+  body: ReactNode;
+};
 
 function usePage({ status: jobStatus, onClose, ...origin }: Props): Page {
   const { clip, playheadSec } = origin;
@@ -76,11 +82,9 @@ function usePage({ status: jobStatus, onClose, ...origin }: Props): Page {
       return {
         title: 'Export',
         wide: landscape,
+        cancelAtTop: true,
         body: (
-          <>
-            <ExportForm {...origin} choices={choices} onChange={onChange} onSaveFrame={saveFrame} />
-            {leave('Cancel')}
-          </>
+          <ExportForm {...origin} choices={choices} onChange={onChange} onSaveFrame={saveFrame} />
         ),
       };
     case 'queued':

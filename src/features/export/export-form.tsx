@@ -128,7 +128,7 @@ export function ExportForm({
       </View>
       <View style={column}>
         <Button
-          label="Share incident"
+          label={span ? 'Share incident' : 'Share with a report'}
           icon="export"
           disabled={!filmed}
           onPress={() => void queue.start({ ...order, kind: 'package', focus: about })}
