@@ -11,3 +11,6 @@ jest.unmock('expo-file-system/legacy');
 
 beforeEach(resetFakes);
 afterAll(cleanUpFakes);
+
+// React takes a stack trace for every element, and Jest would make each a hundred frames deep.
+Error.stackTraceLimit = 15;
