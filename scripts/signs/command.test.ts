@@ -1,9 +1,7 @@
-import { encode } from 'jpeg-js';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-import type { RgbImage } from '@/device/signs/sign-resample';
+import sharp from 'sharp';
 
 import { drawRoad, SIGNS } from './drawn-road';
 import { runSigns } from './run-signs';
@@ -14,16 +12,18 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(folder, { recursive: true }));
 
-function saveJpeg(name: string, { pixels, width, height }: RgbImage) {
-  const data = Buffer.alloc(width * height * 4);
-  pixels.forEach((value, index) => (data[index + ((index / 3) | 0)] = value));
-  writeFileSync(join(folder, name), encode({ data, width, height }, 85).data);
-}
+const pictureOf = ({ pixels, width, height }) =>
+  sharp(pixels, { raw: { width, height, channels: 3 } });
 
-test('prints only JSON, with an entry for each JPEG of any size', () => {
-  saveJpeg('sign.JPG', drawRoad([{ face: SIGNS.round(70), x: 500, y: 150, width: 40 }], 640, 360));
-  saveJpeg('empty road.jpeg', drawRoad([], 360, 640));
-  saveJpeg('dot.jpg', drawRoad([], 1, 1));
+test('prints only JSON, with an entry for each JPEG of any size, turn and colour', async () => {
+  const road = () =>
+    pictureOf(drawRoad([{ face: SIGNS.round(70), x: 500, y: 150, width: 40 }], 640, 360));
+  await road().toFile(join(folder, 'sign.JPG'));
+  await road().rotate(270).withMetadata({ orientation: 6 }).toFile(join(folder, 'turned.jpg'));
+  await pictureOf(drawRoad([], 360, 640))
+    .toColourspace('b-w')
+    .toFile(join(folder, 'empty road.jpeg'));
+  await pictureOf(drawRoad([], 1, 1)).toFile(join(folder, 'dot.jpg'));
   writeFileSync(join(folder, 'notes.txt'), 'not a picture');
 
   const { status, stdout, stderr } = runSigns(folder);
@@ -31,6 +31,7 @@ test('prints only JSON, with an entry for each JPEG of any size', () => {
   expect({ status, stderr }).toEqual({ status: 0, stderr: '' });
   expect(JSON.parse(stdout)).toEqual({
     'sign.JPG': [{ value: 70, shape: 'round', confidence: expect.any(Number) }],
+    'turned.jpg': [{ value: 70, shape: 'round', confidence: expect.any(Number) }],
     'empty road.jpeg': [],
     'dot.jpg': [],
   });

@@ -1,5 +1,4 @@
-import { decode } from 'jpeg-js';
-import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
 
 import { placeInFrame } from '@/device/signs/sign-frame';
 import { resample, type RgbImage } from '@/device/signs/sign-resample';
@@ -25,13 +24,12 @@ export function toFrame(image: RgbImage): ArrayBuffer {
   return frame.buffer;
 }
 
-export function readJpeg(path: string): RgbImage {
+/** Upright, also where a phone has stored the turn as a tag. */
+export async function readJpeg(path: string): Promise<RgbImage> {
   try {
-    const { data, width, height } = decode(readFileSync(path), {
-      useTArray: true,
-      formatAsRGBA: false,
-    });
-    return { pixels: data, width, height };
+    const picture = sharp(path, { autoOrient: true, failOn: 'error' }).removeAlpha();
+    const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
+    return { pixels: data, width: info.width, height: info.height };
   } catch (cause) {
     throw new Error(`cannot read ${path} as a JPEG: ${messageOf(cause)}`, { cause });
   }

@@ -22,7 +22,7 @@ export async function readFolder(folder: string): Promise<Readings> {
   const models = await loadSignModels();
   const readings: Readings = {};
   for (const name of names.sort()) {
-    readings[name] = await readSignsAsync(toFrame(readJpeg(join(folder, name))), models);
+    readings[name] = await readSignsAsync(toFrame(await readJpeg(join(folder, name))), models);
   }
   return readings;
 }
