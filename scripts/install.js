@@ -18,6 +18,8 @@ function isInstalled([folder, { version, optional, link }]) {
 function run(what, command, args) {
   const { status, error } = spawnSync(command, args, {
     cwd: root,
+    // Where SQLite has to be compiled, this takes half the time.
+    env: { JOBS: 'max', CFLAGS: '-O1', ...process.env },
     stdio: ['ignore', process.stderr, process.stderr],
     // On Windows npm is a batch file.
     shell: process.platform === 'win32',
