@@ -29,11 +29,12 @@ test('a commute, a crash and a claim, with every screen checked on the way', asy
 }) => {
   test.setTimeout(900_000);
   await openApp(page, demoUrl, { routingUrl: server.url, recycleAnswered: false });
+  await checkScreen(page, 'record-first');
+  // The car is under way, so the reminder to record may have the notice's place for a while.
+  await button(page, 'Recycle').click({ timeout: 90_000 });
   await openTab(page, 'History');
   await checkScreen(page, 'history-empty');
   await openTab(page, 'Record');
-  await checkScreen(page, 'record-first');
-  await button(page, 'Recycle').click();
 
   await startRecording(page);
   await button(page, 'Navigate').click();

@@ -25,7 +25,13 @@ async function lintPython({ check }: Programs): Promise<Tally> {
   return { ...NOTHING, [process.env.CI ? 'failed' : 'skipped']: 1 };
 }
 
+/** Those that need no program come first, and run while the others' are installed. */
 const STEPS: Record<string, Step> = {
+  phone: {
+    needs: [],
+    run: (programs) => runJest(programs, '--config', 'test/phone-build/jest.config.js'),
+  },
+  types: { needs: [], run: ({ check }) => check('tsc', '--noEmit') },
   lint: {
     needs: [provideRuff],
     run: async (programs) =>
@@ -35,20 +41,16 @@ const STEPS: Record<string, Step> = {
         await lintPython(programs),
       ]),
   },
-  types: { needs: [], run: ({ check }) => check('tsc', '--noEmit') },
   jest: { needs: [provideFfmpeg], run: (programs) => runJest(programs) },
   browser: {
     needs: [provideFfmpeg, provideChromium],
     realTime: true,
     run: ({ test }) => test(playwrightTally, 'playwright', 'test', '--reporter=list,json'),
   },
-  phone: {
-    needs: [],
-    run: (programs) => runJest(programs, '--config', 'test/phone-build/jest.config.js'),
-  },
 };
 
 async function runStep(name: string): Promise<{ tally: Tally; verdict: string }> {
+  for (const provide of STEPS[name].needs) provide();
   const programs = programsFor(name, !STEPS[name].realTime);
   const startMs = performance.now();
   const tally = await STEPS[name].run(programs);
@@ -63,8 +65,6 @@ runCommand('test', async (args) => {
   if (unknown !== undefined)
     throw new Error(`There is no step "${unknown}". The steps are: ${all.join(', ')}`);
   const chosen = all.filter((name) => args.length === 0 || args.includes(name));
-
-  for (const provide of new Set(chosen.flatMap((name) => STEPS[name].needs))) provide();
 
   console.log(
     `Running ${chosen.join(', ')}. Each prints when it ends; .cache/test-reports has the logs.`,
