@@ -26,6 +26,8 @@ export function programsFor(step: string, yielding: boolean): Programs {
   async function succeeds(command: string, args: string[]): Promise<boolean> {
     const child = spawn(command, args, { cwd: ROOT, stdio: ['ignore', log, log], env });
     if (yielding && child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    // A program that cannot be installed ends the run while other steps are under way.
+    process.once('exit', () => child.kill());
     const [status] = await once(child, 'close');
     return status === 0;
   }
