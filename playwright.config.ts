@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { chromiumOptions, PERMISSIONS } from './scripts/lib/chromium';
 
@@ -8,7 +9,7 @@ export default defineConfig({
   globalSetup: './e2e/build-editions.ts',
   fullyParallel: true,
   // The tests record in real time, and each needs a little more than one core.
-  workers: '75%',
+  workers: Math.max(1, Math.floor(availableParallelism() * 0.75)),
   timeout: 300_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
