@@ -13,6 +13,9 @@ Colour = tuple[int, int, int]
 
 BOARD_PIXELS = 224
 UNIT_PIXELS = 88
+# How much bolder than its font the lettering is.
+ANY_STROKE = (-1, 0, 0, 0, 0, 1, 1, 2, 3)
+THIN_STROKE = (-1, -1, 0)
 
 WHITE = (238, 238, 238)
 BLACK = (22, 22, 24)
@@ -26,12 +29,12 @@ BROWN = (105, 60, 35)
 
 
 class Board:
-    def __init__(self, rng: Random) -> None:
+    def __init__(self, rng: Random, strokes: Sequence[int] = ANY_STROKE) -> None:
         self.rng = rng
         self.sign_height = 1.0
         self._image = Image.new("RGBA", (BOARD_PIXELS, BOARD_PIXELS))
         self._draw = ImageDraw.Draw(self._image)
-        self._stroke = rng.choice((-1, 0, 0, 0, 0, 1, 1, 2, 3))
+        self._stroke = rng.choice(strokes)
         self._tracking = rng.choice((-2, 0, 3, 6, 9))
 
     def shade(self, colour: Colour, spread: int = 18) -> Colour:

@@ -1,7 +1,9 @@
 """Tensor layouts and classes. src/device/signs/sign-tensors.ts states the same."""
 
 FRAME_WIDTH = 1280
-FRAME_HEIGHT = 960
+
+# The finder takes the even rows of a band of the frame.
+BAND_HEIGHT = 576
 
 # The finder answers once per square cell: score, centre offset x and y, log width, log height.
 # Offsets and sizes are in cells.

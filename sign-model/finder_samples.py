@@ -8,7 +8,7 @@ from boxes import Box, cut
 from camera import log_uniform, photograph
 from contract import CELL
 from dataset import OTHER_SIGN, UNREADABLE, Photo, RealData
-from limit_signs import draw_limit
+from limit_signs import draw_limit, draw_thin_plate
 from look_alikes import draw_look_alike
 from networks import halve
 from scenes import background, place_board, place_real, random_photo, random_window
@@ -25,11 +25,13 @@ CENTRE, BOX, EMPTY = 0, slice(1, 5), 5
 
 
 def finder_sample(
-    rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
+    rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]], plate_share: float = 0
 ) -> tuple[np.ndarray, np.ndarray]:
     """A halved patch and its target."""
     image, limits, ignored = _base(rng, data, mistakes)
-    for index in range(rng.choice((0, 2, 3, 4, 5, 6))):
+    if plate_share and not limits + ignored and rng.random() < plate_share:
+        limits.append(_add_plate(rng, image))
+    for index in range(rng.choice((0, 1, 2, 3, 4, 5))):
         # A near sign only finds room if it is placed first.
         near = index == 0 and rng.random() < 0.5
         width = log_uniform(rng, 50, 210) if near else log_uniform(rng, 16, 56)
@@ -65,6 +67,13 @@ def finder_sample(
     return halve(image), _target(limits, ignored)
 
 
+def _add_plate(rng: Random, image: np.ndarray) -> Box:
+    """A near plate's words and figures each look like a far sign, so it is the hardest to frame."""
+    width = log_uniform(rng, 36, 130)
+    x, y = (rng.uniform(width * 0.6, PATCH - width * 0.6) for _ in range(2))
+    return place_board(rng, image, draw_thin_plate(rng), Box(x, y, width, width))
+
+
 def _add_neighbour(
     rng: Random, image: np.ndarray, data: RealData, box: Box, limits: list[Box], ignored: list[Box]
 ) -> None:
@@ -87,17 +96,17 @@ def _base(
     rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
 ) -> tuple[np.ndarray, list[Box], list[Box]]:
     choice = rng.random()
-    if choice < 0.2:
+    if choice < 0.25:
         return background(rng, data, PATCH), [], []
     side = PATCH * log_uniform(rng, 0.7, 1.5)
-    if choice < 0.5:
+    if choice < 0.48:
         sign = rng.choice(data.scene_signs)
         if rng.random() < 0.4:  # Far signs are the hardest, and the photographs have few
             side = PATCH * min(2.5, sign.label.box.height / rng.uniform(SMALLEST_SIGN, 26))
-        photo, window = sign.photo, _around(rng, sign.label.box, side)
-    elif choice < 0.8 and mistakes:
+        photo, window = sign.photo, _around(rng, sign.photo, sign.label.box, side)
+    elif choice < 0.85 and mistakes:
         photo, box = rng.choice(mistakes)
-        window = _around(rng, box, side)
+        window = _around(rng, photo, box, side)
     else:
         photo = random_photo(rng, data)
         window = random_window(rng, photo, side)
@@ -122,8 +131,12 @@ def _base(
     return image, limits, ignored
 
 
-def _around(rng: Random, box: Box, side: float) -> Box:
-    x, y = (centre + rng.uniform(-0.35, 0.35) * side for centre in box[:2])
+def _around(rng: Random, photo: Photo, box: Box, side: float) -> Box:
+    """A window on the box, as far inside the photograph as it can be."""
+    x, y = (
+        max(min(centre + rng.uniform(-0.35, 0.35) * side, length - side / 2), min(side, length) / 2)
+        for centre, length in zip(box[:2], photo.pixels.shape[1::-1], strict=True)
+    )
     return Box(x, y, side, side)
 
 

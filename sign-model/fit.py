@@ -14,8 +14,10 @@ from pools import Pool
 
 Loss = Callable[[keras.Model, tf.Tensor, tf.Tensor], tf.Tensor]
 
-REPORT_EVERY = 500
+REPORT_EVERY = 1000
 MOSAIC_SIDE = 4
+# Signs are far denser in the patches than on a road, so a false one must cost more than a miss.
+INVENTED_COST = 2
 
 
 def finder_loss(model: keras.Model, patches: tf.Tensor, targets: tf.Tensor) -> tf.Tensor:
@@ -27,7 +29,7 @@ def finder_loss(model: keras.Model, patches: tf.Tensor, targets: tf.Tensor) -> t
     targets = _mosaic(targets)
     logit, centre = cells[..., 0], targets[..., CENTRE]
     missed = tf.nn.softplus(-logit)
-    invented = tf.sigmoid(logit) * tf.nn.softplus(logit) * targets[..., EMPTY]
+    invented = INVENTED_COST * tf.sigmoid(logit) * tf.nn.softplus(logit) * targets[..., EMPTY]
 
     truth = targets[..., BOX]
     error = tf.abs(cells[..., 1:] - truth)

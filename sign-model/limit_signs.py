@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from random import Random
 
-from board import BLACK, BLUE, GREY, ORANGE, RED, WHITE, YELLOW, Board, Colour
+from board import BLACK, BLUE, GREY, ORANGE, RED, THIN_STROKE, WHITE, YELLOW, Board, Colour
 from contract import END_OF_LIMIT, ROUND_VALUES, rectangular_class, round_class
 from fonts import ANY_SANS, HIGHWAY
 
@@ -32,10 +32,21 @@ def draw_limit(rng: Random) -> tuple[Board, int]:
     else:  # Oregon leaves out the second word
         words = ("SPEED",) if rng.random() < 0.05 else ("SPEED", "LIMIT")
         value = rng.choice(US_VALUES)
+    _plate(board, words, value)
+    return board, rectangular_class(value)
+
+
+def draw_thin_plate(rng: Random) -> Board:
+    board = Board(rng, THIN_STROKE)
+    words = ("MAXIMUM",) if rng.random() < 0.12 else ("SPEED", "LIMIT")
+    _plate(board, words, rng.choice(US_VALUES))
+    return board
+
+
+def _plate(board: Board, words: tuple[str, ...], value: int) -> None:
     ink = board.shade(BLACK, 20)
     upright_plate(board, board.shade(WHITE, 12), ink)
     words_over_number(board, words, str(value), ink)
-    return board, rectangular_class(value)
 
 
 def post(board: Board) -> None:

@@ -66,7 +66,7 @@ def _measure(
     if place < 0.15:
         board.text(number + unit, font, ink, height, room, y=y)
         return
-    unit_height = height * rng.uniform(0.36, 0.8) * (0.75 if unit == "m" else 1)
+    unit_height = height * rng.uniform(0.32, 0.8) * (0.75 if unit == "m" else 1)
     if place < 0.3:
         board.text(number, font, ink, height * 0.9, room * 0.8, y=y - unit_height * 0.45)
         board.text(unit, font, ink, unit_height * 0.8, 0.16, y=y + height * 0.55)
@@ -77,7 +77,7 @@ def _measure(
     # Mostly the pair is centred; some makers centre the number and squeeze the unit in.
     x = -(unit_width + gap) / 2 * rng.choice((1, 1, 1, 0.6, 0.3))
     board.text(number, font, ink, height, width, x, y)
-    level = rng.choice((1, 1, 1, 1, 0, -1)) * (height - unit_height) / 2
+    level = rng.choice((1, 1, 1, 1, 0, -1, -1)) * (height - unit_height) / 2
     board.text(
         unit, font, ink, unit_height, unit_width, x + (width + unit_width) / 2 + gap, y + level
     )
@@ -87,7 +87,7 @@ def _weight_limit(board: Board) -> None:
     rng = board.rng
     inner, ink = red_ring(board)
     number = rng.choice(TONNES) if rng.random() < 0.4 else str(rng.randrange(5, 61, 5))
-    unit, height = rng.choice("tttT"), inner * rng.uniform(0.7, 1.15)
+    unit, height = rng.choice("ttT"), inner * rng.uniform(0.7, 1.15)
     layout = rng.random()
     if layout < 0.15:  # Axle load
         _measure(board, number, unit, ink, height * 0.7, inner * 1.3, -0.1)
@@ -118,7 +118,11 @@ def _size_limit(board: Board) -> None:
         board.text(rng.choice((metres, feet)), rng.choice(ANY_SANS), ink, height, room)
     else:
         _measure(board, metres, "m", ink, height, room)
-    tip, half = inner - rng.uniform(0.1, 0.16), rng.uniform(0.07, 0.12)
+    _arrows(board, inner, ink, upright)
+
+
+def _arrows(board: Board, inner: float, ink: Colour, upright: bool) -> None:
+    tip, half = inner - board.rng.uniform(0.1, 0.16), board.rng.uniform(0.07, 0.12)
     for side in (-1, 1):
         arrow = [(-half, side * inner), (half, side * inner), (0, side * tip)]
         board.polygon(arrow if upright else [(y, x) for x, y in arrow], ink)
@@ -304,3 +308,27 @@ def draw_look_alike(rng: Random) -> tuple[Board, bool]:
     close = rng.random() < 0.68
     rng.choice(CLOSE if close else DISTANT)(board)
     return board, close
+
+
+def draw_small_print(rng: Random) -> Board:
+    """A figure as large as a limit's, with a tiny unit or tiny decimals at its head or foot."""
+    board = Board(rng)
+    inner, ink = red_ring(board)
+    font, height = rng.choice(ANY_SANS), inner * rng.uniform(0.8, 1.15)
+    if rng.random() < 0.6:
+        number = str(rng.choice((5, 5, 5, 8, 10, 15, 20, 25, 30, 40, 50)))
+        marks = [(rng.choice("tTT"), rng.choice((-1, -1, 0, 1)))]
+        mark_height = height * rng.uniform(0.3, 0.5)
+        mark_width = mark_height * rng.uniform(0.45, 0.8)
+    else:  # Italy writes 3.60 m as a large 3, with "m" over ",60"
+        number = str(rng.randint(2, 5))
+        marks = [("m", -1), (f",{rng.randint(0, 9)}{rng.choice('005')}", 1)]
+        mark_height, mark_width = height * rng.uniform(0.35, 0.5), inner * rng.uniform(0.6, 0.85)
+        _arrows(board, inner, ink, rng.random() < 0.7)
+    width, gap = height * rng.uniform(0.5, 0.65) * len(number), rng.uniform(0.02, 0.06)
+    x = -(mark_width + gap) / 2 * rng.uniform(0.6, 1)
+    board.text(number, font, ink, height, width, x)
+    for mark, level in marks:
+        at = (x + (width + mark_width) / 2 + gap, level * (height - mark_height) / 2)
+        board.text(mark, font, ink, mark_height, mark_width, *at)
+    return board

@@ -9,7 +9,8 @@ from keras import layers
 from contract import CELL_VALUES, CLASS_COUNT, CROP_SIZE
 
 LUMA = (0.299, 0.587, 0.114)
-STEM_CHANNELS = 7
+# Seven carry values. The eighth is there because runtimes are faster on multiples of four.
+STEM_CHANNELS = 8
 BLACK_LEVEL = 2 / 255
 
 
@@ -24,7 +25,7 @@ def _stem_kernel() -> np.ndarray:
     kernel = np.zeros((2, 2, 3, STEM_CHANNELS), np.float32)
     for quarter in range(4):
         kernel[quarter // 2, quarter % 2, :, quarter] = LUMA
-    kernel[..., 4:] = np.eye(3) / 4
+    kernel[..., 4:7] = np.eye(3) / 4
     return kernel / 255
 
 
@@ -38,11 +39,9 @@ def halved_stem(halved: tf.Tensor) -> tf.Tensor:
     return _lift_shadows(tf.nn.conv2d(halved, _stem_kernel(), 2, "VALID"))
 
 
-def frame_stem(frame: tf.Tensor) -> tf.Tensor:
-    """`halved_stem(halve(frame))` for a uint8 frame, in the operators that run fastest."""
-    _, height, width, _ = frame.shape
-    rows = tf.gather(tf.reshape(frame, (height, -1)), np.arange(0, height, 2, dtype=np.int32))
-    fours = tf.cast(tf.reshape(rows, (1, height // 2, width // 4, 12)), tf.float32)
+def rows_stem(rows: tf.Tensor) -> tf.Tensor:
+    """`halved_stem(halve(image))` from its even rows in uint8, four pixels to a column."""
+    fours = tf.cast(rows, tf.float32)
     kernel = (_stem_kernel().repeat(2, axis=1) / 2).reshape(2, 1, 12, STEM_CHANNELS)
     return _lift_shadows(tf.nn.conv2d(fours, kernel, (2, 1), "VALID"))
 
@@ -56,13 +55,14 @@ class ContrastConv(layers.Conv2D):
 
     BASIS = np.float32(
         [
-            [0.25, 0.25, 0.25, 0.25, 0, 0, 0],
-            [1, -1, 1, -1, 0, 0, 0],
-            [1, 1, -1, -1, 0, 0, 0],
-            [1, -1, -1, 1, 0, 0, 0],
-            [0, 0, 0, 0, 6, -6, 0],
-            [0, 0, 0, 0, 0, -4, 4],
-            [-0.5, -0.5, -0.5, -0.5, 0.6, 1.2, 0.2],
+            [0.25, 0.25, 0.25, 0.25, 0, 0, 0, 0],
+            [1, -1, 1, -1, 0, 0, 0, 0],
+            [1, 1, -1, -1, 0, 0, 0, 0],
+            [1, -1, -1, 1, 0, 0, 0, 0],
+            [0, 0, 0, 0, 6, -6, 0, 0],
+            [0, 0, 0, 0, 0, -4, 4, 0],
+            [-0.5, -0.5, -0.5, -0.5, 0.6, 1.2, 0.2, 0],
+            [0] * STEM_CHANNELS,
         ]
     )
 
@@ -97,11 +97,11 @@ def _merge(fine: keras.KerasTensor, coarse: keras.KerasTensor) -> keras.KerasTen
 
 def build_finder() -> keras.Model:
     features = keras.Input((None, None, STEM_CHANNELS))
-    edges = _activate(ContrastConv(16, 3, 2, "same", use_bias=False)(features))
-    fine = _separable(_conv(edges, 32, stride=2), 32)
+    edges = _activate(ContrastConv(16, 2, 2, use_bias=False)(features))
+    fine = _separable(_conv(edges, 24, stride=2), 24)
     middle = _conv(fine, 32, stride=2)
     coarse = _separable(_separable(_conv(middle, 48, stride=2), 48), 32)
-    middle = _separable(_merge(middle, coarse), 32)
+    middle = _separable(_merge(middle, coarse), 24)
     fine = _separable(_merge(fine, middle), 32)
     rare_sign = keras.initializers.Constant([-4, 0, 0, 0.7, 0.7])
     return keras.Model(features, layers.Conv2D(CELL_VALUES, 1, bias_initializer=rare_sign)(fine))

@@ -12,7 +12,7 @@ from camera import log_uniform, photograph
 from contract import CROP_MARGIN, CROP_SIZE, END_OF_LIMIT, NO_LIMIT, round_class
 from dataset import LIMIT_ENDS, OTHER_SIGN, Photo, RealData, RealSign
 from limit_signs import draw_limit
-from look_alikes import draw_look_alike
+from look_alikes import draw_look_alike, draw_small_print
 from scenes import background, place_board
 
 
@@ -20,19 +20,28 @@ def reader_sample(
     rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
 ) -> tuple[np.ndarray, int]:
     choice = rng.random()
-    if choice < 0.47:
+    if choice < 0.44:
         board, label = draw_limit(rng)
         return _crop(rng, *_staged(rng, data, board)), label
-    if choice < 0.67:
+    if choice < 0.64:
         return _crop(rng, *_staged(rng, data, draw_look_alike(rng)[0])), NO_LIMIT
-    if choice < 0.69:
+    if choice < 0.66:
         return _partly_seen(rng, data), NO_LIMIT
-    if choice < 0.945:
-        return _real(rng, rng.choice(data.tile_signs if choice < 0.88 else data.scene_signs))
-    if choice < 0.99 and mistakes:
+    if choice < 0.93:
+        return _real(rng, rng.choice(data.tile_signs if choice < 0.86 else data.scene_signs))
+    if choice < 0.985 and mistakes:
         photo, box = rng.choice(mistakes)
         return _crop(rng, *_rephotographed(rng, photo, box)), NO_LIMIT
     return photograph(rng, background(rng, data, CROP_SIZE), 1.5), NO_LIMIT
+
+
+def small_print_sample(
+    rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
+) -> tuple[np.ndarray, int]:
+    """As `reader_sample`, with more of the look-alikes that are the last to be learnt."""
+    if rng.random() < 0.1:
+        return _crop(rng, *_staged(rng, data, draw_small_print(rng))), NO_LIMIT
+    return reader_sample(rng, data, mistakes)
 
 
 def _staged(rng: Random, data: RealData, board: Board) -> tuple[np.ndarray, Box]:

@@ -31,8 +31,17 @@ def background(rng: Random, data: RealData, size: int) -> np.ndarray:
         photo = random_photo(rng, data)
         window = random_window(rng, photo, size * log_uniform(rng, 0.5, 1.8))
         if not any(it.limit != OTHER_SIGN and it.box.touches(window) for it in photo.labels):
-            pixels = cut(photo.pixels, window, size)
+            pixels = _varied(rng, cut(photo.pixels, window, size))
             return cv2.convertScaleAbs(pixels, alpha=0.25) if rng.random() < 0.08 else pixels
+
+
+def _varied(rng: Random, pixels: np.ndarray) -> np.ndarray:
+    """The photographs are few, so some are turned or recoloured into clutter that they lack."""
+    if rng.random() < 0.35:
+        pixels = np.rot90(pixels, rng.randint(1, 3))
+    if rng.random() < 0.2:
+        pixels = pixels[..., rng.sample(range(3), 3)]
+    return np.ascontiguousarray(pixels)
 
 
 def _flat_shapes(rng: Random, size: int) -> np.ndarray:
@@ -54,7 +63,7 @@ def place_board(rng: Random, image: np.ndarray, board: Board, at: Box) -> Box:
 
     half_height = board.sign_height / 2
     corners = np.array([[-1, -1], [1, -1], [1, 1], [-1, 1]]) * [0.5, half_height]
-    narrowing = rng.uniform(0.55, 0.9) if rng.random() < 0.25 else rng.uniform(0.9, 1.06)
+    narrowing = rng.uniform(0.55, 0.9) if rng.random() < 0.35 else rng.uniform(0.9, 1.06)
     angle = math.radians(rng.gauss(0, 4))
     turn = np.array([[math.cos(angle), -math.sin(angle)], [math.sin(angle), math.cos(angle)]])
     view = turn @ np.array([[narrowing, 0], [rng.gauss(0, 0.06), 1]]) * at.width

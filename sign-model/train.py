@@ -1,7 +1,11 @@
-"""Trains the sign finder, then the sign reader, and writes both as .tflite files."""
+"""Trains the sign finder and the sign reader side by side, and writes both as .tflite files."""
 
 import argparse
 import logging
+import multiprocessing
+import os
+from collections.abc import Callable
+from concurrent.futures import ProcessPoolExecutor
 from functools import partial
 from pathlib import Path
 from typing import NamedTuple
@@ -10,64 +14,79 @@ import cv2
 import keras
 import tensorflow as tf
 
-from dataset import RealData, load_real_data
+from dataset import load_real_data
 from export import export_finder, export_reader
 from finder_samples import finder_sample
 from fit import finder_loss, fit, reader_loss
 from mining import find_mistakes
 from networks import build_finder, build_reader
 from pools import make_pool
-from reader_samples import reader_sample
+from reader_samples import reader_sample, small_print_sample
 
 SEED = 7
 
 
-class Round(NamedTuple):
-    """Each round draws fresh samples and goes on from the weights of the one before."""
-
-    network: str
+class Lesson(NamedTuple):
     samples: int
     steps: int
     rate: float
+    sampler: Callable
 
 
-ROUNDS = (
-    Round("finder", 16_000, 3_000, 8e-3),
-    Round("finder", 36_000, 12_000, 8e-3),
-    Round("reader", 130_000, 6_000, 4e-3),
-    Round("finder", 36_000, 10_000, 6e-3),
-    Round("reader", 110_000, 5_000, 2e-3),
-)
-# The rounds before which the finder's mistakes on the training photographs are collected afresh.
-MINED_BEFORE = (1, 2)
-BATCH = {"finder": 32, "reader": 96}
+with_plates = partial(finder_sample, plate_share=0.5)
+
+# Each round goes on from the weights of the one before, with fresh samples. Among them are the
+# mistakes that the finder of the round before makes on the training photographs.
+LESSONS = {
+    "finder": (
+        Lesson(20_000, 8_000, 8e-3, finder_sample),
+        Lesson(60_000, 30_000, 7e-3, finder_sample),
+        Lesson(60_000, 28_000, 5e-3, with_plates),
+        Lesson(60_000, 24_000, 3e-3, with_plates),
+    ),
+    "reader": (
+        Lesson(50_000, 2_500, 4e-3, reader_sample),
+        Lesson(150_000, 9_000, 4e-3, reader_sample),
+        Lesson(150_000, 9_000, 3e-3, reader_sample),
+        Lesson(150_000, 8_000, 1.5e-3, reader_sample),
+        Lesson(70_000, 3_000, 5e-4, small_print_sample),
+    ),
+}
+NETWORKS = {
+    "finder": (build_finder, finder_loss, 32, export_finder),
+    "reader": (build_reader, reader_loss, 96, export_reader),
+}
 
 
-def train(data: RealData, checkpoints: Path, out: Path, threads: int) -> None:
-    keras.utils.set_random_seed(SEED)
-    models = {"finder": build_finder(), "reader": build_reader()}
-    mistakes = []
-    for number, (network, samples, steps, rate) in enumerate(ROUNDS):
-        if number in MINED_BEFORE:
-            mistakes = find_mistakes(models["finder"], data.scenes)
-        model = models[network]
-        checkpoint = checkpoints / f"round-{number}-{network}.weights.h5"
-        if checkpoint.exists():
-            logging.info("round %d: loading %s", number, checkpoint)
-            model.load_weights(checkpoint)
-        else:
-            keras.utils.set_random_seed(SEED + number)
-            logging.info("round %d: %s, with %d mined mistakes", number, network, len(mistakes))
-            sample = finder_sample if network == "finder" else reader_sample
-            sampler = partial(sample, data=data, mistakes=mistakes)
-            pool = make_pool(sampler, samples, f"{SEED}/{number}", threads)
-            logging.info("round %d: drew %d samples", number, samples)
-            loss = finder_loss if network == "finder" else reader_loss
-            fit(model, loss, pool, steps, BATCH[network], rate)
-            del pool
-            model.save_weights(checkpoint)
-        export = export_finder if network == "finder" else export_reader
-        (out / f"sign-{network}.tflite").write_bytes(export(model))
+def checkpoint(folder: Path, number: int, name: str) -> Path:
+    return folder / f"round-{number}-{name}.weights.h5"
+
+
+def train(paths: argparse.Namespace, number: int, name: str) -> None:
+    """One network's round, in a process of its own. Networks this small gain little by threads."""
+    logging.basicConfig(level=logging.INFO, format=f"%(asctime)s {name} %(message)s", force=True)
+    cv2.setNumThreads(0)
+    tf.config.threading.set_intra_op_parallelism_threads(1)
+    tf.config.threading.set_inter_op_parallelism_threads(1)
+    keras.utils.set_random_seed(SEED + number)
+    build, loss, batch, export = NETWORKS[name]
+    model, saved = build(), checkpoint(paths.checkpoints, number, name)
+    if saved.exists():
+        model.load_weights(saved)
+    else:
+        data, mistakes = load_real_data(paths.data), []
+        if number > 0:
+            model.load_weights(checkpoint(paths.checkpoints, number - 1, name))
+            finder = build_finder()
+            finder.load_weights(checkpoint(paths.checkpoints, number - 1, "finder"))
+            mistakes = find_mistakes(finder, data.scenes)
+        logging.info("round %d, with %d mined mistakes", number, len(mistakes))
+        samples, steps, rate, sample = LESSONS[name][number]
+        sampler = partial(sample, data=data, mistakes=mistakes)
+        pool = make_pool(sampler, samples, f"{SEED}/{number}/{name}", os.cpu_count())
+        fit(model, loss, pool, steps, batch, rate)
+        model.save_weights(saved)
+    (paths.out / f"sign-{name}.tflite").write_bytes(export(model))
 
 
 def main() -> None:
@@ -75,16 +94,16 @@ def main() -> None:
     parser.add_argument("data", type=Path, help="the train-* sets, each unpacked beside its .csv")
     parser.add_argument("checkpoints", type=Path, help="rounds found here are not trained again")
     parser.add_argument("out", type=Path, help="where the .tflite files go")
-    parser.add_argument("--threads", type=int, default=2)
-    arguments = parser.parse_args()
-
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s", force=True)
-    cv2.setNumThreads(0)
-    tf.config.threading.set_intra_op_parallelism_threads(arguments.threads)
-    tf.config.threading.set_inter_op_parallelism_threads(1)
-    for folder in (arguments.checkpoints, arguments.out):
+    paths = parser.parse_args()
+    for folder in (paths.checkpoints, paths.out):
         folder.mkdir(parents=True, exist_ok=True)
-    train(load_real_data(arguments.data), arguments.checkpoints, arguments.out, arguments.threads)
+
+    # It nearly halves a step's time, but TensorFlow turns it on by itself only on some processors.
+    os.environ["TF_ENABLE_ONEDNN_OPTS"] = "1"
+    for number in range(max(map(len, LESSONS.values()))):
+        names = [name for name, lessons in LESSONS.items() if number < len(lessons)]
+        with ProcessPoolExecutor(len(names), multiprocessing.get_context("spawn")) as processes:
+            list(processes.map(partial(train, paths, number), names))
 
 
 if __name__ == "__main__":

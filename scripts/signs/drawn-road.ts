@@ -67,11 +67,11 @@ export const SIGNS = {
      <rect x="-46" y="-59" width="92" height="118" rx="5" fill="none" stroke="#111" stroke-width="2.5"/>
      ${value > 85 ? canadian(value) : american(value)}`,
   weightLimit: (tonnes: number): string => ring() + figures(`${tonnes}t`),
-  /** The number, with a smaller unit at its foot. */
-  measure: (number: number, unit: string, unitShare: number): string => {
+  /** The number, with a smaller unit at its foot or its head. */
+  measure: (number: number, unit: string, unitShare: number, raised = false): string => {
     const [width, unitHeight] = [number < 10 ? 18 : 42, 34 * unitShare];
     const unitWidth = unitHeight * (unit === 'm' ? 0.6 : 0.45);
-    const unitY = (34 - unitHeight) / 2;
+    const unitY = ((34 - unitHeight) / 2) * (raised ? -1 : 1);
     const at = (x: number, paths: string) => `<g transform="translate(${x})">${paths}</g>`;
     return (
       ring() +

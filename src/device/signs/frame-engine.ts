@@ -6,7 +6,7 @@ import { createResizer, type Resizer } from 'react-native-vision-camera-resizer'
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MODEL_FILES } from './model-files';
-import { readSigns, type SignReading } from './sign-pipeline';
+import { readSigns, type Scratch, type SignReading } from './sign-pipeline';
 import {
   FRAME_HEIGHT_PX,
   FRAME_SCALE_MODE,
@@ -51,14 +51,22 @@ export function makeResizer(): Promise<Resizer> {
   });
 }
 
-function readFrame(frame: Frame, { finder, reader, resizer }: Engine): SignReading[] {
+function readFrame(
+  frame: Frame,
+  { finder, reader, resizer }: Engine,
+  scratch: Scratch,
+): SignReading[] {
   'worklet';
   const resized = resizer.resize(frame);
   try {
-    return readSigns(resized.getPixelBuffer(), {
-      finder: (input) => finder.runSync([input]),
-      reader: (input) => reader.runSync([input]),
-    });
+    return readSigns(
+      resized.getPixelBuffer(),
+      {
+        finder: (input) => finder.runSync([input]),
+        reader: (input) => reader.runSync([input]),
+      },
+      scratch,
+    );
   } finally {
     resized.dispose();
   }
@@ -71,8 +79,9 @@ export function frameWorklet(
   { onReadings, onFailure }: Reports,
 ): (frame: Frame) => void {
   const stampsPerSec = Platform.OS === 'android' ? 1e9 : 1;
-  // The frame thread gets its own copy of this, and keeps it from frame to frame.
+  // The frame thread gets its own copy of these, and keeps it from frame to frame.
   const last = { stampSec: -Infinity };
+  const scratch: Scratch = {};
   return (frame: Frame) => {
     'worklet';
     try {
@@ -81,7 +90,7 @@ export function frameWorklet(
       if (Math.abs(stampSec - last.stampSec) < intervalSec) return;
       last.stampSec = stampSec;
       const startMs = performance.now();
-      const readings = readFrame(frame, engine);
+      const readings = readFrame(frame, engine, scratch);
       scheduleOnRN(onReadings, stampSec, readings, performance.now() - startMs);
     } catch (error) {
       scheduleOnRN(onFailure, error instanceof Error ? error.message : String(error));

@@ -1,10 +1,19 @@
-import { CELL_COLUMNS, CELL_PX, CELL_VALUES, CROP_MARGIN, FRAME_WIDTH_PX } from './sign-tensors';
+import {
+  BAND_TOP_PX,
+  CELL_COLUMNS,
+  CELL_PX,
+  CELL_VALUES,
+  CROP_MARGIN,
+  FRAME_WIDTH_PX,
+} from './sign-tensors';
 
 /** A centre and a size in frame pixels, with the finder's logit. */
 export type SignBox = { x: number; y: number; width: number; height: number; logit: number };
 
-/** Low, as the reader has the last word: about 0.27 as a probability. */
-const MIN_LOGIT = -1;
+/** A far sign shows the finder so little that a faint box is worth reading. A near one is plain. */
+const MIN_LOGIT = -2;
+const MIN_NEAR_LOGIT = -0.7;
+const NEAR_HEIGHT_PX = 20;
 
 /** Bounds a frame's work: each box costs a crop in JavaScript and a run of the reader. */
 export const MAX_SIGNS = 6;
@@ -34,6 +43,11 @@ function isWhole(box: SignBox): boolean {
   return Math.min(box.x, FRAME_WIDTH_PX - box.x) > (box.width * CROP_MARGIN) / 2;
 }
 
+function isWorthReading({ logit, height }: SignBox): boolean {
+  'worklet';
+  return height < NEAR_HEIGHT_PX || logit > MIN_NEAR_LOGIT;
+}
+
 /** The finder's likeliest boxes, best first and one for each sign. */
 export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
   'worklet';
@@ -44,7 +58,7 @@ export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
       const cell = at / CELL_VALUES;
       proposed.push({
         x: ((cell % CELL_COLUMNS) + 0.5 + cells[at + 1]) * CELL_PX,
-        y: (Math.floor(cell / CELL_COLUMNS) + 0.5 + cells[at + 2]) * CELL_PX,
+        y: BAND_TOP_PX + (Math.floor(cell / CELL_COLUMNS) + 0.5 + cells[at + 2]) * CELL_PX,
         width: Math.exp(cells[at + 3]) * CELL_PX,
         height: Math.exp(cells[at + 4]) * CELL_PX,
         logit: cells[at],
@@ -54,7 +68,7 @@ export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
   proposed.sort((one, other) => other.logit - one.logit);
 
   const kept: SignBox[] = [];
-  for (const box of proposed) {
+  for (const box of proposed.filter(isWorthReading)) {
     if (kept.length === MAX_SIGNS) break;
     if (!kept.some((better) => isSameSign(better, box))) kept.push(box);
   }

@@ -1,6 +1,7 @@
 import { MAX_SIGNS } from './sign-boxes';
 import { readSigns, readSignsAsync, type SignModels } from './sign-pipeline';
 import {
+  BAND_TOP_PX,
   CELL_COLUMNS,
   CELL_PX,
   CELL_ROWS,
@@ -15,7 +16,8 @@ type Proposal = { x: number; y: number; size: number; logit: number };
 
 function finderOutput(proposals: Proposal[]): ArrayBuffer {
   const cells = new Float32Array(CELL_COLUMNS * CELL_ROWS * CELL_VALUES).fill(-9);
-  for (const { x, y, size, logit } of proposals) {
+  for (const { x, y: frameY, size, logit } of proposals) {
+    const y = frameY - BAND_TOP_PX;
     const [column, row] = [Math.floor(x / CELL_PX), Math.floor(y / CELL_PX)];
     const logSize = Math.log(size / CELL_PX);
     cells.set(
@@ -74,6 +76,16 @@ test('reads each sign, the surest first, alike in both drivers', async () => {
   ).toEqual(expected);
 });
 
+test('the finder is given every other row of the band', () => {
+  const frame = Uint8Array.from({ length: FRAME_WIDTH_PX * FRAME_HEIGHT_PX * 3 }, (_, at) =>
+    Math.floor(at / (FRAME_WIDTH_PX * 3)),
+  );
+  const finder = jest.fn(() => [finderOutput([])]);
+  readSigns(frame.buffer, { finder });
+  const given = new Uint8Array(finder.mock.calls[0][0]);
+  expect([given[0], given[FRAME_WIDTH_PX * 3], given.at(-1)]).toEqual([184, 186, 758 % 256]);
+});
+
 test('the crop is the box with an even margin', () => {
   const { models, crops } = standIns([near]);
   readSigns(frameWith([near]), models);
@@ -102,6 +114,14 @@ test('only a doubtful box gets a second look, and the surer look counts', () => 
   const reader = () => [Float32Array.of(0, answers.shift()).buffer];
   const read = () => readSigns(frameWith([]), { ...standIns([near]).models, reader })[0].confidence;
   expect([read(), read(), read(), answers]).toEqual([0.75, 0.75, 0.875, []]);
+});
+
+test('a faint box is read only if it is far away', () => {
+  const read = (size) => {
+    const faint = { ...near, size, logit: -1.5 };
+    return readSigns(frameWith([faint]), standIns([faint]).models).length;
+  };
+  expect([read(18), read(60)]).toEqual([1, 0]);
 });
 
 test('the reader runs a bounded number of times', () => {

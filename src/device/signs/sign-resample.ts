@@ -35,6 +35,8 @@ export function resample(
   const { near, far, share } = taps(region.x, region.width, width, image.width, CHANNELS);
   const rows = taps(region.y, region.height, height, image.height, image.width * CHANNELS);
   const result = new Uint8Array(width * height * CHANNELS);
+  // An import is looked up anew at each use, which would be half of this loop.
+  const channels = CHANNELS;
   let written = 0;
   for (let row = 0; row < height; row++) {
     const upper = rows.near[row];
@@ -42,7 +44,7 @@ export function resample(
     const down = rows.share[row];
     for (let column = 0; column < width; column++) {
       const across = share[column];
-      const end = written + CHANNELS;
+      const end = written + channels;
       for (let left = near[column], right = far[column]; written < end; left++, right++) {
         const top = pixels[upper + left] * (256 - across) + pixels[upper + right] * across;
         const bottom = pixels[lower + left] * (256 - across) + pixels[lower + right] * across;
