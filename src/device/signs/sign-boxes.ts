@@ -70,7 +70,10 @@ export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
   const kept: SignBox[] = [];
   for (const box of proposed.filter(isWorthReading)) {
     if (kept.length === MAX_SIGNS) break;
-    if (!kept.some((better) => isSameSign(better, box))) kept.push(box);
+    if (kept.some((better) => isSameSign(better, box))) continue;
+    kept.push(box);
+    // Most faint boxes are leaves and windows, so only the best of them is read.
+    if (box.logit <= MIN_NEAR_LOGIT) break;
   }
   return kept.map((best) => averaged(best, proposed)).filter(isWhole);
 }

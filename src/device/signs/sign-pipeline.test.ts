@@ -116,10 +116,10 @@ test('only a doubtful box gets a second look, and the surer look counts', () => 
   expect([read(), read(), read(), answers]).toEqual([0.75, 0.75, 0.875, []]);
 });
 
-test('a faint box is read only if it is far away', () => {
+test('a faint box is read only if it is far away, and the best of them', () => {
   const read = (size) => {
-    const faint = { ...near, size, logit: -1.5 };
-    return readSigns(frameWith([faint]), standIns([faint]).models).length;
+    const faint = [300, 600].map((x) => ({ ...near, x, size, logit: -1.5 }));
+    return readSigns(frameWith(faint), standIns(faint).models).length;
   };
   expect([read(18), read(60)]).toEqual([1, 0]);
 });
