@@ -58,6 +58,7 @@ const phone = (platform, testMatch) => ({
 module.exports = {
   // The first screen test compiles the whole app when the cache is cold.
   testTimeout: 300_000,
+  testSequencer: '<rootDir>/test/sequencer.js',
   projects: [
     {
       ...shared,

@@ -41,7 +41,7 @@ const STEPS: Record<string, Step> = {
         await lintPython(programs),
       ]),
   },
-  jest: { needs: [provideFfmpeg], run: (programs) => runJest(programs) },
+  jest: { needs: [provideFfmpeg], run: (programs) => runJest(programs, '--maxWorkers=100%') },
   browser: {
     needs: [provideFfmpeg, provideChromium],
     realTime: true,
