@@ -11,6 +11,19 @@ function read(source, filter) {
   }
 }
 
+let cancelled = false;
+
+/** One flag cancels every job that the native side holds, and each new job lowers it. */
+async function nativeTurn(signal) {
+  const cancel = () => (cancelled = true);
+  if (!signal?.aborted) cancelled = false;
+  signal?.addEventListener('abort', cancel);
+  for (let hop = 0; hop < 20; hop++) await null;
+  signal?.removeEventListener('abort', cancel);
+  if (cancelled || signal?.aborted)
+    throw Object.assign(new Error('Operation cancelled'), { code: 'ERR_CANCELLED' });
+}
+
 export async function listContents(source) {
   const entries = [];
   read(source, ({ name, originalSize }) => void entries.push({ path: name, size: originalSize }));
@@ -18,8 +31,7 @@ export async function listContents(source) {
 }
 
 export async function unzip(source, target, { entries, signal }) {
-  if (signal?.aborted)
-    throw Object.assign(new Error('Operation cancelled'), { code: 'ERR_CANCELLED' });
+  await nativeTurn(signal);
   for (const [name, bytes] of Object.entries(read(source, (one) => entries.includes(one.name)))) {
     fs.writeFileSync(path.join(target, name), bytes);
   }
@@ -29,7 +41,8 @@ export async function unzip(source, target, { entries, signal }) {
 export const NO_COMPRESSION = 0;
 
 /** A folder's contents go in without the folder. As on Android, it adds to a file that is there. */
-export async function zip(source, target, { compressionLevel: level }) {
+export async function zip(source, target, { compressionLevel: level, signal }) {
+  await nativeTurn(signal);
   const entries = fs.existsSync(target) ? read(target) : {};
   for (const name of fs.readdirSync(source, { recursive: true })) {
     const file = path.join(source, name);

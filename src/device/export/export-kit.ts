@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import { NO_COMPRESSION, zip } from 'react-native-zip-archive';
 
 import { phoneFfmpeg } from '@/device/ffmpeg/ffmpeg';
+import { zipFolder } from '@/device/files/archives';
 import { fileAt, nativePath, withParent } from '@/device/files/files';
 import type { MediaFiles } from '@/device/files/files.types';
 
@@ -33,12 +33,6 @@ export function createExportKit(files: MediaFiles): ExportKit {
     }),
     copy: (from, to) => fileAt(from).copy(withParent(to)),
     readBase64: (path) => fileAt(path).base64(),
-    async zip(folder, outPath, signal) {
-      withParent(outPath);
-      await zip(nativePath(folder), nativePath(outPath), {
-        compressionLevel: NO_COMPRESSION,
-        signal,
-      });
-    },
+    zip: zipFolder,
   };
 }

@@ -1,8 +1,8 @@
 import { File } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
-import { listContents, unzip } from 'react-native-zip-archive';
 
+import { listZip, unzipEntry } from '@/device/files/archives';
 import { fileAt, nativePath } from '@/device/files/files';
 import { driverOver } from '@/device/files/sqlite-driver';
 
@@ -31,14 +31,8 @@ export const regionDevice: RegionDevice = {
     });
   },
 
-  async listZip(path) {
-    const entries = await listContents(nativePath(path));
-    return entries.map((entry) => ({ name: entry.path, bytes: entry.size }));
-  },
-
-  async unzip(path, name, folder, signal) {
-    await unzip(nativePath(path), nativePath(folder), { entries: [name], signal });
-  },
+  listZip,
+  unzip: unzipEntry,
 
   // It holds the JS thread, but no import runs beside a recording. The library's async way reads
   // the whole file into memory on iOS.
