@@ -24,7 +24,7 @@ test('the bundled model reads the demo road’s signs, and speeding raises the a
   expect(episodes).toBeGreaterThan(0);
 
   const fetched = requested.filter((url) => url.startsWith('http'));
-  expect(fetched.filter((url) => url.endsWith('.tflite'))).toHaveLength(2);
+  expect(fetched.filter((url) => url.endsWith('.tflite'))).toHaveLength(3);
   expect(fetched.filter((url) => !url.startsWith(demoUrl))).toEqual([]);
 });
 

@@ -13,9 +13,17 @@ from boxes import Box
 OTHER_SIGN = 0
 UNREADABLE = -1
 LIMIT_ENDS = -2
-# The labels count GTSRB's end-of-limit signs among the other signs.
-END_SHEETS = ("class06.jpg", "class32.jpg")
+OTHER_BAN_ENDS = -3
 TILE = 48
+
+# The labels count struck-through signs among the other signs. These files hold no other kind.
+END_FRAMES = ("00087", "00289", "00295", "00313", "00315", "00317", "00320", "00352")
+RELABELLED = {
+    **dict.fromkeys(("class06", "class32", *END_FRAMES), LIMIT_ENDS),
+    **dict.fromkeys(("class41", "class42"), OTHER_BAN_ENDS),
+}
+# Its limit has no box, so it would be mined as a mistake.
+MISLABELLED = "train-photos-rsd/road876.jpg"
 
 
 @dataclass(frozen=True)
@@ -72,8 +80,10 @@ def _load_set(folder: Path, name: str) -> list[Photo]:
             in_file = labels[row["file"]]
             if row["limit"]:
                 box = Box.from_corners(*(float(row[key]) for key in ("x1", "y1", "x2", "y2")))
-                ends = row["file"].endswith(END_SHEETS)
-                in_file.append(Label(box, LIMIT_ENDS if ends else int(row["limit"])))
+                in_file.append(
+                    Label(box, RELABELLED.get(Path(row["file"]).stem, int(row["limit"])))
+                )
+    labels.pop(MISLABELLED, None)
     return [Photo(_read_rgb(folder / file), in_file) for file, in_file in labels.items()]
 
 

@@ -8,21 +8,28 @@ from tensorflow.lite.python import schema_py_generated as schema
 from tensorflow.lite.tools import flatbuffer_utils
 from tensorflow.python.framework.convert_to_constants import convert_variables_to_constants_v2
 
-from contract import BAND_HEIGHT, CROP_SIZE, FRAME_WIDTH
+from contract import CLASS_COUNT, CROP_SIZE, FINDER_AREAS
 from networks import rows_stem, standardize
 
 
-def export_finder(finder: keras.Model) -> bytes:
-    return _convert(
-        lambda rows: finder(rows_stem(rows), training=False), BAND_HEIGHT // 2, FRAME_WIDTH // 4, 12
-    )
+def export_finder(finder: keras.Model) -> dict[str, bytes]:
+    """The same weights for each area, as the phone's runtime cannot resize an input."""
+
+    def find(rows: tf.Tensor) -> tf.Tensor:
+        return finder(rows_stem(rows), training=False)
+
+    return {
+        name: _convert(find, height // 2, width // 4, 12)
+        for name, (width, height) in FINDER_AREAS.items()
+    }
 
 
-def export_reader(reader: keras.Model) -> bytes:
+def export_reader(reader: keras.Model) -> dict[str, bytes]:
     def read(crop: tf.Tensor) -> tf.Tensor:
-        return tf.nn.softmax(reader(standardize(tf.cast(crop, tf.float32)), training=False))
+        outputs = reader(standardize(tf.cast(crop, tf.float32)), training=False)
+        return tf.concat([tf.nn.softmax(outputs[:, :CLASS_COUNT]), outputs[:, CLASS_COUNT:]], 1)
 
-    return _convert(read, CROP_SIZE, CROP_SIZE, 3)
+    return {"reader": _convert(read, CROP_SIZE, CROP_SIZE, 3)}
 
 
 def _convert(network: Callable[[tf.Tensor], tf.Tensor], *shape: int) -> bytes:

@@ -25,11 +25,11 @@ CENTRE, BOX, EMPTY = 0, slice(1, 5), 5
 
 
 def finder_sample(
-    rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]], plate_share: float = 0
+    rng: Random, data: RealData, mistakes: list[tuple[Photo, Box]]
 ) -> tuple[np.ndarray, np.ndarray]:
     """A halved patch and its target."""
     image, limits, ignored = _base(rng, data, mistakes)
-    if plate_share and not limits + ignored and rng.random() < plate_share:
+    if not limits + ignored and rng.random() < 0.4:
         limits.append(_add_plate(rng, image))
     for index in range(rng.choice((0, 1, 2, 3, 4, 5))):
         # A near sign only finds room if it is placed first.

@@ -1,16 +1,19 @@
 """The losses and the training loop."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from itertools import islice
 
 import keras
 import numpy as np
 import tensorflow as tf
 
+from batches import Samples
 from contract import CLASS_COUNT
 from finder_samples import BOX, CENTRE, EMPTY
 from networks import halved_stem, standardize
-from pools import Pool
+from optimizer import KernelMuon
+from reader_samples import CLASS, CORRECTION, FRAMED
 
 Loss = Callable[[keras.Model, tf.Tensor, tf.Tensor], tf.Tensor]
 
@@ -39,12 +42,14 @@ def finder_loss(model: keras.Model, patches: tf.Tensor, targets: tf.Tensor) -> t
     return tf.reduce_sum(total) / tf.maximum(tf.reduce_sum(centre), 1)
 
 
-def reader_loss(model: keras.Model, crops: tf.Tensor, classes: tf.Tensor) -> tf.Tensor:
-    logits = model(standardize(_recolour(crops)), training=True)
-    truth = tf.one_hot(tf.cast(classes, tf.int32), CLASS_COUNT)
-    return tf.reduce_mean(
-        keras.losses.categorical_crossentropy(truth, logits, True, label_smoothing=0.02)
-    )
+def reader_loss(model: keras.Model, crops: tf.Tensor, targets: tf.Tensor) -> tf.Tensor:
+    """Log loss on the class, and L1 on the box's correction."""
+    outputs = model(standardize(_recolour(crops)), training=True)
+    logits, correction = outputs[:, :CLASS_COUNT], outputs[:, CLASS_COUNT:]
+    truth = tf.one_hot(tf.cast(targets[:, CLASS], tf.int32), CLASS_COUNT)
+    misread = keras.losses.categorical_crossentropy(truth, logits, True, label_smoothing=0.01)
+    misframed = tf.reduce_sum(tf.abs(correction - targets[:, CORRECTION]) * [2, 2, 1, 1], -1)
+    return tf.reduce_mean(misread + 0.4 * misframed * targets[:, FRAMED])
 
 
 def _mosaic(patches: tf.Tensor) -> tf.Tensor:
@@ -61,18 +66,19 @@ def _mosaic(patches: tf.Tensor) -> tf.Tensor:
 
 def _recolour(images: tf.Tensor) -> tf.Tensor:
     """A cheap change of light, so that no sample is seen twice alike."""
-    count = len(images)
+    count, _, width, _ = images.shape
     gain = tf.random.uniform((count, 1, 1, 1), 0.7, 1.25)
-    return tf.minimum(images * (gain * tf.random.uniform((count, 1, 1, 3), 0.93, 1.07)), 255)
+    gains = gain * tf.random.uniform((count, 1, 1, 3), 0.93, 1.07)
+    # Spread over a whole row first, as TensorFlow is slow to repeat three values.
+    return tf.minimum(images * tf.tile(gains, (1, 1, width, 1)), 255)
 
 
-def fit(model: keras.Model, loss: Loss, pool: Pool, steps: int, batch: int, rate: float) -> None:
-    warmup = min(200, steps // 10)
-    schedule = keras.optimizers.schedules.CosineDecay(
-        rate / 20, steps - warmup, alpha=0.01, warmup_target=rate, warmup_steps=warmup
-    )
-    optimizer = keras.optimizers.AdamW(schedule, weight_decay=0.04)
-    optimizer.exclude_from_weight_decay(var_names=["bias", "beta", "gamma"])
+def fit(
+    model: keras.Model, loss: Loss, batches: Iterator[Samples], steps: int, rates: list[float]
+) -> None:
+    """The learning rate falls from the first of `rates` to the second."""
+    falling = keras.optimizers.schedules.PolynomialDecay(rates[0], steps, rates[1])
+    optimizer = KernelMuon(model, falling)
 
     @tf.function
     def step(images: tf.Tensor, targets: tf.Tensor) -> tf.Tensor:
@@ -81,14 +87,9 @@ def fit(model: keras.Model, loss: Loss, pool: Pool, steps: int, batch: int, rate
         optimizer.apply(tape.gradient(value, model.trainable_weights), model.trainable_weights)
         return value
 
-    images, targets = pool
-    order = np.empty(0, int)
     recent = []
-    for index in range(1, steps + 1):
-        if len(order) < batch:
-            order = np.random.permutation(len(images))
-        chosen, order = order[:batch], order[batch:]
-        recent.append(float(step(images[chosen], targets[chosen])))
+    for index, batch in enumerate(islice(batches, steps), 1):
+        recent.append(float(step(*batch)))
         if index % REPORT_EVERY == 0:
             logging.info("step %d of %d: loss %.4f", index, steps, np.mean(recent))
             recent = []

@@ -1,5 +1,6 @@
 """Draws speed-limit signs in the styles of many countries."""
 
+import math
 from collections.abc import Callable
 from random import Random
 
@@ -24,10 +25,10 @@ def draw_limit(rng: Random) -> tuple[Board, int]:
         value = rng.choices(ROUND_VALUES, ROUND_WEIGHTS)[0]
         _round_limit(board, value)
         return board, round_class(value)
-    if choice < 0.63:
+    if choice < 0.65:
         _end_of_limit(board)
         return board, END_OF_LIMIT
-    if choice < 0.7:
+    if choice < 0.71:
         words, value = ("MAXIMUM",), rng.choice(CANADIAN_VALUES)
     else:  # Oregon leaves out the second word
         words = ("SPEED",) if rng.random() < 0.05 else ("SPEED", "LIMIT")
@@ -151,9 +152,13 @@ def struck_disc(board: Board, draw_face: Callable[[Colour], None]) -> None:
     draw_face(ink)
     stripes = rng.choice((1, 3, 5))
     width = rng.uniform(0.08, 0.24) if stripes == 1 else 0.02
+    # Most countries' band leans by 45 degrees, and Italy's by 20 or less.
+    lean = math.radians(45 if rng.random() < 0.6 else rng.uniform(8, 40))
+    sin, cos = math.sin(lean), math.cos(lean)
     for index in range(stripes):
-        shift = (index - stripes // 2) * 0.035
-        board.line([(0.34 + shift, -0.34 + shift), (-0.34 + shift, 0.34 + shift)], width, BLACK)
+        shift = (index - stripes // 2) * 0.05
+        ends = [(shift * cos + reach * sin, shift * sin - reach * cos) for reach in (-0.48, 0.48)]
+        board.line(ends, width, BLACK)
 
 
 def _end_of_limit(board: Board) -> None:
@@ -161,7 +166,7 @@ def _end_of_limit(board: Board) -> None:
     number, font = str(rng.randrange(20, 131, 10)), rng.choice(ANY_SANS)
 
     def draw_face(ink: Colour) -> None:
-        if rng.random() < 0.75:  # Without a number, it ends every restriction
+        if rng.random() < 0.6:  # Without a number, it ends every restriction
             board.text(number, font, ink, rng.uniform(0.33, 0.46), 0.68)
 
     if rng.random() < 0.85:

@@ -165,6 +165,15 @@ def _other_prohibition(board: Board) -> None:
             board.line([(-0.3, -0.3), (0.3, 0.3)], 0.08, board.shade(RED))
 
 
+def _no_parking(board: Board) -> None:
+    """Europe's commonest red ring, whose stroke does not end a limit."""
+    inner, _ = red_ring(board)
+    board.disc(inner, board.shade(BLUE, 35))
+    width, red = board.rng.uniform(0.07, 0.13), board.shade(RED)
+    for side in board.rng.choice(((1,), (1, -1))):
+        board.line([(-0.3 * side, -0.3), (0.3 * side, 0.3)], width, red)
+
+
 def _end_of_other_ban(board: Board) -> None:
     """The end of a ban on overtaking, parking or horns leaves the limit as it is."""
     rng = board.rng
@@ -297,6 +306,7 @@ DISTANT: tuple[Callable[[Board], None], ...] = (
     _route_shield,
     _route_shield,
     _coloured_number,
+    _no_parking,
     _wheel_or_lamp,
     _lettering,
 )

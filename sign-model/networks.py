@@ -6,7 +6,7 @@ import numpy as np
 import tensorflow as tf
 from keras import layers
 
-from contract import CELL_VALUES, CLASS_COUNT, CROP_SIZE
+from contract import CELL_VALUES, CLASS_COUNT, CORRECTION_VALUES, CROP_SIZE
 
 LUMA = (0.299, 0.587, 0.114)
 # Seven carry values. The eighth is there because runtimes are faster on multiples of four.
@@ -87,8 +87,8 @@ def _conv(x: keras.KerasTensor, filters: int, size: int = 3, stride: int = 1) ->
     return _activate(layers.Conv2D(filters, size, stride, "same", use_bias=False)(x))
 
 
-def _separable(x: keras.KerasTensor, filters: int) -> keras.KerasTensor:
-    return _activate(layers.SeparableConv2D(filters, 3, padding="same", use_bias=False)(x))
+def _separable(x: keras.KerasTensor, filters: int, stride: int = 1) -> keras.KerasTensor:
+    return _activate(layers.SeparableConv2D(filters, 3, stride, "same", use_bias=False)(x))
 
 
 def _merge(fine: keras.KerasTensor, coarse: keras.KerasTensor) -> keras.KerasTensor:
@@ -98,9 +98,9 @@ def _merge(fine: keras.KerasTensor, coarse: keras.KerasTensor) -> keras.KerasTen
 def build_finder() -> keras.Model:
     features = keras.Input((None, None, STEM_CHANNELS))
     edges = _activate(ContrastConv(16, 2, 2, use_bias=False)(features))
-    fine = _separable(_conv(edges, 24, stride=2), 24)
-    middle = _conv(fine, 32, stride=2)
-    coarse = _separable(_separable(_conv(middle, 48, stride=2), 48), 32)
+    fine = _separable(_separable(_conv(edges, 24, size=2, stride=2), 24), 24)
+    middle = _separable(_separable(fine, 32, stride=2), 32)
+    coarse = _separable(_separable(_separable(middle, 48, stride=2), 48), 32)
     middle = _separable(_merge(middle, coarse), 24)
     fine = _separable(_merge(fine, middle), 32)
     rare_sign = keras.initializers.Constant([-4, 0, 0, 0.7, 0.7])
@@ -110,8 +110,8 @@ def build_finder() -> keras.Model:
 def build_reader() -> keras.Model:
     crops = keras.Input((CROP_SIZE, CROP_SIZE, 3))
     x = _conv(crops, 24, size=4, stride=2)
-    x = _conv(_conv(x, 48, stride=2), 48)
-    x = _conv(_conv(x, 80, stride=2), 80)
+    x = _conv(_conv(x, 40, stride=2), 40)
+    x = _conv(_conv(x, 64, stride=2), 64)
     x = layers.Flatten()(_conv(x, 96, stride=2))
     x = _activate(layers.Dense(160)(x))
-    return keras.Model(crops, layers.Dense(CLASS_COUNT)(layers.Dropout(0.15)(x)))
+    return keras.Model(crops, layers.Dense(CLASS_COUNT + CORRECTION_VALUES)(x))

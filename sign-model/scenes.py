@@ -63,8 +63,8 @@ def place_board(rng: Random, image: np.ndarray, board: Board, at: Box) -> Box:
 
     half_height = board.sign_height / 2
     corners = np.array([[-1, -1], [1, -1], [1, 1], [-1, 1]]) * [0.5, half_height]
-    narrowing = rng.uniform(0.55, 0.9) if rng.random() < 0.35 else rng.uniform(0.9, 1.06)
-    angle = math.radians(rng.gauss(0, 4))
+    narrowing = rng.uniform(0.55, 0.9) if rng.random() < 0.35 else rng.uniform(0.9, 1.12)
+    angle = math.radians(rng.gauss(0, 11 if rng.random() < 0.1 else 3.5))  # Some posts lean
     turn = np.array([[math.cos(angle), -math.sin(angle)], [math.sin(angle), math.cos(angle)]])
     view = turn @ np.array([[narrowing, 0], [rng.gauss(0, 0.06), 1]]) * at.width
     seen = corners @ view.T * (1 + corners[:, :1] * rng.gauss(0, 0.05)) + [at.x, at.y]

@@ -1,4 +1,4 @@
-"""Trains the sign finder and the sign reader side by side, and writes both as .tflite files."""
+"""Trains the sign finder and the sign reader side by side, and writes them as .tflite files."""
 
 import argparse
 import logging
@@ -6,7 +6,9 @@ import multiprocessing
 import os
 from collections.abc import Callable
 from concurrent.futures import ProcessPoolExecutor
+from contextlib import closing
 from functools import partial
+from itertools import pairwise
 from pathlib import Path
 from typing import NamedTuple
 
@@ -14,47 +16,36 @@ import cv2
 import keras
 import tensorflow as tf
 
+from batches import Samples, batches
 from dataset import load_real_data
 from export import export_finder, export_reader
 from finder_samples import finder_sample
-from fit import finder_loss, fit, reader_loss
+from fit import Loss, finder_loss, fit, reader_loss
 from mining import find_mistakes
 from networks import build_finder, build_reader
-from pools import make_pool
-from reader_samples import reader_sample, small_print_sample
+from reader_samples import reader_sample
 
 SEED = 7
+FIRST_RATE = 6e-3
+
+# Where the rounds begin and end, as shares of the run. Each goes on from the weights of the one
+# before, and adds the mistakes that its finder makes on the training photographs to the samples.
+ROUNDS = list(pairwise((0, 0.08, 0.35, 0.7, 1)))
 
 
-class Lesson(NamedTuple):
-    samples: int
+class Network(NamedTuple):
+    build: Callable[[], keras.Model]
+    sample: Callable[..., Samples]
+    loss: Loss
+    export: Callable[[keras.Model], dict[str, bytes]]
     steps: int
-    rate: float
-    sampler: Callable
+    batch: int
+    uses: int
 
 
-with_plates = partial(finder_sample, plate_share=0.5)
-
-# Each round goes on from the weights of the one before, with fresh samples. Among them are the
-# mistakes that the finder of the round before makes on the training photographs.
-LESSONS = {
-    "finder": (
-        Lesson(20_000, 8_000, 8e-3, finder_sample),
-        Lesson(60_000, 30_000, 7e-3, finder_sample),
-        Lesson(60_000, 28_000, 5e-3, with_plates),
-        Lesson(60_000, 24_000, 3e-3, with_plates),
-    ),
-    "reader": (
-        Lesson(50_000, 2_500, 4e-3, reader_sample),
-        Lesson(150_000, 9_000, 4e-3, reader_sample),
-        Lesson(150_000, 9_000, 3e-3, reader_sample),
-        Lesson(150_000, 8_000, 1.5e-3, reader_sample),
-        Lesson(70_000, 3_000, 5e-4, small_print_sample),
-    ),
-}
 NETWORKS = {
-    "finder": (build_finder, finder_loss, 32, export_finder),
-    "reader": (build_reader, reader_loss, 96, export_reader),
+    "finder": Network(build_finder, finder_sample, finder_loss, export_finder, 135_000, 32, 6),
+    "reader": Network(build_reader, reader_sample, reader_loss, export_reader, 50_000, 96, 3),
 }
 
 
@@ -69,8 +60,8 @@ def train(paths: argparse.Namespace, number: int, name: str) -> None:
     tf.config.threading.set_intra_op_parallelism_threads(1)
     tf.config.threading.set_inter_op_parallelism_threads(1)
     keras.utils.set_random_seed(SEED + number)
-    build, loss, batch, export = NETWORKS[name]
-    model, saved = build(), checkpoint(paths.checkpoints, number, name)
+    network = NETWORKS[name]
+    model, saved = network.build(), checkpoint(paths.checkpoints, number, name)
     if saved.exists():
         model.load_weights(saved)
     else:
@@ -81,12 +72,16 @@ def train(paths: argparse.Namespace, number: int, name: str) -> None:
             finder.load_weights(checkpoint(paths.checkpoints, number - 1, "finder"))
             mistakes = find_mistakes(finder, data.scenes)
         logging.info("round %d, with %d mined mistakes", number, len(mistakes))
-        samples, steps, rate, sample = LESSONS[name][number]
-        sampler = partial(sample, data=data, mistakes=mistakes)
-        pool = make_pool(sampler, samples, f"{SEED}/{number}/{name}", os.cpu_count())
-        fit(model, loss, pool, steps, batch, rate)
+        sampler = partial(network.sample, data=data, mistakes=mistakes)
+        workers = max(1, os.cpu_count() // len(NETWORKS) - 1)
+        stream = batches(sampler, f"{SEED}/{number}/{name}", network.batch, network.uses, workers)
+        start, end = ROUNDS[number]
+        rates = [FIRST_RATE * (1 - start), FIRST_RATE * (1 - end)]
+        with closing(stream):
+            fit(model, network.loss, stream, round(network.steps * (end - start)), rates)
         model.save_weights(saved)
-    (paths.out / f"sign-{name}.tflite").write_bytes(export(model))
+    for file, flatbuffer in network.export(model).items():
+        (paths.out / f"sign-{file}.tflite").write_bytes(flatbuffer)
 
 
 def main() -> None:
@@ -100,10 +95,9 @@ def main() -> None:
 
     # It nearly halves a step's time, but TensorFlow turns it on by itself only on some processors.
     os.environ["TF_ENABLE_ONEDNN_OPTS"] = "1"
-    for number in range(max(map(len, LESSONS.values()))):
-        names = [name for name, lessons in LESSONS.items() if number < len(lessons)]
-        with ProcessPoolExecutor(len(names), multiprocessing.get_context("spawn")) as processes:
-            list(processes.map(partial(train, paths, number), names))
+    for number in range(len(ROUNDS)):
+        with ProcessPoolExecutor(len(NETWORKS), multiprocessing.get_context("spawn")) as processes:
+            list(processes.map(partial(train, paths, number), NETWORKS))
 
 
 if __name__ == "__main__":

@@ -26,7 +26,7 @@ describeWithSharedData('the bundled sign model on real roads', () => {
   afterEach(() => rmSync(folder, { recursive: true }));
 
   test.each([
-    { set: 'dev-frames-de', precision: 0.99, recall: 0.95 },
+    { set: 'dev-frames-de', precision: 0.99, recall: 0.97 },
     { set: 'dev-frames-us', precision: 0.99, recall: 0.95 },
   ])(
     '$set: precision $precision and recall $recall',

@@ -86,6 +86,11 @@ export const SIGNS = {
   endOfLimit: (value: number): string =>
     `<circle r="49" fill="#fff" stroke="#111" stroke-width="2"/>${figures(String(value), '#888')}
      <path d="M29-39L-39 29M34-34L-34 34M39-29L-29 39" stroke="#111" stroke-width="2.5"/>`,
+  endOfAllLimits: (leanDeg: number): string =>
+    `<circle r="50" fill="#fff"/>
+     <path transform="rotate(${leanDeg})" d="M0-49V49" stroke="#111" stroke-width="16"/>`,
+  noParking: (): string =>
+    `${ring('#1550a8')}<path d="M-30-30L30 30" stroke="#c8102e" stroke-width="10"/>`,
   routeShield: (route: number): string =>
     `<rect x="-50" y="-50" width="100" height="100" rx="6" fill="#111"/>
      <path d="M-34-46Q-17-38 0-46Q17-38 34-46L46-32Q38-12 46 12Q44 36 0 46Q-44 36-46 12Q-38-12-46-32Z"

@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 
 import { readSignsAsync } from '@/device/signs/sign-pipeline';
 import type { RgbImage } from '@/device/signs/sign-resample';
-import { SIGN_CLASSES } from '@/device/signs/sign-tensors';
+import { SIGN_CLASSES, SIGN_TENSORS } from '@/device/signs/sign-tensors';
 
 import { drawRoad, SIGNS } from './drawn-road';
 import { toFrame } from './frames';
@@ -19,8 +19,8 @@ async function limitsIn(image: RgbImage): Promise<string[]> {
 const roadside = (face: string, width = 56) => drawRoad([{ face, x: 1010, y: 290, width }]);
 
 test('the models take at most 1.5 MB together', () => {
-  const bytes = statSync(modelPath('finder')).size + statSync(modelPath('reader')).size;
-  expect(bytes).toBeLessThanOrEqual(1_500_000);
+  const sizes = Object.keys(SIGN_TENSORS).map((name) => statSync(modelPath(name)).size);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(1_500_000);
 });
 
 test.each(SIGN_CLASSES.filter((sign) => sign !== null))(
@@ -38,8 +38,12 @@ test('reads a Nordic sign with a yellow ground', async () => {
   expect(await limitsIn(roadside(SIGNS.round(90, '#fc0')))).toEqual(['round 90']);
 });
 
-test('reads a sign high in a portrait picture', async () => {
-  const portrait = drawRoad([{ face: SIGNS.round(50), x: 650, y: 280, width: 60 }], 720, 1280);
+test.each([
+  [650, 60],
+  [650, 280],
+  [70, 950],
+])('reads a sign at %i, %i in a portrait picture', async (x, y) => {
+  const portrait = drawRoad([{ face: SIGNS.round(50), x, y, width: 60 }], 720, 1280);
   expect(await limitsIn(portrait)).toEqual(['round 50']);
 });
 
@@ -60,13 +64,18 @@ test('gives a reading for each sign, stacked ones too', async () => {
 test.each([0, 4, 9, 14])(
   'does not read 20 from a 120 that the edge cuts, centred %i pixels in',
   async (x) => {
-    const road = drawRoad([{ face: SIGNS.round(120), x, y: 300, width: 70 }]);
-    expect(await limitsIn(road)).not.toContain('round 20');
+    const signs = [{ face: SIGNS.round(120), x, y: 300, width: 70 }];
+    expect(await limitsIn(drawRoad(signs))).not.toContain('round 20');
+    expect(await limitsIn(drawRoad(signs, 720, 1280))).not.toContain('round 20');
   },
 );
 
-test.each([32, 56, 110])('reads no limit from the end of one, %i pixels wide', async (width) => {
-  expect(await limitsIn(roadside(SIGNS.endOfLimit(60), width))).toEqual([]);
+test.each([
+  ['Germany', SIGNS.endOfLimit(60)],
+  ['Britain', SIGNS.endOfAllLimits(45)],
+  ['Italy', SIGNS.endOfAllLimits(20)],
+])('reads no limit from the end of one as %s posts it', async (_, face) => {
+  for (const width of [32, 56, 110]) expect(await limitsIn(roadside(face, width))).toEqual([]);
 });
 
 test.each(
@@ -88,6 +97,7 @@ test.each([
   ['a weight limit of 30 t', SIGNS.weightLimit(30)],
   ['a height limit of 3.5 m', SIGNS.heightLimit(3.5)],
   ['a minimum speed of 60', SIGNS.minimumSpeed(60)],
+  ['a ban on parking', SIGNS.noParking()],
   ['the shield of route 50', SIGNS.routeShield(50)],
 ])('reads no limit from %s', async (_, face) => {
   expect(await limitsIn(roadside(face))).toEqual([]);

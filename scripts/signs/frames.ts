@@ -1,12 +1,12 @@
 import sharp from 'sharp';
 
-import { placeInFrame } from '@/device/signs/sign-frame';
+import { finderFor, placeInFrame, type SignFrame } from '@/device/signs/sign-frame';
 import { resample, type RgbImage } from '@/device/signs/sign-resample';
 import { CHANNELS, FRAME_HEIGHT_PX, FRAME_WIDTH_PX } from '@/device/signs/sign-tensors';
 import { messageOf } from '@/utils/errors';
 
 /** Does in Node what the resizer does on the phone's GPU: bilinear, centred between black bars. */
-export function toFrame(image: RgbImage): ArrayBuffer {
+export function toFrame(image: RgbImage): SignFrame {
   const { left, top, width, height } = placeInFrame(image.width, image.height);
   const whole = {
     x: image.width / 2,
@@ -21,7 +21,7 @@ export function toFrame(image: RgbImage): ArrayBuffer {
     const line = scaled.subarray(row * rowBytes, (row + 1) * rowBytes);
     frame.set(line, ((top + row) * FRAME_WIDTH_PX + left) * CHANNELS);
   }
-  return frame.buffer;
+  return { pixels: frame.buffer, finder: finderFor(image.width, image.height) };
 }
 
 /** Upright, also where a phone has stored the turn as a tag. */

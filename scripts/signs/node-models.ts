@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { dirname, resolve } from 'node:path';
 
 import { compileSignModels } from '@/device/signs/sign-litert';
-import type { AsyncSignModels } from '@/device/signs/sign-pipeline';
+import type { RunModelAsync } from '@/device/signs/sign-pipeline';
 import type { SignModelName } from '@/device/signs/sign-tensors';
 
 import { ROOT } from '../lib/paths';
@@ -44,13 +44,11 @@ async function startLiteRt(): Promise<void> {
   }
 }
 
-let loading: Promise<AsyncSignModels> | undefined;
+let loading: Promise<RunModelAsync> | undefined;
 
 /** The bundled models, running in Node. LiteRT starts once in a process. */
-export function loadSignModels(): Promise<AsyncSignModels> {
+export function loadSignModels(): Promise<RunModelAsync> {
   const bytes = (name: SignModelName) => new Uint8Array(readFileSync(modelPath(name)));
-  loading ??= startLiteRt().then(() =>
-    compileSignModels({ finder: bytes('finder'), reader: bytes('reader') }),
-  );
+  loading ??= startLiteRt().then(() => compileSignModels(bytes));
   return loading;
 }

@@ -1,5 +1,6 @@
 // Jest turns every bundled file into the same number, so the models are given names.
-jest.mock('@/assets/models/sign-finder.tflite', () => 'sign-finder.tflite');
+jest.mock('@/assets/models/sign-landscape-finder.tflite', () => 'sign-landscape-finder.tflite');
+jest.mock('@/assets/models/sign-portrait-finder.tflite', () => 'sign-portrait-finder.tflite');
 jest.mock('@/assets/models/sign-reader.tflite', () => 'sign-reader.tflite');
 
 export const Asset = {

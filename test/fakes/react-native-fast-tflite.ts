@@ -3,13 +3,14 @@ import { CELL_VALUES, SIGN_CLASSES, SIGN_TENSORS } from '@/device/signs/sign-ten
 
 const sizeOf = (shape) => shape.reduce((size, length) => size * length);
 
-/** Stand-ins for the two models, which see whatever a test puts in view. */
+/** Stand-ins for the models, which see whatever a test puts in view. */
 export const fakeModels = {
   /** Each is `{value, shape, confidence}`. */
   signsInView: [],
   loadError: null,
   tensors: SIGN_TENSORS,
-  finderRuns: 0,
+  /** The name of each finder that has run. */
+  finderRuns: [],
 };
 
 let unread = [];
@@ -19,16 +20,16 @@ beforeEachTest(() =>
     signsInView: [],
     loadError: null,
     tensors: SIGN_TENSORS,
-    finderRuns: 0,
+    finderRuns: [],
   }),
 );
 
 const writeOutput = {
-  finder(cells) {
-    fakeModels.finderRuns += 1;
+  finder(cells, name) {
+    fakeModels.finderRuns.push(name);
     unread = [...fakeModels.signsInView];
     for (let at = 0; at < cells.length; at += CELL_VALUES) cells[at] = -10;
-    unread.forEach((_, index) => (cells[(1000 + 10 * index) * CELL_VALUES] = 5));
+    unread.forEach((_, index) => (cells[(1010 + 4 * index) * CELL_VALUES] = 5));
   },
   reader(probabilities) {
     const { value, shape, confidence } = unread.shift();
@@ -42,7 +43,7 @@ export async function loadTensorflowModel(source, delegates) {
   if (!source.url?.startsWith('file://')) throw new Error('MalformedURLException: no protocol');
   if (!delegates) throw new Error('Value is undefined, expected an Object');
   if (fakeModels.loadError) throw fakeModels.loadError;
-  const name = source.url.includes('finder') ? 'finder' : 'reader';
+  const name = source.url.match(/sign-(.+)\.tflite$/)[1];
   const { input, output } = fakeModels.tensors[name];
   // One buffer serves every run, and an input of the wrong size raises no error.
   const values = new Float32Array(sizeOf(output));
@@ -50,7 +51,8 @@ export async function loadTensorflowModel(source, delegates) {
     inputs: [{ name: 'input', dataType: 'uint8', shape: input }],
     outputs: [{ name: 'output', dataType: 'float32', shape: output }],
     runSync([buffer]) {
-      if (buffer.byteLength === sizeOf(input)) writeOutput[name](values);
+      if (buffer.byteLength === sizeOf(input))
+        writeOutput[name === 'reader' ? name : 'finder'](values, name);
       return [values.buffer];
     },
   };

@@ -8,6 +8,8 @@ import { fakeCamera } from './react-native-vision-camera';
 export const fakeFrames = {
   /** Each of these would stall a phone's camera. */
   undisposed: 0,
+  /** The buffer lies as the sensor does, so it is sideways in a portrait phone. */
+  orientation: 'right',
 
   /** Hands the running camera's frame output one frame, stamped in the platform's unit. */
   deliver() {
@@ -15,6 +17,9 @@ export const fakeFrames = {
     if (!output?.onFrame) return;
     const frame = {
       isValid: true,
+      width: 1280,
+      height: 720,
+      orientation: this.orientation,
       buffer: `of configure ${fakeCamera.configures}`,
       pixelFormat: output.options.pixelFormat,
       timestamp: (performance.now() / 1000 + 5000) * (Platform.OS === 'android' ? 1e9 : 1),
@@ -25,7 +30,7 @@ export const fakeFrames = {
   },
 };
 
-beforeEachTest(() => (fakeFrames.undisposed = 0));
+beforeEachTest(() => Object.assign(fakeFrames, { undisposed: 0, orientation: 'right' }));
 
 /**
  * Rebuilds a worklet from its source and captured values, as another runtime does. Any other

@@ -6,6 +6,7 @@ import { createResizer, type Resizer } from 'react-native-vision-camera-resizer'
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MODEL_FILES } from './model-files';
+import { finderFor } from './sign-frame';
 import { readSigns, type Scratch, type SignReading } from './sign-pipeline';
 import {
   FRAME_HEIGHT_PX,
@@ -15,7 +16,7 @@ import {
   type SignModelName,
 } from './sign-tensors';
 
-type Engine = Record<SignModelName, TfliteModel> & { resizer: Resizer };
+type Engine = { models: Record<SignModelName, TfliteModel>; resizer: Resizer };
 
 export type Reports = {
   onReadings(stampSec: number, readings: SignReading[], tookMs: number): void;
@@ -51,22 +52,16 @@ export function makeResizer(): Promise<Resizer> {
   });
 }
 
-function readFrame(
-  frame: Frame,
-  { finder, reader, resizer }: Engine,
-  scratch: Scratch,
-): SignReading[] {
+function readFrame(frame: Frame, { models, resizer }: Engine, scratch: Scratch): SignReading[] {
   'worklet';
+  // The size is the buffer's, which the resizer turns upright.
+  const { width, height, orientation } = frame;
+  const sideways = orientation === 'left' || orientation === 'right';
+  const finder = sideways ? finderFor(height, width) : finderFor(width, height);
   const resized = resizer.resize(frame);
   try {
-    return readSigns(
-      resized.getPixelBuffer(),
-      {
-        finder: (input) => finder.runSync([input]),
-        reader: (input) => reader.runSync([input]),
-      },
-      scratch,
-    );
+    const pixels = resized.getPixelBuffer();
+    return readSigns({ pixels, finder }, (name, input) => models[name].runSync([input]), scratch);
   } finally {
     resized.dispose();
   }

@@ -15,6 +15,7 @@ import { PlainError } from '@/utils/errors';
 
 import { frameWorklet, loadModel, makeResizer, type Reports } from './frame-engine';
 import { type FrameReaderOptions, MOST_FAILURES } from './frame-reader.types';
+import { forEachModel } from './sign-tensors';
 
 /**
  * The best first. The resizer takes only `yuv` on iOS. Android's `yuv` buffers are made for the
@@ -53,14 +54,12 @@ export async function readFrames(
   let [tap] = taps;
   // Handed over before the models have loaded: joining later would mean reopening the camera.
   frameOutput.set(tap.output);
-  const [finder, reader, first] = await Promise.all([
-    loadModel('finder'),
-    loadModel('reader'),
-    makeResizer(),
-  ]).catch((error) => {
-    frameOutput.set(null);
-    throw error;
-  });
+  const [models, first] = await Promise.all([forEachModel(loadModel), makeResizer()]).catch(
+    (error) => {
+      frameOutput.set(null);
+      throw error;
+    },
+  );
 
   const timeOf = createSensorTime(clock);
   let resizer = first;
@@ -90,7 +89,7 @@ export async function readFrames(
         if (++failures === MOST_FAILURES) changeFormat();
       },
     };
-    tap.run(frameWorklet({ finder, reader, resizer }, intervalSec.get(), reports));
+    tap.run(frameWorklet({ models, resizer }, intervalSec.get(), reports));
   }
 
   /** Takes effect when the camera next opens, as changing an output would cut the clip. */

@@ -16,7 +16,8 @@ function startWorker(): (picture: ImageBitmap) => Promise<SignReading[]> {
   const worker = new Worker(new URL('./frame-worker', window.location.href));
   const urls = {
     wasm: urlOf(wasmFile),
-    finder: urlOf(MODEL_FILES.finder),
+    'landscape-finder': urlOf(MODEL_FILES['landscape-finder']),
+    'portrait-finder': urlOf(MODEL_FILES['portrait-finder']),
     reader: urlOf(MODEL_FILES.reader),
   };
   let crash: Error | null = null;

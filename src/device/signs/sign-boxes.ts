@@ -1,24 +1,16 @@
-import {
-  BAND_TOP_PX,
-  CELL_COLUMNS,
-  CELL_PX,
-  CELL_VALUES,
-  CROP_MARGIN,
-  FRAME_WIDTH_PX,
-} from './sign-tensors';
+import type { Region } from './sign-resample';
+import { type Area, CELL_PX, CELL_VALUES, CROP_MARGIN, FRAME_WIDTH_PX } from './sign-tensors';
 
-/** A centre and a size in frame pixels, with the finder's logit. */
-export type SignBox = { x: number; y: number; width: number; height: number; logit: number };
+/** In frame pixels, with the finder's logit. */
+type SignBox = Region & { logit: number };
 
-/** A far sign shows the finder so little that a faint box is worth reading. A near one is plain. */
-const MIN_LOGIT = -2;
-const MIN_NEAR_LOGIT = -0.7;
-const NEAR_HEIGHT_PX = 20;
+/** Far and dark signs are faint. Below this, nearly all boxes are leaves and windows. */
+const MIN_LOGIT = -1.5;
 
 /** Bounds a frame's work: each box costs a crop in JavaScript and a run of the reader. */
 export const MAX_SIGNS = 6;
 
-function isSameSign(one: SignBox, other: SignBox): boolean {
+export function isSameSign(one: Region, other: Region): boolean {
   'worklet';
   return (
     Math.abs(one.x - other.x) * 2 < Math.max(one.width, other.width) &&
@@ -43,22 +35,18 @@ function isWhole(box: SignBox): boolean {
   return Math.min(box.x, FRAME_WIDTH_PX - box.x) > (box.width * CROP_MARGIN) / 2;
 }
 
-function isWorthReading({ logit, height }: SignBox): boolean {
-  'worklet';
-  return height < NEAR_HEIGHT_PX || logit > MIN_NEAR_LOGIT;
-}
-
 /** The finder's likeliest boxes, best first and one for each sign. */
-export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
+export function decodeBoxes(finderOutput: ArrayBuffer, area: Area): SignBox[] {
   'worklet';
   const cells = new Float32Array(finderOutput);
+  const columns = area.width / CELL_PX;
   const proposed: SignBox[] = [];
   for (let at = 0; at < cells.length; at += CELL_VALUES) {
     if (cells[at] > MIN_LOGIT) {
       const cell = at / CELL_VALUES;
       proposed.push({
-        x: ((cell % CELL_COLUMNS) + 0.5 + cells[at + 1]) * CELL_PX,
-        y: BAND_TOP_PX + (Math.floor(cell / CELL_COLUMNS) + 0.5 + cells[at + 2]) * CELL_PX,
+        x: area.left + ((cell % columns) + 0.5 + cells[at + 1]) * CELL_PX,
+        y: area.top + (Math.floor(cell / columns) + 0.5 + cells[at + 2]) * CELL_PX,
         width: Math.exp(cells[at + 3]) * CELL_PX,
         height: Math.exp(cells[at + 4]) * CELL_PX,
         logit: cells[at],
@@ -68,12 +56,9 @@ export function decodeBoxes(finderOutput: ArrayBuffer): SignBox[] {
   proposed.sort((one, other) => other.logit - one.logit);
 
   const kept: SignBox[] = [];
-  for (const box of proposed.filter(isWorthReading)) {
+  for (const box of proposed) {
     if (kept.length === MAX_SIGNS) break;
-    if (kept.some((better) => isSameSign(better, box))) continue;
-    kept.push(box);
-    // Most faint boxes are leaves and windows, so only the best of them is read.
-    if (box.logit <= MIN_NEAR_LOGIT) break;
+    if (!kept.some((better) => isSameSign(better, box))) kept.push(box);
   }
   return kept.map((best) => averaged(best, proposed)).filter(isWhole);
 }

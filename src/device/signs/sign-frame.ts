@@ -1,9 +1,17 @@
-import { FRAME_HEIGHT_PX, FRAME_WIDTH_PX } from './sign-tensors';
+import {
+  type Area,
+  FINDER_AREAS,
+  type FinderName,
+  FRAME_HEIGHT_PX,
+  FRAME_WIDTH_PX,
+} from './sign-tensors';
 
-type Placement = { left: number; top: number; width: number; height: number };
+/** A frame's pixels, and the finder that suits the picture in it. */
+export type SignFrame = { pixels: ArrayBuffer; finder: FinderName };
 
 /** Where a picture lands in the black frame, as the phone's resizer places it. */
-export function placeInFrame(sourceWidth: number, sourceHeight: number): Placement {
+export function placeInFrame(sourceWidth: number, sourceHeight: number): Area {
+  'worklet';
   const scale = Math.min(FRAME_WIDTH_PX / sourceWidth, FRAME_HEIGHT_PX / sourceHeight);
   const width = Math.max(1, Math.round(sourceWidth * scale));
   const height = Math.max(1, Math.round(sourceHeight * scale));
@@ -13,6 +21,14 @@ export function placeInFrame(sourceWidth: number, sourceHeight: number): Placeme
     width,
     height,
   };
+}
+
+/** A portrait picture that is too wide for its own finder is searched like a landscape one. */
+export function finderFor(sourceWidth: number, sourceHeight: number): FinderName {
+  'worklet';
+  const fits =
+    placeInFrame(sourceWidth, sourceHeight).width <= FINDER_AREAS['portrait-finder'].width;
+  return fits ? 'portrait-finder' : 'landscape-finder';
 }
 
 /** Drops the alpha of canvas pixels. */

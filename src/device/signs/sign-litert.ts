@@ -1,7 +1,7 @@
 import { loadAndCompile, Tensor } from '@litertjs/core';
 
-import type { AsyncSignModels } from './sign-pipeline';
-import { SIGN_TENSORS, type SignModelName } from './sign-tensors';
+import type { RunModelAsync } from './sign-pipeline';
+import { forEachModel, SIGN_TENSORS, type SignModelName } from './sign-tensors';
 
 type ModelSource = string | Uint8Array;
 
@@ -19,12 +19,10 @@ async function compile(name: SignModelName, source: ModelSource) {
   };
 }
 
-/** Compiles both models from their URLs or bytes, for the browser and Node, after `loadLiteRt`. */
+/** Compiles the models from their URLs or bytes, for the browser and Node, after `loadLiteRt`. */
 export async function compileSignModels(
-  sources: Record<SignModelName, ModelSource>,
-): Promise<AsyncSignModels> {
-  return {
-    finder: await compile('finder', sources.finder),
-    reader: await compile('reader', sources.reader),
-  };
+  sourceOf: (name: SignModelName) => ModelSource,
+): Promise<RunModelAsync> {
+  const models = await forEachModel((name) => compile(name, sourceOf(name)));
+  return (name, input) => models[name](input);
 }

@@ -1,108 +1,88 @@
 // A worklet captures what it calls when it is defined, so each function comes after its helpers.
-import { decodeBoxes, type SignBox } from './sign-boxes';
-import { resample } from './sign-resample';
+import { decodeBoxes, isSameSign } from './sign-boxes';
+import type { SignFrame } from './sign-frame';
+import { afterLook, type Look, unread, wantsLook } from './sign-looks';
+import { type Region, resample } from './sign-resample';
 import {
-  BAND_HEIGHT_PX,
-  BAND_TOP_PX,
   CHANNELS,
   CROP_MARGIN,
   CROP_PX,
+  FINDER_AREAS,
+  type FinderName,
   FRAME_HEIGHT_PX,
   FRAME_WIDTH_PX,
-  SIGN_CLASSES,
   type SignClass,
   type SignModelName,
 } from './sign-tensors';
 
 export type SignReading = SignClass & { confidence: number };
 
-/** Each runs one model on its only input. An output need only last until that model's next run. */
-export type SignModels = Record<SignModelName, (input: ArrayBuffer) => ArrayBuffer[]>;
-export type AsyncSignModels = Record<SignModelName, (input: ArrayBuffer) => Promise<ArrayBuffer[]>>;
-
-type Look = { sign: SignClass | null; confidence: number };
-
-/** Below a half, the reader thinks it likelier that the sign says something else. */
-const NO_LOOK: Look = { sign: null, confidence: 0.5 };
-
-/** A box that the reader is less sure of gets a second look, with more around it. */
-const SURE = 0.8;
-const MARGINS = [CROP_MARGIN, CROP_MARGIN * 1.12];
+/** Runs a model on its only input. An output need only last until that model's next run. */
+export type RunModel = (name: SignModelName, input: ArrayBuffer) => ArrayBuffer[];
+export type RunModelAsync = (name: SignModelName, input: ArrayBuffer) => Promise<ArrayBuffer[]>;
 
 /** What a caller keeps from frame to frame, to spare a megabyte of garbage each time. */
-export type Scratch = { rows?: Uint8Array<ArrayBuffer> };
+export type Scratch = Partial<Record<FinderName, Uint8Array<ArrayBuffer>>>;
 
-function finderInput(frame: ArrayBuffer, scratch: Scratch): ArrayBuffer {
+function finderInput({ pixels, finder }: SignFrame, scratch: Scratch): ArrayBuffer {
   'worklet';
-  const rowBytes = FRAME_WIDTH_PX * CHANNELS;
-  if (frame.byteLength !== rowBytes * FRAME_HEIGHT_PX) {
+  if (pixels.byteLength !== FRAME_WIDTH_PX * FRAME_HEIGHT_PX * CHANNELS) {
     throw new Error(
-      `A frame must be ${FRAME_WIDTH_PX} × ${FRAME_HEIGHT_PX} in RGB, not ${frame.byteLength} bytes`,
+      `A frame must be ${FRAME_WIDTH_PX} × ${FRAME_HEIGHT_PX} in RGB, not ${pixels.byteLength} bytes`,
     );
   }
-  scratch.rows ??= new Uint8Array((rowBytes * BAND_HEIGHT_PX) / 2);
-  const { rows } = scratch;
-  for (let row = 0; row < BAND_HEIGHT_PX / 2; row++) {
-    rows.set(new Uint8Array(frame, (BAND_TOP_PX + 2 * row) * rowBytes, rowBytes), row * rowBytes);
+  const { left, top, width, height } = FINDER_AREAS[finder];
+  const rowBytes = width * CHANNELS;
+  const rows = (scratch[finder] ??= new Uint8Array((rowBytes * height) / 2));
+  for (let row = 0; row < height / 2; row++) {
+    const start = ((top + 2 * row) * FRAME_WIDTH_PX + left) * CHANNELS;
+    rows.set(new Uint8Array(pixels, start, rowBytes), row * rowBytes);
   }
   return rows.buffer;
 }
 
-function cutCrop(
-  frame: ArrayBuffer,
-  { x, y, width, height }: SignBox,
-  margin: number,
-): ArrayBuffer {
+function cutCrop(frame: SignFrame, { x, y, width, height }: Region): ArrayBuffer {
   'worklet';
-  const image = { pixels: new Uint8Array(frame), width: FRAME_WIDTH_PX, height: FRAME_HEIGHT_PX };
-  const region = { x, y, width: width * margin, height: height * margin };
+  const image = {
+    pixels: new Uint8Array(frame.pixels),
+    width: FRAME_WIDTH_PX,
+    height: FRAME_HEIGHT_PX,
+  };
+  const region = { x, y, width: width * CROP_MARGIN, height: height * CROP_MARGIN };
   return resample(image, region, CROP_PX, CROP_PX).buffer;
 }
 
-/** The reader's likeliest class, unless an earlier look was surer. */
-function surerOf(earlier: Look, [readerOutput]: ArrayBuffer[]): Look {
+/** Two boxes may have been corrected onto one sign, which gives one reading. */
+function toReadings(looks: Look[]): SignReading[] {
   'worklet';
-  const probabilities = new Float32Array(readerOutput);
-  const index = probabilities.findIndex((probability) => probability > earlier.confidence);
-  return index < 0 ? earlier : { sign: SIGN_CLASSES[index], confidence: probabilities[index] };
+  return looks.flatMap(({ box, sign, confidence }, index) => {
+    const again = looks.slice(0, index).some((other) => other.sign && isSameSign(other.box, box));
+    return sign && !again ? [{ ...sign, confidence }] : [];
+  });
 }
 
-/** Every limit sign in a frame, the one that the finder is surest of first. */
-export function readSigns(
-  frame: ArrayBuffer,
-  models: SignModels,
-  scratch: Scratch = {},
-): SignReading[] {
+/** Every sign in a frame that sets or ends a limit, the one that the finder is surest of first. */
+export function readSigns(frame: SignFrame, run: RunModel, scratch: Scratch = {}): SignReading[] {
   'worklet';
-  const [cells] = models.finder(finderInput(frame, scratch));
-  const readings: SignReading[] = [];
-  for (const box of decodeBoxes(cells)) {
-    let look = NO_LOOK;
-    for (const margin of MARGINS) {
-      if (look.confidence < SURE) look = surerOf(look, models.reader(cutCrop(frame, box, margin)));
-    }
-    if (look.sign) readings.push({ ...look.sign, confidence: look.confidence });
+  const [cells] = run(frame.finder, finderInput(frame, scratch));
+  const looks = decodeBoxes(cells, FINDER_AREAS[frame.finder]).map(unread);
+  for (let at = 0; at < looks.length; at++) {
+    while (wantsLook(looks[at]))
+      looks[at] = afterLook(looks[at], run('reader', cutCrop(frame, looks[at].box)));
   }
-  return readings;
+  return toReadings(looks);
 }
 
 /** LiteRT.js copies its input before it first waits, so all calls can share this. */
 const sharedScratch: Scratch = {};
 
 /** `readSigns` for LiteRT.js, which only runs asynchronously. */
-export async function readSignsAsync(
-  frame: ArrayBuffer,
-  models: AsyncSignModels,
-): Promise<SignReading[]> {
-  const [cells] = await models.finder(finderInput(frame, sharedScratch));
-  const readings: SignReading[] = [];
-  for (const box of decodeBoxes(cells)) {
-    let look = NO_LOOK;
-    for (const margin of MARGINS) {
-      if (look.confidence < SURE)
-        look = surerOf(look, await models.reader(cutCrop(frame, box, margin)));
-    }
-    if (look.sign) readings.push({ ...look.sign, confidence: look.confidence });
+export async function readSignsAsync(frame: SignFrame, run: RunModelAsync): Promise<SignReading[]> {
+  const [cells] = await run(frame.finder, finderInput(frame, sharedScratch));
+  const looks = decodeBoxes(cells, FINDER_AREAS[frame.finder]).map(unread);
+  for (let at = 0; at < looks.length; at++) {
+    while (wantsLook(looks[at]))
+      looks[at] = afterLook(looks[at], await run('reader', cutCrop(frame, looks[at].box)));
   }
-  return readings;
+  return toReadings(looks);
 }

@@ -8,18 +8,24 @@ export const CHANNELS = 3;
 /** Black bars keep the roadside of a landscape mount, and high signs of a portrait one, in view. */
 export const FRAME_SCALE_MODE = 'contain';
 
+/** A part of the frame, in pixels. */
+export type Area = { left: number; top: number; width: number; height: number };
+
 /**
- * The finder takes every other row of this band. Below it lie the bonnet and the dashboard. Above
- * it lies the sky, which a sign reaches only after it has risen through the band.
+ * One network, built for each way of mounting the phone, takes every other row of these areas. They
+ * leave out the black bars and the dashboard. A landscape one also leaves out the sky, which a sign
+ * reaches only after it has risen through the area.
  */
-export const BAND_TOP_PX = 184;
-export const BAND_HEIGHT_PX = 576;
+export const FINDER_AREAS = {
+  'landscape-finder': { left: 0, top: 184, width: 1280, height: 576 },
+  'portrait-finder': { left: 352, top: 0, width: 576, height: 768 },
+} satisfies Record<string, Area>;
+
+export type FinderName = keyof typeof FINDER_AREAS;
 
 /** The finder gives each cell a logit, its sign's offset in x and y, and its log width and height. */
 export const CELL_PX = 16;
 export const CELL_VALUES = 5;
-export const CELL_COLUMNS = FRAME_WIDTH_PX / CELL_PX;
-export const CELL_ROWS = BAND_HEIGHT_PX / CELL_PX;
 
 /** The reader sees a sign's box, widened by the margin and stretched to a square. */
 export const CROP_PX = 48;
@@ -37,18 +43,38 @@ export const SIGN_CLASSES: (SignClass | null)[] = [
   ...values('round', 5, 130, 5),
   ...values('rectangular', 10, 85, 5),
   ...values('rectangular', 90, 120, 10),
-  // The end of a limit, which the finder misses too often for anything to rely on it.
+  // The end of a limit, which is missed and invented too often for anything to rely on it.
   null,
 ];
 
+/** Then it corrects the box: an offset in x and y, and a log width and height, all relative to it. */
+const CORRECTION_VALUES = 4;
+
+const finderTensors = ({ width, height }: Area) => ({
+  // Four pixels to a column, which is the same bytes and spares the model a copy.
+  input: [1, height / 2, width / 4, CHANNELS * 4],
+  output: [1, height / CELL_PX, width / CELL_PX, CELL_VALUES],
+});
+
 /** Each model has one uint8 input and one float32 output, of these shapes. */
 export const SIGN_TENSORS = {
-  finder: {
-    // Four pixels to a column, which is the same bytes and spares the model a copy.
-    input: [1, BAND_HEIGHT_PX / 2, FRAME_WIDTH_PX / 4, CHANNELS * 4],
-    output: [1, CELL_ROWS, CELL_COLUMNS, CELL_VALUES],
+  'landscape-finder': finderTensors(FINDER_AREAS['landscape-finder']),
+  'portrait-finder': finderTensors(FINDER_AREAS['portrait-finder']),
+  reader: {
+    input: [1, CROP_PX, CROP_PX, CHANNELS],
+    output: [1, SIGN_CLASSES.length + CORRECTION_VALUES],
   },
-  reader: { input: [1, CROP_PX, CROP_PX, CHANNELS], output: [1, SIGN_CLASSES.length] },
 };
 
 export type SignModelName = keyof typeof SIGN_TENSORS;
+
+/** Makes one thing for each model, in turn. */
+export async function forEachModel<Made>(
+  make: (name: SignModelName) => Promise<Made>,
+): Promise<Record<SignModelName, Made>> {
+  return {
+    'landscape-finder': await make('landscape-finder'),
+    'portrait-finder': await make('portrait-finder'),
+    reader: await make('reader'),
+  };
+}

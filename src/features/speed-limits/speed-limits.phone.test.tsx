@@ -92,13 +92,26 @@ test('a sign in the other unit names it, and a tap clears it', async () => {
   expect(screen.queryByRole('button', { name: /Speed limit/ })).toBeNull();
 });
 
+test.each([
+  ['right', 'portrait-finder'],
+  ['left', 'portrait-finder'],
+  ['up', 'landscape-finder'],
+  ['down', 'landscape-finder'],
+])('a buffer that lies %s is searched by the %s', async (orientation, finder) => {
+  await startRecording();
+  fakeFrames.orientation = orientation;
+  await film(0.4, FIFTY);
+  expect(fakeModels.finderRuns).toEqual([finder, finder]);
+  expect(screen.getByRole('button', { name: 'Speed limit 50 km/h' })).toBeOnTheScreen();
+});
+
 test('five frames a second are read, and half as many in serious heat', async () => {
   await startRecording();
   await film(2);
-  expect(fakeModels.finderRuns).toBe(10);
+  expect(fakeModels.finderRuns).toHaveLength(10);
   act(() => fakePhone.setHeat('serious'));
   await film(2, FIFTY);
-  expect(fakeModels.finderRuns).toBe(15);
+  expect(fakeModels.finderRuns).toHaveLength(15);
   expect(screen.getByRole('button', { name: 'Speed limit 50 km/h' })).toBeOnTheScreen();
 });
 
