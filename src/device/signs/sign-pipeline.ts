@@ -61,7 +61,7 @@ function toReadings(looks: Look[]): SignReading[] {
   });
 }
 
-/** Every sign in a frame that sets or ends a limit, the one that the finder is surest of first. */
+/** Every limit sign in a frame, the one that the finder is surest of first. */
 export function readSigns(frame: SignFrame, run: RunModel, scratch: Scratch = {}): SignReading[] {
   'worklet';
   const [cells] = run(frame.finder, finderInput(frame, scratch));
