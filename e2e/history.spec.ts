@@ -103,9 +103,12 @@ test('a date three weeks back is two taps away, and the list keeps its place', a
     }).toPass({ intervals: [50], timeout: 90_000 });
   }
   await page.waitForTimeout(1000);
+  // Stops inside a row, since at its edge one pixel decides which row and date are first.
+  await page.mouse.wheel(0, (await placeOf(page)).topPx + 30);
+  await page.waitForTimeout(1000);
   const left = await placeOf(page);
-  // A browser scrolls by whole pixels, and rows lie on fractions of one.
-  const place = { ...left, topPx: expect.closeTo(left.topPx, -0.35) };
+  // Within 5 px: each batch of rows that is measured moves the list, and a browser rounds each move.
+  const place = { ...left, topPx: expect.closeTo(left.topPx, -1) };
   const viewport = page.viewportSize();
   for (const [role, ...names] of [
     ['radio', 'Map', 'List'],

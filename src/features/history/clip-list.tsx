@@ -58,14 +58,17 @@ type ItemsProps = Pick<Props, 'start'> & {
   row: Pick<Props, 'actions' | 'selection' | 'onOpen'>;
 };
 
+function openingOf(items: ListItem[], left: Place | null, start?: ListStart) {
+  const index = items.findIndex(({ key }) => key === left?.key);
+  if (left && index >= 0) return { index, outPx: left.outPx };
+  return start && { index: topIndexFor(items, start.id), outPx: 0 };
+}
+
 function Items({ items, start, place, readOn, row }: ItemsProps): ReactElement {
   const list = useRef<FlashListRef<ListItem>>(null);
-  const [opening] = useState(() => {
-    const left = place.get();
-    const index = items.findIndex(({ key }) => key === left?.key);
-    if (left && index >= 0) return { index, outPx: left.outPx };
-    return start && { index: topIndexFor(items, start.id), outPx: 0 };
-  });
+  const [left] = useState(() => place.get());
+  // Found anew each time, as a page may arrive while the list is still scrolling there.
+  const opening = openingOf(items, left, start);
 
   function notePlace(scrolledPx: number): void {
     const topIndex = list.current?.getFirstVisibleIndex() ?? 0;
